@@ -1,0 +1,104 @@
+import { formatCents } from '@campus-market/core/money';
+import {
+  creditFor,
+  formatPoints,
+  POINTS_PER_REWARD,
+  POINTS_PER_TRADE,
+  rewardsIn,
+} from '@campus-market/core/points';
+import { notify } from '../notices/notify';
+import type { Tx } from '../platform/database';
+import type { Order } from '../platform/generated/client';
+import type { Services } from '../platform/services';
+import { lockWallet, record } from './wallet';
+
+type Trade = Pick<Order, 'id' | 'buyerId' | 'sellerId'>;
+
+function partiesInLockOrder(order: Trade): string[] {
+  return [order.buyerId, order.sellerId].sort();
+}
+
+async function announceReward(
+  services: Services,
+  tx: Tx,
+  userId: string,
+  pointsBalance: number,
+): Promise<void> {
+  const redeemed = await tx.pointsEntry.aggregate({
+    where: { userId, reason: 'redeem' },
+    _sum: { delta: true },
+  });
+  const ready = rewardsIn(pointsBalance) * POINTS_PER_REWARD;
+  await notify(services, tx, {
+    userId,
+    kind: 'reward_ready',
+    topic: 'orders',
+    title: `You reached ${formatPoints(ready)} points`,
+    body: `Redeem them in Rewards for ${formatCents(creditFor(ready))} of credit.`,
+    // Counted over the account's life, so that a reward lost to a reversal is not announced twice.
+    dedupeKey: `reward:${rewardsIn(pointsBalance - (redeemed._sum.delta ?? 0))}`,
+  });
+}
+
+/** Gives both sides of a completed order their points, once. */
+export async function awardTradePoints(services: Services, tx: Tx, order: Trade): Promise<void> {
+  for (const userId of partiesInLockOrder(order)) {
+    const wallet = await lockWallet(tx, userId);
+    if (await tx.pointsEntry.count({ where: { orderId: order.id, userId } })) continue;
+    const reason = userId === order.buyerId ? 'buy' : 'sell';
+    const { pointsBalance } = await record(services, tx, wallet, {
+      points: { orderId: order.id, delta: POINTS_PER_TRADE, reason },
+    });
+    if (rewardsIn(pointsBalance) > rewardsIn(wallet.pointsBalance)) {
+      await announceReward(services, tx, userId, pointsBalance);
+    }
+  }
+}
+
+/** Takes back what an order earned, once. A balance may go below zero. */
+export async function reverseTradePoints(services: Services, tx: Tx, order: Trade): Promise<void> {
+  for (const userId of partiesInLockOrder(order)) {
+    const wallet = await lockWallet(tx, userId);
+    const { _sum: earned } = await tx.pointsEntry.aggregate({
+      where: { orderId: order.id, userId },
+      _sum: { delta: true },
+    });
+    if (!earned.delta) continue;
+    await record(services, tx, wallet, {
+      points: { orderId: order.id, delta: -earned.delta, reason: 'reversal' },
+    });
+  }
+}
+
+/** Spends credit on a checkout, once. False, with nothing changed, when the credit is not there. */
+export async function takeCredit(
+  services: Services,
+  tx: Tx,
+  { userId, checkoutId, cents }: { userId: string; checkoutId: string; cents: number },
+): Promise<boolean> {
+  if (cents === 0) return true;
+  const wallet = await lockWallet(tx, userId);
+  const earlier = await tx.creditEntry.findMany({ where: { checkoutId } });
+  if (earlier.length > 0) return earlier.every((entry) => entry.reason === 'spend');
+  if (wallet.creditCents < cents) return false;
+  await record(services, tx, wallet, {
+    credit: { checkoutId, deltaCents: -cents, reason: 'spend' },
+  });
+  return true;
+}
+
+/** Gives back exactly what a checkout took, once, and nothing if it took nothing. */
+export async function returnCredit(
+  services: Services,
+  tx: Tx,
+  source: { checkoutId: string; orderId?: string },
+): Promise<void> {
+  const { checkoutId, orderId } = source;
+  const spent = await tx.creditEntry.findFirst({ where: { checkoutId, reason: 'spend' } });
+  if (!spent) return;
+  const wallet = await lockWallet(tx, spent.userId);
+  if (await tx.creditEntry.count({ where: { checkoutId, reason: 'refund' } })) return;
+  await record(services, tx, wallet, {
+    credit: { checkoutId, orderId, deltaCents: -spent.deltaCents, reason: 'refund' },
+  });
+}
