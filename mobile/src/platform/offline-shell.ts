@@ -1,0 +1,2 @@
+/** A phone app already carries its own code. */
+export function installOfflineShell(): void {}

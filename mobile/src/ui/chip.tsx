@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon, type IconName } from './icon';
+import { Text } from './text';
+import { colors, radius, TOUCH_TARGET } from './theme';
+import { Touchable } from './touchable';
+import { toggleState } from './toggle-state';
+
+interface ChipProps {
+  label: string;
+  onPress: () => void;
+  selected?: boolean;
+  icon?: IconName;
+  /** Shows a cross, and is announced as "Remove …". */
+  removable?: boolean;
+  disabled?: boolean;
+}
+
+export function Chip({ label, onPress, selected, icon, removable, disabled }: ChipProps): ReactElement {
+  const color = selected ? 'onInk' : 'chipText';
+  return (
+    <Touchable
+      aria-label={removable ? `Remove ${label}` : label}
+      {...(selected !== undefined && !removable && toggleState(selected))}
+      disabled={disabled}
+      onPress={() => onPress()}
+      style={styles.target}
+    >
+      <View style={[styles.chip, selected && styles.selected]}>
+        {icon && <Icon name={icon} size={16} color={color} />}
+        <Text variant="control" color={color} numberOfLines={1} style={styles.label}>
+          {label}
+        </Text>
+        {removable && <Icon name="close" size={16} color={color} />}
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minHeight: TOUCH_TARGET, maxWidth: '100%', justifyContent: 'center' },
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: 15,
+    paddingVertical: 8,
+    borderRadius: radius.chip,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  selected: { borderColor: colors.ink, backgroundColor: colors.ink },
+  label: { flexShrink: 1 },
+});

@@ -1,0 +1,19 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colors, COLUMN_WIDTH } from './theme';
+
+/** Keeps the app a centred column on a wide display. */
+export function Column({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <View style={styles.backdrop}>
+      <View role="main" style={styles.column}>
+        {children}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: { flex: 1, alignItems: 'center', backgroundColor: colors.surface },
+  column: { flex: 1, width: '100%', maxWidth: COLUMN_WIDTH, backgroundColor: colors.page },
+});

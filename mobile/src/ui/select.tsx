@@ -1,0 +1,37 @@
+import { Picker } from '@react-native-picker/picker';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Field, type FieldProps, inputStyles } from './field';
+import { colors } from './theme';
+
+interface SelectProps<Value extends string> extends FieldProps {
+  options: readonly { value: Value; label: string }[];
+  value: Value | '' | undefined;
+  onChange: (value: Value) => void;
+  placeholder?: string;
+}
+
+/** The platform's own picker: a wheel on iOS, a menu on Android and the web. */
+export function Select<Value extends string>(props: SelectProps<Value>): ReactElement {
+  const { label, hint, error, options, value, onChange, placeholder = 'Choose…' } = props;
+  return (
+    <Field label={label} hint={hint} error={error}>
+      <Picker<Value | ''>
+        aria-label={label}
+        selectedValue={value ?? ''}
+        onValueChange={(chosen) => chosen !== '' && onChange(chosen)}
+        style={[inputStyles.box, error ? inputStyles.invalid : null]}
+        itemStyle={styles.wheel}
+      >
+        {!value && <Picker.Item value="" label={placeholder} />}
+        {options.map((option) => (
+          <Picker.Item key={option.value} value={option.value} label={option.label} />
+        ))}
+      </Picker>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  wheel: { height: 120, fontSize: 16, color: colors.ink },
+});

@@ -1,0 +1,64 @@
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { Modal, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from './icon-button';
+import { Page, type PageContent, TitleBar } from './page';
+import { colors, COLUMN_WIDTH, radius, space } from './theme';
+import { ToastHost } from './toast';
+
+// iOS draws a page sheet by itself. Elsewhere we draw its outline over a scrim.
+const NATIVE_SHEET = Platform.OS === 'ios';
+
+interface SheetProps extends PageContent {
+  visible: boolean;
+  title: string;
+  onClose: () => void;
+  actions?: ReactNode;
+}
+
+export function Sheet({ visible, title, onClose, actions, ...content }: SheetProps): ReactElement {
+  const { top, bottom } = useSafeAreaInsets();
+  const display = useWindowDimensions();
+  const [height, setHeight] = useState(display.height);
+  return (
+    <Modal
+      aria-label={title}
+      visible={visible}
+      onRequestClose={onClose}
+      animationType={Platform.OS === 'web' ? 'fade' : 'slide'}
+      presentationStyle={NATIVE_SHEET ? 'pageSheet' : 'overFullScreen'}
+      transparent={!NATIVE_SHEET}
+    >
+      <View style={[styles.backdrop, !NATIVE_SHEET && [styles.scrim, { paddingTop: top + space.xxl }]]}>
+        <View style={styles.sheet} onLayout={(event) => setHeight(event.nativeEvent.layout.height)}>
+          <Page
+            {...content}
+            insets={{ top: space.sm, bottom }}
+            keyboardOffset={display.height - height}
+            header={
+              <TitleBar
+                title={title}
+                actions={actions}
+                leading={<IconButton icon="close" label="Close" onPress={onClose} />}
+              />
+            }
+          />
+          <ToastHost />
+        </View>
+      </View>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: { flex: 1, alignItems: 'center' },
+  scrim: { backgroundColor: colors.scrim },
+  sheet: {
+    flex: 1,
+    width: '100%',
+    maxWidth: COLUMN_WIDTH,
+    overflow: 'hidden',
+    borderTopLeftRadius: radius.chip,
+    borderTopRightRadius: radius.chip,
+  },
+});

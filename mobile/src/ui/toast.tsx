@@ -1,0 +1,65 @@
+import { type ReactElement, useEffect, useId } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createStore, useStore } from '@/platform/store';
+import { Text } from './text';
+import { colors, radius, space } from './theme';
+
+const SHOWN_MS = 4_000;
+/** Clears a tab bar or a sticky footer. */
+const LIFT = 96;
+
+const current = createStore<{ message: string } | null>(null);
+const hosts = createStore<string[]>([]);
+
+/** A short word that goes away by itself. */
+export function toast(message: string): void {
+  current.set({ message });
+  AccessibilityInfo.announceForAccessibility(message);
+}
+
+/** A sheet covers the app's host, so it brings its own, and only the newest draws. */
+export function ToastHost(): ReactElement | null {
+  const id = useId();
+  const shown = useStore(current);
+  const onTop = useStore(hosts).at(-1) === id;
+  const { bottom } = useSafeAreaInsets();
+
+  useEffect(() => {
+    hosts.set([...hosts.get(), id]);
+    return () => hosts.set(hosts.get().filter((host) => host !== id));
+  }, [id]);
+
+  useEffect(() => {
+    if (!shown) return undefined;
+    const timer = setTimeout(() => current.set(null), SHOWN_MS);
+    return () => clearTimeout(timer);
+  }, [shown]);
+
+  if (!shown || !onTop) return null;
+  return (
+    <View role="status" style={[styles.host, { bottom: bottom + LIFT }]}>
+      <View style={styles.toast}>
+        <Text variant="strong" color="onInk" center>
+          {shown.message}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  host: {
+    position: 'absolute',
+    left: space.gutter,
+    right: space.gutter,
+    alignItems: 'center',
+    pointerEvents: 'none',
+  },
+  toast: {
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    borderRadius: radius.card,
+    backgroundColor: colors.ownBubble,
+  },
+});
