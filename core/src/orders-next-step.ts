@@ -1,0 +1,71 @@
+import type { MeetupState } from './meetups';
+import { statusAfter, type OrderFacts, type OrderRole } from './orders-table';
+
+const NEEDS_ME = {
+  propose_meetup: true,
+  answer_meetup: true,
+  await_meetup_answer: false,
+  meet: false,
+  reschedule: true,
+  /** The other side has confirmed the hand-off. */
+  confirm: true,
+  await_confirmation: false,
+  await_payout: false,
+  /** The payout is unclaimed or has failed, which another PayPal address may mend. */
+  check_paypal: true,
+  await_review: false,
+  await_refund: false,
+  /** A book is on loan and not yet due. */
+  on_loan: false,
+  return_book: true,
+  /** The lender's book is overdue. */
+  chase_return: true,
+  none: false,
+} as const;
+
+export type NextStep = keyof typeof NEEDS_ME;
+export const NEXT_STEPS = Object.keys(NEEDS_ME) as [NextStep, ...NextStep[]];
+
+export interface OrderOutlook {
+  meetup: { state: MeetupState; proposedByMe: boolean } | null;
+  payoutUnclaimed: boolean;
+  refundOwed: boolean;
+  dueSoon: boolean;
+}
+
+function meetupStep({ state, proposedByMe }: NonNullable<OrderOutlook['meetup']>): NextStep {
+  if (state === 'missed') return 'reschedule';
+  if (state === 'agreed') return 'meet';
+  return proposedByMe ? 'await_meetup_answer' : 'answer_meetup';
+}
+
+function handOffStep(order: OrderFacts, role: OrderRole, { meetup }: OrderOutlook): NextStep {
+  const mayConfirm = statusAfter(order, role === 'buyer' ? 'confirm_pickup' : 'confirm_dropoff', role);
+  if (mayConfirm && (order.sellerConfirmed || order.buyerConfirmed)) return 'confirm';
+  if (order.status === 'disputed') return 'await_review';
+  if (!mayConfirm) return 'await_confirmation';
+  return meetup ? meetupStep(meetup) : 'propose_meetup';
+}
+
+function loanStep(order: OrderFacts, role: OrderRole, { meetup, dueSoon }: OrderOutlook): NextStep {
+  if (meetup) return meetupStep(meetup);
+  if (role === 'seller') return order.overdue ? 'chase_return' : 'on_loan';
+  return dueSoon ? 'return_book' : 'on_loan';
+}
+
+/** What one side of an order should do, or wait for, next. */
+export function nextStep(order: OrderFacts, role: OrderRole, outlook: OrderOutlook): NextStep {
+  if (order.status === 'cancelled') return role === 'buyer' && outlook.refundOwed ? 'await_refund' : 'none';
+  if (!order.handedOff) return handOffStep(order, role, outlook);
+  if (order.status === 'disputed') {
+    return order.dispute === 'not_returned' && role === 'buyer' ? 'return_book' : 'await_review';
+  }
+  if (role === 'seller' && !order.paidOut) {
+    return order.payoutFailed || outlook.payoutUnclaimed ? 'check_paypal' : 'await_payout';
+  }
+  return order.onLoan ? loanStep(order, role, outlook) : 'none';
+}
+
+export function needsMe(step: NextStep): boolean {
+  return NEEDS_ME[step];
+}

@@ -1,0 +1,139 @@
+import * as z from 'zod';
+import { cursorQuery, id } from './common';
+import { meetupSchema } from './meetups';
+import { NEXT_STEPS } from './orders-next-step';
+import {
+  DISPUTE_REASONS,
+  ORDER_ACTIONS,
+  ORDER_STATUSES,
+  RESOLUTIONS,
+  STUDENT_DISPUTE_REASONS,
+} from './orders-table';
+
+const instant = z.iso.datetime();
+const detail = z.string().nullable();
+export const tradeTypeSchema = z.enum(['sale', 'rent']);
+export const orderPhotoSchema = z.object({ id, url: z.string(), thumbUrl: z.string() });
+
+/** The listing as it stood when the buyer agreed to it, apart from its title and photos. */
+export const itemDetailsSchema = z.object({
+  category: z.enum(['clothing', 'furniture', 'books']),
+  condition: z.enum(['new', 'like_new', 'good', 'fair']),
+  description: z.string(),
+  coverThumbhash: z.string(),
+  isbn: detail,
+  author: detail,
+  edition: detail,
+  courseCode: detail,
+  brand: detail,
+  size: detail,
+  dimensions: detail,
+});
+export type ItemDetails = z.infer<typeof itemDetailsSchema>;
+
+/** `review` means that PayPal refused it and the admin has been told. */
+export const refundSchema = z.object({
+  status: z.enum(['pending', 'refunded', 'review']),
+  cents: z.int(),
+});
+export type RefundView = z.infer<typeof refundSchema>;
+
+const payoutSchema = z.object({
+  /** `held` until hand-off or while disputed; `review` when the admin has been told. */
+  status: z.enum(['held', 'sending', 'unclaimed', 'retrying', 'review', 'paid']),
+  receiver: z.string().nullable(),
+  nextAttemptAt: instant.nullable(),
+});
+export type PayoutView = z.infer<typeof payoutSchema>;
+
+const disputeSchema = z.object({
+  reason: z.enum(DISPUTE_REASONS),
+  openedAt: instant,
+  openedByMe: z.boolean(),
+  closedAt: instant.nullable(),
+  /** Null while open, and when the students settled it themselves. */
+  resolution: z.enum(RESOLUTIONS).nullable(),
+});
+
+const timelineEntrySchema = z.object({
+  id,
+  kind: z.string(),
+  /** A line written for this reader, such as "You confirmed drop-off". */
+  text: z.string(),
+  at: instant,
+});
+export type TimelineEntry = z.infer<typeof timelineEntrySchema>;
+
+/** An order as one of its two sides sees it. */
+export const orderSchema = z.object({
+  id,
+  listingId: id,
+  buyerId: id,
+  sellerId: id,
+  type: tradeTypeSchema,
+  status: z.enum(ORDER_STATUSES),
+  itemCents: z.int(),
+  creditAppliedCents: z.int(),
+  chargedCents: z.int(),
+  platformFeeCents: z.int(),
+  paypalFeeCents: z.int(),
+  payoutCents: z.int(),
+  paymentRef: z.string(),
+  payoutRef: z.string().nullable(),
+  chatId: z.string(),
+  sellerDroppedAt: instant.nullable(),
+  buyerPickedAt: instant.nullable(),
+  handedOffAt: instant.nullable(),
+  completedAt: instant.nullable(),
+  cancelledAt: instant.nullable(),
+  rentalDueDate: z.iso.date().nullable(),
+  returnedAt: instant.nullable(),
+  createdAt: instant,
+
+  role: z.enum(['buyer', 'seller']),
+  otherUsername: z.string(),
+  listing: itemDetailsSchema.extend({ title: z.string(), photos: z.array(orderPhotoSchema) }),
+  overdue: z.boolean(),
+  /** The buttons to draw, and the report reasons that would open a dispute, from the order table. */
+  actions: z.array(z.enum(ORDER_ACTIONS)),
+  disputeReasons: z.array(z.enum(STUDENT_DISPUTE_REASONS)),
+  nextStep: z.enum(NEXT_STEPS),
+  needsMe: z.boolean(),
+  /** Only for the buyer, and only while the seller could use it. */
+  handoffCode: z.string().nullable(),
+  codeAttemptsLeft: z.int(),
+  meetup: meetupSchema.nullable(),
+  /** The card's share of a cancelled order. Credit comes back at once and has no refund. */
+  refund: refundSchema.nullable(),
+  /** Only for the seller; null when nothing will be paid. */
+  payout: payoutSchema.nullable(),
+  /** The latest dispute, open or closed. */
+  dispute: disputeSchema.nullable(),
+  timeline: z.array(timelineEntrySchema),
+});
+export type Order = z.infer<typeof orderSchema>;
+
+export const ordersQuerySchema = cursorQuery.extend({ role: z.enum(['buying', 'selling']).optional() });
+export type OrdersQuery = z.infer<typeof ordersQuerySchema>;
+
+export const confirmOrderSchema = z.object({
+  code: z
+    .string()
+    .transform((typed) => typed.normalize('NFKC').replace(/[\s-]/g, ''))
+    .pipe(z.string().regex(/^\d{6}$/, 'The hand-off code has 6 digits.'))
+    .optional(),
+});
+export type ConfirmOrder = z.infer<typeof confirmOrderSchema>;
+
+export const returnOrderSchema = z.object({ relist: z.boolean() });
+export type ReturnOrder = z.infer<typeof returnOrderSchema>;
+
+/** How many orders wait for this student. */
+export const ordersBadgeSchema = z.object({ count: z.int(), buying: z.int(), selling: z.int() });
+export type OrdersBadge = z.infer<typeof ordersBadgeSchema>;
+
+export const earningsSchema = z.object({ paidOutCents: z.int(), pendingCents: z.int(), paidOrders: z.int() });
+export type Earnings = z.infer<typeof earningsSchema>;
+
+export const feesSchema = z.object({ platformFeePercent: z.int(), paypalFeeCents: z.int() });
+export type Fees = z.infer<typeof feesSchema>;
