@@ -1,0 +1,40 @@
+import * as z from 'zod';
+import { id, pageOf } from './common';
+
+const chatMessageSchema = z.object({
+  id,
+  position: z.int().describe('Counts the messages of one chat from 1'),
+  senderUsername: z.string(),
+  text: z.string(),
+  sentAt: z.iso.datetime(),
+  clientId: z.string().nullable(),
+});
+export type ChatMessage = z.infer<typeof chatMessageSchema>;
+
+export const messagePageSchema = pageOf(chatMessageSchema);
+
+export const unreadMessagesSchema = z.object({ total: z.int(), byOrder: z.record(id, z.int()) });
+export type UnreadMessages = z.infer<typeof unreadMessagesSchema>;
+
+/** PostgreSQL cannot store a NUL, and half a surrogate pair would come back changed. */
+const storableText = z.string().refine((text) => !/[\0\ud800-\udfff]/u.test(text));
+
+export const clientFrameSchema = z.discriminatedUnion('type', [
+  z.object({
+    type: z.literal('message'),
+    text: storableText,
+    clientId: storableText.min(1).max(100).optional(),
+  }),
+  z.object({ type: z.literal('read'), position: z.int32() }),
+  z.object({ type: z.literal('ping') }),
+]);
+export type ClientFrame = z.infer<typeof clientFrameSchema>;
+
+export type ChatErrorCode = 'blocked' | 'read_only' | 'too_long' | 'rate_limited' | 'invalid';
+
+export type ServerFrame =
+  | { type: 'history'; messages: ChatMessage[]; nextCursor: string | null; readOnly: boolean }
+  | ({ type: 'message' } & ChatMessage)
+  | { type: 'error'; code: ChatErrorCode; message: string; clientId?: string }
+  | { type: 'read' }
+  | { type: 'pong' };

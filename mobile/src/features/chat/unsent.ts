@@ -1,0 +1,79 @@
+import type { ChatErrorCode } from '@campus-market/core/chat';
+import { messageProblem } from '@campus-market/core/chat-rules';
+import { randomUUID } from 'expo-crypto';
+import { accountStorage } from '@/platform/account-storage';
+import { createStore, type Store } from '@/platform/store';
+
+export interface OutgoingMessage {
+  clientId: string;
+  text: string;
+}
+
+interface UnsentState {
+  draft: string;
+  /** Sent, or waiting to be, and not yet acknowledged by the server. */
+  outbox: OutgoingMessage[];
+  problem: ChatErrorCode | null;
+}
+
+/** All that the student has typed in one chat and the server does not hold yet. It outlives the app. */
+export interface Unsent {
+  state: Store<UnsentState>;
+  restored: Promise<void>;
+  edit: (draft: string) => void;
+  /** Moves the draft to the outbox. A draft that may not be sent stays where it is, with the reason. */
+  submit: () => OutgoingMessage | null;
+  acknowledge: (clientIds: (string | null)[]) => void;
+  takeBack: (clientId: string | undefined, problem: ChatErrorCode) => void;
+}
+
+export function createUnsent(orderId: string): Unsent {
+  const key = `chat-unsent:${orderId}`;
+  const state = createStore<UnsentState>({ draft: '', outbox: [], problem: null });
+
+  async function restore(): Promise<void> {
+    const stored = await accountStorage.getItem(key);
+    if (!stored) return;
+    const saved = JSON.parse(stored) as Omit<UnsentState, 'problem'>;
+    const { draft, outbox, problem } = state.get();
+    state.set({ draft: saved.draft + draft, outbox: [...saved.outbox, ...outbox], problem });
+  }
+  const restored = restore();
+
+  function save(): Promise<void> {
+    const { draft, outbox } = state.get();
+    return draft === '' && outbox.length === 0
+      ? accountStorage.removeItem(key)
+      : accountStorage.setItem(key, JSON.stringify({ draft, outbox }));
+  }
+
+  function update(change: Partial<UnsentState>): void {
+    state.set({ ...state.get(), ...change });
+    void restored.then(save);
+  }
+
+  return {
+    state,
+    restored,
+    edit: (draft) => update({ draft, problem: null }),
+    submit(): OutgoingMessage | null {
+      const { draft, outbox } = state.get();
+      const message = { clientId: randomUUID(), text: draft.trim() };
+      const problem = messageProblem(message.text);
+      update(problem ? { problem } : { draft: '', outbox: [...outbox, message], problem });
+      return problem ? null : message;
+    },
+    acknowledge(clientIds): void {
+      update({ outbox: state.get().outbox.filter(({ clientId }) => !clientIds.includes(clientId)) });
+    },
+    takeBack(clientId, problem): void {
+      const { draft, outbox } = state.get();
+      const refused = outbox.find((message) => message.clientId === clientId);
+      update({
+        draft: [refused?.text, draft].filter(Boolean).join('\n'),
+        outbox: outbox.filter((message) => message !== refused),
+        problem,
+      });
+    },
+  };
+}

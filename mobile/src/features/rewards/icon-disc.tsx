@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon, type IconName } from '@/ui/icon';
+import { radius, type Tone, tones } from '@/ui/theme';
+
+export function IconDisc({ icon, tone }: { icon: IconName; tone: Tone }): ReactElement {
+  const { text, tint, border } = tones[tone];
+  return (
+    <View style={[styles.disc, { backgroundColor: tint, borderColor: border }]}>
+      <Icon name={icon} color={text} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  disc: {
+    width: 40,
+    height: 40,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.round,
+    borderWidth: 1,
+  },
+});

@@ -1,0 +1,75 @@
+import { formatCents } from '@campus-market/core/money';
+import { CENTS_PER_REWARD, POINTS_PER_TRADE, rewardsIn } from '@campus-market/core/points';
+import { router } from 'expo-router';
+import { type ReactElement, useEffect, useState } from 'react';
+import { AccessibilityInfo, Animated, Platform, StyleSheet, View } from 'react-native';
+import { accountStorage } from '@/platform/account-storage';
+import { haptics } from '@/platform/haptics';
+import { useMe } from '@/platform/me';
+import { Icon } from '@/ui/icon';
+import { Text } from '@/ui/text';
+import { colors, radius, space } from '@/ui/theme';
+import { Touchable } from '@/ui/touchable';
+import { refreshRewards } from './queries';
+import { nextRewardLine, signedPoints } from './wording';
+
+const COIN_SIZE = 48;
+
+async function celebrateOnce(orderId: string, scale: Animated.Value): Promise<void> {
+  const key = `points-celebrated:${orderId}`;
+  if (await accountStorage.getItem(key)) return;
+  await accountStorage.setItem(key, 'yes');
+  void refreshRewards();
+  haptics.success();
+  if (await AccessibilityInfo.isReduceMotionEnabled()) return;
+  scale.setValue(0.2);
+  Animated.spring(scale, { toValue: 1, friction: 4, useNativeDriver: Platform.OS !== 'web' }).start();
+}
+
+/** The points of a completed order. The coin springs in the first time that the order is seen. */
+export function PointsEarned({ orderId }: { orderId: string }): ReactElement {
+  const { pointsBalance } = useMe();
+  const [scale] = useState(() => new Animated.Value(1));
+  const rewards = rewardsIn(pointsBalance);
+
+  useEffect(() => void celebrateOnce(orderId, scale), [orderId, scale]);
+
+  return (
+    <Touchable onPress={() => router.dismissTo('/rewards')} style={styles.card}>
+      <Animated.View aria-hidden style={[styles.coin, { transform: [{ scale }] }]}>
+        <Text variant="heading">{signedPoints(POINTS_PER_TRADE)}</Text>
+      </Animated.View>
+      <View style={styles.words}>
+        <Text variant="heading" color="onInk">
+          You earned {POINTS_PER_TRADE} points
+        </Text>
+        <Text variant="caption" color="mutedOnInk">
+          {rewards > 0
+            ? `${formatCents(rewards * CENTS_PER_REWARD)} is ready to redeem`
+            : nextRewardLine(pointsBalance)}
+        </Text>
+      </View>
+      <Icon name="chevron-forward" color="mutedOnInk" />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    padding: space.lg,
+    borderRadius: radius.hero,
+    backgroundColor: colors.ink,
+  },
+  coin: {
+    minWidth: COIN_SIZE,
+    minHeight: COIN_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.round,
+    backgroundColor: colors.accentOnInk,
+  },
+  words: { flex: 1, gap: 2 },
+});

@@ -1,0 +1,143 @@
+import { formatCents } from '@campus-market/core/money';
+import { creditFor, formatPoints, POINTS_PER_REWARD, rewardsIn } from '@campus-market/core/points';
+import { randomUUID } from 'expo-crypto';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { haptics } from '@/platform/haptics';
+import { useMe } from '@/platform/me';
+import { Button } from '@/ui/button';
+import { Card } from '@/ui/card';
+import { ErrorBanner } from '@/ui/error-banner';
+import { Icon } from '@/ui/icon';
+import { IconButton } from '@/ui/icon-button';
+import { Sheet } from '@/ui/sheet';
+import { Text } from '@/ui/text';
+import { colors, radius, space } from '@/ui/theme';
+import { toast } from '@/ui/toast';
+import { useRedeem } from './queries';
+
+function Change({ name, before, after }: Record<'name' | 'before' | 'after', string>): ReactElement {
+  return (
+    <View accessible role="group" aria-label={`${name}: ${before} now, ${after} after`} style={styles.change}>
+      <Text style={styles.grow}>{name}</Text>
+      <Text color="secondary">{before}</Text>
+      <Icon name="arrow-forward" size={16} color="secondary" />
+      <Text variant="heading" style={styles.after}>
+        {after}
+      </Text>
+    </View>
+  );
+}
+
+export function RedeemSheet({ visible, onClose }: { visible: boolean; onClose: () => void }): ReactElement {
+  const { pointsBalance, creditCents } = useMe();
+  const redeem = useRedeem();
+  const [chosen, setChosen] = useState(Infinity);
+  // Kept until the sheet closes, so that trying again after a lost reply cannot redeem twice.
+  const [attempt, setAttempt] = useState(randomUUID);
+
+  const most = rewardsIn(pointsBalance);
+  const rewards = Math.max(1, Math.min(chosen, most));
+  const points = rewards * POINTS_PER_REWARD;
+  const credit = formatCents(creditFor(points));
+
+  function close(): void {
+    setChosen(Infinity);
+    setAttempt(randomUUID());
+    redeem.reset();
+    onClose();
+  }
+
+  function step(by: number): void {
+    haptics.tap();
+    setChosen(rewards + by);
+  }
+
+  function submit(amount: number): void {
+    redeem.mutate(
+      { points: amount, idempotencyKey: `${attempt}:${amount}` },
+      {
+        onSuccess: () => {
+          haptics.success();
+          close();
+          toast(`${formatCents(creditFor(amount))} credit added`);
+        },
+      },
+    );
+  }
+
+  return (
+    <Sheet
+      visible={visible}
+      title="Redeem points"
+      onClose={close}
+      footer={
+        <Button
+          label={`Redeem for ${credit}`}
+          onPress={() => submit(points)}
+          loading={redeem.isPending}
+          disabled={most === 0}
+          needsNetwork
+        />
+      }
+    >
+      <View style={styles.picker}>
+        {most > 1 && (
+          <IconButton icon="remove" label="Fewer points" disabled={rewards === 1} onPress={() => step(-1)} />
+        )}
+        <View aria-live="polite" style={styles.amount}>
+          <Text variant="label" color="mutedOnInk" center>
+            {formatPoints(points)} points become
+          </Text>
+          <Text variant="figure" color="accentOnInk" center>
+            {credit}
+          </Text>
+          <Text variant="caption" color="mutedOnInk" center>
+            to spend on campus
+          </Text>
+        </View>
+        {most > 1 && (
+          <IconButton icon="add" label="More points" disabled={rewards === most} onPress={() => step(1)} />
+        )}
+      </View>
+      {most > 0 && (
+        <Card style={styles.changes}>
+          <Change
+            name="Points"
+            before={formatPoints(pointsBalance)}
+            after={formatPoints(pointsBalance - points)}
+          />
+          <View style={styles.rule} />
+          <Change
+            name="Credit"
+            before={formatCents(creditCents)}
+            after={formatCents(creditCents + creditFor(points))}
+          />
+        </Card>
+      )}
+      <ErrorBanner error={redeem.error} onRetry={() => submit(redeem.variables?.points ?? points)} />
+      <Text variant="subtitle" center>
+        Credit comes off your next purchase and never expires. It can’t be turned back into points or paid
+        out.
+      </Text>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  picker: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.gutter,
+    paddingVertical: space.xxl,
+    borderRadius: radius.hero,
+    backgroundColor: colors.ink,
+  },
+  amount: { flex: 1, gap: space.xs },
+  changes: { gap: 14 },
+  change: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
+  grow: { flexGrow: 1 },
+  after: { minWidth: 56, textAlign: 'right' },
+  rule: { height: 1, backgroundColor: colors.border },
+});

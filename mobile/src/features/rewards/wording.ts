@@ -1,0 +1,20 @@
+import { formatCents } from '@campus-market/core/money';
+import { CENTS_PER_REWARD, formatPoints, progressOf } from '@campus-market/core/points';
+
+export function counted(count: number, noun: string): string {
+  return `${formatPoints(count)} ${noun}${count === 1 ? '' : 's'}`;
+}
+
+export function signedPoints(points: number): string {
+  return `${points > 0 ? '+' : ''}${formatPoints(points)}`;
+}
+
+export function signedCents(cents: number): string {
+  return `${cents > 0 ? '+' : '−'}${formatCents(Math.abs(cents))}`;
+}
+
+export function nextRewardLine(pointsBalance: number): string {
+  const { tradesToNext, rewardsReady } = progressOf(pointsBalance);
+  const reward = `${rewardsReady > 0 ? 'another' : 'your next'} ${formatCents(CENTS_PER_REWARD)}`;
+  return `${counted(tradesToNext, 'trade')} to ${reward}`;
+}
