@@ -1,0 +1,148 @@
+import * as z from 'zod';
+import { id, pageOf, typedText } from './common';
+import { findContactDetails } from './contact-filter';
+import { formatCourseCode } from './courses';
+import { compactIsbn, toIsbn13 } from './isbn';
+import {
+  CATEGORIES,
+  CATEGORY_FIELDS,
+  type CategoryField,
+  CONDITIONS,
+  DESCRIPTION_LENGTH,
+  FIELD_LABELS,
+  LISTING_STATUSES,
+  MAX_PHOTOS,
+  modesOf,
+  TITLE_LENGTH,
+  TRADE_MODES,
+} from './listing-labels';
+import { MAX_PRICE_CENTS, MIN_PRICE_CENTS } from './money';
+
+const PRICE_RANGE = 'The price must be between $1 and $2,000.';
+const CONTACT_NAMES = { phone: 'phone number', email: 'email address' } as const;
+
+/** Listings are public on campus, so they hold no more contact details than the chat does. */
+function refuseContactDetails(text: string, context: z.RefinementCtx): void {
+  const kind = findContactDetails(text);
+  if (kind) {
+    context.addIssue({
+      code: 'custom',
+      message: `Take out the ${CONTACT_NAMES[kind]}. A chat opens once someone buys.`,
+    });
+  }
+}
+
+function publicText(label: string, min: number, max: number): z.ZodType<string, string> {
+  return typedText(label, min, max).superRefine(refuseContactDetails);
+}
+
+const listingFields = z.object({
+  category: z.enum(CATEGORIES, 'Choose clothing, furniture or books.'),
+  mode: z.enum(TRADE_MODES, 'Choose sale or rent.'),
+  title: publicText('Title', TITLE_LENGTH.min, TITLE_LENGTH.max),
+  description: publicText('Description', DESCRIPTION_LENGTH.min, DESCRIPTION_LENGTH.max),
+  condition: z.enum(CONDITIONS, 'Choose a condition: new, like new, good or fair.'),
+  priceCents: z
+    .int('Enter a price in whole cents.')
+    .min(MIN_PRICE_CENTS, PRICE_RANGE)
+    .max(MAX_PRICE_CENTS, PRICE_RANGE),
+  photos: z
+    .array(id, 'Add at least one photo.')
+    .min(1, 'Add at least one photo.')
+    .max(MAX_PHOTOS, `A listing has at most ${MAX_PHOTOS} photos.`),
+  isbn: typedText(FIELD_LABELS.isbn, 0, 40).nullish(),
+  author: publicText(FIELD_LABELS.author, 0, 120).nullish(),
+  edition: publicText(FIELD_LABELS.edition, 0, 40).nullish(),
+  courseCode: publicText(FIELD_LABELS.courseCode, 0, 20).nullish(),
+  brand: publicText(FIELD_LABELS.brand, 0, 60).nullish(),
+  size: publicText(FIELD_LABELS.size, 0, 20).nullish(),
+  dimensions: publicText(FIELD_LABELS.dimensions, 0, 60).nullish(),
+});
+
+export const listingInputSchema = listingFields
+  .extend({
+    mode: listingFields.shape.mode.default('sale'),
+    /** Made once per form by the app, so that a retried request publishes nothing twice. */
+    draftId: id.optional(),
+  })
+  .refine(({ category, mode }) => modesOf(category).includes(mode), {
+    path: ['mode'],
+    message: 'Only books can be rented.',
+  })
+  .refine(({ category, isbn }) => category !== 'books' || !isbn || toIsbn13(isbn) !== null, {
+    path: ['isbn'],
+    message: 'That is not a valid ISBN. Check the 10 or 13 digits above the barcode.',
+  })
+  .transform((input) => {
+    const field = (name: CategoryField, tidy = (text: string): string => text): string | null => {
+      const text = input[name];
+      return text && CATEGORY_FIELDS[input.category].includes(name) ? tidy(text) : null;
+    };
+    return {
+      ...input,
+      title: input.title.replace(/\s+/g, ' '),
+      photos: [...new Set(input.photos.map((photo) => photo.toLowerCase()))],
+      isbn: field('isbn', compactIsbn),
+      author: field('author'),
+      edition: field('edition'),
+      courseCode: field('courseCode', formatCourseCode),
+      brand: field('brand'),
+      size: field('size'),
+      dimensions: field('dimensions'),
+    };
+  });
+
+/** The server lays these over the stored listing and checks the result as a whole. */
+export const listingChangesSchema = listingFields.partial();
+
+export const photoSchema = z.object({ id, url: z.string(), thumbUrl: z.string() });
+
+export const listingCardSchema = z.object({
+  id,
+  title: z.string(),
+  priceCents: z.int(),
+  category: z.enum(CATEGORIES),
+  mode: z.enum(TRADE_MODES),
+  condition: z.enum(CONDITIONS),
+  status: z.enum(LISTING_STATUSES),
+  createdAt: z.iso.datetime(),
+  mine: z.boolean(),
+  detail: z.string().nullable().describe('The course and edition, size or dimensions, ready to show'),
+  thumbhash: z.string().describe('A ThumbHash of the first photo, in base64'),
+  photos: z.array(photoSchema).describe('A card holds only the first'),
+});
+
+export const listingSchema = listingCardSchema.extend({
+  sellerId: id,
+  campusId: id,
+  description: z.string(),
+  isbn: z.string().nullable(),
+  author: z.string().nullable(),
+  edition: z.string().nullable(),
+  courseCode: z.string().nullable(),
+  brand: z.string().nullable(),
+  size: z.string().nullable(),
+  dimensions: z.string().nullable(),
+  updatedAt: z.iso.datetime(),
+  sellerUsername: z.string(),
+  sellerTrades: z.int().describe('Completed trades, bought and sold'),
+  favourite: z.boolean(),
+});
+
+export const cardPageSchema = pageOf(listingCardSchema);
+
+export const similarListingsSchema = z.object({
+  copies: z.array(listingCardSchema),
+  similar: z.array(listingCardSchema),
+});
+
+export const favouriteIdsSchema = z.object({ ids: z.array(id) });
+
+export type ListingInput = z.input<typeof listingInputSchema>;
+export type ValidListing = z.output<typeof listingInputSchema>;
+export type ListingChanges = z.infer<typeof listingChangesSchema>;
+export type Photo = z.infer<typeof photoSchema>;
+export type ListingCard = z.infer<typeof listingCardSchema>;
+export type Listing = z.infer<typeof listingSchema>;
+export type SimilarListings = z.infer<typeof similarListingsSchema>;
+export type FavouriteIds = z.infer<typeof favouriteIdsSchema>;
