@@ -1,0 +1,42 @@
+import express, { Router } from 'express';
+import * as z from 'zod';
+import { faultsSchema } from './faults';
+import { openChargeback, settleCaptures } from './paypal/captures';
+import { ledgerOf } from './paypal/ledger';
+import { claimPayouts, settlePayouts } from './paypal/payouts';
+import { settleRefunds } from './paypal/refunds';
+import type { StandIn } from './paypal/stand-in';
+import type { WebhookEvent } from './paypal/webhooks';
+
+/** Settles whatever is pending and no longer held by a fault. */
+export function settlePending(standIn: StandIn): WebhookEvent[] {
+  return [...settleCaptures(standIn), ...settleRefunds(standIn), ...settlePayouts(standIn)];
+}
+
+/** What PayPal does not offer: its ledger, and ways to make things go wrong. Each waits for the webhooks it causes. */
+export function controlRoutes(standIn: StandIn): Router {
+  const { books, conditions, webhooks } = standIn;
+  const json = express.json();
+
+  return Router()
+    .get('/ledger.json', (_request, response) => {
+      response.json(ledgerOf(books));
+    })
+    .put('/faults', express.json({ type: () => true }), async (request, response) => {
+      conditions.faults = faultsSchema.parse(request.body);
+      await webhooks.deliver(settlePending(standIn));
+      response.json(conditions.faults);
+    })
+    .post('/chargebacks', json, async (request, response) => {
+      const { captureId } = z.object({ captureId: z.string() }).parse(request.body);
+      const event = openChargeback(standIn, captureId);
+      await webhooks.deliver([event]);
+      response.status(201).json(event.resource);
+    })
+    .post('/claims', json, async (request, response) => {
+      const { receiver } = z.object({ receiver: z.string() }).parse(request.body);
+      const events = claimPayouts(standIn, receiver);
+      await webhooks.deliver(events);
+      response.json({ claimed: events.length });
+    });
+}

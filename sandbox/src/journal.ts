@@ -1,0 +1,65 @@
+import { appendFileSync, closeSync, mkdirSync, openSync, readFileSync, truncateSync } from 'node:fs';
+import { join } from 'node:path';
+
+export interface Table<Row> {
+  get(key: string): Row | undefined;
+  set(key: string, row: Row): void;
+  /** Oldest first. */
+  all(): Row[];
+}
+
+export interface Journal {
+  table<Row>(name: string): Table<Row>;
+  close(): void;
+}
+
+type Entry = [table: string, key: string, row: unknown];
+
+const NEWLINE = 0x0a;
+
+function readEntries(path: string): Entry[] {
+  const bytes = readFileSync(path);
+  // A process killed in mid-write leaves half a line, which nobody was told about.
+  const whole = bytes.lastIndexOf(NEWLINE) + 1;
+  truncateSync(path, whole);
+  const lines = bytes.toString('utf8', 0, whole).split('\n').slice(0, -1);
+  return lines.map((line) => JSON.parse(line) as Entry);
+}
+
+/** Tables held in memory. Given a folder, each change appends one line to a file that the next start replays. */
+export function openJournal(folder?: string): Journal {
+  const tables = new Map<string, Map<string, unknown>>();
+  let file: number | null = null;
+
+  function rowsOf(name: string): Map<string, unknown> {
+    const rows = tables.get(name) ?? new Map<string, unknown>();
+    tables.set(name, rows);
+    return rows;
+  }
+
+  if (folder) {
+    const path = join(folder, 'sandbox.jsonl');
+    mkdirSync(folder, { recursive: true });
+    file = openSync(path, 'a', 0o600);
+    for (const [name, key, row] of readEntries(path)) rowsOf(name).set(key, row);
+  }
+
+  return {
+    table<Row>(name: string): Table<Row> {
+      const rows = rowsOf(name) as Map<string, Row>;
+      return {
+        get: (key) => rows.get(key),
+        all: () => [...rows.values()],
+        set(key, row) {
+          if (file !== null) appendFileSync(file, `${JSON.stringify([name, key, row])}\n`);
+          rows.set(key, row);
+        },
+      };
+    },
+
+    close() {
+      if (file !== null) closeSync(file);
+      file = null;
+    },
+  };
+}
