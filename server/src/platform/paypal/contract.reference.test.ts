@@ -1,0 +1,162 @@
+import { randomUUID } from 'node:crypto';
+import { readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import Ajv from 'ajv';
+import addFormats from 'ajv-formats';
+import { beforeAll, expect, it, vi } from 'vitest';
+import { startListener } from '../../testing/listener';
+import { startPayPalAccount, valueOf } from '../../testing/paypal-account';
+
+const folder = join(process.env.REFERENCE_DIR, 'paypal-openapi');
+const ajv = addFormats(new Ajv({ strict: false, unicodeRegExp: false, allErrors: true, logger: false }));
+const operations = [];
+const exchanges = [];
+
+/** PayPal's files list each error sentence word for word. Callers must not match on prose, so it is left free. */
+const freeProse = (key, value) =>
+  (key === 'message' || key === 'description') && value?.enum ? { type: 'string' } : value;
+
+for (const file of readdirSync(folder).filter((name) => name.endsWith('.json'))) {
+  const document = JSON.parse(readFileSync(join(folder, file), 'utf8'), freeProse);
+  // The file allows 13 characters here, and its own GUEST_CHECKOUT has 14.
+  const landingPage = document.components.schemas.paypal_wallet_experience_context?.properties.landing_page;
+  if (landingPage) landingPage.maxLength = 14;
+  ajv.addSchema(document, file);
+  for (const [path, methods] of Object.entries(document.paths)) {
+    const pattern = new RegExp(`^${path.replace(/\{\w+\}/g, '[^/]+')}$`);
+    for (const [method, spec] of Object.entries(methods)) {
+      const pointer = `${file}#/paths/${encodeURIComponent(path.replaceAll('/', '~1'))}/${method}`;
+      operations.push({ name: `${method.toUpperCase()} ${path}`, method, pattern, pointer, spec });
+    }
+  }
+}
+
+function problemsOf(reference, value) {
+  const validate = ajv.getSchema(reference);
+  return validate(value) ? [] : validate.errors.map((error) => `${error.instancePath} ${error.message}`);
+}
+
+const JSON_SCHEMA = 'content/application~1json/schema';
+
+/** Every call that the client can make, under every fault that changes an answer. */
+async function playEverything({ paypal, faults, ...account }) {
+  const unapproved = valueOf(await paypal.createOrder(account.newOrder({ description: '🪑'.repeat(200) })));
+  await paypal.getOrder(unapproved.id);
+  await paypal.captureOrder(unapproved.id, randomUUID());
+  await paypal.captureOrder((await account.approvedOrder({}, 'decline')).id, randomUUID());
+  await paypal.createOrder(account.newOrder({ cents: 0 }));
+  await paypal.getOrder('NOSUCHORDER');
+
+  for (const capture of [undefined, 'pending', 'declined']) {
+    await faults({ capture });
+    const order = await account.approvedOrder({ cents: 1999 });
+    const { id } = valueOf(await paypal.captureOrder(order.id, order.id));
+    await paypal.captureOrder(order.id, order.id);
+    await paypal.captureOrder(order.id, randomUUID());
+    await paypal.refundCapture(id, randomUUID());
+    await paypal.refundCapture(id, randomUUID());
+    await paypal.getCapture(id);
+  }
+  for (const refund of [undefined, 'pending', 'fail', 'refused']) {
+    await faults({ refund });
+    const outcome = await paypal.refundCapture((await account.capture()).id, randomUUID());
+    if (outcome.kind === 'ok') await paypal.getRefund(outcome.value.id);
+  }
+  for (const payout of [undefined, 'pending', 'fail', 'unclaimed']) {
+    await faults({ payout });
+    const request = account.newPayout();
+    await paypal.createPayout(request);
+    const { batchId } = valueOf(await paypal.createPayout(request));
+    await paypal.cancelPayoutItem(valueOf(await paypal.getPayout(batchId)).itemId);
+  }
+  await account.control('POST', '/chargebacks', { captureId: (await account.capture()).id });
+}
+
+let events;
+
+beforeAll(async () => {
+  const listener = await startListener();
+  const account = await startPayPalAccount({ webhookUrl: listener.url });
+  const realFetch = fetch;
+  vi.stubGlobal('fetch', async (url, init) => {
+    const response = await realFetch(url, init);
+    const { pathname } = new URL(url);
+    const operation = operations.find(
+      (each) => each.method === init?.method.toLowerCase() && each.pattern.test(pathname),
+    );
+    if (operation) {
+      const request = init.body && JSON.parse(init.body);
+      exchanges.push({
+        operation,
+        headers: init.headers,
+        request,
+        status: response.status,
+        reply: await response.clone().json(),
+      });
+    }
+    return response;
+  });
+
+  await playEverything(account);
+  await account.sandbox.flushWebhooks();
+  for (const { headers, body } of listener.requests) await account.paypal.verifyWebhook(headers, body);
+  events = listener.requests.map(({ body }) => JSON.parse(body));
+
+  vi.unstubAllGlobals();
+  listener.stop();
+  await account.sandbox.stop();
+});
+
+it('uses ten operations of PayPal’s OpenAPI files', () => {
+  expect(new Set(exchanges.map(({ operation }) => operation.name)).size).toBe(10);
+});
+
+it('sends requests that PayPal’s schemas accept', () => {
+  for (const { operation, request } of exchanges) {
+    const problems = operation.spec.requestBody
+      ? problemsOf(`${operation.pointer}/requestBody/${JSON_SCHEMA}`, request)
+      : request;
+    expect.soft(problems ?? [], operation.name).toEqual([]);
+  }
+});
+
+it('gets replies from the sandbox that PayPal’s schemas accept', () => {
+  for (const { operation, status, reply } of exchanges) {
+    const listed = operation.spec.responses[status]?.content ? status : status === 200 ? 201 : 'default';
+    const problems = problemsOf(`${operation.pointer}/responses/${listed}/${JSON_SCHEMA}`, reply);
+    expect
+      .soft(problems.slice(0, 3), `${operation.name} ${status} ${reply.details?.[0].issue ?? ''}`)
+      .toEqual([]);
+  }
+});
+
+it('gets webhooks whose resources fit PayPal’s schemas', () => {
+  const schemaOf = {
+    'checkout-order': 'checkout_orders_v2.json#/components/schemas/order',
+    capture: 'payments_payment_v2.json#/components/schemas/capture-2',
+    refund: 'payments_payment_v2.json#/components/schemas/refund',
+    payouts_item: 'payments_payouts_batch_v1.json#/components/schemas/payout_item-2',
+  };
+  for (const [type, schema] of Object.entries(schemaOf)) {
+    const resources = events.filter((event) => event.resource_type === type).map((event) => event.resource);
+    expect(resources.length).toBeGreaterThan(0);
+    expect(resources.flatMap((resource) => problemsOf(schema, resource))).toEqual([]);
+  }
+});
+
+it('keeps the rules that the schemas are too lax to check', () => {
+  const sent = (name) => exchanges.filter(({ operation }) => operation.name === name);
+  for (const { request } of sent('POST /v2/checkout/orders')) {
+    expect(request.purchase_units[0].amount).toEqual({
+      currency_code: 'USD',
+      value: expect.stringMatching(/^\d+\.\d\d$/),
+    });
+  }
+  for (const { request } of sent('POST /v1/payments/payouts')) {
+    expect(request.sender_batch_header.sender_batch_id).toMatch(/-1$/);
+    expect(request.items.map(({ amount }) => amount)).toEqual([{ currency: 'USD', value: '45.75' }]);
+  }
+  for (const { headers } of exchanges.filter(({ operation }) => operation.name.startsWith('POST /v2'))) {
+    expect(headers['PayPal-Request-Id']).toMatch(/^.{1,108}$/);
+  }
+});
