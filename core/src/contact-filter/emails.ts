@@ -1,26 +1,35 @@
 const ENDING = '(?:com|edu|org|net|gov)';
 const SHORT_ENDING = '(?:io|co|me|us|uk|ca|in|cn|de|fr|au|kr|jp|mx|br|app|dev|info|biz|xyz)';
-const PROVIDER = '(?:g ?mail|yahoo|hotmail|outlook|icloud|aol|proton ?mail)';
+const PROVIDER = '(?:g ?mail|yahoo|hotmail|icloud|aol|proton ?mail)';
+const SHOP =
+  '(?:www|amazon|ikea|target|walmart|wayfair|ebay|etsy|chegg|costco|pearson|cengage|paypal|bookstore)';
 /** After "at", these words begin a place or a time, never a domain. */
-const NOT_A_DOMAIN = '(?!(?:the|a|an|my|your|this|that|noon|home|work|\\d+(?:am|pm)?)\\b)';
+const NOT_A_DOMAIN = '(?!(?:the|a|an|my|your|this|that|noon|home|work|\\d+(?:am|pm)?)(?: |\\. ))';
 const LABEL = '[a-z0-9][a-z0-9-]{0,40}';
-const DOT = '(?: ?\\. ?| (?:dot|period) )';
+/** A full stop that is followed by a space, and has none before it, ends a sentence. */
+const DOT = '(?:\\.| \\. ?| (?:dot|period) )';
 const DOMAIN = `${NOT_A_DOMAIN}(?:${LABEL}${DOT}){1,4}`;
+/** A name that is no plain word: "sam.lee", "dana99". */
+const HANDLE = '\\b[a-z]{1,30}(?:[._][a-z]{1,30}\\d{0,4}|\\d{1,4})';
 
 const ADDRESSES = [
-  `[a-z0-9_]@${NOT_A_DOMAIN}(?:${LABEL}\\.){1,4}[a-z]{2,}`,
-  `[a-z0-9_]@ ?${LABEL}[ ,] ?${ENDING}\\b`,
-  `[a-z0-9_] ?@ ?(?:${LABEL}\\.){1,4}${SHORT_ENDING}\\b`,
-  `[a-z0-9_] ?@ ?${DOMAIN}${ENDING}\\b`,
-  `[a-z0-9_] ?@ ?${PROVIDER}\\b`,
-  `[a-z0-9_] at ${NOT_A_DOMAIN}(?:${LABEL} dot ){1,4}(?:${ENDING}|${SHORT_ENDING})\\b`,
-  `\\b${PROVIDER}(?: is|:) [a-z]+[._\\d][a-z\\d]`,
+  `[a-z0-9_]@+(?!\\d{1,2}(?:[ap]m)?\\.)(?:${LABEL}\\.){1,4}[a-z]{2,}`,
+  `[a-z0-9_]@ ?${NOT_A_DOMAIN}${LABEL}[ ,.] ?${ENDING}\\b`,
+  `[a-z0-9_] ?@ ?(?:${DOMAIN}(?:${ENDING}|${SHORT_ENDING})|${PROVIDER})\\b`,
+  `${HANDLE} (?:on |at )?${PROVIDER}\\b`,
+  `${HANDLE} at ${NOT_A_DOMAIN}${LABEL} ${ENDING}\\b`,
+  `\\b(?:e-?mail|mail) (?:me|is)\\b.{0,40}[a-z](?:${DOT}${ENDING}| edu)\\b`,
+  `\\b${PROVIDER}(?: is|:) ${HANDLE}`,
+  `[a-z0-9](?: |at)${PROVIDER}${DOT}com\\b`,
 ].map((pattern) => new RegExp(pattern));
 
-/** "dana at example.com" is an address, but "new at ikea.com" is a shop: the word before decides. */
-const WORD_AT_DOMAIN = new RegExp(`([a-z0-9_.'+-]{1,64}) at (?:${DOMAIN}${ENDING}|${PROVIDER})\\b(?!/)`, 'g');
+/** "dana at example.com" is an address, but "look at example.com" is a website: the word before decides. */
+const WORD_AT_DOMAIN = new RegExp(
+  `([a-z0-9_.'+-]{1,64}) at (?!${SHOP}\\b)(?:${DOMAIN}(?:${ENDING}|${SHORT_ENDING})|${PROVIDER})\\b(?!/)`,
+  'g',
+);
 const BEFORE_A_WEBSITE =
-  /^(?:[\d.]+|it|it's|its|is|are|them|one|this|that|up|out|new|online|look|looking|looked|available|listed|sold|sells|retail|retails|bought|found|cheaper|more|sale|posted|specs|details|info|map|hours|reviews|photos|pics|manual|instructions|dimensions|chart|price|code|register|redeem|free|here)$/;
+  /^(?:[\d.]+|it|it's|its|is|are|them|one|this|that|up|out|new|online|look|looking|looked|available|listed|sold|sells|retail|retails|bought|found|cheaper|more|sale|posted|specs|details|info|map|hours|reviews|photos|pics|manual|instructions|dimensions|chart|price|code|register|redeem|free|here|i'm|im|be|meet|you)$/;
 
 /** Turns "(at)", "[dot]" and "-at-" into the signs that they stand for. */
 function undisguise(text: string): string {
