@@ -14,8 +14,11 @@ const HANDLE = '\\b[a-z]{1,30}(?:[._][a-z]{1,30}\\d{0,4}|\\d{1,4})';
 
 const ADDRESSES = [
   `[a-z0-9_]@+(?!\\d{1,2}(?:[ap]m)?\\.)(?:${LABEL}\\.){1,4}[a-z]{2,}`,
-  `[a-z0-9_]@ ?${NOT_A_DOMAIN}${LABEL}[ ,.] ?${ENDING}\\b`,
+  `[a-z0-9_]@ ?${NOT_A_DOMAIN}${LABEL}[ ,.]? ?${ENDING}\\b`,
   `[a-z0-9_] ?@ ?(?:${DOMAIN}(?:${ENDING}|${SHORT_ENDING})|${PROVIDER})\\b`,
+  `${HANDLE} at ${DOMAIN}(?:${ENDING}|${SHORT_ENDING})\\b`,
+  `[a-z0-9] at ${NOT_A_DOMAIN}(?:${LABEL} dot ){1,4}(?:${ENDING}|${SHORT_ENDING})\\b`,
+  `\\be-?mail (?:is|me at|me,) ${HANDLE}\\b`,
   `${HANDLE} (?:on |at )?${PROVIDER}\\b`,
   `${HANDLE} at ${NOT_A_DOMAIN}${LABEL} ${ENDING}\\b`,
   `\\b(?:e-?mail|mail) (?:me|is)\\b.{0,40}[a-z](?:${DOT}${ENDING}| edu)\\b`,
@@ -25,7 +28,7 @@ const ADDRESSES = [
 
 /** "dana at example.com" is an address, but "look at example.com" is a website: the word before decides. */
 const WORD_AT_DOMAIN = new RegExp(
-  `([a-z0-9_.'+-]{1,64}) at (?!${SHOP}\\b)(?:${DOMAIN}(?:${ENDING}|${SHORT_ENDING})|${PROVIDER})\\b(?!/)`,
+  `([a-z0-9_.'+-]{1,64}) at (?!${SHOP}\\b)(?:${DOMAIN}(?:com|edu|org)|${PROVIDER})\\b(?!/)`,
   'g',
 );
 const BEFORE_A_WEBSITE =
@@ -34,7 +37,7 @@ const BEFORE_A_WEBSITE =
 /** Turns "(at)", "[dot]" and "-at-" into the signs that they stand for. */
 function undisguise(text: string): string {
   return text
-    .replace(/ ?[([{<*] ?(?:at|@) ?[)\]}>*] ?|[-_]at[-_]| at (?:sign|symbol) /g, '@')
+    .replace(/ ?[([{<*] ?(?:at|@) ?[)\]}>*] ?|[-_]at[-_]| at[ -](?:sign|symbol) /g, '@')
     .replace(/ ?[([{<*] ?(?:dot|\.) ?[)\]}>*] ?|[-_]dot[-_]| ?dot(?=(?:com|edu)\b)/g, '.')
     .replace(/(?:\b[a-z0-9] ){2,}[a-z0-9]\b/g, (spaced) => spaced.replace(/ /g, ''));
 }

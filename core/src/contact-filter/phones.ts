@@ -33,7 +33,9 @@ const UNIT_AFTER =
 
 const USUAL_FORM = /(?:^|\D)[2-9]\d\d(?:\) ?|[-.])\d{3}[-.]\d{4}(?![-.]?\d)/;
 const LOCAL_FORM = /^[2-9]\d\d[-.](?!1\d{3}|20[0-3]\d)\d{4}$/;
-const TRUNK_FORM = /^0\d[\d -]{8,}$/;
+/** Seven digits could be any code, so they count only where no other word names them. */
+const BEFORE_LOCAL_FORM = /(?:^|[^a-z ]|\b(?:is|it's|its|at|on|me|or|try|use|to|just|ok))[ (]*$/;
+const TRUNK_FORM = /(?:^|, )0\d(?:[ -]?\d){8,13}$/;
 const NORTH_AMERICAN_GROUPS = /^(?:10|11|3 3 4|3 7|6 4|4 3 4|3 3 2 2)$/;
 const NORTH_AMERICAN_DIGITS = /^1?[2-9]\d{9}$/;
 const FEWEST_DIGITS = 7;
@@ -70,11 +72,11 @@ function readsAsQuantities(groups: string[]): boolean {
 
 /** "3 1 2 - 5 5 5 ..." and "three twelve, five fifty-five ...", but not "9-11, 12-2" or "5.1, 5.2". */
 function isSpreadOut(run: string, groups: string[]): boolean {
-  if (!/^[\d .,-]+$/.test(run) || /(?:^|[ ,])\d+[-.]\d+[ ,]/.test(run)) return false;
   const singles = groups.filter((group) => group.length === 1).length;
   const digits = groups.join('');
-  const local = singles === FEWEST_DIGITS && /^[2-9]\d{6}$/.test(digits) && !run.includes(',');
-  return local || (singles >= 3 && NORTH_AMERICAN_DIGITS.test(digits));
+  if (singles === groups.length && !run.includes(',') && /^[2-9](?:\d{6}|\d{9})$/.test(digits)) return true;
+  const listsPairs = /(?:^|[ ,])\d+[-.]\d+[ ,]/.test(run);
+  return /^[\d .,-]+$/.test(run) && !listsPairs && singles >= 3 && NORTH_AMERICAN_DIGITS.test(digits);
 }
 
 function isPhoneNumber(run: string, before: string, after: string): boolean {
@@ -94,7 +96,8 @@ function isPhoneNumber(run: string, before: string, after: string): boolean {
 
   if (digits.length > MOST_DIGITS || isIsbn10(digits)) return false;
   if (invited) return !/\d\/\d\d?\b/.test(run);
-  return isSpreadOut(run, groups) || LOCAL_FORM.test(run) || (TRUNK_FORM.test(run) && digits.length >= 10);
+  if (LOCAL_FORM.test(run)) return BEFORE_LOCAL_FORM.test(before);
+  return isSpreadOut(run, groups) || TRUNK_FORM.test(run);
 }
 
 /** Expects text that is already folded to plain lower case. */
