@@ -13,7 +13,7 @@ const choice = z.object({ outcome: z.enum(['approve', 'decline', 'cancel']) });
 
 const cardPage = definePage<{ order?: Order; amount?: string; backUrl?: string }>({
   title: 'Sandbox card page',
-  notice: '<strong>Sandbox stand-in for PayPal.</strong> No real money moves.',
+  notice: '<strong>A stand-in for PayPal.</strong> No real money moves.',
   style: `
 main { display: grid; gap: 20px; max-width: 420px }
 .amount { font-size: 40px; line-height: 1.15 }
