@@ -34,7 +34,7 @@ const UNIT_AFTER =
 const USUAL_FORM = /(?:^|\D)[2-9]\d\d(?:\) ?|[-.])\d{3}[-.]\d{4}(?![-.]?\d)/;
 const LOCAL_FORM = /^[2-9]\d\d[-.](?!1\d{3}|20[0-3]\d)\d{4}$/;
 /** Seven digits could be any code, so they count only where no other word names them. */
-const BEFORE_LOCAL_FORM = /(?:^|[^a-z ]|\b(?:is|it's|its|at|on|me|or|try|use|to|just|ok))[ (]*$/;
+const BEFORE_LOCAL_FORM = /(?:^|[^a-z ]|\b(?:is|it's|its|at|on|me|or|try|use|to|just|ok|number))[ (]*$/;
 const TRUNK_FORM = /(?:^|, )0\d(?:[ -]?\d){8,13}$/;
 const NORTH_AMERICAN_GROUPS = /^(?:10|11|3 3 4|3 7|6 4|4 3 4|3 3 2 2)$/;
 const NORTH_AMERICAN_DIGITS = /^1?[2-9]\d{9}$/;
