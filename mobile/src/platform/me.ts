@@ -1,4 +1,4 @@
-import type { Me } from '@campus-market/core/accounts';
+import type { Me, UpdateMe } from '@campus-market/core/accounts';
 import { useQuery } from '@tanstack/react-query';
 import { http } from './http';
 import { setMe, useSession } from './session';
@@ -22,4 +22,9 @@ export function useKeepMeFresh(): void {
       return data;
     },
   });
+}
+
+export async function updateMe(changes: UpdateMe): Promise<void> {
+  const { data } = await http.patch<Me>('/me', changes);
+  await setMe(data);
 }

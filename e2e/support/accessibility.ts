@@ -1,0 +1,16 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import { expect, type Page } from '@playwright/test';
+
+/** Holds what is on screen to WCAG 2.2 AA. */
+export async function expectAccessible(page: Page): Promise<void> {
+  // Text that is still fading in would fail on contrast.
+  await page.waitForFunction(`document.getAnimations().every(
+    (animation) => animation.playState !== 'running' || animation.effect.getTiming().iterations === Infinity)`);
+  const { violations } = await new AxeBuilder({ page })
+    .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'])
+    .analyze();
+  const found = violations.flatMap(({ id, nodes }) =>
+    nodes.map((node) => `${id}: ${node.html.slice(0, 200)}\n${node.failureSummary}`),
+  );
+  expect(found).toEqual([]);
+}

@@ -1,0 +1,24 @@
+const NEEDS_BABEL = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@react-navigation',
+  'standard-navigation',
+  'expo',
+  '@expo',
+  '@sentry',
+  '@shopify',
+];
+
+function project(platform) {
+  return {
+    preset: `jest-expo/${platform}`,
+    displayName: platform,
+    roots: ['<rootDir>/src'],
+    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/src/testing/setup.ts'],
+    moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+    transformIgnorePatterns: [`/node_modules/(?!${NEEDS_BABEL.join('|')})`],
+  };
+}
+
+module.exports = { projects: [project('ios'), project('android')], testTimeout: 60_000 };

@@ -1,0 +1,1 @@
+export { PaypalScreen as default } from '@/features/profile/paypal-screen';

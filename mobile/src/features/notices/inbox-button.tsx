@@ -1,0 +1,16 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { IconButton } from '@/ui/icon-button';
+import { useLatestNotices } from './queries';
+
+export function InboxButton(): ReactElement {
+  const unread = useLatestNotices()?.unread ?? 0;
+  return (
+    <IconButton
+      icon="notifications-outline"
+      label={unread > 0 ? `Inbox, ${unread} unread` : 'Inbox'}
+      count={unread}
+      onPress={() => router.push('/inbox')}
+    />
+  );
+}

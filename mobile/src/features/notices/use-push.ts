@@ -1,0 +1,42 @@
+import { useQuery } from '@tanstack/react-query';
+import { type Href, router } from 'expo-router';
+import { useEffect, useRef } from 'react';
+import { localPush } from '@/platform/local-push';
+import { ME_KEY, updateMe } from '@/platform/me';
+import { notificationCenter } from '@/platform/notification-center';
+import { queryClient } from '@/platform/query-client';
+import { noticePath } from './notice-path';
+import { NOTICES_KEY, useLatestNotices } from './queries';
+
+export const PUSH_KEY = ['push'] as const;
+
+const CHANGED_BY_A_NOTICE = [NOTICES_KEY, ME_KEY, ['orders'], ['points'], ['chat', 'unread']];
+
+async function registerDevice(): Promise<string | null> {
+  const pushToken = await localPush.register();
+  if (pushToken) await updateMe({ pushToken });
+  return pushToken;
+}
+
+function refreshScreens(): void {
+  for (const queryKey of CHANGED_BY_A_NOTICE) void queryClient.invalidateQueries({ queryKey });
+}
+
+/** Registers the device, and turns each notice that arrives while the app runs into a notification. */
+export function usePush(): void {
+  useQuery({ queryKey: [...PUSH_KEY, 'token'], queryFn: registerDevice, staleTime: Infinity });
+  useEffect(() => localPush.onReceive(refreshScreens), []);
+  useEffect(() => notificationCenter.onTap((path) => router.navigate(path as Href)), []);
+
+  const notices = useLatestNotices({ poll: true })?.items;
+  const known = useRef<Set<string>>(null);
+  useEffect(() => {
+    if (!notices) return;
+    const before = known.current;
+    known.current = new Set(notices.map(({ id }) => id));
+    if (!before) return;
+    for (const notice of notices.filter(({ id, readAt }) => !readAt && !before.has(id))) {
+      void localPush.fire({ title: notice.title, body: notice.body, path: noticePath(notice) ?? '/inbox' });
+    }
+  }, [notices]);
+}

@@ -1,0 +1,110 @@
+import { formatCents } from '@campus-market/core/money';
+import { formatPoints } from '@campus-market/core/points';
+import { useMutation } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { isApiError } from '@/platform/api-error';
+import { http } from '@/platform/http';
+import { useMe } from '@/platform/me';
+import { endSession } from '@/platform/session';
+import { Banner } from '@/ui/banner';
+import { Button } from '@/ui/button';
+import { ErrorBanner } from '@/ui/error-banner';
+import { SettingsRow } from '@/ui/row';
+import { Sheet } from '@/ui/sheet';
+import { Text } from '@/ui/text';
+import { toast } from '@/ui/toast';
+
+interface OpenOrder {
+  id: string;
+  title: string;
+  orderId: string | null;
+}
+
+async function deleteAccount(): Promise<void> {
+  await http.delete('/me');
+  await endSession();
+  toast('Your account is deleted');
+}
+
+export function DeleteAccountSheet({
+  visible,
+  onClose,
+}: {
+  visible: boolean;
+  onClose: () => void;
+}): ReactElement {
+  const { pointsBalance, creditCents } = useMe();
+  const remove = useMutation({ mutationFn: deleteAccount });
+  const openOrders = isApiError(remove.error, 'open_orders')
+    ? (remove.error.details.openOrders as OpenOrder[])
+    : null;
+
+  function handleClose(): void {
+    remove.reset();
+    onClose();
+  }
+
+  function handleOpenOrder(id: string): void {
+    handleClose();
+    router.push({ pathname: '/order/[id]', params: { id } });
+  }
+
+  return (
+    <Sheet
+      visible={visible}
+      title="Delete account"
+      onClose={handleClose}
+      footer={
+        <>
+          {!openOrders && (
+            <Button
+              label="Delete my account"
+              variant="danger"
+              needsNetwork
+              loading={remove.isPending}
+              onPress={remove.mutate}
+            />
+          )}
+          <Button label="Keep my account" onPress={handleClose} />
+        </>
+      }
+    >
+      {openOrders ? (
+        <>
+          <Banner
+            tone="warning"
+            title="Finish your open orders first"
+            message="Money or an item is still on its way, so your account has to stay for now."
+          />
+          {openOrders.map(({ id, title, orderId }) => (
+            <SettingsRow
+              key={id}
+              icon="receipt-outline"
+              label={title}
+              detail={orderId ? undefined : 'A payment or refund is under way'}
+              onPress={orderId ? () => handleOpenOrder(orderId) : undefined}
+            />
+          ))}
+        </>
+      ) : (
+        <>
+          <Text variant="title" level={2}>
+            This can&apos;t be undone
+          </Text>
+          <Text color="secondary">
+            Your email and PayPal address are erased, your listings are removed, and you are signed out
+            everywhere. Past orders stay with the people you traded with, without your name.
+          </Text>
+          {(pointsBalance > 0 || creditCents > 0) && (
+            <Banner
+              tone="warning"
+              title={`You will lose ${formatPoints(Math.max(0, pointsBalance))} points and ${formatCents(creditCents)} of credit`}
+            />
+          )}
+          <ErrorBanner error={remove.error} onRetry={remove.mutate} />
+        </>
+      )}
+    </Sheet>
+  );
+}

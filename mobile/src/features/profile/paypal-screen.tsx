@@ -1,0 +1,76 @@
+import { type Me, paypalAddressSchema } from '@campus-market/core/accounts';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useMutation } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { CodeEntry } from '@/features/sign-in/code-entry';
+import { http } from '@/platform/http';
+import { useMe } from '@/platform/me';
+import { goBack } from '@/platform/navigation';
+import { setMe } from '@/platform/session';
+import { Banner } from '@/ui/banner';
+import { Button } from '@/ui/button';
+import { EMAIL_INPUT } from '@/ui/email-input';
+import { ErrorBanner } from '@/ui/error-banner';
+import { FormInput } from '@/ui/form-input';
+import { Screen } from '@/ui/screen';
+import { Text } from '@/ui/text';
+import { toast } from '@/ui/toast';
+
+async function mailCode(email: string): Promise<void> {
+  await http.put('/me/paypal', { email });
+}
+
+async function linkWithCode(code: string): Promise<void> {
+  const { data } = await http.post<Me>('/me/paypal/verify', { code });
+  await setMe(data);
+  toast('PayPal linked');
+  goBack();
+}
+
+export function PaypalScreen(): ReactElement {
+  const { paypalEmail } = useMe();
+  const form = useForm({ resolver: zodResolver(paypalAddressSchema), defaultValues: { email: '' } });
+  const send = useMutation({ mutationFn: mailCode });
+  const handleSend = form.handleSubmit(({ email }) => send.mutate(email));
+  const title = paypalEmail ? 'Change PayPal' : 'Link PayPal';
+
+  if (send.isSuccess) {
+    return (
+      <CodeEntry
+        title={title}
+        address={send.variables}
+        back={send.reset}
+        onVerify={linkWithCode}
+        onResend={() => mailCode(send.variables)}
+      />
+    );
+  }
+  return (
+    <Screen
+      title={title}
+      back
+      footer={<Button label="Send code" needsNetwork loading={send.isPending} onPress={handleSend} />}
+    >
+      <Text variant="title" level={2}>
+        Where should we pay you?
+      </Text>
+      <Text color="secondary">
+        We mail a code to this address first, so that a typo can never send your money to a stranger.
+      </Text>
+      {paypalEmail && <Banner tone="success" title="Payouts now go to" message={paypalEmail} />}
+      <FormInput
+        control={form.control}
+        name="email"
+        label="PayPal email"
+        placeholder="you@example.com"
+        hint="Buyers never see it."
+        autoFocus
+        readOnly={send.isPending}
+        onSubmitEditing={() => handleSend()}
+        {...EMAIL_INPUT}
+      />
+      <ErrorBanner error={send.error} onRetry={handleSend} />
+    </Screen>
+  );
+}

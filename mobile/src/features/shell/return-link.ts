@@ -1,0 +1,36 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { useLinkingURL } from 'expo-linking';
+import { type Href, router } from 'expo-router';
+import { useEffect } from 'react';
+import { currentSession } from '@/platform/session';
+
+// Stored, because the link in the sign-in mail may open the app afresh.
+const KEY = 'return-link';
+
+const LINK = /^(?:https?:\/\/[^/]+\/app|campusmarket:\/?)\/+((?:listing|order|search|inbox|saved)\b[^#]*)/;
+
+/** The screen that a link asks for, if it is one worth coming back to. */
+export function screenOf(url: string): string | null {
+  const screen = LINK.exec(url)?.[1];
+  return screen ? `/${screen}` : null;
+}
+
+/** Notes a link that was opened while signed out. */
+export function useRememberLink(): void {
+  const url = useLinkingURL();
+  useEffect(() => {
+    const screen = url && screenOf(url);
+    if (screen && currentSession() === null) void AsyncStorage.setItem(KEY, screen);
+  }, [url]);
+}
+
+async function followLink(): Promise<void> {
+  const screen = await AsyncStorage.getItem(KEY);
+  if (!screen) return;
+  await AsyncStorage.removeItem(KEY);
+  router.push(screen as Href);
+}
+
+export function useFollowRememberedLink(): void {
+  useEffect(() => void followLink(), []);
+}

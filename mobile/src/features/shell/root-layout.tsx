@@ -1,0 +1,72 @@
+import { DefaultTheme, ThemeProvider } from '@react-navigation/native';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { Stack } from 'expo-router';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { type ReactElement, useEffect } from 'react';
+import { watchAppFocus } from '@/platform/app-focus';
+import { startCrashReports } from '@/platform/crash-reports';
+import { installOfflineShell } from '@/platform/offline-shell';
+import { watchConnection } from '@/platform/online';
+import { queryClient } from '@/platform/query-client';
+import { restoreSession, useSession } from '@/platform/session';
+import { Column } from '@/ui/column';
+import { ConfirmHost } from '@/ui/confirm';
+import { colors } from '@/ui/theme';
+import { ToastHost } from '@/ui/toast';
+import { AccountWatchers } from './account-watchers';
+import { CrashBoundary } from './crash-boundary';
+import { useRememberLink } from './return-link';
+import { SIGNED_IN_ROUTES, SIGNED_OUT_ROUTES } from './routes';
+
+const NAVIGATION_THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.page } };
+
+startCrashReports();
+void SplashScreen.preventAutoHideAsync();
+
+function Routes({ signedIn }: { signedIn: boolean }): ReactElement {
+  useRememberLink();
+  useEffect(() => SplashScreen.hide(), []);
+  return (
+    <>
+      <Stack
+        screenOptions={{ headerShown: false }}
+        screenLayout={({ children }) => <CrashBoundary>{children}</CrashBoundary>}
+      >
+        <Stack.Protected guard={signedIn}>
+          {SIGNED_IN_ROUTES.map((name) => (
+            <Stack.Screen key={name} name={name} />
+          ))}
+        </Stack.Protected>
+        <Stack.Protected guard={!signedIn}>
+          {SIGNED_OUT_ROUTES.map((name) => (
+            <Stack.Screen key={name} name={name} />
+          ))}
+        </Stack.Protected>
+      </Stack>
+      {signedIn && <AccountWatchers />}
+    </>
+  );
+}
+
+export function RootLayout(): ReactElement {
+  const session = useSession();
+  useEffect(() => {
+    void restoreSession();
+    installOfflineShell();
+  }, []);
+  useEffect(() => watchConnection(), []);
+  useEffect(() => watchAppFocus(), []);
+  return (
+    <QueryClientProvider client={queryClient}>
+      <ThemeProvider value={NAVIGATION_THEME}>
+        <StatusBar style="dark" />
+        <Column>
+          <CrashBoundary>{session !== undefined && <Routes signedIn={session !== null} />}</CrashBoundary>
+          <ToastHost />
+          <ConfirmHost />
+        </Column>
+      </ThemeProvider>
+    </QueryClientProvider>
+  );
+}

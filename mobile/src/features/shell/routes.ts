@@ -1,0 +1,17 @@
+/** The first of each list is where a student lands on signing out or in. */
+export const SIGNED_OUT_ROUTES = ['welcome', 'email', 'code'];
+
+export const SIGNED_IN_ROUTES = [
+  '(tabs)',
+  'search',
+  'saved',
+  'listing/[id]',
+  'edit/[id]',
+  'checkout/[listingId]',
+  'order/[id]',
+  'listings',
+  'inbox',
+  'notifications',
+  'paypal',
+  'report',
+];

@@ -1,0 +1,53 @@
+import type { BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
+import { Tabs } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon } from '@/ui/icon';
+import { colors } from '@/ui/theme';
+import { TabScene } from './tab-scene';
+
+const BAR_HEIGHT = 60;
+
+type TabIcon = 'storefront' | 'add-circle' | 'receipt' | 'gift' | 'person';
+
+function tab(title: string, icon: TabIcon, waiting = 0): BottomTabNavigationOptions {
+  return {
+    title,
+    tabBarAccessibilityLabel: waiting > 0 ? `${title}, ${waiting} waiting` : title,
+    tabBarBadge: waiting > 0 ? waiting : undefined,
+    tabBarIcon: ({ focused }) => (
+      <Icon name={focused ? icon : `${icon}-outline`} size={24} color={focused ? 'ink' : 'secondary'} />
+    ),
+  };
+}
+
+export function TabsLayout(): ReactElement {
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Tabs
+      screenLayout={({ children }) => <TabScene>{children}</TabScene>}
+      screenOptions={{
+        headerShown: false,
+        tabBarActiveTintColor: colors.ink,
+        tabBarInactiveTintColor: colors.secondary,
+        tabBarLabelPosition: 'below-icon',
+        tabBarStyle: [styles.bar, { height: BAR_HEIGHT + bottom }],
+        tabBarLabelStyle: styles.label,
+        tabBarBadgeStyle: styles.badge,
+      }}
+    >
+      <Tabs.Screen name="index" options={tab('Feed', 'storefront')} />
+      <Tabs.Screen name="sell" options={tab('Sell', 'add-circle')} />
+      <Tabs.Screen name="orders" options={tab('Orders', 'receipt')} />
+      <Tabs.Screen name="rewards" options={tab('Rewards', 'gift')} />
+      <Tabs.Screen name="profile" options={tab('Profile', 'person')} />
+    </Tabs>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { paddingTop: 3, borderTopColor: colors.border },
+  label: { fontSize: 11, lineHeight: 15, fontWeight: '700' },
+  badge: { backgroundColor: colors.danger, color: colors.onInk, fontSize: 11, fontWeight: '700' },
+});

@@ -1,0 +1,23 @@
+export interface PushMessage {
+  title: string;
+  body: string;
+  /** The screen that a tap opens. */
+  path: string;
+}
+
+/** All that the app needs of a push vendor. */
+export interface PushService {
+  /** This device's token, or null while notifications are not allowed. */
+  register: () => Promise<string | null>;
+  /** Returns a function that removes the handler. */
+  onReceive: (handler: (message: PushMessage) => void) => () => void;
+}
+
+/** The device's own notification tray. */
+export interface NotificationCenter {
+  /** `default` means that the student can still be asked. */
+  permission: () => Promise<'granted' | 'denied' | 'default'>;
+  ask: () => Promise<void>;
+  show: (message: PushMessage) => Promise<void>;
+  onTap: (open: (path: string) => void) => () => void;
+}

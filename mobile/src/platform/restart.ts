@@ -1,0 +1,4 @@
+/** Draws a crashed screen afresh. */
+export function restartScreen(redraw: () => void): void {
+  redraw();
+}

@@ -1,0 +1,25 @@
+import { configure } from '@testing-library/react-native';
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('@react-native-community/netinfo', () =>
+  jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/lib/module/mock'));
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual<{ default: object }>('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('expo-secure-store', () => {
+  const keychain = new Map<string, string>();
+  return {
+    getItemAsync: async (key: string): Promise<string | null> => keychain.get(key) ?? null,
+    setItemAsync: async (key: string, value: string): Promise<void> => void keychain.set(key, value),
+    deleteItemAsync: async (key: string): Promise<void> => void keychain.delete(key),
+  };
+});
+// The real icon sets state once its font has loaded, outside any test's `act`.
+jest.mock('@expo/vector-icons/Ionicons', () => 'Ionicons');
+
+configure({ asyncUtilTimeout: 15_000 });

@@ -1,0 +1,63 @@
+import { execFile } from 'node:child_process';
+import { readdir, readFile, writeFile } from 'node:fs/promises';
+import { createRequire } from 'node:module';
+import path from 'node:path';
+import { fileURLToPath } from 'node:url';
+import { promisify } from 'node:util';
+import { brotliCompress, gzip } from 'node:zlib';
+import { generateSW } from 'workbox-build';
+
+const MOBILE_DIR = fileURLToPath(new URL('../mobile', import.meta.url));
+const COMPRESSIBLE = /\.(js|css|html|ttf)$/;
+const PHOTOS_KEPT = 400;
+
+async function exportApp(outDir: string): Promise<void> {
+  const expo = createRequire(path.join(MOBILE_DIR, 'package.json')).resolve('expo/bin/cli');
+  await promisify(execFile)(process.execPath, [expo, 'export', '--platform', 'web', '--output-dir', outDir], {
+    cwd: MOBILE_DIR,
+    env: { ...process.env, NODE_ENV: 'production', CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+  });
+}
+
+async function writeServiceWorker(outDir: string): Promise<void> {
+  await generateSW({
+    swDest: path.join(outDir, 'sw.js'),
+    globDirectory: outDir,
+    globPatterns: ['**/*.{js,css,html,ttf,png,ico}'],
+    // The default would skip the icon font, which is exported under assets/**/node_modules.
+    globIgnores: [],
+    maximumFileSizeToCacheInBytes: 8 * 1024 * 1024,
+    navigateFallback: '/app/index.html',
+    importScripts: ['notification-click.js'],
+    inlineWorkboxRuntime: true,
+    sourcemap: false,
+    clientsClaim: true,
+    skipWaiting: true,
+    runtimeCaching: [
+      {
+        urlPattern: /\/photos\//,
+        handler: 'CacheFirst',
+        options: { cacheName: 'photos', expiration: { maxEntries: PHOTOS_KEPT, purgeOnQuotaError: true } },
+      },
+    ],
+  });
+}
+
+async function writeCompressedSiblings(file: string): Promise<void> {
+  const bytes = await readFile(file);
+  await writeFile(`${file}.br`, await promisify(brotliCompress)(bytes));
+  await writeFile(`${file}.gz`, await promisify(gzip)(bytes, { level: 9 }));
+}
+
+/** Builds the app for browsers, ready to be served under /app. Replaces whatever is in `outDir`. */
+export async function buildWeb(outDir: string): Promise<void> {
+  const folder = path.resolve(outDir);
+  await exportApp(folder);
+  await writeServiceWorker(folder);
+  const names = (await readdir(folder, { recursive: true })).filter((name) => COMPRESSIBLE.test(name));
+  await Promise.all(names.map((name) => writeCompressedSiblings(path.join(folder, name))));
+}
+
+if (process.argv[1] === fileURLToPath(import.meta.url)) {
+  await buildWeb(process.argv[2] ?? path.join(MOBILE_DIR, '../dist/web'));
+}
