@@ -10,3 +10,9 @@ export function parseCourseCode(text: string): string | null {
 export function formatCourseCode(text: string): string {
   return parseCourseCode(text) ?? text.trim().toUpperCase().replace(/\s+/g, ' ');
 }
+
+/** "Size 10" and "Fahrenheit 451" have a code's shape too, so a search must look more like a course. */
+export function courseSearchedFor(text: string): string | null {
+  const code = parseCourseCode(text);
+  return code !== null && /^(?:[A-Z&]{1,5} \d{3}|[A-Z&]{2,3} \d)/.test(code) ? code : null;
+}

@@ -16,9 +16,8 @@ import {
   TITLE_LENGTH,
   TRADE_MODES,
 } from './listing-labels';
-import { MAX_PRICE_CENTS, MIN_PRICE_CENTS } from './money';
+import { MAX_PRICE_CENTS, MIN_PRICE_CENTS, PRICE_RANGE_MESSAGE } from './money';
 
-const PRICE_RANGE = 'The price must be between $1 and $2,000.';
 const CONTACT_NAMES = { phone: 'phone number', email: 'email address' } as const;
 
 /** Listings are public on campus, so they hold no more contact details than the chat does. */
@@ -44,8 +43,8 @@ const listingFields = z.object({
   condition: z.enum(CONDITIONS, 'Choose a condition: new, like new, good or fair.'),
   priceCents: z
     .int('Enter a price in whole cents.')
-    .min(MIN_PRICE_CENTS, PRICE_RANGE)
-    .max(MAX_PRICE_CENTS, PRICE_RANGE),
+    .min(MIN_PRICE_CENTS, PRICE_RANGE_MESSAGE)
+    .max(MAX_PRICE_CENTS, PRICE_RANGE_MESSAGE),
   photos: z
     .array(id, 'Add at least one photo.')
     .min(1, 'Add at least one photo.')
@@ -81,7 +80,7 @@ export const listingInputSchema = listingFields
     return {
       ...input,
       title: input.title.replace(/\s+/g, ' '),
-      photos: [...new Set(input.photos.map((photo) => photo.toLowerCase()))],
+      photos: [...new Set(input.photos)],
       isbn: field('isbn', compactIsbn),
       author: field('author'),
       edition: field('edition'),
