@@ -6,6 +6,7 @@ export interface Table<Row> {
   set(key: string, row: Row): void;
   /** Oldest first. */
   all(): Row[];
+  clear(): void;
 }
 
 export interface Journal {
@@ -13,7 +14,8 @@ export interface Journal {
   close(): void;
 }
 
-type Entry = [table: string, key: string, row: unknown];
+/** A table's name alone empties it. */
+type Entry = [table: string, key?: string, row?: unknown];
 
 const NEWLINE = 0x0a;
 
@@ -37,11 +39,21 @@ export function openJournal(folder?: string): Journal {
     return rows;
   }
 
+  function apply([name, key, row]: Entry): void {
+    if (key === undefined) rowsOf(name).clear();
+    else rowsOf(name).set(key, row);
+  }
+
+  function write(entry: Entry): void {
+    if (file !== null) appendFileSync(file, `${JSON.stringify(entry)}\n`);
+    apply(entry);
+  }
+
   if (folder) {
     const path = join(folder, 'sandbox.jsonl');
     mkdirSync(folder, { recursive: true });
     file = openSync(path, 'a', 0o600);
-    for (const [name, key, row] of readEntries(path)) rowsOf(name).set(key, row);
+    readEntries(path).forEach(apply);
   }
 
   return {
@@ -50,10 +62,8 @@ export function openJournal(folder?: string): Journal {
       return {
         get: (key) => rows.get(key),
         all: () => [...rows.values()],
-        set(key, row) {
-          if (file !== null) appendFileSync(file, `${JSON.stringify([name, key, row])}\n`);
-          rows.set(key, row);
-        },
+        set: (key, row) => write([name, key, row]),
+        clear: () => write([name]),
       };
     },
 

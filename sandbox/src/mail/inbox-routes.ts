@@ -72,6 +72,10 @@ export function inboxRoutes(inbox: Inbox): Router {
     .get('/inbox', (request, response) => {
       response.send(inboxPage({ mails: asked(request).slice(0, SHOWN).map(shownMail) }));
     })
+    .delete('/inbox', (_request, response) => {
+      inbox.empty();
+      response.sendStatus(204);
+    })
     .get('/inbox.json', (request, response) => {
       response.json(asked(request).map(({ to, subject, text }): Mail => ({ to, subject, text })));
     });

@@ -15,6 +15,7 @@ export interface Inbox {
   add(mail: Mail): void;
   /** Newest first; everybody's when no address is given. */
   read(address?: string): ReceivedMail[];
+  empty(): void;
 }
 
 /** A "+" typed into a URL arrives as a space, so either starts the tag. */
@@ -43,6 +44,11 @@ export function openInbox(journal: Journal): Inbox {
       const received = { ...mail, receivedAt: new Date().toISOString() };
       everything.set(randomUUID(), received);
       file(received);
+    },
+
+    empty() {
+      everything.clear();
+      mailboxes.clear();
     },
 
     read: (address) => (address ? (mailboxes.get(mailboxOf(address)) ?? []) : everything.all()).toReversed(),

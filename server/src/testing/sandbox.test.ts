@@ -92,6 +92,8 @@ it('keeps money, ids and mail across restarts, even after a torn write', async (
   const payout = first.newPayout();
   await first.faults({ payout: 'pending' });
   const batch = await first.paypal.createPayout(payout);
+  await first.send('ann@state.edu', 'Deleted');
+  await first.control('DELETE', '/inbox');
   await first.send('ann@state.edu', 'Kept');
   await first.sandbox.stop();
   appendFileSync(join(dataDir, 'sandbox.jsonl'), '["orders","HALF');
