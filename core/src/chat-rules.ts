@@ -8,6 +8,8 @@ export const CHAT_OPEN_DAYS = 30;
 export const SIGNED_OUT_CLOSE_CODE = 4401;
 
 const DAY_MS = 86_400_000;
+/** PostgreSQL cannot store a NUL, and half a surrogate pair would come back changed. */
+const UNSTORABLE = /[\0\ud800-\udfff]/u;
 
 export const CHAT_ERRORS: Record<ChatErrorCode, string> = {
   blocked: 'Not sent. For your safety, phone numbers and email addresses can’t be shared here.',
@@ -19,7 +21,7 @@ export const CHAT_ERRORS: Record<ChatErrorCode, string> = {
 
 /** Why a trimmed text may not be sent, or null. The app asks first and the server asks again. */
 export function messageProblem(text: string): ChatErrorCode | null {
-  if (text === '') return 'invalid';
+  if (text === '' || UNSTORABLE.test(text)) return 'invalid';
   if ([...text].length > MAX_MESSAGE_LENGTH) return 'too_long';
   return findContactDetails(text) ? 'blocked' : null;
 }

@@ -16,14 +16,14 @@ export const messagePageSchema = pageOf(chatMessageSchema);
 export const unreadMessagesSchema = z.object({ total: z.int(), byOrder: z.record(id, z.int()) });
 export type UnreadMessages = z.infer<typeof unreadMessagesSchema>;
 
-/** PostgreSQL cannot store a NUL, and half a surrogate pair would come back changed. */
-const storableText = z.string().refine((text) => !/[\0\ud800-\udfff]/u.test(text));
-
 export const clientFrameSchema = z.discriminatedUnion('type', [
   z.object({
     type: z.literal('message'),
-    text: storableText,
-    clientId: storableText.min(1).max(100).optional(),
+    text: z.string(),
+    clientId: z
+      .string()
+      .regex(/^[ -~]{1,100}$/)
+      .optional(),
   }),
   z.object({ type: z.literal('read'), position: z.int32() }),
   z.object({ type: z.literal('ping') }),
