@@ -9,9 +9,7 @@ const MAX_FILTER_CENTS = 1_000_000_000;
 const searchText = z.string().max(MAX_SEARCH_LENGTH, `A search has at most ${MAX_SEARCH_LENGTH} characters.`);
 
 /** A URL spells "no filter" as an empty value as often as it leaves the name out. */
-function filter<Value extends z.ZodType>(
-  value: Value,
-): z.ZodPipe<z.ZodTransform<unknown, unknown>, z.ZodOptional<Value>> {
+function filter<Value extends z.ZodType>(value: Value): z.ZodPreprocess<z.ZodOptional<Value>> {
   return z.preprocess((given) => (given === '' || given === null ? undefined : given), value.optional());
 }
 

@@ -1,3 +1,4 @@
+-- Up Migration
 CREATE TYPE category AS ENUM ('clothing', 'furniture', 'books');
 CREATE TYPE trade_mode AS ENUM ('sale', 'rent');
 CREATE TYPE condition AS ENUM ('new', 'like_new', 'good', 'fair');

@@ -4,6 +4,7 @@ import { claimPhotos, releasePhotos } from '../photos/photo-use';
 import { lockRow, type Tx } from '../platform/database';
 import type { Listing } from '../platform/generated/client';
 import { ApiError, notFound } from '../platform/http/errors';
+import { parseInput } from '../platform/http/input';
 import type { Services } from '../platform/services';
 import { indexListing } from '../search/listing-terms';
 import type { Viewer } from './cards';
@@ -37,7 +38,7 @@ export function editListing(
 ): Promise<void> {
   return services.db.$transaction(async (tx) => {
     const before = await lockOwnListing(tx, seller, id);
-    const input = listingInputSchema.parse({ ...before, ...changes, draftId: undefined });
+    const input = parseInput(listingInputSchema, { ...before, ...changes, draftId: undefined });
     // A new revision makes every buyer at the card page start again, so saving nothing must not make one.
     if (isDeepStrictEqual({ ...before, ...input, draftId: before.draftId }, { ...before })) return;
 

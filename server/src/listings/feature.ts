@@ -135,7 +135,7 @@ const favourites = [
   }),
 ];
 
-export const listings: Feature = {
+export const listingsFeature: Feature = {
   routes: [...reading, ...selling, ...favourites],
   jobs: [announcePriceDrop],
 };

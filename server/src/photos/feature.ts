@@ -42,7 +42,7 @@ const download = publicRoute({
   },
 });
 
-export const photos: Feature = {
+export const photosFeature: Feature = {
   routes: [upload, download],
   jobs: [deletePhotoFiles],
   sweeps: [{ name: 'unused-photos', every: 'hour', run: cleanUpPhotos }],

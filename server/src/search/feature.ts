@@ -19,7 +19,7 @@ import { courseShelf } from './shelf';
 import { similarListings } from './similar';
 import { suggest } from './suggestions';
 
-export const search: Feature = {
+export const searchFeature: Feature = {
   jobs: [announceMatches],
   routes: [
     route({
