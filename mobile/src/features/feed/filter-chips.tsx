@@ -1,0 +1,52 @@
+import { CATEGORIES, CATEGORY_LABELS } from '@campus-market/core/listing-labels';
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { Chip } from '@/ui/chip';
+import { space } from '@/ui/theme';
+import { activeFilters } from './criteria';
+import type { Browse } from './use-browse';
+
+function Strip({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.strip}
+      contentContainerStyle={styles.chips}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+/** The categories, and under them whatever filters are on. */
+export function FilterChips({ browse: { criteria, change } }: { browse: Browse }): ReactElement {
+  const filters = activeFilters(criteria);
+  return (
+    <>
+      <Strip>
+        {[undefined, ...CATEGORIES].map((category) => (
+          <Chip
+            key={category ?? 'all'}
+            label={category ? CATEGORY_LABELS[category] : 'All'}
+            selected={category === criteria.category}
+            onPress={() => change({ category })}
+          />
+        ))}
+      </Strip>
+      {filters.length > 0 && (
+        <Strip>
+          {filters.map(({ label, removal }) => (
+            <Chip key={label} label={label} removable onPress={() => change(removal)} />
+          ))}
+        </Strip>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { flexGrow: 0, flexShrink: 0 },
+  chips: { gap: space.sm, paddingHorizontal: space.gutter, paddingBottom: 2 },
+});

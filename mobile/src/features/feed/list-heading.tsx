@@ -1,0 +1,21 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from '@/ui/text';
+import { space, TOUCH_TARGET } from '@/ui/theme';
+
+/** A title above a run of cards, with room for an action at its right. */
+export function ListHeading({ title, children }: { title: string; children?: ReactNode }): ReactElement {
+  return (
+    <View style={styles.heading}>
+      <Text variant="section" level={2} style={styles.title}>
+        {title}
+      </Text>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { flexDirection: 'row', alignItems: 'center', gap: space.sm, minHeight: TOUCH_TARGET },
+  title: { flex: 1 },
+});

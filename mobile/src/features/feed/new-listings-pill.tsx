@@ -1,0 +1,54 @@
+import type { NewCount } from '@campus-market/core/search';
+import { useQuery } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { counted } from '@/features/listing/wording';
+import { http } from '@/platform/http';
+import { useOnline } from '@/platform/online';
+import { Button } from '@/ui/button';
+import { radius, space } from '@/ui/theme';
+import type { Browse } from './use-browse';
+
+const CHECK_EVERY_MS = 20_000;
+const BEFORE_ALL = new Date(0).toISOString();
+
+interface NewListingsPillProps {
+  browse: Browse;
+  onPress: () => void;
+}
+
+/** Tells of listings newer than the first card, so that the list never moves under a thumb. */
+export function NewListingsPill({ browse: { request, list }, onPress }: NewListingsPillProps): ReactElement {
+  const focused = useIsFocused();
+  const online = useOnline();
+  const params = { ...request, since: list.cards[0]?.createdAt ?? BEFORE_ALL };
+  const settled = list.query.data !== undefined && !list.query.isRefetching;
+  const watching = focused && online && settled && !request.sort && !request.q;
+  const { data: count = 0 } = useQuery({
+    queryKey: ['listings', 'new-count', params],
+    queryFn: async ({ signal }) =>
+      (await http.get<NewCount>('/listings/new-count', { params, signal })).data.count,
+    enabled: watching,
+    refetchInterval: CHECK_EVERY_MS,
+    gcTime: 0,
+  });
+  return (
+    <View aria-live="polite" style={styles.float}>
+      {watching && count > 0 && (
+        <Button
+          label={counted(count, 'new listing')}
+          icon="arrow-up"
+          small
+          onPress={onPress}
+          style={styles.pill}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  float: { position: 'absolute', top: space.xs, alignSelf: 'center' },
+  pill: { borderRadius: radius.round, paddingHorizontal: 18, boxShadow: '0 4px 14px rgba(0, 0, 0, 0.3)' },
+});

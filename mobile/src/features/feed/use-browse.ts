@@ -1,0 +1,53 @@
+import type { ListingCard } from '@campus-market/core/listings';
+import type { FeedQuery } from '@campus-market/core/search';
+import type { FlashListRef } from '@shopify/flash-list';
+import { keepPreviousData } from '@tanstack/react-query';
+import { router, useLocalSearchParams } from 'expo-router';
+import { type RefObject, useEffect, useRef } from 'react';
+import { type CardList, useCardList } from '@/features/listing/card-pages';
+import { useMe } from '@/platform/me';
+import { type Criteria, readCriteria, toFeedQuery, writeCriteria } from './criteria';
+
+/** After a shorter time away, the list stays as it was left and the pill tells of what is new. */
+const KEEP_PLACE_MS = 5 * 60_000;
+
+export interface Browse {
+  criteria: Criteria;
+  change: (changes: Partial<Criteria>) => void;
+  request: FeedQuery;
+  list: CardList;
+}
+
+function leftLongAgo(query: { state: { dataUpdatedAt: number } }): boolean {
+  return Date.now() - query.state.dataUpdatedAt > KEEP_PLACE_MS;
+}
+
+/** The criteria in this screen's URL, and the listings that meet them. */
+export function useBrowse(): Browse {
+  const { creditCents } = useMe();
+  const asked = readCriteria(useLocalSearchParams());
+  const criteria = { ...asked, credit: asked.credit && creditCents > 0 };
+  const request = toFeedQuery(criteria, creditCents);
+  const unfiltered = Object.values(request).every((value) => value === undefined);
+  const list = useCardList('/listings', request, {
+    meta: { persist: unfiltered ? 'always' : 'recent' },
+    refetchOnWindowFocus: leftLongAgo,
+    refetchOnReconnect: leftLongAgo,
+    // Results do not blink between one letter and the next.
+    placeholderData: criteria.q ? keepPreviousData : undefined,
+  });
+
+  function change(changes: Partial<Criteria>): void {
+    router.setParams(writeCriteria(readCriteria(writeCriteria({ ...criteria, ...changes }))));
+  }
+
+  return { criteria, change, request, list };
+}
+
+/** A list's ref, which takes it back to its top when it is asked for something else. */
+export function useListAtTop(request: FeedQuery): RefObject<FlashListRef<ListingCard> | null> {
+  const ref = useRef<FlashListRef<ListingCard>>(null);
+  const asked = JSON.stringify(request);
+  useEffect(() => ref.current?.scrollToTop({ animated: false }), [asked]);
+  return ref;
+}

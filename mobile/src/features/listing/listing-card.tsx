@@ -1,0 +1,107 @@
+import { CONDITION_LABELS } from '@campus-market/core/listing-labels';
+import type { ListingCard as Card } from '@campus-market/core/listings';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { FavouriteButton } from '@/features/saved/favourite-button';
+import { Badge } from '@/ui/badge';
+import { Photo } from '@/ui/photo';
+import { Skeleton } from '@/ui/skeleton';
+import { Text } from '@/ui/text';
+import { colors, radius, space } from '@/ui/theme';
+import { Touchable } from '@/ui/touchable';
+import { ModeBadge } from './mode-badge';
+import { Price } from './price';
+import { openListing } from './queries';
+import { spokenCard, STATUS_LABELS } from './wording';
+
+interface ListingCardProps {
+  card: Card;
+  onOpen?: () => void;
+}
+
+export function ListingCard({ card, onOpen }: ListingCardProps): ReactElement {
+  const [cover] = card.photos;
+  const gone = card.status !== 'active';
+
+  function handleOpen(): void {
+    onOpen?.();
+    openListing(card);
+  }
+
+  return (
+    <View style={styles.card}>
+      <Touchable role="link" aria-label={spokenCard(card)} onPress={handleOpen} style={styles.fill}>
+        <View style={styles.square}>
+          {cover && (
+            <Photo
+              url={cover.thumbUrl}
+              alt=""
+              thumbhash={card.thumbhash}
+              style={[styles.fill, gone && styles.faded]}
+            />
+          )}
+          <View style={styles.marks}>
+            {gone && <Badge label={STATUS_LABELS[card.status]} tone="ink" />}
+            {card.mine && <Badge label="Yours" tone="ink" icon="person" />}
+          </View>
+        </View>
+        <View style={styles.words}>
+          <Price listing={card} />
+          <Text variant="control" numberOfLines={2}>
+            {card.title}
+          </Text>
+          {card.detail ? (
+            <Text variant="caption" numberOfLines={1}>
+              {card.detail}
+            </Text>
+          ) : null}
+          <View style={styles.terms}>
+            <ModeBadge mode={card.mode} />
+            <Text variant="caption">{CONDITION_LABELS[card.condition]}</Text>
+          </View>
+        </View>
+      </Touchable>
+      {!card.mine && <FavouriteButton listing={card} onPhoto />}
+    </View>
+  );
+}
+
+export function CardSkeleton(): ReactElement {
+  return (
+    <View style={styles.card}>
+      <Skeleton style={[styles.square, styles.flat]} />
+      <View style={[styles.words, styles.bones]}>
+        <Skeleton style={{ width: '35%', height: 20 }} />
+        <Skeleton />
+        <Skeleton style={{ width: '70%' }} />
+        <Skeleton style={{ width: '50%', height: 22 }} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexGrow: 1,
+    overflow: 'hidden',
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  fill: { flexGrow: 1 },
+  square: { width: '100%', aspectRatio: 1 },
+  flat: { borderRadius: 0 },
+  faded: { opacity: 0.45 },
+  marks: { position: 'absolute', top: space.sm, left: space.sm, gap: space.xs },
+  words: { flexGrow: 1, gap: 2, padding: 10, paddingTop: space.sm },
+  bones: { gap: 10 },
+  terms: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: 6,
+    marginTop: 'auto',
+    paddingTop: 6,
+  },
+});

@@ -1,0 +1,78 @@
+import { CATEGORY_LABELS } from '@campus-market/core/listing-labels';
+import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
+import { type ReactElement, useCallback } from 'react';
+import { StyleSheet } from 'react-native';
+import { FavouriteButton } from '@/features/saved/favourite-button';
+import { apiUrl } from '@/platform/api-url';
+import { Button } from '@/ui/button';
+import { ErrorBanner } from '@/ui/error-banner';
+import { IconButton } from '@/ui/icon-button';
+import { Screen } from '@/ui/screen';
+import { Skeleton } from '@/ui/skeleton';
+import { Gallery } from './gallery';
+import { ListingFacts } from './listing-facts';
+import { ListingFooter } from './listing-footer';
+import { ListingSummary } from './listing-summary';
+import { isMissing, ListingUnavailable } from './listing-unavailable';
+import { openedCard, refreshListing, useListing } from './queries';
+import { shareLink } from './share-link';
+import { SimilarListings } from './similar-listings';
+
+export function ListingScreen(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const { data: full, error, dataUpdatedAt } = useListing(id);
+  const listing = full ?? openedCard(id);
+  const reload = useCallback(() => void refreshListing(id), [id]);
+  // Coming back from checkout, say, the item may be gone.
+  useFocusEffect(reload);
+
+  if (!listing || isMissing(error)) {
+    return (
+      <Screen title="Listing" back>
+        <ListingUnavailable error={error} onRetry={reload} />
+      </Screen>
+    );
+  }
+  const available = listing.status === 'active';
+  return (
+    <Screen
+      title={CATEGORY_LABELS[listing.category]}
+      back
+      updatedAt={dataUpdatedAt}
+      footer={<ListingFooter listing={listing} />}
+      actions={
+        available && (
+          <>
+            <IconButton
+              icon="share-outline"
+              label="Share"
+              onPress={() => void shareLink(listing.title, apiUrl(`/app/listing/${id}`))}
+            />
+            {!listing.mine && <FavouriteButton listing={listing} />}
+          </>
+        )
+      }
+    >
+      <Gallery listing={listing} />
+      <ListingSummary listing={listing} />
+      {!available && <SimilarListings listingId={id} />}
+      {full && <ListingFacts listing={full} />}
+      {!full && (error ? <ErrorBanner error={error} onRetry={reload} /> : <Skeleton style={styles.facts} />)}
+      {available && <SimilarListings listingId={id} />}
+      {!listing.mine && (
+        <Button
+          label="Report this listing"
+          icon="flag-outline"
+          variant="plain"
+          small
+          needsNetwork
+          onPress={() => router.push({ pathname: '/report', params: { listingId: id } })}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  facts: { height: 320 },
+});

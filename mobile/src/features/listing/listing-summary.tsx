@@ -1,0 +1,70 @@
+import { CONDITION_LABELS } from '@campus-market/core/listing-labels';
+import type { ListingCard } from '@campus-market/core/listings';
+import { formatCents, priceOrder } from '@campus-market/core/money';
+import { formatDueDate, rentalTerm } from '@campus-market/core/rentals';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { EarnsPoints } from '@/features/rewards/earns-points';
+import { useMe } from '@/platform/me';
+import { timeAgo } from '@/platform/time-ago';
+import { Badge } from '@/ui/badge';
+import { Banner } from '@/ui/banner';
+import { Text } from '@/ui/text';
+import { space } from '@/ui/theme';
+import { ModeBadge } from './mode-badge';
+import { Price } from './price';
+
+function RentalNote(): ReactElement {
+  const { campus } = useMe();
+  const { dueDate, ended } = rentalTerm(campus, new Date());
+  return ended ? (
+    <Banner
+      tone="warning"
+      title={`${campus.termName} has ended`}
+      message="Renting opens again with the next term."
+    />
+  ) : (
+    <Banner icon="calendar-outline" message={`Due back ${formatDueDate(dueDate)}, when the term ends.`} />
+  );
+}
+
+/** All of this comes with the card, so it shows before the listing itself has loaded. */
+export function ListingSummary({ listing }: { listing: ListingCard }): ReactElement {
+  const { creditCents } = useMe();
+  const available = listing.status === 'active';
+  const { chargedCents } = priceOrder({ itemCents: listing.priceCents, creditCents });
+  return (
+    <>
+      <View style={styles.summary}>
+        <View style={styles.line}>
+          <ModeBadge mode={listing.mode} />
+          <Badge label={CONDITION_LABELS[listing.condition]} />
+          {listing.mine && <Badge label="Yours" tone="ink" icon="person" />}
+          <Text variant="caption" style={styles.age}>
+            {timeAgo(listing.createdAt)}
+          </Text>
+        </View>
+        <Text variant="title" level={2} style={styles.title}>
+          {listing.title}
+        </Text>
+        <View style={styles.line}>
+          <Price listing={listing} large />
+          {available && !listing.mine && creditCents > 0 && (
+            <Text variant="control" color="secondary">
+              {chargedCents > 0 ? `${formatCents(chargedCents)} with your credit` : 'Covered by your credit'}
+            </Text>
+          )}
+        </View>
+        {available && <EarnsPoints role={listing.mine ? 'seller' : 'buyer'} />}
+      </View>
+      {available && listing.mode === 'rent' && <RentalNote />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { gap: space.sm },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
+  age: { marginLeft: 'auto' },
+  title: { fontSize: 22, lineHeight: 28 },
+});

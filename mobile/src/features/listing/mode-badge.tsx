@@ -1,0 +1,7 @@
+import { MODE_LABELS, type TradeMode } from '@campus-market/core/listing-labels';
+import type { ReactElement } from 'react';
+import { Badge } from '@/ui/badge';
+
+export function ModeBadge({ mode }: { mode: TradeMode }): ReactElement {
+  return <Badge label={MODE_LABELS[mode]} tone={mode === 'rent' ? 'info' : 'success'} />;
+}

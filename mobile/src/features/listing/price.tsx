@@ -1,0 +1,27 @@
+import type { ListingCard } from '@campus-market/core/listings';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Text } from '@/ui/text';
+import { shortPrice } from './wording';
+
+interface PriceProps {
+  listing: Pick<ListingCard, 'priceCents' | 'mode'>;
+  large?: boolean;
+}
+
+export function Price({ listing, large }: PriceProps): ReactElement {
+  return (
+    <Text variant={large ? 'figure' : 'section'} color="success">
+      {shortPrice(listing.priceCents)}
+      {listing.mode === 'rent' && (
+        <Text variant={large ? 'body' : 'caption'} color="secondary" style={styles.unit}>
+          {' / semester'}
+        </Text>
+      )}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  unit: { fontWeight: '400' },
+});

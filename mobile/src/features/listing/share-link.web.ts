@@ -1,0 +1,8 @@
+import { setStringAsync } from 'expo-clipboard';
+import { toast } from '@/ui/toast';
+
+/** Not every browser has a share sheet, and all have a clipboard. */
+export async function shareLink(_title: string, url: string): Promise<void> {
+  await setStringAsync(url);
+  toast('Link copied');
+}

@@ -1,0 +1,131 @@
+import type { Shelf } from '@campus-market/core/search';
+import { useQuery } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { counted, shortPrice } from '@/features/listing/wording';
+import { http } from '@/platform/http';
+import { Icon } from '@/ui/icon';
+import { Photo } from '@/ui/photo';
+import { Text } from '@/ui/text';
+import { colors, radius, space } from '@/ui/theme';
+import { Touchable } from '@/ui/touchable';
+
+type Edition = Shelf['editions'][number];
+
+interface OfferProps {
+  verb: 'Buy' | 'Rent';
+  offer: Edition['buy'];
+  book: string;
+  onOpen: () => void;
+}
+
+function Offer({ verb, offer, book, onOpen }: OfferProps): ReactElement {
+  if (!offer) {
+    return (
+      <View style={[styles.offer, styles.noOffer]}>
+        <Text variant="caption" color="mutedOnInk">
+          None to {verb.toLowerCase()}
+        </Text>
+      </View>
+    );
+  }
+  const price = shortPrice(offer.priceCents);
+  return (
+    <Touchable
+      role="link"
+      aria-label={`${verb} from ${price}: ${book}`}
+      onPress={() => {
+        onOpen();
+        router.push(`/listing/${offer.listingId}`);
+      }}
+      style={styles.offer}
+    >
+      <Text variant="caption" color="chipText">
+        {verb} from
+      </Text>
+      <Text variant="section" color="success">
+        {price}
+      </Text>
+    </Touchable>
+  );
+}
+
+function EditionRow({ edition, onOpen }: { edition: Edition; onOpen: () => void }): ReactElement {
+  const book = [edition.title, edition.edition].filter(Boolean).join(', ');
+  const facts = [edition.edition, edition.author, counted(edition.copies, 'copy', 'copies')];
+  return (
+    <View style={styles.edition}>
+      <View style={styles.line}>
+        <Photo url={edition.thumbUrl} alt="" style={styles.cover} />
+        <View style={styles.words}>
+          <Text variant="strong" color="onInk" numberOfLines={2}>
+            {edition.title}
+          </Text>
+          <Text variant="caption" color="mutedOnInk">
+            {facts.filter(Boolean).join(' · ')}
+          </Text>
+        </View>
+      </View>
+      <View style={styles.line}>
+        <Offer verb="Buy" offer={edition.buy} book={book} onOpen={onOpen} />
+        <Offer verb="Rent" offer={edition.rent} book={book} onOpen={onOpen} />
+      </View>
+    </View>
+  );
+}
+
+/** The copies of a course's or an ISBN's books by edition, with the lowest price to buy and to rent. */
+export function CourseShelf({ q, onOpen }: { q: string; onOpen: () => void }): ReactElement | null {
+  const { data: shelf } = useQuery({
+    queryKey: ['search', 'shelf', q],
+    queryFn: async ({ signal }) => (await http.get<Shelf>('/search/shelf', { params: { q }, signal })).data,
+    // Every course code and ISBN has a digit.
+    enabled: /\d/.test(q),
+    meta: { persist: 'recent' },
+  });
+  if (!shelf?.editions.length) return null;
+  return (
+    <View style={styles.shelf}>
+      <View style={styles.line}>
+        <Icon name="library" color="accentOnInk" />
+        <Text variant="section" color="onInk" level={2} style={styles.words}>
+          {shelf.label} shelf
+        </Text>
+        <Text variant="caption" color="mutedOnInk">
+          {counted(shelf.editions.length, 'edition')}
+        </Text>
+      </View>
+      {shelf.editions.map((edition) => (
+        <EditionRow key={(edition.buy ?? edition.rent)?.listingId} edition={edition} onOpen={onOpen} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  shelf: {
+    gap: 14,
+    marginVertical: space.sm,
+    padding: space.lg,
+    borderRadius: radius.hero,
+    backgroundColor: colors.ink,
+  },
+  edition: { gap: 10, paddingTop: 14, borderTopWidth: 1, borderTopColor: colors.trackOnInk },
+  line: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  cover: { width: 52, height: 52, borderRadius: radius.badge },
+  words: { flex: 1, gap: 2 },
+  offer: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    alignItems: 'center',
+    justifyContent: 'center',
+    columnGap: 6,
+    minHeight: 46,
+    borderRadius: radius.card,
+    backgroundColor: colors.page,
+  },
+  noOffer: { borderWidth: 1, borderColor: colors.trackOnInk, backgroundColor: colors.ink },
+});
