@@ -1,6 +1,8 @@
 import * as z from 'zod';
 import { id } from './common';
-import { orderPhotoSchema, refundSchema, tradeTypeSchema } from './orders';
+import { TRADE_MODES } from './listing-labels';
+import { photoSchema } from './listings';
+import { refundSchema } from './orders';
 
 export const CHECKOUT_MINUTES = 30;
 
@@ -38,9 +40,9 @@ export const checkoutSchema = z.object({
   listingId: id,
   status: z.enum(['open', 'capturing', 'completed', 'declined', 'lost', 'changed', 'expired']),
   orderId: id.nullable(),
-  type: tradeTypeSchema,
+  type: z.enum(TRADE_MODES),
   title: z.string(),
-  photo: orderPhotoSchema,
+  photo: photoSchema,
   itemCents: z.int(),
   creditAppliedCents: z.int(),
   chargedCents: z.int(),

@@ -1,5 +1,7 @@
 import * as z from 'zod';
 import { cursorQuery, id } from './common';
+import { CATEGORIES, CONDITIONS, TRADE_MODES } from './listing-labels';
+import { photoSchema } from './listings';
 import { meetupSchema } from './meetups';
 import { NEXT_STEPS } from './orders-next-step';
 import {
@@ -12,13 +14,11 @@ import {
 
 const instant = z.iso.datetime();
 const detail = z.string().nullable();
-export const tradeTypeSchema = z.enum(['sale', 'rent']);
-export const orderPhotoSchema = z.object({ id, url: z.string(), thumbUrl: z.string() });
 
 /** The listing as it stood when the buyer agreed to it, apart from its title and photos. */
 export const itemDetailsSchema = z.object({
-  category: z.enum(['clothing', 'furniture', 'books']),
-  condition: z.enum(['new', 'like_new', 'good', 'fair']),
+  category: z.enum(CATEGORIES),
+  condition: z.enum(CONDITIONS),
   description: z.string(),
   coverThumbhash: z.string(),
   isbn: detail,
@@ -70,7 +70,7 @@ export const orderSchema = z.object({
   listingId: id,
   buyerId: id,
   sellerId: id,
-  type: tradeTypeSchema,
+  type: z.enum(TRADE_MODES),
   status: z.enum(ORDER_STATUSES),
   itemCents: z.int(),
   creditAppliedCents: z.int(),
@@ -92,7 +92,7 @@ export const orderSchema = z.object({
 
   role: z.enum(['buyer', 'seller']),
   otherUsername: z.string(),
-  listing: itemDetailsSchema.extend({ title: z.string(), photos: z.array(orderPhotoSchema) }),
+  listing: itemDetailsSchema.extend({ title: z.string(), photos: z.array(photoSchema) }),
   overdue: z.boolean(),
   /** The buttons to draw, and the report reasons that would open a dispute, from the order table. */
   actions: z.array(z.enum(ORDER_ACTIONS)),

@@ -1,6 +1,9 @@
 /** With fewer days than this left in the term, a renter is asked whether they still want the book. */
 export const SHORT_RENTAL_DAYS = 14;
 
+/** How long before its due date a renter is first asked to bring a book back. */
+export const RETURN_NOTICE_DAYS = 7;
+
 const DAY_MS = 86_400_000;
 
 /** The calendar date on campus at an instant, as YYYY-MM-DD. */

@@ -1,0 +1,78 @@
+import type { CheckoutEnding } from '@campus-market/core/checkout';
+import { isOverdue } from '@campus-market/core/rentals';
+import { lockRow } from '../platform/database';
+import { calendarDate } from '../platform/dates';
+import type { Checkout } from '../platform/generated/client';
+import type { Services } from '../platform/services';
+import { takeCredit } from '../rewards/ledger';
+import { capture } from './capture';
+import { endIfOpen, listingObstacle } from './checkout-record';
+
+/** `ordered` goes to the one call that made the order. Whatever else happened is on the checkout's row. */
+export type Progress = 'ordered' | 'paypal_unavailable' | 'done';
+
+type Approval = 'approved' | 'waiting' | 'gone' | 'unknown';
+
+async function obstacleTo({ db, clock }: Services, checkout: Checkout): Promise<CheckoutEnding | null> {
+  const listing = await db.listing.findUniqueOrThrow({
+    where: { id: checkout.listingId },
+    select: { status: true, priceCents: true, revision: true, campusId: true },
+  });
+  const obstacle = listingObstacle(checkout, listing);
+  if (obstacle || !checkout.rentalDueDate) return obstacle;
+
+  const { semesterEndDate, timeZone } = await db.campus.findUniqueOrThrow({
+    where: { id: listing.campusId },
+  });
+  const dueDate = calendarDate(checkout.rentalDueDate);
+  return dueDate !== calendarDate(semesterEndDate) || isOverdue(dueDate, timeZone, clock.now())
+    ? 'term_changed'
+    : null;
+}
+
+async function approvalOf({ paypal, log }: Services, { id, paypalOrderId }: Checkout): Promise<Approval> {
+  if (!paypalOrderId) return 'approved';
+  const order = await paypal.getOrder(paypalOrderId);
+  if (order.kind === 'refused' && order.status === 404) return 'gone';
+  if (order.kind !== 'ok') {
+    log.warn({ checkoutId: id, outcome: order }, 'PayPal did not say whether a payment is approved');
+    return 'unknown';
+  }
+  if (order.value.status === 'VOIDED') return 'gone';
+  return order.value.status === 'APPROVED' || order.value.status === 'COMPLETED' ? 'approved' : 'waiting';
+}
+
+/** The point of no return: the credit is taken, and from here the checkout never expires. */
+function beginCapture(services: Services, id: string): Promise<void> {
+  return services.db.$transaction(async (tx) => {
+    await lockRow(tx, 'checkouts', id);
+    const checkout = await tx.checkout.findUnique({
+      where: { id, status: 'open' },
+      select: { buyerId: true, creditAppliedCents: true },
+    });
+    if (!checkout) return;
+    const credit = { userId: checkout.buyerId, checkoutId: id, cents: checkout.creditAppliedCents };
+    if (!(await takeCredit(services, tx, credit))) return endIfOpen(tx, { id }, 'credit_spent');
+    await tx.checkout.updateMany({
+      where: { id },
+      data: { status: 'capturing', capturingAt: services.clock.now() },
+    });
+  });
+}
+
+/** The one routine that finishes a checkout. It can be repeated, and raced, by any caller at any time. */
+export async function finishCheckout(services: Services, found: Checkout): Promise<Progress> {
+  const { id } = found;
+  let checkout = found;
+  if (checkout.status === 'open') {
+    const approval =
+      checkout.expiresAt <= services.clock.now() ? 'gone' : await approvalOf(services, checkout);
+    // The listing is read after PayPal's answer, so that the gap before the capture is as short as it can be.
+    const ending = approval === 'gone' ? 'timed_out' : await obstacleTo(services, checkout);
+    if (ending) await endIfOpen(services.db, { id }, ending);
+    else if (approval === 'approved') await beginCapture(services, id);
+    else return approval === 'unknown' ? 'paypal_unavailable' : 'done';
+    checkout = await services.db.checkout.findUniqueOrThrow({ where: { id } });
+  }
+  return checkout.status === 'capturing' && (await capture(services, checkout)) ? 'ordered' : 'done';
+}

@@ -1,0 +1,88 @@
+import type { CheckoutEnding } from '@campus-market/core/checkout';
+import { formatCents } from '@campus-market/core/money';
+import { alertAdmins } from '../notices/alert-admins';
+import { notify } from '../notices/notify';
+import { createOrder } from '../orders/create-order';
+import { lockRow, type Tx } from '../platform/database';
+import type { Checkout } from '../platform/generated/client';
+import { CURRENCY } from '../platform/paypal/amounts';
+import type { Capture } from '../platform/paypal/payments';
+import type { Services } from '../platform/services';
+import { startRefund } from '../refunds/start-refund';
+import { returnCredit } from '../rewards/ledger';
+import { ended, listingObstacle } from './checkout-record';
+import { endingText } from './checkout-view';
+
+/** What PayPal finally said about the charge, or `credit` when there was nothing to charge. */
+export type Payment = Capture | 'credit' | 'declined';
+
+function isExact(capture: Capture, checkout: Checkout): boolean {
+  return (
+    capture.status === 'COMPLETED' &&
+    capture.cents === checkout.chargedCents &&
+    capture.currency === CURRENCY &&
+    capture.customId === checkout.id
+  );
+}
+
+/** Ends a checkout that got as far as paying, and gives back all that it took. */
+async function giveBack(
+  services: Services,
+  tx: Tx,
+  checkout: Checkout,
+  { ending, currentCents }: { ending: CheckoutEnding; currentCents: number },
+): Promise<void> {
+  const { id: checkoutId, captureId, capturedCents, title } = checkout;
+  await returnCredit(services, tx, { checkoutId });
+  let money = 'You were not charged.';
+  if (captureId !== null && capturedCents !== null) {
+    await startRefund(services, tx, { checkoutId, orderId: null, captureId, cents: capturedCents });
+    money = `${formatCents(capturedCents)} is on its way back to your card.`;
+  }
+  await notify(services, tx, {
+    userId: checkout.buyerId,
+    kind: 'checkout_ended',
+    topic: 'orders',
+    title: endingText(ending, checkout.itemCents, currentCents),
+    body: `Your order for ${title} did not go through. ${money}`,
+    listingId: checkout.listingId,
+    mail: capturedCents !== null,
+  });
+  if (ending === 'wrong_amount') {
+    const text = `Capture ${captureId} does not match checkout ${checkoutId}, so it is being refunded.`;
+    await alertAdmins(services, tx, 'A payment did not match its checkout', text);
+  }
+}
+
+/** Turns a known payment into an order, or gives it back. True for the one call that makes the order. */
+export function settleCheckout(services: Services, checkoutId: string, payment: Payment): Promise<boolean> {
+  return services.db.$transaction(async (tx) => {
+    await lockRow(tx, 'checkouts', checkoutId);
+    const found = await tx.checkout.findUniqueOrThrow({ where: { id: checkoutId } });
+    const capture = typeof payment === 'string' ? null : payment;
+    // PayPal may refuse one of two racing calls and honour the other. That money must still go back.
+    const isLateMoney = capture !== null && found.capturedCents === null;
+    if (found.status !== 'capturing' && !isLateMoney) return false;
+
+    await lockRow(tx, 'listings', found.listingId);
+    const listing = await tx.listing.findUniqueOrThrow({ where: { id: found.listingId } });
+    const ending =
+      found.ending ??
+      (payment === 'declined' ? 'card_declined' : null) ??
+      (capture && !isExact(capture, found) ? 'wrong_amount' : listingObstacle(found, listing));
+
+    const changes = {
+      ...(capture && {
+        captureId: capture.id,
+        capturedCents: capture.cents,
+        captureFeeCents: capture.feeCents,
+      }),
+      ...(ending ? ended(ending) : { status: 'completed' as const, nextCheckAt: null }),
+    };
+    await tx.checkout.updateMany({ where: { id: checkoutId }, data: changes });
+    const checkout = { ...found, ...changes };
+    if (ending) await giveBack(services, tx, checkout, { ending, currentCents: listing.priceCents });
+    else await createOrder(services, tx, checkout, listing);
+    return ending === null;
+  });
+}

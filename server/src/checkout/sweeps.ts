@@ -1,0 +1,34 @@
+import { workThrough } from '../orders/due-work';
+import { daysAfter } from '../orders/order-record';
+import type { Services } from '../platform/services';
+import { finishCheckout } from './finish-checkout';
+
+const KEEP_DEAD_DAYS = 7;
+
+async function finishUnattended(services: Services, id: string): Promise<void> {
+  await finishCheckout(services, await services.db.checkout.findUniqueOrThrow({ where: { id } }));
+}
+
+export async function finishDueCheckouts(services: Services): Promise<void> {
+  const now = services.clock.now();
+  const due = await services.db.checkout.findMany({
+    where: {
+      nextCheckAt: { lte: now },
+      // With nothing to approve on PayPal, only the buyer's own request may spend their credit.
+      NOT: { status: 'open', paypalOrderId: null, expiresAt: { gt: now } },
+    },
+    select: { id: true },
+  });
+  await workThrough(services, due, finishUnattended);
+}
+
+/** A checkout that ever touched a card or credit is part of the books, and stays. */
+export async function deleteDeadCheckouts({ db, clock }: Services): Promise<void> {
+  await db.checkout.deleteMany({
+    where: {
+      status: { in: ['lost', 'changed', 'expired'] },
+      capturingAt: null,
+      expiresAt: { lt: daysAfter(clock.now(), -KEEP_DEAD_DAYS) },
+    },
+  });
+}

@@ -1,0 +1,90 @@
+import {
+  type Actor,
+  DISPUTE_REASON_LABELS,
+  type DisputeReason,
+  HANDOFF_REVIEW_DAYS,
+  statusAfter,
+  type StudentDisputeReason,
+} from '@campus-market/core/orders-table';
+import { alertAdmins } from '../notices/alert-admins';
+import { workThrough } from '../orders/due-work';
+import { factsOf, lockOrder, type OrderRecord, roleIn } from '../orders/order-record';
+import { takeStep } from '../orders/take-step';
+import { tell } from '../orders/tell';
+import type { Tx } from '../platform/database';
+import type { Services } from '../platform/services';
+
+interface Complaint {
+  reason: DisputeReason;
+  actor: Actor;
+  openedById?: string;
+  text: string;
+}
+
+function advice(order: OrderRecord, reason: DisputeReason, reader: 'buyer' | 'seller'): string {
+  if (reason === 'no_handoff' || reason === 'buyer_wont_confirm') {
+    return 'If you both confirm the hand-off, the review closes itself.';
+  }
+  if (reason === 'not_returned') return 'The review closes once the lender confirms the return.';
+  if (reader === 'seller' && !order.handedOffAt) return "If you still have the item, don't hand it over.";
+  return order.completedAt ? 'You will hear the decision here.' : 'Any payout not yet sent is on hold.';
+}
+
+export async function holdOrder(
+  services: Services,
+  tx: Tx,
+  order: OrderRecord,
+  complaint: Complaint,
+): Promise<void> {
+  const { actor, ...dispute } = complaint;
+  const label = DISPUTE_REASON_LABELS[dispute.reason];
+  await takeStep(services, tx, order, { step: dispute.reason, actor });
+  await tx.dispute.create({ data: { ...dispute, orderId: order.id, createdAt: services.clock.now() } });
+  for (const to of ['buyer', 'seller'] as const) {
+    await tell(services, tx, order, {
+      to,
+      kind: 'disputed',
+      title: `Under review: ${order.title}`,
+      body: `${label}. An admin will look into it. ${advice(order, dispute.reason, to)}`,
+    });
+  }
+  await alertAdmins(
+    services,
+    tx,
+    `New dispute: ${label}`,
+    `Order ${order.id} (${order.title}) needs a decision.`,
+  );
+}
+
+/** False when the order is already under review, and the report only adds to it. */
+export async function openDispute(
+  services: Services,
+  tx: Tx,
+  report: { orderId: string; userId: string; reason: StudentDisputeReason; text: string },
+): Promise<boolean> {
+  const { orderId, userId, reason, text } = report;
+  const order = await lockOrder(tx, orderId);
+  const actor = roleIn(order, userId);
+  const allowed = statusAfter(factsOf(order, services.clock.now()), reason, actor);
+  if (!allowed && order.status === 'disputed') return false;
+  await holdOrder(services, tx, order, { reason, actor, openedById: userId, text });
+  return true;
+}
+
+function reviewStaleOrder(services: Services, orderId: string): Promise<void> {
+  return services.db.$transaction(async (tx) => {
+    const order = await lockOrder(tx, orderId);
+    if (order.status !== 'paid' || order.reviewAt > services.clock.now()) return;
+    const text = `The hand-off was not confirmed by both sides within ${HANDOFF_REVIEW_DAYS} days.`;
+    await holdOrder(services, tx, order, { reason: 'no_handoff', actor: 'system', text });
+  });
+}
+
+/** Time never releases money: it only calls in the admin. */
+export async function reviewStaleOrders(services: Services): Promise<void> {
+  const stale = await services.db.order.findMany({
+    where: { status: 'paid', reviewAt: { lte: services.clock.now() } },
+    select: { id: true },
+  });
+  await workThrough(services, stale, reviewStaleOrder);
+}

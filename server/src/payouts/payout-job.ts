@@ -1,0 +1,9 @@
+import { defineJob } from '../platform/jobs';
+
+export interface PayoutRun {
+  orderId: string;
+  /** Skips the hour's wait after a failure. */
+  retryNow?: boolean;
+}
+
+export const payoutJob = defineJob<PayoutRun>('advance-payout', 'money');

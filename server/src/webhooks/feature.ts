@@ -1,0 +1,51 @@
+import { paypalUnavailable } from '../checkout/checkout-view';
+import { daysAfter } from '../orders/order-record';
+import type { Feature } from '../platform/feature';
+import { ApiError } from '../platform/http/errors';
+import { publicRoute } from '../platform/http/route';
+import { defineJob, onJob } from '../platform/jobs';
+import type { WebhookEvent } from '../platform/paypal/webhooks';
+import type { Services } from '../platform/services';
+import { handleEvent } from './handle-event';
+
+/** PayPal stops redelivering after 3 days, and an operator can resend an event for 30. */
+const REMEMBER_DAYS = 31;
+
+const eventJob = defineJob<WebhookEvent>('paypal-event', 'money');
+
+function queueOnce(services: Services, event: WebhookEvent): Promise<void> {
+  return services.db.$transaction(async (tx) => {
+    const { count } = await tx.webhookEvent.createMany({
+      data: { id: event.id, createdAt: services.clock.now() },
+      skipDuplicates: true,
+    });
+    if (count > 0) await services.queue.send(tx, eventJob, event);
+  });
+}
+
+export const webhooksFeature: Feature = {
+  routes: [
+    publicRoute({
+      method: 'post',
+      path: '/paypal/webhook',
+      summary: 'Receive an event that PayPal has signed',
+      rawBody: true,
+      handle: async ({ services, request }) => {
+        const bytes = Buffer.isBuffer(request.body) ? request.body : Buffer.alloc(0);
+        const verified = await services.paypal.verifyWebhook(request.headers, bytes);
+        if (verified.kind === 'unknown') throw paypalUnavailable();
+        if (!verified.value) throw new ApiError(400, 'invalid_signature', 'PayPal did not sign this event.');
+        if (verified.value.subject.kind !== 'other') await queueOnce(services, verified.value);
+      },
+    }),
+  ],
+  jobs: [onJob(eventJob, handleEvent)],
+  sweeps: [
+    {
+      name: 'forget-paypal-events',
+      every: 'hour',
+      run: ({ db, clock }) =>
+        db.webhookEvent.deleteMany({ where: { createdAt: { lt: daysAfter(clock.now(), -REMEMBER_DAYS) } } }),
+    },
+  ],
+};
