@@ -1,0 +1,69 @@
+import type { Checkout } from '@campus-market/core/checkout';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { SimilarListings } from '@/features/listing/similar-listings';
+import { useOrders } from '@/features/orders/queries';
+import { Banner } from '@/ui/banner';
+import { Button } from '@/ui/button';
+import { Screen } from '@/ui/screen';
+import { EmptyState, LoadingState } from '@/ui/states';
+import { moneyAfter } from './setbacks';
+import { showOrder } from './show-order';
+
+const REASONS = {
+  sold: { icon: 'hourglass-outline', title: 'Item just sold', message: 'Another student paid for it first.' },
+  removed: { icon: 'trash-outline', title: 'No longer listed', message: 'This item was taken off the feed.' },
+} as const;
+
+interface ItemGoneProps {
+  listingId: string;
+  reason: keyof typeof REASONS;
+  checkout: Checkout | undefined;
+}
+
+export function ItemGone({ listingId, reason, checkout }: ItemGoneProps): ReactElement {
+  const bought = useOrders('buying');
+  const mine = bought.data?.pages
+    .flatMap((page) => page.items)
+    .find((order) => order.listingId === listingId && order.status !== 'cancelled' && !order.returnedAt);
+  const refund = checkout?.refund;
+
+  if (bought.isPending) {
+    return (
+      <Screen title="Checkout" back>
+        <LoadingState />
+      </Screen>
+    );
+  }
+  if (mine) {
+    return (
+      <Screen
+        title="Checkout"
+        back
+        footer={<Button label="See my order" onPress={() => showOrder(mine.id)} />}
+      >
+        <EmptyState
+          icon="checkmark-circle-outline"
+          title="You already have this one"
+          message={refund ? `You paid twice. ${moneyAfter(checkout)}` : 'There’s nothing more to pay.'}
+        />
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      title="Checkout"
+      back
+      footer={<Button label="Keep browsing" onPress={() => router.dismissTo('/')} />}
+    >
+      <EmptyState {...REASONS[reason]} />
+      <Banner
+        tone={refund && refund.status !== 'refunded' ? 'warning' : 'success'}
+        icon="card-outline"
+        title={refund ? (refund.status === 'refunded' ? 'Refunded in full' : 'Refund pending') : undefined}
+        message={moneyAfter(checkout) + (checkout?.creditAppliedCents ? ' Your credit is still yours.' : '')}
+      />
+      <SimilarListings listingId={listingId} />
+    </Screen>
+  );
+}

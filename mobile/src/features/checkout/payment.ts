@@ -1,0 +1,122 @@
+import type { Checkout, StartCheckout } from '@campus-market/core/checkout';
+import type { Order } from '@campus-market/core/orders';
+import {
+  type QueryKey,
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { router } from 'expo-router';
+import { refreshListing } from '@/features/listing/queries';
+import { refreshOrders, storeOrder } from '@/features/orders/queries';
+import { refreshRewards } from '@/features/rewards/queries';
+import { isApiError } from '@/platform/api-error';
+import { haptics } from '@/platform/haptics';
+import { http } from '@/platform/http';
+import { queryClient } from '@/platform/query-client';
+import { RETURN_TO, visitCardPage } from './card-page';
+import { forgetCheckout, rememberCheckout } from './pending-checkout';
+
+const POLL_MS = 2_000;
+const START_KEY = ['start-payment'];
+
+export type PaymentOutcome =
+  | { kind: 'ordered'; order: Order }
+  /** PayPal has the payment and has not yet decided. */
+  | { kind: 'pending'; checkout: Checkout }
+  /** Not paid so far, or ended as `checkout.ending` says. */
+  | { kind: 'no_order'; checkout: Checkout };
+
+export type Purchase = Omit<StartCheckout, 'returnTo'>;
+
+function outcomeKey(checkoutId: string | undefined): QueryKey {
+  return ['payment', checkoutId];
+}
+
+function refreshTrade(listingId: string): Promise<unknown> {
+  return Promise.all([refreshListing(listingId), refreshRewards()]);
+}
+
+async function placeOrder(checkoutId: string): Promise<PaymentOutcome> {
+  try {
+    const { status, data } = await http.post<Order | Checkout>('/orders', { checkoutId });
+    return status === 202
+      ? { kind: 'pending', checkout: data as Checkout }
+      : { kind: 'ordered', order: data as Order };
+  } catch (error) {
+    if (!isApiError(error) || error.status >= 500 || !error.details.checkout) throw error;
+    return { kind: 'no_order', checkout: error.details.checkout as Checkout };
+  }
+}
+
+async function learnOutcome(checkoutId: string): Promise<PaymentOutcome> {
+  const outcome = await placeOrder(checkoutId);
+  if (outcome.kind === 'ordered') {
+    await storeOrder(outcome.order);
+    void Promise.all([refreshTrade(outcome.order.listingId), refreshOrders()]);
+  } else if (outcome.kind === 'no_order') {
+    // The form comes back, and must show the price and the credit as they are now.
+    await refreshTrade(outcome.checkout.listingId);
+  }
+  await forgetCheckout(checkoutId);
+  return outcome;
+}
+
+function isSettled(outcome: PaymentOutcome | undefined): boolean {
+  return (
+    outcome?.kind === 'ordered' ||
+    (outcome?.kind === 'no_order' && outcome.checkout.refund?.status !== 'pending')
+  );
+}
+
+export function isUnknownCheckout(error: unknown): boolean {
+  return isApiError(error) && (error.status === 404 || error.status === 422);
+}
+
+/** Only our server knows how a payment went. Asking is safe to repeat, so this asks until it is settled. */
+export function usePaymentOutcome(checkoutId: string | undefined): UseQueryResult<PaymentOutcome> {
+  return useQuery({
+    queryKey: outcomeKey(checkoutId),
+    queryFn: async () => {
+      try {
+        return await learnOutcome(checkoutId ?? '');
+      } catch (error) {
+        if (isUnknownCheckout(error)) await forgetCheckout(checkoutId ?? '');
+        throw error;
+      }
+    },
+    enabled: checkoutId !== undefined,
+    gcTime: 0,
+    retry: false,
+    refetchInterval: ({ state }) => !isSettled(state.data) && !isUnknownCheckout(state.error) && POLL_MS,
+  });
+}
+
+async function startPayment(purchase: Purchase): Promise<void> {
+  const { data: checkout } = await http.post<Checkout>('/checkouts', { ...purchase, returnTo: RETURN_TO });
+  await rememberCheckout(checkout);
+  if (checkout.approveUrl) await visitCardPage(checkout.approveUrl);
+  // Paying again may reuse a checkout, whose last answer no longer holds.
+  void queryClient.resetQueries({ queryKey: outcomeKey(checkout.id) });
+  router.setParams({ checkoutId: checkout.id });
+}
+
+export type StartPayment = UseMutationResult<void, Error, Purchase>;
+
+/** Opens a checkout and its card page. The screen then follows the `checkoutId` that this puts in its address. */
+export function useStartPayment(): StartPayment {
+  const start = useMutation({
+    mutationKey: START_KEY,
+    mutationFn: startPayment,
+    onError: async (error, { listingId }) => {
+      haptics.warning();
+      if (isApiError(error) && error.status >= 400 && error.status < 500) await refreshTrade(listingId);
+    },
+  });
+  return {
+    ...start,
+    // A second tap can land before the button has been drawn as busy.
+    mutate: (purchase) => void (queryClient.isMutating({ mutationKey: START_KEY }) || start.mutate(purchase)),
+  };
+}

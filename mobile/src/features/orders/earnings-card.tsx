@@ -1,0 +1,23 @@
+import { formatCents } from '@campus-market/core/money';
+import type { ReactElement } from 'react';
+import { HeroCard } from '@/ui/hero-card';
+import { Text } from '@/ui/text';
+import { useEarnings } from './queries';
+
+export function EarningsCard(): ReactElement | null {
+  const { data } = useEarnings();
+  if (!data) return null;
+  const { paidOutCents, pendingCents, paidOrders } = data;
+  const facts = [
+    paidOrders > 0 && `${paidOrders} ${paidOrders === 1 ? 'payout' : 'payouts'} to your PayPal`,
+    pendingCents > 0 && `${formatCents(pendingCents)} still to come`,
+  ].filter(Boolean);
+  if (facts.length === 0) return null;
+  return (
+    <HeroCard label="Total earnings" figure={formatCents(paidOutCents)}>
+      <Text variant="subtitle" color="mutedOnInk">
+        {facts.join(' · ')}
+      </Text>
+    </HeroCard>
+  );
+}

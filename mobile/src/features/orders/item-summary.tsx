@@ -1,0 +1,50 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Photo } from '@/ui/photo';
+import { Text } from '@/ui/text';
+import { radius, space } from '@/ui/theme';
+
+const PHOTO_SIZE = 72;
+
+interface ItemSummaryProps {
+  title: string;
+  caption: string;
+  photo: { thumbUrl: string } | undefined;
+  thumbhash?: string;
+  /** Beside the title. */
+  trailing?: ReactNode;
+  children?: ReactNode;
+}
+
+export function ItemSummary({
+  title,
+  caption,
+  photo,
+  thumbhash,
+  trailing,
+  children,
+}: ItemSummaryProps): ReactElement {
+  return (
+    <View style={styles.item}>
+      {photo && <Photo url={photo.thumbUrl} thumbhash={thumbhash} alt="" style={styles.photo} />}
+      <View style={styles.words}>
+        <View style={styles.top}>
+          <Text variant="heading" numberOfLines={2} style={styles.title}>
+            {title}
+          </Text>
+          {trailing}
+        </View>
+        <Text variant="caption">{caption}</Text>
+        {children}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  item: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  photo: { width: PHOTO_SIZE, height: PHOTO_SIZE, borderRadius: radius.card },
+  words: { flex: 1, gap: 3 },
+  top: { flexDirection: 'row', gap: space.sm },
+  title: { flex: 1 },
+});

@@ -1,0 +1,79 @@
+import { formatCents } from '@campus-market/core/money';
+import type { Order, PayoutView, RefundView } from '@campus-market/core/orders';
+
+export interface MoneyState {
+  label: string;
+  cents: number;
+  /** Where the money is now, in a sentence. */
+  where: string;
+  /** How far it has come from buyer to seller, from 0 to 1. Null once it goes back instead. */
+  progress: number | null;
+}
+
+const HELD = 'Held by Campus Market until you both confirm the hand-off.';
+const HELD_FOR_REVIEW = 'On hold while the campus admin reviews this order.';
+
+export function refundSentence({ status, cents }: RefundView): string {
+  const amount = formatCents(cents);
+  if (status === 'refunded')
+    return `${amount} was refunded to your card. Banks can take a few days to show it.`;
+  return status === 'pending'
+    ? `${amount} is on its way back to your card. We keep trying until PayPal confirms it.`
+    : `PayPal couldn’t refund ${amount} to your card. The campus admin has been told and will settle it.`;
+}
+
+function payoutSentence({ status, receiver }: PayoutView, disputed: boolean): string {
+  const address = receiver ?? 'your PayPal account';
+  const sentences: Record<PayoutView['status'], string> = {
+    held: disputed ? HELD_FOR_REVIEW : HELD,
+    sending: `On its way to ${address}.`,
+    unclaimed: `Sent to ${address}, but no PayPal account has claimed it yet.`,
+    retrying: `PayPal couldn’t pay ${address}. Your money is safe, and we try again every hour.`,
+    review: 'PayPal couldn’t pay this out. Your money is safe, and the campus admin has been told.',
+    paid: `Paid to ${address}.`,
+  };
+  return sentences[status];
+}
+
+function progressOf(order: Order): number {
+  const passed = [order.createdAt, order.sellerDroppedAt, order.buyerPickedAt].filter(Boolean).length;
+  const arrived =
+    order.role === 'buyer' ? order.handedOffAt && order.status !== 'disputed' : order.completedAt;
+  return arrived ? 1 : passed / 4;
+}
+
+function cancelledState({ role, refund, creditAppliedCents, itemCents }: Order): MoneyState {
+  if (role === 'seller') {
+    return {
+      label: 'Order cancelled',
+      cents: itemCents,
+      where: 'The payment goes back to the buyer.',
+      progress: null,
+    };
+  }
+  const credit = creditAppliedCents > 0 && `${formatCents(creditAppliedCents)} is back in your credit.`;
+  const where = [refund && refundSentence(refund), credit].filter(Boolean).join(' ');
+  return { label: 'Your refund', cents: itemCents, where, progress: null };
+}
+
+export function moneyState(order: Order): MoneyState {
+  if (order.status === 'cancelled') return cancelledState(order);
+  const disputed = order.status === 'disputed';
+  const progress = progressOf(order);
+  if (order.payout) {
+    return {
+      label: 'Your payout',
+      cents: order.payoutCents,
+      where: payoutSentence(order.payout, disputed),
+      progress,
+    };
+  }
+  const waiting = disputed ? HELD_FOR_REVIEW : HELD;
+  const released = order.completedAt ?? (order.handedOffAt && !disputed);
+  return {
+    label: 'Your payment',
+    cents: order.itemCents,
+    where: released ? 'Released to the seller.' : waiting,
+    progress,
+  };
+}

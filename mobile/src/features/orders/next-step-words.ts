@@ -1,0 +1,35 @@
+import type { Order } from '@campus-market/core/orders';
+import type { NextStep } from '@campus-market/core/orders-next-step';
+import { formatDueDate } from '@campus-market/core/rentals';
+import { formatSlot } from './campus-time';
+
+export function otherSide({ role, type }: Order): string {
+  if (type === 'rent') return role === 'buyer' ? 'lender' : 'renter';
+  return role === 'buyer' ? 'seller' : 'buyer';
+}
+
+/** Who acts next, in a few words. Null once nothing is left to do. */
+export function nextStepWords(order: Order, timeZone: string, now: Date): string | null {
+  const other = otherSide(order);
+  const buying = order.role === 'buyer';
+  const slot = order.meetup && formatSlot(order.meetup.startsAt, timeZone, now);
+  const due = order.rentalDueDate && formatDueDate(order.rentalDueDate);
+  const words: Record<NextStep, string | null> = {
+    propose_meetup: 'Suggest a time and place to meet',
+    answer_meetup: `Answer the ${other}’s meet-up suggestion`,
+    await_meetup_answer: `Waiting for the ${other} to accept the meet-up`,
+    meet: `Meeting ${slot?.replace(/^(Today|Tomorrow|Yesterday)/, (day) => day.toLowerCase())}`,
+    reschedule: 'The meet-up time has passed. Pick a new one',
+    confirm: buying ? 'Confirm pick-up once you have the item' : 'Hand it over and confirm drop-off',
+    await_confirmation: `Waiting for the ${other} to confirm ${buying ? 'drop-off' : 'pick-up'}`,
+    await_payout: 'Waiting for PayPal to pay you',
+    check_paypal: 'Check your PayPal address',
+    await_review: 'Waiting for the campus admin',
+    await_refund: 'Waiting for the refund',
+    on_loan: `Due back ${due}`,
+    return_book: order.overdue ? 'Return the book now' : `Return the book by ${due}`,
+    chase_return: 'Ask the renter for your book',
+    none: null,
+  };
+  return words[order.nextStep];
+}

@@ -1,0 +1,84 @@
+import { formatCents } from '@campus-market/core/money';
+import type { Order } from '@campus-market/core/orders';
+import { type ReactElement, useState } from 'react';
+import { Banner } from '@/ui/banner';
+import { Button } from '@/ui/button';
+import { Card } from '@/ui/card';
+import { ErrorBanner } from '@/ui/error-banner';
+import { Sheet } from '@/ui/sheet';
+import { Text } from '@/ui/text';
+import { CheckRow } from './check-row';
+import { checklistOf } from './checklist';
+import { HandOffCode } from './hand-off-code';
+import { otherSide } from './next-step-words';
+import { useOrderStep } from './order-steps';
+import { reportOrder } from './report-order';
+
+interface PickupSheetProps {
+  order: Order;
+  /** How the buyer means to confirm. Both ways pass the same checklist and warning first. */
+  by: 'button' | 'code';
+  onClose: () => void;
+}
+
+export function PickupSheet({ order, by, onClose }: PickupSheetProps): ReactElement {
+  const confirmation = useOrderStep(order.id, 'confirm');
+  const [ticked, setTicked] = useState<Record<string, boolean>>({});
+  const [showsCode, setShowsCode] = useState(false);
+  const other = otherSide(order);
+
+  function reportProblem(): void {
+    onClose();
+    reportOrder(order.id, 'not_as_described');
+  }
+
+  const footer =
+    by === 'code' ? (
+      <Button label="It’s all good, show the code" onPress={() => setShowsCode(true)} />
+    ) : (
+      <Button
+        label={`Confirm and pay the ${other}`}
+        needsNetwork
+        loading={confirmation.isPending}
+        onPress={() => confirmation.mutate({}, { onSuccess: onClose })}
+      />
+    );
+
+  return (
+    <Sheet
+      visible
+      title={showsCode ? 'Hand-off code' : 'Check before you confirm'}
+      onClose={onClose}
+      footer={!showsCode && footer}
+    >
+      {showsCode ? (
+        <HandOffCode order={order} />
+      ) : (
+        <>
+          <Text variant="title" level={2}>
+            {order.listing.title}
+          </Text>
+          <Card>
+            {checklistOf(order.listing).map((line) => (
+              <CheckRow
+                key={line}
+                label={line}
+                checked={ticked[line] ?? false}
+                onChange={(checked) => setTicked({ ...ticked, [line]: checked })}
+              />
+            ))}
+          </Card>
+          <Banner
+            tone="warning"
+            title={`${by === 'code' ? 'The code' : 'Confirming'} pays the ${other}`}
+            message={`It releases your ${formatCents(order.itemCents)}, and you can no longer cancel. Only go on with the item in front of you.`}
+          />
+          <ErrorBanner error={confirmation.error} />
+          {order.disputeReasons.includes('not_as_described') && (
+            <Button label="It’s not as described" variant="plain" small onPress={reportProblem} />
+          )}
+        </>
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,52 @@
+import type { Order } from '@campus-market/core/orders';
+import type { OrderStatus } from '@campus-market/core/orders-table';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Badge } from '@/ui/badge';
+import { space, type Tone } from '@/ui/theme';
+
+interface Status {
+  label: string;
+  tone: Tone;
+}
+
+const STATUSES: Record<OrderStatus, Status> = {
+  paid: { label: 'Paid', tone: 'info' },
+  handed_off: { label: 'Handed off', tone: 'info' },
+  completed: { label: 'Completed', tone: 'success' },
+  cancelled: { label: 'Cancelled', tone: 'neutral' },
+  disputed: { label: 'Disputed', tone: 'warning' },
+  payout_failed: { label: 'Payout failed', tone: 'danger' },
+};
+
+function mainStatus({ role, status }: Order): Status {
+  // How the seller's payout is going is no worry of the buyer's.
+  const pickedUp = role === 'buyer' && (status === 'handed_off' || status === 'payout_failed');
+  return pickedUp ? { label: 'Picked up', tone: 'success' } : STATUSES[status];
+}
+
+function extraStatus({ role, status, type, refund, overdue, returnedAt }: Order): Status | null {
+  if (status === 'cancelled') {
+    if (role === 'seller' || !refund) return null;
+    return refund.status === 'refunded'
+      ? { label: 'Refunded', tone: 'success' }
+      : { label: 'Refund pending', tone: 'warning' };
+  }
+  if (type === 'sale') return null;
+  if (returnedAt) return { label: 'Returned', tone: 'success' };
+  return overdue ? { label: 'Overdue', tone: 'danger' } : { label: 'Rental', tone: 'neutral' };
+}
+
+export function StatusBadges({ order }: { order: Order }): ReactElement {
+  const extra = extraStatus(order);
+  return (
+    <View style={styles.badges}>
+      <Badge {...mainStatus(order)} />
+      {extra && <Badge {...extra} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: 6, marginTop: space.xs / 2 },
+});
