@@ -66,13 +66,17 @@ export function hasRentals(category?: Category): boolean {
 
 /** Anyone can write a link, so what makes no sense in it, or for its category, is left out. */
 export function readCriteria(params: Record<string, unknown>): Criteria {
-  const text = (name: string): string => String([params[name]].flat()[0] ?? '').trim();
+  const text = (name: string, maxLength?: number): string =>
+    String([params[name]].flat()[0] ?? '')
+      .trim()
+      .slice(0, maxLength)
+      .trim();
   const oneOf = <Value>(name: string, values: readonly Value[]): Value | undefined =>
     values.find((value) => value === text(name));
   const cents = (name: string): number | undefined =>
     /^\d+$/.test(text(name)) ? Math.min(Number(text(name)), MAX_PRICE_CENTS) : undefined;
 
-  const q = text('q').slice(0, MAX_SEARCH_LENGTH);
+  const q = text('q', MAX_SEARCH_LENGTH);
   const category = oneOf('category', CATEGORIES);
   const sort = oneOf('sort', SORTS);
   return {
@@ -80,7 +84,7 @@ export function readCriteria(params: Record<string, unknown>): Criteria {
     category,
     mode: hasRentals(category) ? oneOf('mode', TRADE_MODES) : undefined,
     conditions: CONDITIONS.filter((condition) => text('condition').split(',').includes(condition)),
-    size: (hasSizes(category) && text('size').slice(0, MAX_SIZE_LENGTH)) || undefined,
+    size: (hasSizes(category) && text('size', MAX_SIZE_LENGTH)) || undefined,
     minCents: cents('minCents'),
     maxCents: cents('maxCents'),
     credit: text('credit') === '1',
