@@ -1,6 +1,7 @@
 import type { Me, UpdateMe } from '@campus-market/core/accounts';
 import { useQuery } from '@tanstack/react-query';
 import { http } from './http';
+import { queryClient } from './query-client';
 import { setMe, useSession } from './session';
 
 /** Invalidate this after anything that changes points, credit or settings. */
@@ -24,7 +25,12 @@ export function useKeepMeFresh(): void {
   });
 }
 
+/** Takes the server's reply to a change. A refresh that began earlier would bring the old record back. */
+export async function storeMe(me: Me): Promise<void> {
+  await queryClient.cancelQueries({ queryKey: ME_KEY });
+  await setMe(me);
+}
+
 export async function updateMe(changes: UpdateMe): Promise<void> {
-  const { data } = await http.patch<Me>('/me', changes);
-  await setMe(data);
+  await storeMe((await http.patch<Me>('/me', changes)).data);
 }

@@ -19,6 +19,15 @@ jest.mock('expo-secure-store', () => {
     deleteItemAsync: async (key: string): Promise<void> => void keychain.delete(key),
   };
 });
+jest.mock('expo-notifications', () => ({
+  setNotificationHandler: jest.fn(),
+  getPermissionsAsync: jest.fn(async () => ({ granted: false, canAskAgain: false })),
+  requestPermissionsAsync: jest.fn(),
+  scheduleNotificationAsync: jest.fn(),
+  getLastNotificationResponse: jest.fn(() => null),
+  clearLastNotificationResponse: jest.fn(),
+  addNotificationResponseReceivedListener: jest.fn(() => ({ remove: jest.fn() })),
+}));
 // The real icon sets state once its font has loaded, outside any test's `act`.
 jest.mock('@expo/vector-icons/Ionicons', () => 'Ionicons');
 

@@ -17,7 +17,7 @@ export function Select<Value extends string>(props: SelectProps<Value>): ReactEl
   return (
     <Field label={label} hint={hint} error={error}>
       <Picker<Value | ''>
-        aria-label={label}
+        accessibilityLabel={label}
         selectedValue={value ?? ''}
         onValueChange={(chosen) => chosen !== '' && onChange(chosen)}
         style={[inputStyles.box, error ? inputStyles.invalid : null]}

@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { type Href, router } from 'expo-router';
 import { useEffect, useRef } from 'react';
+import { UNREAD_KEY } from '@/features/chat/unread';
 import { localPush } from '@/platform/local-push';
 import { ME_KEY, updateMe } from '@/platform/me';
 import { notificationCenter } from '@/platform/notification-center';
@@ -10,7 +11,7 @@ import { NOTICES_KEY, useLatestNotices } from './queries';
 
 export const PUSH_KEY = ['push'] as const;
 
-const CHANGED_BY_A_NOTICE = [NOTICES_KEY, ME_KEY, ['orders'], ['points'], ['chat', 'unread']];
+const CHANGED_BY_A_NOTICE = [NOTICES_KEY, ME_KEY, ['orders'], ['points'], UNREAD_KEY];
 
 async function registerDevice(): Promise<string | null> {
   const pushToken = await localPush.register();

@@ -5,9 +5,8 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { CodeEntry } from '@/features/sign-in/code-entry';
 import { http } from '@/platform/http';
-import { useMe } from '@/platform/me';
+import { storeMe, useMe } from '@/platform/me';
 import { goBack } from '@/platform/navigation';
-import { setMe } from '@/platform/session';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { EMAIL_INPUT } from '@/ui/email-input';
@@ -23,7 +22,7 @@ async function mailCode(email: string): Promise<void> {
 
 async function linkWithCode(code: string): Promise<void> {
   const { data } = await http.post<Me>('/me/paypal/verify', { code });
-  await setMe(data);
+  await storeMe(data);
   toast('PayPal linked');
   goBack();
 }

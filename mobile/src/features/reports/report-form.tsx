@@ -9,9 +9,9 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
+import { refreshOrders } from '@/features/orders/queries';
 import { http } from '@/platform/http';
 import { goBack } from '@/platform/navigation';
-import { queryClient } from '@/platform/query-client';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { confirm } from '@/ui/confirm';
@@ -25,17 +25,22 @@ interface ReportFormProps {
   title: string;
   about: { orderId: string } | { listingId: string };
   reasons: readonly ReportReason[];
+  /** Chosen at the start, if it is one of `reasons`. */
+  suggested?: string;
 }
 
 async function fileReport(report: ReportInput): Promise<void> {
   const { data } = await http.post<FiledReport>('/reports', report);
-  void queryClient.invalidateQueries({ queryKey: ['orders'] });
+  void refreshOrders();
   toast(data.disputeOpened ? 'Dispute opened. An admin will review it' : 'Thanks. An admin will take a look');
   goBack();
 }
 
-export function ReportForm({ title, about, reasons }: ReportFormProps): ReactElement {
-  const form = useForm({ resolver: zodResolver(reportFieldsSchema), defaultValues: { text: '' } });
+export function ReportForm({ title, about, reasons, suggested }: ReportFormProps): ReactElement {
+  const form = useForm({
+    resolver: zodResolver(reportFieldsSchema),
+    defaultValues: { reason: reasons.find((reason) => reason === suggested), text: '' },
+  });
   const { field: reason, fieldState } = useController({ control: form.control, name: 'reason' });
   const send = useMutation({ mutationFn: fileReport });
   const handleSend = form.handleSubmit((fields) => send.mutate({ ...about, ...fields }));

@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
+import { PendingCheckoutWatcher } from '@/features/checkout/pending-checkout-watcher';
 import { usePush } from '@/features/notices/use-push';
 import { useKeepMeFresh } from '@/platform/me';
 import { useFollowRememberedLink } from './return-link';
 
 /** What runs behind every screen while a student is signed in. */
-export function AccountWatchers(): ReactElement | null {
+export function AccountWatchers(): ReactElement {
   useKeepMeFresh();
   useFollowRememberedLink();
   usePush();
-  return null;
+  return <PendingCheckoutWatcher />;
 }

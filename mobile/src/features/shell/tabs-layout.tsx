@@ -3,6 +3,8 @@ import { Tabs } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useUnreadMessages } from '@/features/chat/unread';
+import { useOrdersBadge } from '@/features/orders/use-orders-badge';
 import { Icon } from '@/ui/icon';
 import { colors } from '@/ui/theme';
 import { TabScene } from './tab-scene';
@@ -24,6 +26,7 @@ function tab(title: string, icon: TabIcon, waiting = 0): BottomTabNavigationOpti
 
 export function TabsLayout(): ReactElement {
   const { bottom } = useSafeAreaInsets();
+  const waiting = useOrdersBadge() + useUnreadMessages().total;
   return (
     <Tabs
       screenLayout={({ children }) => <TabScene>{children}</TabScene>}
@@ -39,7 +42,7 @@ export function TabsLayout(): ReactElement {
     >
       <Tabs.Screen name="index" options={tab('Feed', 'storefront')} />
       <Tabs.Screen name="sell" options={tab('Sell', 'add-circle')} />
-      <Tabs.Screen name="orders" options={tab('Orders', 'receipt')} />
+      <Tabs.Screen name="orders" options={tab('Orders', 'receipt', waiting)} />
       <Tabs.Screen name="rewards" options={tab('Rewards', 'gift')} />
       <Tabs.Screen name="profile" options={tab('Profile', 'person')} />
     </Tabs>
