@@ -56,16 +56,11 @@ export const reportFieldsSchema = z.object({
   text: typedText('Description', 1, REPORT_TEXT_LENGTH),
 });
 
-export const reportSchema = reportFieldsSchema
-  .extend({
-    orderId: id.nullish(),
-    listingId: id.nullish(),
-    reason: reportFieldsSchema.shape.reason.default('other'),
-  })
-  .refine(({ orderId, listingId }) => Boolean(orderId ?? listingId), {
-    path: ['orderId'],
-    message: 'Say which order or listing this is about.',
-  });
+export const reportSchema = reportFieldsSchema.extend({
+  orderId: id.nullish(),
+  listingId: id.nullish(),
+  reason: reportFieldsSchema.shape.reason.default('other'),
+});
 export type ReportInput = z.input<typeof reportSchema>;
 export type ValidReport = z.output<typeof reportSchema>;
 

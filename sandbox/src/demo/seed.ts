@@ -69,9 +69,6 @@ async function enrol(options: SeedOptions, now: Date): Promise<Cast> {
   );
   const everyone = [demo, ...classmates];
   await options.travelTo(subDays(now, HISTORY_DAYS + 2));
-  await Promise.all(everyone.map((student) => student.signIn()));
-  // The first sign-in dated the accounts. This one lasts through the months that are about to be replayed.
-  await options.travelTo(now);
   await Promise.all(everyone.map((student) => student.signIn().then(() => student.linkPaypal())));
   return { demo, classmates };
 }
