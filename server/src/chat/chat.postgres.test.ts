@@ -10,7 +10,7 @@ const other = await world.addProcess();
 const campus = await world.campus();
 
 async function trade() {
-  const seller = await world.student(campus, { paypal: true });
+  const seller = await world.student(campus);
   const buyer = await world.student(campus);
   return { seller, buyer, order: await buy(buyer, await world.listing(seller)) };
 }
@@ -53,8 +53,9 @@ test('signing out on one process closes the socket on another', async () => {
 
 test('one process holds 2,000 sockets and delivers to each', async () => {
   const { seller, buyer, order } = await trade();
-  const chats = await pLimit(50).map(Array.from({ length: 2000 }), () =>
-    joinChat(other.url, seller, order.id),
+  const limit = pLimit(50);
+  const chats = await Promise.all(
+    Array.from({ length: 2000 }, () => limit(() => joinChat(other.url, seller, order.id))),
   );
   const sent = await (await joinChat(world.url, buyer, order.id)).say('Anyone there?');
   expect(await Promise.all(chats.map((chat) => chat.next()))).toEqual(chats.map(() => sent));

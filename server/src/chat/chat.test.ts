@@ -10,7 +10,7 @@ afterAll(world.stop);
 const campus = await world.campus();
 
 async function trade() {
-  const seller = await world.student(campus, { paypal: true });
+  const seller = await world.student(campus);
   const buyer = await world.student(campus);
   const order = await buy(buyer, await world.listing(seller));
   const join = (student: { token: string }) => joinChat(world.url, student, order.id);

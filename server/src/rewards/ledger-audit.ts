@@ -60,7 +60,7 @@ const CHECKS = [
 ];
 
 /** One sentence for each record that is out of step. Empty when both ledgers balance. */
-export async function auditLedgers(services: Services): Promise<string[]> {
+export async function auditLedgers(services: Pick<Services, 'query'>): Promise<string[]> {
   const findings = await services.query<{ format: string }>(CHECKS.join(' UNION ALL '), []);
   return findings.map((finding) => finding.format);
 }

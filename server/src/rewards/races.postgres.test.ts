@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { afterAll, afterEach, expect, test } from 'vitest';
+import { afterAll, afterEach, expect, test, vi } from 'vitest';
 import { approve, buy, giveCredit, handOff } from '../testing/trade';
 import { startWorld } from '../testing/world';
 import { awardTradePoints, reverseTradePoints } from './ledger';
@@ -11,13 +11,23 @@ afterAll(world.stop);
 afterEach(async () => expect(await auditLedgers(world.services)).toEqual([]));
 const urls = [world.url, (await world.addProcess()).url];
 const campus = await world.campus();
-const seller = await world.student(campus, { paypal: true });
+const seller = await world.student(campus);
 type Student = typeof seller;
 
 const onEither = (student: Student, turn: number) => student.on(urls[turn % 2] ?? world.url);
 const atOnce = <Reply>(count: number, call: (turn: number) => Promise<Reply>) =>
   Promise.all(Array.from({ length: count }, (_, turn) => call(turn)));
 const statuses = (replies: { status: number }[]) => replies.map((reply) => reply.status).sort();
+
+/** The other process runs jobs too, so an empty queue here does not mean that they are done. */
+const payoutsSettled = () =>
+  vi.waitUntil(
+    async () => {
+      await world.drainJobs();
+      return (await world.services.db.order.count({ where: { status: 'handed_off' } })) === 0;
+    },
+    { timeout: 30_000 },
+  );
 
 async function approvedCheckout(buyer: Student, priceCents: number): Promise<{ checkoutId: string }> {
   const listing = await world.listing(seller, { priceCents });
@@ -55,15 +65,15 @@ test('$5 of credit is spent once by four checkouts that finish together', async 
 });
 
 test('two students whose trades with each other are reversed and repeated at once never deadlock', async () => {
-  const other = await world.student(campus, { paypal: true });
-  const one = await world.student(campus, { paypal: true });
+  const other = await world.student(campus);
+  const one = await world.student(campus);
   const trades = await atOnce(4, async (turn) => {
     const [buyer, from] = turn % 2 ? [one, other] : [other, one];
     const order = await buy(buyer, await world.listing(from));
     await handOff(world, order, buyer, from);
     return { id: order.id, buyerId: buyer.id, sellerId: from.id };
   });
-  await world.runDueWork();
+  await payoutsSettled();
   await Promise.all(
     [reverseTradePoints, awardTradePoints, reverseTradePoints].flatMap((change) =>
       trades.map((trade) => world.services.db.$transaction((tx) => change(world.services, tx, trade))),
@@ -104,7 +114,7 @@ test('any mix of redeems, checkouts, cancels and payouts at once keeps every poi
           if (action === 'complete') await seller.post(`/orders/${id}/confirm`, {});
           ready.push(async () => {
             const reply = await post(`/orders/${id}/${action === 'cancel' ? 'cancel' : 'confirm'}`, {});
-            await world.runDueWork();
+            await payoutsSettled();
             return reply;
           });
         }

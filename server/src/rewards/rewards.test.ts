@@ -15,7 +15,7 @@ import { givePoints } from './testing';
 const world = await startWorld();
 afterAll(world.stop);
 const campus = await world.campus();
-const seller = await world.student(campus, { paypal: true });
+const seller = await world.student(campus);
 type Student = typeof seller;
 
 afterEach(async () => {
@@ -65,7 +65,7 @@ const rewardNotices = (student: Student) =>
 
 describe('earning', () => {
   test('points are pending on an open order, and earned once by each side when it completes', async () => {
-    const [buyer, lender] = [await studentWith({}), await world.student(campus, { paypal: true })];
+    const [buyer, lender] = [await studentWith({}), await world.student(campus)];
     const book = await world.listing(lender, { title: 'Linear Algebra', category: 'books', mode: 'rent' });
     const order = await buy(buyer, book);
     expect(await wallet(buyer)).toEqual({
@@ -101,7 +101,7 @@ describe('earning', () => {
   });
 
   test('a refund after redeeming leaves the buyer at −10, unable to redeem, with the credit intact', async () => {
-    const [buyer, from] = [await studentWith({ points: 490 }), await world.student(campus, { paypal: true })];
+    const [buyer, from] = [await studentWith({ points: 490 }), await world.student(campus)];
     const order = await completedTrade(buyer, from);
     await buyer.post('/points/redeem', {});
     await refundByAdmin(order.id, buyer);
@@ -296,10 +296,7 @@ describe('oversight', () => {
   });
 
   test('a pair that keeps trading, and accounts that share a PayPal address, are flagged and still earn', async () => {
-    const [one, other] = [
-      await world.student(campus, { paypal: true }),
-      await world.student(campus, { paypal: true }),
-    ];
+    const [one, other] = [await world.student(campus), await world.student(campus)];
     const flags = async () =>
       (await farmingFlags(world.services)).filter(({ students }) => students.some(({ id }) => id === one.id));
     for (const buyer of [one, other, one, other]) await completedTrade(buyer, buyer === one ? other : one);
