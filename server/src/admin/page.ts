@@ -67,7 +67,7 @@ const HELPERS = {
 
 export function show(response: Response, { view, title, status = 200, data }: Screen): void {
   const { path, csrfToken } = response.req;
-  const frame = { ...HELPERS, ...response.locals, path, title, csrf: csrfToken?.() };
-  const body = templates.render(view, { ...frame, ...data });
-  response.status(status).send(templates.render('layout', { ...frame, body }));
+  const values = { ...HELPERS, ...response.locals, ...data, path, title, csrf: csrfToken?.() };
+  const body = templates.render(view, values);
+  response.status(status).send(templates.render('layout', { ...values, body }));
 }
