@@ -15,7 +15,14 @@ async function exportApp(outDir: string): Promise<void> {
   const expo = createRequire(path.join(MOBILE_DIR, 'package.json')).resolve('expo/bin/cli');
   await promisify(execFile)(process.execPath, [expo, 'export', '--platform', 'web', '--output-dir', outDir], {
     cwd: MOBILE_DIR,
-    env: { ...process.env, NODE_ENV: 'production', CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+    env: {
+      ...process.env,
+      NODE_ENV: 'production',
+      WEB_BASE_URL: '/app',
+      CI: '1',
+      EXPO_OFFLINE: '1',
+      EXPO_NO_TELEMETRY: '1',
+    },
   });
 }
 

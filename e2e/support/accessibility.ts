@@ -1,11 +1,13 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 
+const STILL = `document.getAnimations().every(
+  (animation) => animation.playState !== 'running' || animation.effect.getTiming().iterations === Infinity)`;
+
 /** Holds what is on screen to WCAG 2.2 AA. */
 export async function expectAccessible(page: Page): Promise<void> {
   // Text that is still fading in would fail on contrast.
-  await page.waitForFunction(`document.getAnimations().every(
-    (animation) => animation.playState !== 'running' || animation.effect.getTiming().iterations === Infinity)`);
+  await expect.poll(() => page.evaluate(STILL)).toBe(true);
   const { violations } = await new AxeBuilder({ page })
     .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'])
     .analyze();

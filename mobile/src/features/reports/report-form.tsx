@@ -7,18 +7,19 @@ import {
 } from '@campus-market/core/reports';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import { type ReactElement, useEffect } from 'react';
+import { useController, useForm, useWatch } from 'react-hook-form';
+import type * as z from 'zod';
 import { refreshOrders } from '@/features/orders/queries';
 import { http } from '@/platform/http';
 import { goBack } from '@/platform/navigation';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
-import { confirm } from '@/ui/confirm';
 import { ErrorBanner } from '@/ui/error-banner';
 import { FormInput } from '@/ui/form-input';
 import { Screen } from '@/ui/screen';
 import { toast } from '@/ui/toast';
+import { useAskBeforeLeaving } from '@/ui/use-ask-before-leaving';
 import { ReasonList } from './reason-list';
 
 interface ReportFormProps {
@@ -33,35 +34,31 @@ async function fileReport(report: ReportInput): Promise<void> {
   const { data } = await http.post<FiledReport>('/reports', report);
   void refreshOrders();
   toast(data.disputeOpened ? 'Dispute opened. An admin will review it' : 'Thanks. An admin will take a look');
-  goBack();
 }
 
 export function ReportForm({ title, about, reasons, suggested }: ReportFormProps): ReactElement {
-  const form = useForm({
+  const form = useForm<z.output<typeof reportFieldsSchema>>({
     resolver: zodResolver(reportFieldsSchema),
     defaultValues: { reason: reasons.find((reason) => reason === suggested), text: '' },
   });
   const { field: reason, fieldState } = useController({ control: form.control, name: 'reason' });
+  const text = useWatch({ control: form.control, name: 'text' });
   const send = useMutation({ mutationFn: fileReport });
   const handleSend = form.handleSubmit((fields) => send.mutate({ ...about, ...fields }));
 
-  async function handleBack(): Promise<void> {
-    const mayLeave =
-      form.getValues('text').trim() === '' ||
-      (await confirm({
-        title: 'Discard this report?',
-        message: 'What you wrote has not been sent.',
-        confirmLabel: 'Discard',
-        cancelLabel: 'Keep writing',
-        danger: true,
-      }));
-    if (mayLeave) goBack();
-  }
+  useAskBeforeLeaving(!send.isSuccess && text.trim() !== '', {
+    title: 'Discard this report?',
+    message: 'What you wrote has not been sent.',
+  });
+  // Leaving waits for the render in which there is nothing left to ask about.
+  useEffect(() => {
+    if (send.isSuccess) goBack();
+  }, [send.isSuccess]);
 
   return (
     <Screen
       title={title}
-      back={handleBack}
+      back
       footer={
         <>
           <ErrorBanner error={send.error} onRetry={handleSend} />

@@ -29,10 +29,10 @@ function Crash(): never {
 }
 
 function openApp() {
-  renderRouter(
+  return renderRouter(
     {
       ...Object.fromEntries(SIGNED_IN_ROUTES.slice(1).map((name) => [name, Greeting])),
-      '(tabs)/_layout': Slot,
+      '(tabs)/_layout': () => <Slot />,
       '(tabs)/index': Greeting,
       _layout: RootLayout,
       welcome: WelcomeScreen,
@@ -51,10 +51,11 @@ async function sendEmail(typed: string) {
 }
 
 async function signInByHand() {
-  openApp();
+  const app = openApp();
   await sendEmail('  Ann@State.EDU ');
   fireEvent.changeText(await screen.findByLabelText('6-digit code'), '123 456');
   await screen.findByText('Hello brave-otter-1234');
+  return app;
 }
 
 test('an email and a code, as people type them, sign in', async () => {
@@ -87,8 +88,8 @@ test('a 401 on any screen leads back to Welcome', async () => {
 test('a link noted before sign-in opens after it, once', async () => {
   fakeApi(SIGN_IN_WORKS);
   await AsyncStorage.setItem('return-link', '/listing/42');
-  await signInByHand();
-  await waitFor(() => expect(screen).toHavePathname('/listing/42'));
+  const app = await signInByHand();
+  await waitFor(() => expect(app.getPathname()).toBe('/listing/42'));
   expect(await AsyncStorage.getItem('return-link')).toBeNull();
 });
 

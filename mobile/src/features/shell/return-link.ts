@@ -4,7 +4,7 @@ import { type Href, router } from 'expo-router';
 import { useEffect } from 'react';
 import { currentSession } from '@/platform/session';
 
-// Stored, because the link in the sign-in mail may open the app afresh.
+// Stored, because the app may be restarted while the student fetches the code.
 const KEY = 'return-link';
 
 const LINK = /^(?:https?:\/\/[^/]+\/app|campusmarket:\/?)\/+((?:listing|order|search|inbox|saved)\b[^#]*)/;
