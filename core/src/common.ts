@@ -1,0 +1,37 @@
+import * as z from 'zod';
+
+export const PAGE_SIZE = 20;
+
+export const id = z.guid('This is not an id.').toLowerCase();
+export const idParams = z.object({ id });
+export const cursorQuery = z.object({ cursor: z.string().max(500).optional() });
+
+export interface Page<Item> {
+  items: Item[];
+  nextCursor: string | null;
+}
+
+export function pageOf<Item extends z.ZodType>(
+  item: Item,
+): z.ZodObject<{ items: z.ZodArray<Item>; nextCursor: z.ZodNullable<z.ZodString> }> {
+  return z.object({ items: z.array(item), nextCursor: z.string().nullable() });
+}
+
+/** Text that a person types: trimmed, with messages that name the field. */
+export function typedText(label: string, min: number, max: number): z.ZodString {
+  const required = `${label} is required.`;
+  return z
+    .string(required)
+    .trim()
+    .min(min, min === 1 ? required : `${label} needs at least ${min} characters.`)
+    .max(max, `${label} can have at most ${max} characters.`);
+}
+
+export const errorBodySchema = z.object({
+  error: z.looseObject({
+    code: z.string(),
+    message: z.string(),
+    fields: z.record(z.string(), z.string()).optional(),
+  }),
+});
+export type ErrorBody = z.infer<typeof errorBodySchema>;

@@ -1,0 +1,51 @@
+import { randomUUID } from 'node:crypto';
+import { removeListings } from '../listings/remove-listing';
+import { openOrdersOf } from '../orders/open-orders';
+import { lockRow } from '../platform/database';
+import { ApiError } from '../platform/http/errors';
+import type { Services } from '../platform/services';
+import { suspensionMark } from './email-sign-in';
+import { SIGN_IN_ENDED, type SignInEnded } from './sign-ins';
+
+/** Orders, ledgers and chats stay, under a name that says nothing: they are the other side's records too. */
+export async function deleteAccount(services: Services, userId: string): Promise<void> {
+  await services.db.$transaction(async (tx) => {
+    // Removing first takes the listings' locks, so a sale either shows below or finds its listing gone.
+    await removeListings(services, tx, { sellerId: userId });
+    await lockRow(tx, 'users', userId);
+    const openOrders = await openOrdersOf(tx, userId, services.clock.now());
+    if (openOrders.length > 0) {
+      throw new ApiError(422, 'open_orders', 'Finish your open orders before deleting your account.', {
+        openOrders,
+      });
+    }
+    // An order cancelled since the first pass has put its listing back.
+    await removeListings(services, tx, { sellerId: userId });
+
+    const { email, suspended } = await tx.user.findUniqueOrThrow({ where: { id: userId } });
+    await tx.user.update({
+      where: { id: userId },
+      data: {
+        deleted: true,
+        authId: suspended ? suspensionMark(services, email) : randomUUID(),
+        email: `${userId}@deleted.invalid`,
+        username: `deleted-${userId.slice(-12)}`,
+        paypalEmail: null,
+        pushToken: null,
+        signIns: { deleteMany: {} },
+        notices: { deleteMany: {} },
+        favourites: { deleteMany: {} },
+        savedSearches: { deleteMany: {} },
+      },
+    });
+    await tx.emailCode.deleteMany({
+      where: {
+        OR: [
+          { purpose: 'sign_in', owner: email },
+          { purpose: 'paypal', owner: userId },
+        ],
+      },
+    });
+  });
+  await services.bus.publish(SIGN_IN_ENDED, { userId } satisfies SignInEnded);
+}

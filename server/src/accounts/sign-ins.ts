@@ -1,0 +1,93 @@
+import { type KeyObject, createSecretKey } from 'node:crypto';
+import DataLoader from 'dataloader';
+import { addDays } from 'date-fns/addDays';
+import jwt from 'jsonwebtoken';
+import { LRUCache } from 'lru-cache';
+import type { Student } from '../platform/http/route';
+import type { Services } from '../platform/services';
+
+/** Bus channel. Without a `signInId`, every sign-in of the user has ended. */
+export const SIGN_IN_ENDED = 'sign-in-ended';
+export interface SignInEnded {
+  userId: string;
+  signInId?: string;
+}
+
+const LIFE_DAYS = 365;
+
+const STUDENTS_BY_SIGN_IN = `
+  SELECT u.id, u.username, u.campus_id AS "campusId", s.id AS "signInId", u.suspended,
+         c.status = 'active' AS "campusActive"
+  FROM sign_ins s JOIN users u ON u.id = s.user_id JOIN campuses c ON c.id = u.campus_id
+  WHERE s.id = ANY($1::uuid[]) AND s.expires_at > $2 AND NOT u.deleted`;
+
+interface Gate {
+  key: KeyObject;
+  /** Only the signature check is remembered. Whether a sign-in still stands is asked of the database each time. */
+  signInIdByToken: LRUCache<string, string>;
+  students: DataLoader<string, Student | null>;
+}
+
+const gates = new WeakMap<Services, Gate>();
+
+function gateOf(services: Services): Gate {
+  let gate = gates.get(services);
+  if (!gate) {
+    const loadStudents = async (ids: readonly string[]): Promise<(Student | null)[]> => {
+      const rows = await services.query<Student>(
+        STUDENTS_BY_SIGN_IN,
+        [ids, services.clock.now()],
+        'students',
+      );
+      return ids.map((id) => rows.find(({ signInId }) => signInId === id) ?? null);
+    };
+    gate = {
+      key: createSecretKey(services.settings.secret, 'utf8'),
+      signInIdByToken: new LRUCache({ max: 5000 }),
+      // Requests that arrive together share one query.
+      students: new DataLoader(loadStudents, {
+        cache: false,
+        maxBatchSize: 100,
+        batchScheduleFn: setImmediate,
+      }),
+    };
+    gates.set(services, gate);
+  }
+  return gate;
+}
+
+function signInIdOf({ key, signInIdByToken }: Gate, token: string): string | undefined {
+  const known = signInIdByToken.get(token);
+  if (known) return known;
+  try {
+    const { jti } = jwt.verify(token, key, { algorithms: ['HS256'], audience: 'student' }) as jwt.JwtPayload;
+    signInIdByToken.set(token, jti);
+    return jti;
+  } catch {
+    return undefined;
+  }
+}
+
+export async function authenticate(services: Services, token: string): Promise<Student | null> {
+  const gate = gateOf(services);
+  const signInId = signInIdOf(gate, token);
+  return signInId ? gate.students.load(signInId) : null;
+}
+
+/** Stores a sign-in and returns the token that names it. */
+export async function startSignIn(services: Services, user: { id: string; authId: string }): Promise<string> {
+  const now = services.clock.now();
+  const signIn = await services.db.signIn.create({
+    data: { userId: user.id, createdAt: now, expiresAt: addDays(now, LIFE_DAYS) },
+  });
+  return jwt.sign({}, gateOf(services).key, { audience: 'student', subject: user.authId, jwtid: signIn.id });
+}
+
+export async function endSignIn(services: Services, { id: userId, signInId }: Student): Promise<void> {
+  await services.db.$transaction([
+    services.db.signIn.deleteMany({ where: { id: signInId } }),
+    // The phone may pass to someone else.
+    services.db.user.update({ where: { id: userId }, data: { pushToken: null } }),
+  ]);
+  await services.bus.publish(SIGN_IN_ENDED, { userId, signInId } satisfies SignInEnded);
+}

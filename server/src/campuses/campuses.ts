@@ -1,0 +1,63 @@
+import { type Campus as CampusView, type CampusForm, domainsOf } from '@campus-market/core/campuses';
+import type { Db, Tx } from '../platform/database';
+import { calendarDate } from '../platform/dates';
+import type { Campus } from '../platform/generated/client';
+import { invalidField, notFound } from '../platform/http/errors';
+import type { Services } from '../platform/services';
+
+export function campusView({
+  id,
+  name,
+  status,
+  semesterEndDate,
+  termName,
+  timeZone,
+  meetupSpots,
+}: Campus): CampusView {
+  return {
+    id,
+    name,
+    status,
+    semesterEndDate: calendarDate(semesterEndDate),
+    termName,
+    timeZone,
+    meetupSpots,
+  };
+}
+
+/** The campus with the longest domain that the address is at or under, whether live or not. */
+export async function campusOfEmail(db: Db, email: string): Promise<Campus | undefined> {
+  const domains = domainsOf(email);
+  const campuses = await db.campus.findMany({ where: { emailDomains: { hasSome: domains } } });
+  return domains
+    .map((domain) => campuses.find(({ emailDomains }) => emailDomains.includes(domain)))
+    .find(Boolean);
+}
+
+async function assertDomainsFree(tx: Tx, domains: string[], ownId: string | undefined): Promise<void> {
+  // No constraint spans array elements, so saves take turns.
+  await tx.$executeRaw`SELECT pg_advisory_xact_lock(hashtext('campus domains'))`;
+  const owner = await tx.campus.findFirst({
+    where: { emailDomains: { hasSome: domains }, id: { not: ownId } },
+  });
+  if (!owner) return;
+  const taken = domains.filter((domain) => owner.emailDomains.includes(domain)).join(', ');
+  throw invalidField('emailDomains', `${taken} already belongs to ${owner.name}.`, 'domain_taken');
+}
+
+/** Adds a campus, or edits the one with `id`. `record` runs in the same transaction. */
+export function saveCampus(
+  services: Services,
+  form: CampusForm,
+  id?: string,
+  record?: (tx: Tx, campus: Campus) => Promise<unknown>,
+): Promise<Campus> {
+  const data = { ...form, semesterEndDate: new Date(form.semesterEndDate) };
+  return services.db.$transaction(async (tx) => {
+    await assertDomainsFree(tx, form.emailDomains, id);
+    if (id && !(await tx.campus.count({ where: { id } }))) throw notFound('campus');
+    const campus = await (id ? tx.campus.update({ where: { id }, data }) : tx.campus.create({ data }));
+    await record?.(tx, campus);
+    return campus;
+  });
+}

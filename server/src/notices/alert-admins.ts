@@ -1,0 +1,9 @@
+import type { Tx } from '../platform/database';
+import type { Services } from '../platform/services';
+import { queueMail } from './mail-job';
+
+export async function alertAdmins(services: Services, tx: Tx, subject: string, text: string): Promise<void> {
+  const { adminEmails, publicUrl } = services.settings;
+  for (const to of adminEmails)
+    await queueMail(services, tx, { to, subject, text: `${text}\n\n${publicUrl}/admin` });
+}

@@ -1,0 +1,89 @@
+import { PrismaPg } from '@prisma/adapter-pg';
+import { runner } from 'node-pg-migrate';
+import pg from 'pg';
+import type { Logger } from 'pino';
+import { assetPath } from './assets';
+import { type Prisma, PrismaClient } from './generated/client';
+import type { DatabaseSettings } from './settings';
+import { StartupError } from './startup-error';
+
+export type Db = PrismaClient;
+export type Tx = Prisma.TransactionClient;
+
+/** Raw SQL for hot paths. A name makes it a prepared statement, so one name must always carry one text. */
+export type Query = <Row>(text: string, values?: unknown[], name?: string) => Promise<Row[]>;
+
+export interface Database {
+  db: Db;
+  sql: pg.Pool;
+  query: Query;
+  close(): Promise<void>;
+}
+
+interface Connection {
+  pool: pg.PoolConfig;
+  close?(): Promise<void>;
+}
+
+const WAIT_MS = 30_000;
+
+async function connectionFor(settings: DatabaseSettings): Promise<Connection> {
+  if (settings.databaseUrl) {
+    return { pool: { connectionString: settings.databaseUrl, max: settings.databasePoolSize } };
+  }
+  const { startEmbeddedDatabase } = await import('./embedded-database');
+  return startEmbeddedDatabase(settings.dataDir);
+}
+
+export async function migrate(sql: pg.Pool): Promise<void> {
+  const client = await sql.connect();
+  try {
+    await runner({
+      dbClient: client,
+      dir: assetPath('migrations'),
+      direction: 'up',
+      migrationsTable: 'pgmigrations',
+      advisoryLockMode: 'wait',
+      log: () => {},
+    });
+  } finally {
+    client.release();
+  }
+}
+
+export async function openDatabase(settings: DatabaseSettings, log: Logger): Promise<Database> {
+  const connection = await connectionFor(settings);
+  const sql = new pg.Pool({ connectionTimeoutMillis: WAIT_MS, ...connection.pool });
+  sql.on('error', (error) => log.warn({ err: error }, 'idle database connection lost'));
+  // A connection that dies while checked out fails its query; without a listener it would end the process too.
+  sql.on('connect', (client) => client.on('error', () => {}));
+  await sql.query('SELECT 1').catch((error: NodeJS.ErrnoException) => {
+    throw new StartupError(`Cannot reach the database: ${error.message || error.code}`);
+  });
+  const db = new PrismaClient({
+    adapter: new PrismaPg(sql),
+    transactionOptions: { maxWait: WAIT_MS, timeout: WAIT_MS },
+  });
+
+  // Prepared statements do not survive an SQL error on the embedded database.
+  const prepares = Boolean(settings.databaseUrl);
+  const query: Query = async <Row>(text: string, values?: unknown[], name?: string) =>
+    (await sql.query({ text, values, name: prepares ? name : undefined })).rows as Row[];
+
+  async function close(): Promise<void> {
+    await db.$disconnect();
+    await sql.end();
+    await connection.close?.();
+  }
+
+  return { db, sql, query, close };
+}
+
+/** Holds a row until the transaction ends. NO KEY lets others insert rows that refer to it meanwhile. */
+export async function lockRow(
+  tx: Tx,
+  table: 'checkouts' | 'orders' | 'listings' | 'users',
+  id: string,
+): Promise<void> {
+  await tx.$executeRawUnsafe(`SELECT FROM ${table} WHERE id = $1::uuid FOR NO KEY UPDATE`, id);
+}

@@ -1,0 +1,74 @@
+import PgBoss from 'pg-boss';
+import type pg from 'pg';
+import type { Logger } from 'pino';
+import type { Tx } from './database';
+
+/** One pg-boss queue each, so that slow mail never holds up money. */
+export const lanes = ['money', 'mail', 'background'] as const;
+export type Lane = (typeof lanes)[number];
+
+export interface Job<Data> {
+  name: string;
+  lane: Lane;
+  /** Never set; it carries the type of the job's data. */
+  data?: Data;
+}
+
+export interface QueuedJob {
+  name: string;
+  data: unknown;
+}
+
+export interface Queue {
+  boss: PgBoss;
+  /** Given a transaction, the job exists only if that transaction commits. */
+  send<Data>(
+    tx: Tx | null,
+    job: Job<Data>,
+    data: Data,
+    options?: { delaySeconds?: number; retryLimit?: number },
+  ): Promise<void>;
+}
+
+// A job whose process died is handed out again after this long.
+const EXPIRE_SECONDS = 120;
+// With backoff from 2 seconds, about a day of tries.
+const RETRY = { retryLimit: 15, retryDelay: 2, retryBackoff: true };
+
+function through(tx: Tx): PgBoss.Db {
+  return {
+    executeSql: async (text, values) => ({ rows: await tx.$queryRawUnsafe<object[]>(text, ...values) }),
+  };
+}
+
+export async function openQueue(
+  sql: pg.Pool,
+  log: Logger,
+  { workers }: { workers: boolean },
+): Promise<Queue> {
+  const boss = new PgBoss({
+    db: { executeSql: (text, values) => sql.query(text, values) },
+    schedule: workers,
+    supervise: workers,
+    maintenanceIntervalSeconds: 30,
+    archiveCompletedAfterSeconds: 3600,
+    deleteAfterDays: 1,
+  });
+  boss.on('error', (error) => log.warn({ err: error }, 'job queue error'));
+  await boss.start();
+  for (const lane of lanes) await boss.createQueue(lane);
+
+  return {
+    boss,
+    async send(tx, job, data, { delaySeconds, retryLimit = RETRY.retryLimit } = {}) {
+      const queued: QueuedJob = { name: job.name, data };
+      await boss.send(job.lane, queued, {
+        ...RETRY,
+        retryLimit,
+        expireInSeconds: EXPIRE_SECONDS,
+        startAfter: delaySeconds,
+        db: tx ? through(tx) : undefined,
+      });
+    },
+  };
+}

@@ -1,0 +1,145 @@
+import { resolve } from 'node:path';
+import { emailSchema } from '@campus-market/core/accounts';
+import * as z from 'zod';
+import { assetPath } from './assets';
+import { StartupError } from './startup-error';
+
+export type Environment = Record<string, string | undefined>;
+
+const required = z.string('is missing');
+const wholeNumber = (min: number, max: number): z.ZodType<number> => {
+  const error = `must be a whole number from ${min} to ${max}`;
+  return z.coerce.number(error).int(error).min(min, error).max(max, error);
+};
+const address = (protocol: RegExp, example: string): z.ZodType<string> =>
+  required.pipe(z.url({ protocol, error: `must be an address like ${example}` }));
+const webAddress = address(/^https?$/, 'https://example.com').transform((url) => url.replace(/\/+$/, ''));
+const port = wholeNumber(0, 65_535);
+
+/** What every command reads. */
+const localSchema = z.object({
+  PORT: port.default(3000),
+  HOST: z.string().default('127.0.0.1'),
+  SANDBOX_PORT: port.default(3001),
+  PUBLIC_URL: webAddress.optional(),
+  DATA_DIR: z.string().default('data'),
+  WEB_DIR: z.string().default(assetPath('web')),
+  DATABASE_URL: address(/^postgres(ql)?$/, 'postgres://user:password@host/database').optional(),
+  DATABASE_POOL_SIZE: wholeNumber(2, 200).default(10),
+  TRUST_PROXY: wholeNumber(0, 10).default(0),
+  LOG_LEVEL: z
+    .enum(['debug', 'info', 'warn', 'error', 'silent'], 'must be debug, info, warn, error or silent')
+    .default('info'),
+  PAYPAL_PAYOUT_FEE_CENTS: wholeNumber(0, 90).default(25),
+  ADMIN_EMAILS: z
+    .string()
+    .transform((list) => list.split(/[\s,;]+/).filter(Boolean))
+    .pipe(z.array(emailSchema))
+    .default([]),
+  S3_ENDPOINT: webAddress.optional(),
+});
+
+const serviceSchema = localSchema.extend({
+  JWT_SECRET: required.min(32, 'needs at least 32 characters'),
+  SMTP_URL: address(/^smtps?$/, 'smtps://user:password@host'),
+  MAIL_FROM: required,
+  PAYPAL_API_URL: webAddress,
+  PAYPAL_CLIENT_ID: required,
+  PAYPAL_CLIENT_SECRET: required,
+  PAYPAL_WEBHOOK_ID: required,
+});
+
+const liveSchema = serviceSchema.extend({
+  DATABASE_URL: localSchema.shape.DATABASE_URL.unwrap(),
+  PUBLIC_URL: webAddress,
+});
+
+const s3Schema = z.object({
+  S3_BUCKET: required,
+  S3_ACCESS_KEY: required,
+  S3_SECRET_KEY: required,
+  S3_REGION: z.string().default('us-east-1'),
+});
+
+export interface DatabaseSettings {
+  dataDir: string;
+  /** Unset: the embedded database in `dataDir`. */
+  databaseUrl: string | undefined;
+  databasePoolSize: number;
+}
+
+export interface Settings extends DatabaseSettings {
+  port: number;
+  host: string;
+  /** Empty until the server listens, when PUBLIC_URL is unset. */
+  publicUrl: string;
+  webDir: string;
+  trustedProxies: number;
+  logLevel: string;
+  secret: string;
+  smtpUrl: string;
+  mailFrom: string;
+  paypal: { apiUrl: string; clientId: string; clientSecret: string; webhookId: string };
+  paypalPayoutFeeCents: number;
+  adminEmails: string[];
+  s3?: { endpoint: string; bucket: string; accessKey: string; secretKey: string; region: string };
+}
+
+function parse<Schema extends z.ZodType>(schema: Schema, environment: Environment): z.output<Schema> {
+  const given = Object.entries(environment).flatMap(([name, value]) =>
+    value?.trim() ? [[name, value.trim()]] : [],
+  );
+  const result = schema.safeParse(Object.fromEntries(given));
+  if (result.success) return result.data;
+  const problems = result.error.issues.map(({ path, message }) => `\n  ${String(path[0])}: ${message}`);
+  throw new StartupError(`Fix these settings, in the environment or in .env:${problems.join('')}`);
+}
+
+export function readLocalSettings(
+  environment: Environment,
+): DatabaseSettings & { port: number; sandboxPort: number } {
+  const values = parse(localSchema, environment);
+  return {
+    port: values.PORT,
+    sandboxPort: values.SANDBOX_PORT,
+    dataDir: resolve(values.DATA_DIR),
+    databaseUrl: values.DATABASE_URL,
+    databasePoolSize: values.DATABASE_POOL_SIZE,
+  };
+}
+
+/** `live` also demands PostgreSQL and a public address. */
+export function readSettings(environment: Environment, { live = false } = {}): Settings {
+  const values = parse(live ? liveSchema : serviceSchema, environment);
+  return {
+    ...readLocalSettings(environment),
+    host: values.HOST,
+    publicUrl: values.PUBLIC_URL ?? '',
+    webDir: resolve(values.WEB_DIR),
+    trustedProxies: values.TRUST_PROXY,
+    logLevel: values.LOG_LEVEL,
+    secret: values.JWT_SECRET,
+    smtpUrl: values.SMTP_URL,
+    mailFrom: values.MAIL_FROM,
+    paypal: {
+      apiUrl: values.PAYPAL_API_URL,
+      clientId: values.PAYPAL_CLIENT_ID,
+      clientSecret: values.PAYPAL_CLIENT_SECRET,
+      webhookId: values.PAYPAL_WEBHOOK_ID,
+    },
+    paypalPayoutFeeCents: values.PAYPAL_PAYOUT_FEE_CENTS,
+    adminEmails: values.ADMIN_EMAILS,
+    s3: values.S3_ENDPOINT ? readS3Settings(values.S3_ENDPOINT, environment) : undefined,
+  };
+}
+
+function readS3Settings(endpoint: string, environment: Environment): Settings['s3'] {
+  const values = parse(s3Schema, environment);
+  return {
+    endpoint,
+    bucket: values.S3_BUCKET,
+    accessKey: values.S3_ACCESS_KEY,
+    secretKey: values.S3_SECRET_KEY,
+    region: values.S3_REGION,
+  };
+}

@@ -1,0 +1,36 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { join } from 'node:path';
+import { createInterface } from 'node:readline';
+
+const main = join(import.meta.dirname, '../cli/main.ts');
+
+/** Runs the command line from source, in a folder that has no .env. */
+export function spawnCommand(args, environment) {
+  return spawn(process.execPath, ['--import', 'tsx', main, ...args], {
+    cwd: import.meta.dirname,
+    env: { PATH: process.env.PATH, ...environment },
+    stdio: ['ignore', 'pipe', 'pipe'],
+  });
+}
+
+/** `campus-market serve` as a process of its own. */
+export async function startServerProcess(environment) {
+  const child = spawnCommand(['serve'], { ...environment, PORT: '0', LOG_LEVEL: 'info' });
+  child.stderr.pipe(process.stderr);
+  const exited = once(child, 'exit');
+  const url = await new Promise((resolve, reject) => {
+    createInterface(child.stdout).on('line', (line) => {
+      if (line.includes('"msg":"listening"')) resolve(JSON.parse(line).url);
+      if (line.includes('"level":50')) console.error(line);
+    });
+    exited.then(([code]) => reject(new Error(`The server exited with ${code}`)));
+  });
+  return {
+    url,
+    async kill(signal = 'SIGKILL') {
+      child.kill(signal);
+      await exited;
+    },
+  };
+}

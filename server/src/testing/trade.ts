@@ -1,0 +1,35 @@
+import { CENTS_PER_REWARD, POINTS_PER_REWARD } from '@campus-market/core/points';
+import { givePoints } from '../rewards/testing';
+import { bodyOf } from './client';
+
+/** Answers the hosted card page, without following it back to the server. Gives the address it would go to. */
+export async function approve(checkout, outcome = 'approve') {
+  const response = await fetch(checkout.approveUrl, {
+    method: 'POST',
+    body: new URLSearchParams({ outcome }),
+    redirect: 'manual',
+  });
+  await response.text();
+  return response.headers.get('location');
+}
+
+export async function buy(buyer, listing, { useCredit = false } = {}) {
+  const checkout = bodyOf(await buyer.post('/checkouts', { listingId: listing.id, useCredit }));
+  if (checkout.approveUrl) await approve(checkout);
+  return bodyOf(await buyer.post('/orders', { checkoutId: checkout.id }));
+}
+
+/** Both confirm and the payout runs. Gives the order as the seller then sees it. */
+export async function handOff(world, order, buyer, seller) {
+  bodyOf(await seller.post(`/orders/${order.id}/confirm`, {}));
+  bodyOf(await buyer.post(`/orders/${order.id}/confirm`, {}));
+  await world.drainJobs();
+  return bodyOf(await seller.get(`/orders/${order.id}`));
+}
+
+/** Credit comes only from points, so `cents` is a multiple of one reward. */
+export async function giveCredit(world, student, cents) {
+  const points = (cents / CENTS_PER_REWARD) * POINTS_PER_REWARD;
+  await givePoints(world.services, student.id, points);
+  bodyOf(await student.post('/points/redeem', { points }));
+}

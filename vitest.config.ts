@@ -1,0 +1,18 @@
+import { defineConfig } from 'vitest/config';
+
+const { TEST_DATABASE_URL, REFERENCE_DIR } = process.env;
+
+export default defineConfig({
+  test: {
+    include: ['{core,server,sandbox}/src/**/*.test.ts'],
+    exclude: [
+      ...(TEST_DATABASE_URL ? [] : ['**/*.postgres.test.ts']),
+      ...(REFERENCE_DIR ? [] : ['**/*.reference.test.ts']),
+    ],
+    globalSetup: ['server/src/testing/global-setup.ts'],
+    maxWorkers: 3,
+    testTimeout: 120_000,
+    hookTimeout: 120_000,
+    expect: { poll: { timeout: 20_000 } },
+  },
+});
