@@ -16,7 +16,7 @@ export function meetupState(startsAt: Date, agreed: boolean, now: Date): MeetupS
 }
 
 export const proposeMeetupSchema = z.object({
-  place: typedText('Place', 2, 80),
+  place: typedText('Place', 2, 80).overwrite((place) => place.replace(/\s+/g, ' ')),
   startsAt: z.iso.datetime({ offset: true, error: 'Choose a date and a time.' }),
 });
 export type ProposeMeetup = z.infer<typeof proposeMeetupSchema>;

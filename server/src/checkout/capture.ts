@@ -1,4 +1,6 @@
-import { nextCheck } from '../orders/due-work';
+import { alertAdmins } from '../notices/alert-admins';
+import { nextCheck, SLOW_AFTER_DAYS } from '../orders/due-work';
+import { daysAfter } from '../orders/order-record';
 import type { Checkout } from '../platform/generated/client';
 import { accepted, type Outcome, unknown } from '../platform/paypal/outcome';
 import type { Capture } from '../platform/paypal/payments';
@@ -25,6 +27,23 @@ async function askForMoney(
   return order.kind === 'refused' && order.status === 404 ? accepted(null) : order;
 }
 
+/** Sets the next look at PayPal. The admin is told once, when the wait is about to pass a day. */
+function keepWaiting(services: Services, checkout: Checkout, captureId: string | undefined): Promise<void> {
+  const { id, createdAt, nextCheckAt: lastCheckAt } = checkout;
+  const nextCheckAt = nextCheck(createdAt, services.clock.now());
+  const slowAt = daysAfter(createdAt, SLOW_AFTER_DAYS);
+  return services.db.$transaction(async (tx) => {
+    const { count } = await tx.checkout.updateMany({
+      where: { id, status: 'capturing', nextCheckAt: lastCheckAt },
+      data: { captureId, nextCheckAt },
+    });
+    if (count > 0 && lastCheckAt && lastCheckAt < slowAt && nextCheckAt >= slowAt) {
+      const text = `PayPal order ${checkout.paypalOrderId} (${checkout.title}) has had no result for about a day.`;
+      await alertAdmins(services, tx, 'A payment is stuck', text);
+    }
+  });
+}
+
 async function captureAndSettle(services: Services, checkout: Checkout): Promise<boolean> {
   const { id, paypalOrderId } = checkout;
   if (!paypalOrderId) return settleCheckout(services, id, 'credit');
@@ -37,10 +56,7 @@ async function captureAndSettle(services: Services, checkout: Checkout): Promise
   if (capture && capture.status !== 'PENDING') return settleCheckout(services, id, capture);
 
   if (!capture) services.log.warn({ checkoutId: id, outcome }, 'the result of a capture is not known yet');
-  await services.db.checkout.updateMany({
-    where: { id, status: 'capturing' },
-    data: { captureId: capture?.id, nextCheckAt: nextCheck(checkout.createdAt, services.clock.now()) },
-  });
+  await keepWaiting(services, checkout, capture?.id);
   return false;
 }
 

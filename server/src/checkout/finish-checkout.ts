@@ -6,7 +6,8 @@ import type { Checkout } from '../platform/generated/client';
 import type { Services } from '../platform/services';
 import { takeCredit } from '../rewards/ledger';
 import { capture } from './capture';
-import { endIfOpen, listingObstacle } from './checkout-record';
+import { ended, endIfOpen, listingObstacle } from './checkout-record';
+import { tellBuyerNoOrder } from './tell-buyer';
 
 /** `ordered` goes to the one call that made the order. Whatever else happened is on the checkout's row. */
 export type Progress = 'ordered' | 'paypal_unavailable' | 'done';
@@ -42,21 +43,18 @@ async function approvalOf({ paypal, log }: Services, { id, paypalOrderId }: Chec
   return order.value.status === 'APPROVED' || order.value.status === 'COMPLETED' ? 'approved' : 'waiting';
 }
 
-/** The point of no return: the credit is taken, and from here the checkout never expires. */
-function beginCapture(services: Services, id: string): Promise<void> {
+/** The point of no return, unless something is in the way: the credit is taken, and nothing expires any more. */
+function beginCapture(services: Services, id: string, obstacle: CheckoutEnding | null): Promise<Checkout> {
   return services.db.$transaction(async (tx) => {
     await lockRow(tx, 'checkouts', id);
-    const checkout = await tx.checkout.findUnique({
-      where: { id, status: 'open' },
-      select: { buyerId: true, creditAppliedCents: true },
-    });
-    if (!checkout) return;
+    const checkout = await tx.checkout.findUniqueOrThrow({ where: { id } });
+    if (checkout.status !== 'open') return checkout;
+
     const credit = { userId: checkout.buyerId, checkoutId: id, cents: checkout.creditAppliedCents };
-    if (!(await takeCredit(services, tx, credit))) return endIfOpen(tx, { id }, 'credit_spent');
-    await tx.checkout.updateMany({
-      where: { id },
-      data: { status: 'capturing', capturingAt: services.clock.now() },
-    });
+    const ending = obstacle ?? ((await takeCredit(services, tx, credit)) ? null : 'credit_spent');
+    if (ending) await tellBuyerNoOrder(services, tx, checkout, ending);
+    const data = ending ? ended(ending) : { status: 'capturing' as const, capturingAt: services.clock.now() };
+    return tx.checkout.update({ where: { id }, data });
   });
 }
 
@@ -68,11 +66,12 @@ export async function finishCheckout(services: Services, found: Checkout): Promi
     const approval =
       checkout.expiresAt <= services.clock.now() ? 'gone' : await approvalOf(services, checkout);
     // The listing is read after PayPal's answer, so that the gap before the capture is as short as it can be.
-    const ending = approval === 'gone' ? 'timed_out' : await obstacleTo(services, checkout);
-    if (ending) await endIfOpen(services.db, { id }, ending);
-    else if (approval === 'approved') await beginCapture(services, id);
-    else return approval === 'unknown' ? 'paypal_unavailable' : 'done';
-    checkout = await services.db.checkout.findUniqueOrThrow({ where: { id } });
+    const obstacle = approval === 'gone' ? 'timed_out' : await obstacleTo(services, checkout);
+    if (approval !== 'approved') {
+      if (obstacle) await endIfOpen(services.db, { id }, obstacle);
+      return approval === 'unknown' ? 'paypal_unavailable' : 'done';
+    }
+    checkout = await beginCapture(services, id, obstacle);
   }
   return checkout.status === 'capturing' && (await capture(services, checkout)) ? 'ordered' : 'done';
 }

@@ -1,7 +1,5 @@
 import type { CheckoutEnding } from '@campus-market/core/checkout';
-import { formatCents } from '@campus-market/core/money';
 import { alertAdmins } from '../notices/alert-admins';
-import { notify } from '../notices/notify';
 import { createOrder } from '../orders/create-order';
 import { lockRow, type Tx } from '../platform/database';
 import type { Checkout } from '../platform/generated/client';
@@ -11,7 +9,7 @@ import type { Services } from '../platform/services';
 import { startRefund } from '../refunds/start-refund';
 import { returnCredit } from '../rewards/ledger';
 import { ended, listingObstacle } from './checkout-record';
-import { endingText } from './checkout-view';
+import { tellBuyerNoOrder } from './tell-buyer';
 
 /** What PayPal finally said about the charge, or `credit` when there was nothing to charge. */
 export type Payment = Capture | 'credit' | 'declined';
@@ -30,24 +28,14 @@ async function giveBack(
   services: Services,
   tx: Tx,
   checkout: Checkout,
-  { ending, currentCents }: { ending: CheckoutEnding; currentCents: number },
+  ending: CheckoutEnding,
 ): Promise<void> {
-  const { id: checkoutId, captureId, capturedCents, title } = checkout;
+  const { id: checkoutId, captureId, capturedCents } = checkout;
   await returnCredit(services, tx, { checkoutId });
-  let money = 'You were not charged.';
   if (captureId !== null && capturedCents !== null) {
     await startRefund(services, tx, { checkoutId, orderId: null, captureId, cents: capturedCents });
-    money = `${formatCents(capturedCents)} is on its way back to your card.`;
   }
-  await notify(services, tx, {
-    userId: checkout.buyerId,
-    kind: 'checkout_ended',
-    topic: 'orders',
-    title: endingText(ending, checkout.itemCents, currentCents),
-    body: `Your order for ${title} did not go through. ${money}`,
-    listingId: checkout.listingId,
-    mail: capturedCents !== null,
-  });
+  await tellBuyerNoOrder(services, tx, checkout, ending);
   if (ending === 'wrong_amount') {
     const text = `Capture ${captureId} does not match checkout ${checkoutId}, so it is being refunded.`;
     await alertAdmins(services, tx, 'A payment did not match its checkout', text);
@@ -81,7 +69,7 @@ export function settleCheckout(services: Services, checkoutId: string, payment: 
     };
     await tx.checkout.updateMany({ where: { id: checkoutId }, data: changes });
     const checkout = { ...found, ...changes };
-    if (ending) await giveBack(services, tx, checkout, { ending, currentCents: listing.priceCents });
+    if (ending) await giveBack(services, tx, checkout, ending);
     else await createOrder(services, tx, checkout, listing);
     return ending === null;
   });

@@ -1,4 +1,4 @@
-import { emailSchema } from '@campus-market/core/accounts';
+import { accountAddress } from '@campus-market/core/accounts';
 import type { Tx } from '../platform/database';
 import { ApiError } from '../platform/http/errors';
 
@@ -8,10 +8,12 @@ export interface AdminCall {
   record?(tx: Tx): Promise<unknown>;
 }
 
+export async function isParty(db: Tx, adminEmail: string, partyIds: string[]): Promise<boolean> {
+  return (await db.user.count({ where: { id: { in: partyIds }, email: accountAddress(adminEmail) } })) > 0;
+}
+
 export async function assertImpartial(db: Tx, adminEmail: string, partyIds: string[]): Promise<void> {
-  const isParty = await db.user.count({
-    where: { id: { in: partyIds }, email: emailSchema.parse(adminEmail) },
-  });
-  if (isParty)
+  if (await isParty(db, adminEmail, partyIds)) {
     throw new ApiError(422, 'own_order', 'This is your own order, so another admin must decide it.');
+  }
 }

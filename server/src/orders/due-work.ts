@@ -2,6 +2,9 @@ import { addMinutes, differenceInMinutes } from 'date-fns';
 import pLimit from 'p-limit';
 import type { Services } from '../platform/services';
 
+/** The admin hears of a payment, refund or payout that PayPal has not settled in this time. */
+export const SLOW_AFTER_DAYS = 1;
+
 const AT_ONCE = 4;
 const LONGEST_WAIT_MINUTES = 60;
 

@@ -2,7 +2,7 @@ import { formatCents } from '@campus-market/core/money';
 import { POINTS_PER_TRADE } from '@campus-market/core/points';
 import { addHours } from 'date-fns';
 import { alertAdmins } from '../notices/alert-admins';
-import { nextCheck } from '../orders/due-work';
+import { nextCheck, SLOW_AFTER_DAYS } from '../orders/due-work';
 import { daysAfter, type OrderRecord } from '../orders/order-record';
 import { takeStep } from '../orders/take-step';
 import { tell } from '../orders/tell';
@@ -13,7 +13,6 @@ import { awardTradePoints } from '../rewards/ledger';
 import { payoutJob } from './payout-job';
 
 const RETRIES = 24;
-const SLOW_AFTER_DAYS = 1;
 
 export interface PayoutResult {
   status: PayoutStatus;

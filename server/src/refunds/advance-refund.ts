@@ -1,7 +1,7 @@
 import { formatCents } from '@campus-market/core/money';
 import { alertAdmins } from '../notices/alert-admins';
 import { notify } from '../notices/notify';
-import { nextCheck, workThrough } from '../orders/due-work';
+import { nextCheck, SLOW_AFTER_DAYS, workThrough } from '../orders/due-work';
 import { daysAfter } from '../orders/order-record';
 import type { Tx } from '../platform/database';
 import type { Prisma, Refund } from '../platform/generated/client';
@@ -10,7 +10,6 @@ import type { PayPalRefund } from '../platform/paypal/payments';
 import type { Services } from '../platform/services';
 
 const TRY_LATER = ['PENDING_CAPTURE', 'REFUND_FAILED_INSUFFICIENT_FUNDS'];
-const ALERT_AFTER_DAYS = 1;
 
 /** Closes a refund and tells the buyer, once. */
 export async function finishRefund(
@@ -77,7 +76,7 @@ export async function advanceRefund(services: Services, id: string): Promise<voi
     const now = clock.now();
     const changes = setback(refund, outcome);
     const needsAdmin = changes.status === 'review';
-    const alerts = needsAdmin || (!refund.alertedAt && now > daysAfter(refund.createdAt, ALERT_AFTER_DAYS));
+    const alerts = needsAdmin || (!refund.alertedAt && now > daysAfter(refund.createdAt, SLOW_AFTER_DAYS));
     const { count } = await tx.refund.updateMany({
       where: { id, status: 'pending', alertedAt: refund.alertedAt },
       data: {
