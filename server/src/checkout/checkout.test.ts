@@ -172,6 +172,14 @@ describe('races', () => {
     expect((await moved()).captures).toEqual([5000]);
   });
 
+  test('a buyer whose account was deleted as the checkout opened is not charged', async () => {
+    const { buyer, listing, moved } = await market.stall();
+    await approvedCheckout(buyer, listing);
+    await market.world.services.db.user.update({ where: { id: buyer.id }, data: { deleted: true } });
+    await market.world.runDueWork();
+    expect(await moved()).toEqual(NOTHING);
+  });
+
   test('a listing deleted while the card page is open takes no money and no credit', async () => {
     const { buyer, seller, listing, moved, credit } = await stallWithCredit();
     const checkout = await startCheckout(buyer, listing);

@@ -1,6 +1,6 @@
 import type { CheckoutEnding } from '@campus-market/core/checkout';
 import { isOverdue } from '@campus-market/core/rentals';
-import { lockRow } from '../platform/database';
+import { lockRow, type Tx } from '../platform/database';
 import { calendarDate } from '../platform/dates';
 import type { Checkout } from '../platform/generated/client';
 import type { Services } from '../platform/services';
@@ -43,6 +43,15 @@ async function approvalOf({ paypal, log }: Services, { id, paypalOrderId }: Chec
   return order.value.status === 'APPROVED' || order.value.status === 'COMPLETED' ? 'approved' : 'waiting';
 }
 
+/** Takes the credit under the buyer's lock, which an account deletion that raced this checkout holds too. */
+async function claimBuyer(services: Services, tx: Tx, checkout: Checkout): Promise<CheckoutEnding | null> {
+  const { id: checkoutId, buyerId: userId, creditAppliedCents: cents } = checkout;
+  const present =
+    await tx.$executeRaw`SELECT FROM users WHERE id = ${userId}::uuid AND NOT deleted FOR NO KEY UPDATE`;
+  if (!present) return 'abandoned';
+  return (await takeCredit(services, tx, { userId, checkoutId, cents })) ? null : 'credit_spent';
+}
+
 /** The point of no return, unless something is in the way: the credit is taken, and nothing expires any more. */
 function beginCapture(services: Services, id: string, obstacle: CheckoutEnding | null): Promise<Checkout> {
   return services.db.$transaction(async (tx) => {
@@ -50,8 +59,7 @@ function beginCapture(services: Services, id: string, obstacle: CheckoutEnding |
     const checkout = await tx.checkout.findUniqueOrThrow({ where: { id } });
     if (checkout.status !== 'open') return checkout;
 
-    const credit = { userId: checkout.buyerId, checkoutId: id, cents: checkout.creditAppliedCents };
-    const ending = obstacle ?? ((await takeCredit(services, tx, credit)) ? null : 'credit_spent');
+    const ending = obstacle ?? (await claimBuyer(services, tx, checkout));
     if (ending) await tellBuyerNoOrder(services, tx, checkout, ending);
     const data = ending ? ended(ending) : { status: 'capturing' as const, capturingAt: services.clock.now() };
     return tx.checkout.update({ where: { id }, data });
