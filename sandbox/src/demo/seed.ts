@@ -23,9 +23,15 @@ interface Pictured extends Sample {
   pictures: Promise<Buffer>[];
 }
 
+interface Uploaded {
+  item: Sample;
+  seller: SampleStudent;
+  photos: string[];
+}
+
 export const DEMO_EMAIL = `demo@${SAMPLE_DOMAIN}`;
 
-const CLASSMATES = 23;
+const CLASSMATES = 19;
 const HISTORY_DAYS = 170;
 const STOCK_DAYS = 12;
 const DAY_MINUTES = 24 * 60;
@@ -69,7 +75,7 @@ async function enrol(options: SeedOptions, now: Date): Promise<Cast> {
   );
   const everyone = [demo, ...classmates];
   await options.travelTo(subDays(now, HISTORY_DAYS + 2));
-  await Promise.all(everyone.map((student) => student.signIn().then(() => student.linkPaypal())));
+  await Promise.all(everyone.map((student) => student.signUp()));
   return { demo, classmates };
 }
 
@@ -98,20 +104,19 @@ async function replayTrades(
   }
 }
 
-async function listStock(
-  options: SeedOptions,
-  { demo, classmates }: Cast,
-  items: Pictured[],
-  now: Date,
-): Promise<void> {
-  await options.travelTo(now);
-  const inTurn = pLimit(4);
-  const uploads = items.map((item, index) => {
-    const seller = index % 40 === 27 ? demo : pick(classmates, index * 5);
-    return inTurn(async () => ({ item, index, seller, photos: await uploadAll(seller, item) }));
-  });
-  for (const { item, index, seller, photos } of (await Promise.all(uploads)).reverse()) {
-    const minutesAgo = 4 + index * 9 + (index / items.length) ** 2 * STOCK_DAYS * DAY_MINUTES;
+function uploadStock({ demo, classmates }: Cast, items: Pictured[]): Promise<Uploaded[]> {
+  const inTurn = pLimit(2);
+  return Promise.all(
+    items.map((item, index) => {
+      const seller = index % 40 === 26 ? demo : pick(classmates, index * 5);
+      return inTurn(async () => ({ item, seller, photos: await uploadAll(seller, item) }));
+    }),
+  );
+}
+
+async function listStock(options: SeedOptions, newestFirst: Uploaded[], now: Date): Promise<void> {
+  for (const [index, { item, seller, photos }] of [...newestFirst.entries()].reverse()) {
+    const minutesAgo = 4 + index * 9 + (index / newestFirst.length) ** 2 * STOCK_DAYS * DAY_MINUTES;
     await options.travelTo(subMinutes(now, minutesAgo));
     await seller.publish(item, photos);
   }
@@ -125,15 +130,15 @@ export async function seedDemo(options: SeedOptions): Promise<void> {
   options.onProgress('Signing up students');
   const cast = await enrol(options, now);
   options.onProgress(`Replaying ${traded.length} past trades`);
-  await replayTrades(options, cast, traded, now);
+  const [stock] = await Promise.all([uploadStock(cast, current), replayTrades(options, cast, traded, now)]);
   options.onProgress(`Listing ${current.length} items`);
-  await listStock(options, cast, current, now);
+  await listStock(options, stock, now);
 
   await options.travelTo(now);
   await options.settle();
   for (const [index, q] of WANTED.entries())
     await pick(cast.classmates, index).call('POST', '/saved-searches', { q });
   await cast.demo.call('POST', '/notices/read');
-  await Promise.all([cast.demo, ...cast.classmates].map((student) => student.call('POST', '/auth/sign-out')));
+  await cast.demo.call('PATCH', '/me', { notifyByEmail: true });
   await send(`${options.sandboxUrl}/inbox`, { method: 'DELETE' });
 }

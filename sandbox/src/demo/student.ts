@@ -42,14 +42,17 @@ export class SampleStudent {
     return (reply ? JSON.parse(reply) : undefined) as Reply;
   }
 
-  async signIn(): Promise<void> {
+  /** Made-up students read no mail, so they turn it off. */
+  async signUp(): Promise<void> {
     const { email } = this;
     await this.call('POST', '/auth/start', { email });
     const code = await this.latestCode(email);
     ({ token: this.token } = await this.call<SignedIn>('POST', '/auth/verify', { email, code }));
+    await this.call('PATCH', '/me', { notifyByEmail: false });
+    await this.linkPaypal();
   }
 
-  async linkPaypal(): Promise<void> {
+  private async linkPaypal(): Promise<void> {
     const email = this.email.replace(/@.*/, '@paypal.example');
     await this.call('PUT', '/me/paypal', { email });
     await this.call('POST', '/me/paypal/verify', { code: await this.latestCode(email) });

@@ -6,7 +6,7 @@ import type { Services } from '../platform/services';
 import { type FarmingFlag, farmingFlags } from '../rewards/farming';
 import { logAction } from './action-log';
 import { formOf, listQueryOf } from './forms';
-import { assertImpartial } from './impartiality';
+import { refuseOwnCase } from './impartiality';
 import type { AdminRoute, Outcome, Screen, Visit } from './page';
 
 const ORDERS_SHOWN = 8;
@@ -49,7 +49,7 @@ async function dismiss(visit: Visit): Promise<Outcome> {
   const { key } = formOf(dismissalForm, request);
   const flag = (await openFlags(services)).find((candidate) => candidate.key === key);
   if (!flag) throw new ApiError(422, 'already_closed', 'This flag is no longer open.');
-  await assertImpartial(
+  await refuseOwnCase(
     visit,
     flag.students.map(({ id }) => id),
   );

@@ -2,13 +2,13 @@ import { PAGE_SIZE } from '@campus-market/core/common';
 import { type Resolution, RESOLUTIONS, STUDENT_DISPUTE_REASONS } from '@campus-market/core/orders-table';
 import * as z from 'zod';
 import { resolutionsFor, resolveDispute } from '../disputes/resolve-dispute';
+import { isParty } from '../orders/admin-call';
 import { readOrder } from '../orders/order-record';
 import { notFound } from '../platform/http/errors';
 import { newestFirst, olderThan, toPage } from '../platform/paging';
 import { logged } from './action-log';
 import { chatEvidence } from './chat-evidence';
 import { formOf, idOf, listQueryOf, noteForm } from './forms';
-import { involvesAdmin } from './impartiality';
 import type { AdminRoute, Outcome, Screen, Visit } from './page';
 
 const RESOLUTION_TEXTS: Record<Resolution, { label: string; effect: string; done: string }> = {
@@ -68,7 +68,7 @@ async function detail(visit: Visit): Promise<Screen> {
       ...RESOLUTION_TEXTS[value],
     })),
     chat: await chatEvidence(services, orderId, request),
-    ownCase: await involvesAdmin(visit, [order.buyerId, order.sellerId]),
+    ownCase: await isParty(services.db, visit.adminEmail, [order.buyerId, order.sellerId]),
   };
   return { view: 'order', title: order.title, data };
 }

@@ -2,6 +2,7 @@ import { PAGE_SIZE } from '@campus-market/core/common';
 import * as z from 'zod';
 import { removeListings } from '../listings/remove-listing';
 import { notify } from '../notices/notify';
+import { isParty } from '../orders/admin-call';
 import type { Tx } from '../platform/database';
 import type { Report } from '../platform/generated/client';
 import { ApiError, notFound } from '../platform/http/errors';
@@ -10,7 +11,7 @@ import type { Services } from '../platform/services';
 import { logAction } from './action-log';
 import { chatEvidence } from './chat-evidence';
 import { formOf, idOf, listQueryOf, noteForm } from './forms';
-import { assertImpartial, involvesAdmin } from './impartiality';
+import { refuseOwnCase } from './impartiality';
 import type { AdminRoute, Outcome, Screen, Visit } from './page';
 import { suspend } from './suspensions';
 
@@ -77,7 +78,7 @@ async function detail(visit: Visit): Promise<Screen> {
     }),
     timesReported: await services.db.report.count({ where: { reportedId } }),
     chat: orderId && (await chatEvidence(services, orderId, request)),
-    ownCase: await involvesAdmin(visit, [reportedId, reporterId]),
+    ownCase: await isParty(services.db, visit.adminEmail, [reportedId, reporterId]),
   };
   return { view: 'report', title: report.title, data };
 }
@@ -88,7 +89,7 @@ async function decide(visit: Visit): Promise<Outcome> {
   const { decision, note } = formOf(decisionForm, request);
   const report = await services.db.report.findUnique({ where: { id } });
   if (!report) throw notFound('report');
-  await assertImpartial(visit, [report.reportedId, report.reporterId]);
+  await refuseOwnCase(visit, [report.reportedId, report.reporterId]);
   return services.db.$transaction(async (tx) => {
     const { count } = await tx.report.updateMany({
       where: { id, status: 'open' },

@@ -7,7 +7,7 @@ import { newestFirst, olderThan, toPage } from '../platform/paging';
 import type { Services } from '../platform/services';
 import { logAction } from './action-log';
 import { idOf, listQueryOf } from './forms';
-import { assertImpartial } from './impartiality';
+import { refuseOwnCase } from './impartiality';
 import type { AdminRoute, Outcome, Screen, Visit } from './page';
 
 const NOTICES = {
@@ -66,7 +66,7 @@ function standingRoute(
     path: `/students/:id/${verb}`,
     async handle(visit): Promise<Outcome> {
       const userId = idOf(visit.request);
-      await assertImpartial(visit, [userId]);
+      await refuseOwnCase(visit, [userId]);
       return visit.services.db.$transaction(async (tx) =>
         logAction(visit, tx, { summary: await change(visit.services, tx, userId), path: '/suspensions' }),
       );

@@ -85,13 +85,14 @@ export function fileReport(services: Services, student: Student, input: ValidRep
     );
     if (same && !disputeOpened) return reply(same);
 
-    if (disputeOpened) await openDispute(services, tx, { orderId, userId: reporterId, reason, text });
+    const adminsTold =
+      disputeOpened && (await openDispute(services, tx, { orderId, userId: reporterId, reason, text }));
     const report =
       same ??
       (await tx.report.create({
         data: { ...subject, reporterId, reason, text, createdAt: services.clock.now() },
       }));
-    if (!disputeOpened && open.length === 0) {
+    if (!adminsTold && open.length === 0) {
       await alertAdmins(
         services,
         tx,

@@ -107,7 +107,7 @@ function scatter(samples: Sample[], piles: number): Sample[] {
 
 /** What is for sale or rent, newest first. */
 export function currentStock(): Sample[] {
-  return interleave(furniture(FURNITURE), scatter(books(TEXTBOOKS), 7), clothing(CLOTHING));
+  return interleave(furniture(FURNITURE), scatter(books(TEXTBOOKS), 9), clothing(CLOTHING));
 }
 
 /** What the demo student bought and sold in earlier months, oldest first. */

@@ -1,0 +1,98 @@
+import { expect, type Page } from '@playwright/test';
+import { expectAccessible } from './support/accessibility';
+import { test } from './support/fixtures';
+import { codeMailedTo, ledger, mailTo } from './support/sandbox';
+import { newStudent } from './support/students';
+import { buy, newListing } from './support/trades';
+
+const OPERATOR = 'journeys-admin@state.edu';
+const LAPTOP = { width: 1280, height: 800 };
+const SMALL_PHONE = { width: 320, height: 640 };
+
+async function expectUsable(page: Page): Promise<void> {
+  await expectAccessible(page);
+  await page.setViewportSize(SMALL_PHONE);
+  expect(await page.evaluate('document.documentElement.scrollWidth')).toBeLessThanOrEqual(SMALL_PHONE.width);
+  await page.setViewportSize(LAPTOP);
+}
+
+test('an operator takes a new campus from nothing to a resolved dispute', async ({ page }) => {
+  const domain = `river${Date.now()}.edu`;
+  const openSection = (name: string) =>
+    page.getByRole('navigation', { name: 'Sections' }).getByRole('link', { name }).click();
+
+  await test.step('sign in by mailed code', async () => {
+    const earlier = (await mailTo(OPERATOR)).length;
+    await page.goto('/admin');
+    await expectUsable(page);
+    await page.getByLabel('Admin email').fill(OPERATOR);
+    await page.getByRole('button', { name: 'Send code' }).click();
+    await page.getByLabel('Code').fill(await codeMailedTo(OPERATOR, earlier));
+    await page.getByRole('button', { name: 'Sign in' }).click();
+    await expect(page.getByRole('heading', { name: 'Overview' })).toBeVisible();
+  });
+
+  await test.step('add the campus, after one refusal', async () => {
+    await expect(newStudent(domain)).rejects.toThrow('campus not live');
+    await openSection('Campuses');
+    await expectUsable(page);
+    await page.getByRole('link', { name: 'Add a campus' }).click();
+    await page.getByLabel('Name', { exact: true }).fill('River College');
+    await page.getByLabel('Email domains').fill(`@${domain.toUpperCase()},\nstate.edu`);
+    await page.getByLabel('Term name').fill('Spring');
+    await page.getByLabel('Last day of term').fill(`${new Date().getFullYear() + 1}-05-14`);
+    await page.getByLabel('Time zone').fill('America/Denver');
+    await page.getByLabel('Meet-up spots').fill('Library steps\nBoathouse');
+    await page.getByRole('button', { name: 'Save campus' }).click();
+    await expect(page.getByText('state.edu already belongs to State University.')).toBeVisible();
+    await expectUsable(page);
+
+    await page.getByLabel('Email domains').fill(`@${domain.toUpperCase()}`);
+    await page.getByRole('button', { name: 'Save campus' }).click();
+    await expect(page.getByRole('status')).toHaveText('Added River College.');
+  });
+
+  const [seller, buyer] = await Promise.all([newStudent(domain), newStudent(domain)]);
+  const title = 'Desk <b>like new</b>';
+  const order = await buy(buyer, await newListing(seller, { title }));
+  await buyer.call('POST', '/reports', {
+    orderId: order.id,
+    reason: 'not_as_described',
+    text: 'One leg is missing.',
+  });
+
+  await test.step('read the evidence and refund the buyer', async () => {
+    await openSection('Overview');
+    await expectUsable(page);
+    await openSection('Reports');
+    await page.getByRole('link', { name: title }).click();
+    await expectUsable(page);
+    await openSection('Disputes');
+    await expectUsable(page);
+    await page.getByRole('link', { name: title }).click();
+    await expect(page.getByText('One leg is missing.')).toBeVisible();
+    await expectUsable(page);
+
+    await page.getByLabel('Refund the buyer').check();
+    await page.getByLabel('Note for the log').fill('The listing did not mention the leg.');
+    await page.getByRole('button', { name: 'Resolve dispute' }).click();
+    await expect(page.getByRole('status')).toHaveText(`Refunded the buyer of "${title}".`);
+  });
+
+  const { status, paymentRef } = await buyer.call<{ status: string; paymentRef: string }>(
+    'GET',
+    `/orders/${order.id}`,
+  );
+  expect(status).toBe('cancelled');
+  await expect
+    .poll(async () => (await ledger()).refunds)
+    .toContainEqual({ captureId: paymentRef, cents: 5000 });
+
+  await openSection('Log');
+  await expect(page.getByRole('link', { name: 'The listing did not mention the leg.' })).toContainText(
+    OPERATOR,
+  );
+  await expectUsable(page);
+  await page.getByRole('button', { name: 'Sign out' }).click();
+  await expect(page.getByLabel('Admin email')).toBeVisible();
+});

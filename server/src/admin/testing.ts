@@ -1,0 +1,39 @@
+export const ADMIN = 'admin@state.edu';
+
+/** A browser without a screen: it keeps cookies, follows redirects and sends back the last page's form token. */
+export function adminBrowser(world) {
+  const cookies = new Map();
+  let csrf = '';
+
+  async function visit(path, init = {}) {
+    const cookie = [...cookies].map((pair) => pair.join('=')).join('; ');
+    const response = await fetch(world.url + path, { redirect: 'manual', headers: { cookie }, ...init });
+    for (const line of response.headers.getSetCookie()) cookies.set(...line.split(';')[0].split('='));
+    const html = await response.text();
+    if (response.status === 303) return visit(response.headers.get('location'));
+    csrf = html.match(/name="csrf" value="([^"]+)"/)?.[1] ?? csrf;
+    const text = html
+      .replace(/<[^>]*>/g, ' ')
+      .replace(/&quot;/g, '"')
+      .replace(/&#39;/g, "'")
+      .replace(/\s+/g, ' ');
+    return { status: response.status, headers: response.headers, path, html, text };
+  }
+
+  return {
+    cookies,
+    get: (path) => visit(`/admin${path}`),
+    post: (path, fields = {}) =>
+      visit(`/admin${path}`, { method: 'POST', body: new URLSearchParams({ csrf, ...fields }) }),
+  };
+}
+
+export async function signedInAdmin(world, email = ADMIN) {
+  // Tests sign in more often than the limit on codes allows.
+  await world.services.db.rateLimit.deleteMany();
+  const browser = adminBrowser(world);
+  await browser.get('/sign-in');
+  await browser.post('/sign-in', { email });
+  await browser.post('/code', { email, code: await world.codeMailedTo(email) });
+  return browser;
+}
