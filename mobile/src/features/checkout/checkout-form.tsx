@@ -38,7 +38,7 @@ interface CheckoutFormProps {
 
 function payLabel(chargedCents: number, previous: Checkout | undefined): string {
   if (chargedCents === 0) return 'Pay with credit';
-  return `${previous?.status === 'declined' ? 'Try again: pay' : 'Pay'} ${formatCents(chargedCents)}`;
+  return previous?.status === 'declined' ? 'Try again' : `Pay ${formatCents(chargedCents)}`;
 }
 
 export function CheckoutForm({ listing, updatedAt, previous, start }: CheckoutFormProps): ReactElement {
@@ -106,7 +106,9 @@ export function CheckoutForm({ listing, updatedAt, previous, start }: CheckoutFo
       )}
       <ItemSummary
         title={listing.title}
-        caption={[CONDITION_LABELS[listing.condition], listing.detail].filter(Boolean).join(' · ')}
+        caption={[`Condition: ${CONDITION_LABELS[listing.condition]}`, listing.detail]
+          .filter(Boolean)
+          .join(' · ')}
         photo={listing.photos[0]}
         thumbhash={listing.thumbhash}
       >
@@ -136,7 +138,8 @@ export function CheckoutForm({ listing, updatedAt, previous, start }: CheckoutFo
       <Banner
         tone="success"
         icon="shield-checkmark"
-        message="We hold your money until you both confirm the hand-off, and you can cancel for a full refund until either of you confirms."
+        title="Your money is protected"
+        message="We hold it until you have the item and you both confirm the hand-off."
       />
     </Screen>
   );

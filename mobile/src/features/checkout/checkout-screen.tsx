@@ -1,3 +1,6 @@
+import type { Checkout } from '@campus-market/core/checkout';
+import type { Listing } from '@campus-market/core/listings';
+import type { UseQueryResult } from '@tanstack/react-query';
 import { useIsFocused, useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useEffect } from 'react';
 import { useListing } from '@/features/listing/queries';
@@ -5,11 +8,12 @@ import { isApiError } from '@/platform/api-error';
 import { haptics } from '@/platform/haptics';
 import { Screen } from '@/ui/screen';
 import { EmptyState, ErrorState, LoadingState } from '@/ui/states';
+import { toast } from '@/ui/toast';
 import { CheckoutForm } from './checkout-form';
-import { ItemGone } from './item-gone';
-import { isUnknownCheckout, usePaymentOutcome, useStartPayment } from './payment';
+import { type GoneReason, ItemGone } from './item-gone';
+import { usePaymentOutcome, useStartPayment } from './payment';
 import { PaymentProgress } from './payment-progress';
-import { showOrder } from './show-order';
+import { showOrder } from '@/features/orders/show-order';
 
 function useShowOrderOnce(orderId: string | undefined): void {
   // Android also delivers the return link, which can put a second checkout above this one.
@@ -17,29 +21,38 @@ function useShowOrderOnce(orderId: string | undefined): void {
   useEffect(() => {
     if (!orderId || !focused) return;
     haptics.success();
+    toast('Payment received');
     showOrder(orderId);
   }, [orderId, focused]);
+}
+
+function whyGone(
+  { data, error }: UseQueryResult<Listing>,
+  previous: Checkout | undefined,
+): GoneReason | null {
+  if (previous?.currentItemCents === null && (previous.ending === 'sold' || previous.ending === 'removed')) {
+    return previous.ending;
+  }
+  if (data?.status === 'removed' || (isApiError(error) && error.status === 404)) return 'removed';
+  return data && data.status !== 'active' ? 'sold' : null;
 }
 
 export function CheckoutScreen(): ReactElement {
   const { listingId, checkoutId } = useLocalSearchParams<{ listingId: string; checkoutId?: string }>();
   const listingQuery = useListing(listingId);
   const start = useStartPayment();
-  const { data: outcome, error, errorUpdateCount } = usePaymentOutcome(checkoutId);
+  const { data: outcome, errorUpdateCount } = usePaymentOutcome(checkoutId);
   useShowOrderOnce(outcome?.kind === 'ordered' ? outcome.order.id : undefined);
 
-  if (checkoutId && outcome?.kind !== 'no_order' && !isUnknownCheckout(error)) {
+  if (checkoutId && outcome?.kind !== 'no_order') {
     if (outcome?.kind === 'pending') return <PaymentProgress stage="pending" />;
     return <PaymentProgress stage={!outcome && errorUpdateCount > 0 ? 'unreachable' : 'checking'} />;
   }
 
   const previous = outcome?.kind === 'no_order' ? outcome.checkout : undefined;
   const listing = listingQuery.data;
-  const missing = isApiError(listingQuery.error) && listingQuery.error.status === 404;
-  if (missing || (listing && listing.status !== 'active')) {
-    const reason = missing || listing?.status === 'removed' ? 'removed' : 'sold';
-    return <ItemGone listingId={listingId} reason={reason} checkout={previous} />;
-  }
+  const gone = whyGone(listingQuery, previous);
+  if (gone) return <ItemGone listingId={listingId} reason={gone} checkout={previous} />;
   if (listing && !listing.mine) {
     return (
       <CheckoutForm

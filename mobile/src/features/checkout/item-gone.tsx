@@ -1,6 +1,7 @@
 import type { Checkout } from '@campus-market/core/checkout';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { SimilarListings } from '@/features/listing/similar-listings';
 import { useOrders } from '@/features/orders/queries';
 import { Banner } from '@/ui/banner';
@@ -8,16 +9,22 @@ import { Button } from '@/ui/button';
 import { Screen } from '@/ui/screen';
 import { EmptyState, LoadingState } from '@/ui/states';
 import { moneyAfter } from './setbacks';
-import { showOrder } from './show-order';
+import { showOrder } from '@/features/orders/show-order';
 
 const REASONS = {
   sold: { icon: 'hourglass-outline', title: 'Item just sold', message: 'Another student paid for it first.' },
-  removed: { icon: 'trash-outline', title: 'No longer listed', message: 'This item was taken off the feed.' },
+  removed: {
+    icon: 'eye-off-outline',
+    title: 'No longer listed',
+    message: 'This item was taken off the feed.',
+  },
 } as const;
+
+export type GoneReason = keyof typeof REASONS;
 
 interface ItemGoneProps {
   listingId: string;
-  reason: keyof typeof REASONS;
+  reason: GoneReason;
   checkout: Checkout | undefined;
 }
 
@@ -56,7 +63,9 @@ export function ItemGone({ listingId, reason, checkout }: ItemGoneProps): ReactE
       back
       footer={<Button label="Keep browsing" onPress={() => router.dismissTo('/')} />}
     >
-      <EmptyState {...REASONS[reason]} />
+      <View>
+        <EmptyState {...REASONS[reason]} />
+      </View>
       <Banner
         tone={refund && refund.status !== 'refunded' ? 'warning' : 'success'}
         icon="card-outline"

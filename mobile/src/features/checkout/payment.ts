@@ -2,6 +2,7 @@ import type { Checkout, StartCheckout } from '@campus-market/core/checkout';
 import type { Order } from '@campus-market/core/orders';
 import {
   type QueryKey,
+  skipToken,
   useMutation,
   type UseMutationResult,
   useQuery,
@@ -21,17 +22,21 @@ import { forgetCheckout, rememberCheckout } from './pending-checkout';
 const POLL_MS = 2_000;
 const START_KEY = ['start-payment'];
 
-export type PaymentOutcome =
+type PaymentOutcome =
   | { kind: 'ordered'; order: Order }
   /** PayPal has the payment and has not yet decided. */
-  | { kind: 'pending'; checkout: Checkout }
-  /** Not paid so far, or ended as `checkout.ending` says. */
-  | { kind: 'no_order'; checkout: Checkout };
+  | { kind: 'pending' }
+  /** Not paid so far, or ended as `checkout.ending` says. A link to no checkout of this buyer's has none. */
+  | { kind: 'no_order'; checkout?: Checkout };
 
 export type Purchase = Omit<StartCheckout, 'returnTo'>;
 
 function outcomeKey(checkoutId: string | undefined): QueryKey {
   return ['payment', checkoutId];
+}
+
+function isPaying(): boolean {
+  return queryClient.isMutating({ mutationKey: START_KEY }) > 0;
 }
 
 function refreshTrade(listingId: string): Promise<unknown> {
@@ -40,13 +45,13 @@ function refreshTrade(listingId: string): Promise<unknown> {
 
 async function placeOrder(checkoutId: string): Promise<PaymentOutcome> {
   try {
-    const { status, data } = await http.post<Order | Checkout>('/orders', { checkoutId });
-    return status === 202
-      ? { kind: 'pending', checkout: data as Checkout }
-      : { kind: 'ordered', order: data as Order };
+    const { status, data } = await http.post<Order>('/orders', { checkoutId });
+    return status === 202 ? { kind: 'pending' } : { kind: 'ordered', order: data };
   } catch (error) {
-    if (!isApiError(error) || error.status >= 500 || !error.details.checkout) throw error;
-    return { kind: 'no_order', checkout: error.details.checkout as Checkout };
+    if (!isApiError(error)) throw error;
+    if (error.details.checkout) return { kind: 'no_order', checkout: error.details.checkout as Checkout };
+    if (error.status === 404 || error.status === 422) return { kind: 'no_order' };
+    throw error;
   }
 }
 
@@ -55,41 +60,30 @@ async function learnOutcome(checkoutId: string): Promise<PaymentOutcome> {
   if (outcome.kind === 'ordered') {
     await storeOrder(outcome.order);
     void Promise.all([refreshTrade(outcome.order.listingId), refreshOrders()]);
-  } else if (outcome.kind === 'no_order') {
+  } else if (outcome.kind === 'no_order' && outcome.checkout) {
     // The form comes back, and must show the price and the credit as they are now.
     await refreshTrade(outcome.checkout.listingId);
   }
-  await forgetCheckout(checkoutId);
+  // While the card page is up again, this answer is not the last word.
+  if (!isPaying()) await forgetCheckout(checkoutId);
   return outcome;
 }
 
 function isSettled(outcome: PaymentOutcome | undefined): boolean {
   return (
     outcome?.kind === 'ordered' ||
-    (outcome?.kind === 'no_order' && outcome.checkout.refund?.status !== 'pending')
+    (outcome?.kind === 'no_order' && outcome.checkout?.refund?.status !== 'pending')
   );
-}
-
-export function isUnknownCheckout(error: unknown): boolean {
-  return isApiError(error) && (error.status === 404 || error.status === 422);
 }
 
 /** Only our server knows how a payment went. Asking is safe to repeat, so this asks until it is settled. */
 export function usePaymentOutcome(checkoutId: string | undefined): UseQueryResult<PaymentOutcome> {
   return useQuery({
     queryKey: outcomeKey(checkoutId),
-    queryFn: async () => {
-      try {
-        return await learnOutcome(checkoutId ?? '');
-      } catch (error) {
-        if (isUnknownCheckout(error)) await forgetCheckout(checkoutId ?? '');
-        throw error;
-      }
-    },
-    enabled: checkoutId !== undefined,
+    queryFn: checkoutId === undefined ? skipToken : () => learnOutcome(checkoutId),
     gcTime: 0,
     retry: false,
-    refetchInterval: ({ state }) => !isSettled(state.data) && !isUnknownCheckout(state.error) && POLL_MS,
+    refetchInterval: ({ state }) => !isSettled(state.data) && POLL_MS,
   });
 }
 
@@ -117,6 +111,8 @@ export function useStartPayment(): StartPayment {
   return {
     ...start,
     // A second tap can land before the button has been drawn as busy.
-    mutate: (purchase) => void (queryClient.isMutating({ mutationKey: START_KEY }) || start.mutate(purchase)),
+    mutate: (purchase) => {
+      if (!isPaying()) start.mutate(purchase);
+    },
   };
 }

@@ -3,7 +3,7 @@ import { accountStorage } from '@/platform/account-storage';
 
 const KEY = 'pending-checkout';
 
-export type PendingCheckout = Pick<Checkout, 'id' | 'listingId'>;
+type PendingCheckout = Pick<Checkout, 'id' | 'listingId'>;
 
 /** Kept from the tap on Pay until the buyer has seen how it went, in case the app is closed in between. */
 export function rememberCheckout({ id, listingId }: PendingCheckout): Promise<void> {

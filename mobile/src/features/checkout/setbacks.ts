@@ -5,7 +5,7 @@ import { isApiError } from '@/platform/api-error';
 import type { Tone } from '@/ui/theme';
 import type { Purchase } from './payment';
 
-export interface Setback {
+interface Setback {
   tone: Tone;
   title: string;
   message: string;

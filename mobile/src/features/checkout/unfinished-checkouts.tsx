@@ -3,6 +3,7 @@ import type { Page } from '@campus-market/core/common';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { router, useIsFocused } from 'expo-router';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { ButtonRow } from '@/features/orders/button-row';
 import { ItemSummary } from '@/features/orders/item-summary';
 import { refreshOrders } from '@/features/orders/queries';
@@ -11,6 +12,7 @@ import { Badge } from '@/ui/badge';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { ErrorBanner } from '@/ui/error-banner';
+import { space } from '@/ui/theme';
 import { checkoutPath } from './pending-checkout';
 
 function UnfinishedCheckout({ checkout }: { checkout: Checkout }): ReactElement {
@@ -20,7 +22,7 @@ function UnfinishedCheckout({ checkout }: { checkout: Checkout }): ReactElement 
   });
   const open = checkout.status === 'open';
   return (
-    <Card>
+    <Card style={styles.card}>
       <ItemSummary
         title={checkout.title}
         caption={open ? 'Not held for you until you pay' : 'No need to pay again'}
@@ -66,3 +68,7 @@ export function UnfinishedCheckouts(): ReactElement {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { gap: space.md },
+});

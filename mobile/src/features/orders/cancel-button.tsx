@@ -18,7 +18,13 @@ function consequences(order: Order): string {
   return `${returns.filter(Boolean).join(' and ')}. The item goes back on the feed.`;
 }
 
-export function CancelButton({ order }: { order: Order }): ReactElement {
+export function CancelButton({
+  order,
+  variant,
+}: {
+  order: Order;
+  variant: 'plain' | 'danger';
+}): ReactElement {
   const cancellation = useOrderStep(order.id, 'cancel');
 
   async function cancel(): Promise<void> {
@@ -36,7 +42,7 @@ export function CancelButton({ order }: { order: Order }): ReactElement {
   return (
     <Button
       label="Cancel order"
-      variant="danger"
+      variant={variant}
       small
       needsNetwork
       loading={cancellation.isPending}

@@ -4,7 +4,7 @@ import type { ItemDetails } from '@campus-market/core/orders';
 /** What to check before confirming pick-up, from what the listing promised. */
 export function checklistOf(item: ItemDetails): string[] {
   return [
-    'I have the item, and it matches the photos',
+    'I have it, and it matches the photos',
     item.edition && `The edition is right: ${item.edition}`,
     item.isbn && `The ISBN is ${item.isbn}`,
     item.brand && `The label says ${item.brand}`,

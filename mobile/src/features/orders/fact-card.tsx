@@ -9,12 +9,14 @@ interface FactCardProps {
   icon: IconName;
   title: string;
   detail: string;
-  trailing?: ReactNode;
+  badge?: ReactNode;
+  /** A plain button at the foot, for the rarer way out. */
+  link?: ReactNode;
   children?: ReactNode;
 }
 
-/** A date or a place, with what can be done about it below. */
-export function FactCard({ icon, title, detail, trailing, children }: FactCardProps): ReactElement {
+/** One fact about a trade, with what can be done about it below. */
+export function FactCard({ icon, title, detail, badge, link, children }: FactCardProps): ReactElement {
   return (
     <Card style={styles.card}>
       <View style={styles.top}>
@@ -22,12 +24,17 @@ export function FactCard({ icon, title, detail, trailing, children }: FactCardPr
           <Icon name={icon} color="accent" />
         </View>
         <View style={styles.words}>
-          <Text variant="heading">{title}</Text>
+          <View style={styles.titles}>
+            <Text variant="heading" style={styles.title}>
+              {title}
+            </Text>
+            {badge}
+          </View>
           <Text variant="subtitle">{detail}</Text>
         </View>
-        {trailing}
       </View>
       {children}
+      {link && <View style={styles.link}>{link}</View>}
     </Card>
   );
 }
@@ -36,5 +43,8 @@ const styles = StyleSheet.create({
   card: { gap: space.md },
   top: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   disc: { padding: 10, borderRadius: radius.round, backgroundColor: colors.page },
-  words: { flex: 1 },
+  words: { flex: 1, gap: 2 },
+  titles: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm, rowGap: 2 },
+  title: { flexGrow: 1, flexShrink: 1 },
+  link: { marginVertical: -space.sm },
 });

@@ -1,24 +1,53 @@
 import type { Order } from '@campus-market/core/orders';
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { confirm } from '@/ui/confirm';
 import { ErrorBanner } from '@/ui/error-banner';
-import { space } from '@/ui/theme';
 import { ButtonRow } from './button-row';
+import { CancelButton } from './cancel-button';
 import { EnterCodeSheet } from './enter-code-sheet';
+import { FactCard } from './fact-card';
 import { otherSide } from './next-step-words';
 import { useOrderStep } from './order-steps';
 import { PickupSheet } from './pickup-sheet';
 import { reportOrder } from './report-order';
 
+/** Cancelling until the first confirmation, and a dispute after it. */
+function wayOut(order: Order): ReactElement | undefined {
+  // A missed meet-up's own card offers Cancel.
+  if (order.actions.includes('cancel')) {
+    return order.meetup?.state === 'missed' ? undefined : <CancelButton order={order} variant="plain" />;
+  }
+  const [reason, label] =
+    order.role === 'buyer'
+      ? (['not_received', 'I didn’t receive it'] as const)
+      : (['buyer_wont_confirm', `The ${otherSide(order)} won’t confirm`] as const);
+  if (!order.disputeReasons.includes(reason)) return undefined;
+  return <Button label={label} variant="plain" small onPress={() => reportOrder(order.id, reason)} />;
+}
+
+/** While the meet-up is still being planned, confirming is not the main thing to do. */
+function emphasis({ nextStep }: Order): 'primary' | 'secondary' {
+  return nextStep === 'meet' || nextStep === 'confirm' ? 'primary' : 'secondary';
+}
+
 function BuyerHandOff({ order }: { order: Order }): ReactElement {
   const [by, setBy] = useState<'button' | 'code' | null>(null);
   return (
-    <View style={styles.block}>
+    <FactCard
+      icon="swap-horizontal"
+      title={order.sellerDroppedAt ? `The ${otherSide(order)} confirmed drop-off` : 'When you meet'}
+      detail="Check the item before you confirm."
+      link={wayOut(order)}
+    >
       <ButtonRow>
-        <Button label="Confirm pick-up" small needsNetwork onPress={() => setBy('button')} />
+        <Button
+          label="Confirm pick-up"
+          variant={emphasis(order)}
+          small
+          needsNetwork
+          onPress={() => setBy('button')}
+        />
         {order.handoffCode && (
           <Button
             label="Show code"
@@ -29,17 +58,19 @@ function BuyerHandOff({ order }: { order: Order }): ReactElement {
           />
         )}
       </ButtonRow>
-      {order.sellerDroppedAt && order.disputeReasons.includes('not_received') && (
-        <Button
-          label="I didn’t receive it"
-          variant="plain"
-          small
-          onPress={() => reportOrder(order.id, 'not_received')}
-        />
-      )}
       {by && <PickupSheet order={order} by={by} onClose={() => setBy(null)} />}
-    </View>
+    </FactCard>
   );
+}
+
+function sellerAdvice(order: Order): { title: string; detail: string } {
+  const other = otherSide(order);
+  if (order.buyerPickedAt)
+    return { title: `The ${other} confirmed pick-up`, detail: 'You can let go of the item.' };
+  return {
+    title: order.sellerDroppedAt ? 'You confirmed drop-off' : 'When you meet',
+    detail: `Keep the item until this screen shows that the ${other} has confirmed.`,
+  };
 }
 
 function SellerHandOff({ order }: { order: Order }): ReactElement {
@@ -60,19 +91,12 @@ function SellerHandOff({ order }: { order: Order }): ReactElement {
   }
 
   return (
-    <View style={styles.block}>
-      {order.buyerPickedAt ? (
-        <Banner tone="success" message={`The ${other} has confirmed pick-up. You can let go of the item.`} />
-      ) : (
-        <Banner
-          icon="hand-left-outline"
-          message={`Keep the item until this screen shows that the ${other} has confirmed.`}
-        />
-      )}
+    <FactCard icon="swap-horizontal" {...sellerAdvice(order)} link={wayOut(order)}>
       <ButtonRow>
         {order.actions.includes('confirm_dropoff') && (
           <Button
             label="Confirm drop-off"
+            variant={emphasis(order)}
             small
             needsNetwork
             loading={confirmation.isPending}
@@ -92,7 +116,7 @@ function SellerHandOff({ order }: { order: Order }): ReactElement {
       </ButtonRow>
       {!order.sellerDroppedAt && <ErrorBanner error={confirmation.error} />}
       {entersCode && <EnterCodeSheet order={order} onClose={() => setEntersCode(false)} />}
-    </View>
+    </FactCard>
   );
 }
 
@@ -103,7 +127,3 @@ export function HandOff({ order }: { order: Order }): ReactElement | null {
   const open = status === 'paid' || actions.includes('confirm_dropoff') || actions.includes('enter_code');
   return open ? <SellerHandOff order={order} /> : null;
 }
-
-const styles = StyleSheet.create({
-  block: { gap: space.sm },
-});

@@ -44,7 +44,7 @@ function Plan({ order, meetup, onChange }: PlanProps): ReactElement {
       icon="location"
       title={formatSlot(meetup.startsAt, timeZone, new Date())}
       detail={meetup.purpose === 'return' ? `Return at ${meetup.place}` : meetup.place}
-      trailing={<Badge {...BADGES[state]} />}
+      badge={<Badge {...BADGES[state]} />}
     >
       <ButtonRow>
         {mineToAnswer && (
@@ -72,7 +72,9 @@ function Plan({ order, meetup, onChange }: PlanProps): ReactElement {
         ) : (
           <Button label={changeLabel} variant="secondary" small needsNetwork onPress={onChange} />
         )}
-        {state === 'missed' && order.actions.includes('cancel') && <CancelButton order={order} />}
+        {state === 'missed' && order.actions.includes('cancel') && (
+          <CancelButton order={order} variant="danger" />
+        )}
       </ButtonRow>
       <ErrorBanner error={mineToAnswer ? acceptance.error : calendar.error} />
     </FactCard>

@@ -1,7 +1,8 @@
 import { formatCents } from '@campus-market/core/money';
 import type { Order, PayoutView, RefundView } from '@campus-market/core/orders';
+import { otherSide } from './next-step-words';
 
-export interface MoneyState {
+interface MoneyState {
   label: string;
   cents: number;
   /** Where the money is now, in a sentence. */
@@ -10,7 +11,7 @@ export interface MoneyState {
   progress: number | null;
 }
 
-const HELD = 'Held by Campus Market until you both confirm the hand-off.';
+const HELD = 'Held safely until you both confirm the hand-off.';
 const HELD_FOR_REVIEW = 'On hold while the campus admin reviews this order.';
 
 export function refundSentence({ status, cents }: RefundView): string {
@@ -42,14 +43,21 @@ function progressOf(order: Order): number {
   return arrived ? 1 : passed / 4;
 }
 
-function cancelledState({ role, refund, creditAppliedCents, itemCents }: Order): MoneyState {
+function cancelledState({
+  role,
+  refund,
+  payout,
+  creditAppliedCents,
+  itemCents,
+  payoutCents,
+}: Order): MoneyState {
+  if (payout) {
+    const where = 'Campus Market refunded the buyer. This payout stays yours.';
+    return { label: 'Your payout', cents: payoutCents, where, progress: null };
+  }
   if (role === 'seller') {
-    return {
-      label: 'Order cancelled',
-      cents: itemCents,
-      where: 'The payment goes back to the buyer.',
-      progress: null,
-    };
+    const where = `The buyer’s ${formatCents(itemCents)} goes back to them.`;
+    return { label: 'Your payout', cents: 0, where, progress: null };
   }
   const credit = creditAppliedCents > 0 && `${formatCents(creditAppliedCents)} is back in your credit.`;
   const where = [refund && refundSentence(refund), credit].filter(Boolean).join(' ');
@@ -73,7 +81,7 @@ export function moneyState(order: Order): MoneyState {
   return {
     label: 'Your payment',
     cents: order.itemCents,
-    where: released ? 'Released to the seller.' : waiting,
+    where: released ? `Released to the ${otherSide(order)}.` : waiting,
     progress,
   };
 }

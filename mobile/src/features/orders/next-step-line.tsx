@@ -7,18 +7,26 @@ import { Text } from '@/ui/text';
 import { colors, space } from '@/ui/theme';
 import { nextStepWords } from './next-step-words';
 
-const ON_PAGE = { mine: 'accent', theirs: 'secondary' } as const;
-const ON_INK = { mine: 'accentOnInk', theirs: 'onInk' } as const;
-
 /** The last line of an order's card: who acts next. */
 export function NextStepLine({ order, onInk }: { order: Order; onInk?: boolean }): ReactElement | null {
   const words = nextStepWords(order, useMe().campus.timeZone, new Date());
   if (!words) return null;
-  const color = (onInk ? ON_INK : ON_PAGE)[order.needsMe ? 'mine' : 'theirs'];
+  const accent = onInk ? 'accentOnInk' : 'accent';
+  const [mine, theirs] = onInk ? (['onInk', 'mutedOnInk'] as const) : (['ink', 'secondary'] as const);
+  const variant = onInk ? 'strong' : 'control';
   return (
     <View style={[styles.line, onInk && styles.onInk]}>
-      <Icon name={order.needsMe ? 'arrow-forward-circle' : 'time-outline'} size={18} color={color} />
-      <Text variant={onInk ? 'strong' : 'control'} color={color} style={styles.words}>
+      <Icon
+        name={order.needsMe ? 'flash' : 'time-outline'}
+        size={18}
+        color={order.needsMe ? accent : theirs}
+      />
+      <Text variant={variant} color={order.needsMe || onInk ? mine : theirs} style={styles.words}>
+        {order.needsMe && onInk && (
+          <Text variant={variant} color={accent}>
+            Your turn:{' '}
+          </Text>
+        )}
         {words}
       </Text>
     </View>

@@ -15,12 +15,12 @@ export function nextStepWords(order: Order, timeZone: string, now: Date): string
   const slot = order.meetup && formatSlot(order.meetup.startsAt, timeZone, now);
   const due = order.rentalDueDate && formatDueDate(order.rentalDueDate);
   const words: Record<NextStep, string | null> = {
-    propose_meetup: 'Suggest a time and place to meet',
-    answer_meetup: `Answer the ${other}’s meet-up suggestion`,
-    await_meetup_answer: `Waiting for the ${other} to accept the meet-up`,
+    propose_meetup: 'Suggest a meet-up',
+    answer_meetup: 'Accept or change the meet-up',
+    await_meetup_answer: `Waiting for the ${other}’s answer`,
     meet: `Meeting ${slot?.replace(/^(Today|Tomorrow|Yesterday)/, (day) => day.toLowerCase())}`,
-    reschedule: 'The meet-up time has passed. Pick a new one',
-    confirm: buying ? 'Confirm pick-up once you have the item' : 'Hand it over and confirm drop-off',
+    reschedule: 'Pick a new meet-up time',
+    confirm: buying ? 'Confirm once you have it' : 'Confirm the drop-off',
     await_confirmation: `Waiting for the ${other} to confirm ${buying ? 'drop-off' : 'pick-up'}`,
     await_payout: 'Waiting for PayPal to pay you',
     check_paypal: 'Check your PayPal address',

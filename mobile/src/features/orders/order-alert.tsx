@@ -14,11 +14,15 @@ function disputeAdvice({ role, actions, handedOffAt, dispute }: Order): string {
   if (actions.includes('arrange_meetup') && !handedOffAt)
     return 'It closes by itself if you both confirm the hand-off. Otherwise the campus admin decides.';
   const review = 'The campus admin will read the order and its chat, and tell you both what was decided.';
-  return role === 'seller' && !handedOffAt ? `Don’t hand the item over. ${review}` : review;
+  return role === 'seller' && !handedOffAt
+    ? `Don’t hand the item over if you still have it. ${review}`
+    : review;
 }
 
-function justHandedOff({ handedOffAt }: Order, now: Date): boolean {
-  return handedOffAt !== null && now.getTime() - Date.parse(handedOffAt) < JUST_NOW_MS;
+function justHandedOff({ handedOffAt, buyerPickedAt }: Order, now: Date): boolean {
+  return (
+    handedOffAt !== null && buyerPickedAt !== null && now.getTime() - Date.parse(handedOffAt) < JUST_NOW_MS
+  );
 }
 
 /** The one thing about an order that must not be missed, if there is one. */

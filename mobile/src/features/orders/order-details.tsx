@@ -6,7 +6,7 @@ import { HeroCard } from '@/ui/hero-card';
 import { Icon } from '@/ui/icon';
 import { Text } from '@/ui/text';
 import { Touchable } from '@/ui/touchable';
-import { CancelButton } from './cancel-button';
+
 import { HandOff } from './hand-off';
 import { ListedItemSheet } from './listed-item-sheet';
 import { MeetupCard } from './meetup-card';
@@ -43,8 +43,10 @@ export function OrderDetails({ order }: { order: Order }): ReactElement {
   const live = status !== 'cancelled';
   // Once one side has confirmed they have met, and a slot that is over was not missed.
   const met = !order.handedOffAt && Boolean(order.sellerDroppedAt ?? order.buyerPickedAt);
-  const plansMeetup = actions.includes('arrange_meetup');
-  const meetupCard = plansMeetup && !(met && meetup?.state === 'missed') && <MeetupCard order={order} />;
+
+  const showsMeetup = actions.includes('arrange_meetup') && !(met && meetup?.state === 'missed');
+  const meetupCard = showsMeetup && <MeetupCard order={order} />;
+  const stillPlanning = !met && !order.handedOffAt;
   return (
     <>
       <Touchable onPress={() => setShowsListing(true)}>
@@ -53,12 +55,12 @@ export function OrderDetails({ order }: { order: Order }): ReactElement {
       <OrderAlert order={order} />
       <MoneyCard order={order} />
       {live && order.completedAt && <PointsEarned orderId={order.id} />}
+      {stillPlanning && meetupCard}
       <HandOff order={order} />
       {live && rentalDueDate && <RentalCard order={order} dueDate={rentalDueDate} />}
-      {meetupCard}
+      {!stillPlanning && meetupCard}
       <Timeline order={order} />
       <Receipt order={order} />
-      {actions.includes('cancel') && meetup?.state !== 'missed' && <CancelButton order={order} />}
       {showsListing && <ListedItemSheet item={order.listing} onClose={() => setShowsListing(false)} />}
     </>
   );

@@ -6,7 +6,7 @@ import { refreshListing } from '@/features/listing/queries';
 import { refreshRewards } from '@/features/rewards/queries';
 import { isApiError } from '@/platform/api-error';
 import { Button } from '@/ui/button';
-import { IconButton } from '@/ui/icon-button';
+
 import { Screen } from '@/ui/screen';
 import { EmptyState, ErrorState, LoadingState } from '@/ui/states';
 import { OrderDetails } from './order-details';
@@ -59,7 +59,7 @@ function OrderPage({ id }: { id: string }): ReactElement {
       back
       scroll={false}
       updatedAt={updatedAt}
-      actions={<IconButton icon="flag-outline" label="Report" onPress={() => reportOrder(id)} />}
+      actions={<Button label="Report" variant="plain" small onPress={() => reportOrder(id)} />}
     >
       <OrderChat order={order} header={<OrderDetails order={order} />} />
     </Screen>

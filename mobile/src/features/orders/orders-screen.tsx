@@ -6,10 +6,12 @@ import { Screen } from '@/ui/screen';
 import { space } from '@/ui/theme';
 import { OrdersList } from './orders-list';
 import { type OrderSide, useOrders } from './queries';
+import { useOpenShownOrder } from './show-order';
 import { useWaitingOrders } from './use-orders-badge';
 
 export function OrdersScreen(): ReactElement {
   const { role } = useLocalSearchParams<{ role?: string }>();
+  useOpenShownOrder();
   const waiting = useWaitingOrders();
   // Both are loaded, so that either list is there at once, and offline.
   const lists = { buying: useOrders('buying'), selling: useOrders('selling') };

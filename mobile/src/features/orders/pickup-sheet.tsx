@@ -1,16 +1,19 @@
 import { formatCents } from '@campus-market/core/money';
 import type { Order } from '@campus-market/core/orders';
 import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { ErrorBanner } from '@/ui/error-banner';
 import { Sheet } from '@/ui/sheet';
-import { Text } from '@/ui/text';
+
+import { space } from '@/ui/theme';
 import { CheckRow } from './check-row';
 import { checklistOf } from './checklist';
 import { HandOffCode } from './hand-off-code';
 import { otherSide } from './next-step-words';
+import { OrderItem } from './order-item';
 import { useOrderStep } from './order-steps';
 import { reportOrder } from './report-order';
 
@@ -55,10 +58,8 @@ export function PickupSheet({ order, by, onClose }: PickupSheetProps): ReactElem
         <HandOffCode order={order} />
       ) : (
         <>
-          <Text variant="title" level={2}>
-            {order.listing.title}
-          </Text>
-          <Card>
+          <OrderItem order={order} />
+          <Card style={styles.checklist}>
             {checklistOf(order.listing).map((line) => (
               <CheckRow
                 key={line}
@@ -71,7 +72,7 @@ export function PickupSheet({ order, by, onClose }: PickupSheetProps): ReactElem
           <Banner
             tone="warning"
             title={`${by === 'code' ? 'The code' : 'Confirming'} pays the ${other}`}
-            message={`It releases your ${formatCents(order.itemCents)}, and you can no longer cancel. Only go on with the item in front of you.`}
+            message={`It releases your ${formatCents(order.itemCents)}, and you can no longer cancel. Go on only if you have the item.`}
           />
           <ErrorBanner error={confirmation.error} />
           {order.disputeReasons.includes('not_as_described') && (
@@ -82,3 +83,7 @@ export function PickupSheet({ order, by, onClose }: PickupSheetProps): ReactElem
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  checklist: { gap: 0, paddingVertical: space.sm },
+});

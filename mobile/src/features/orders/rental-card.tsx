@@ -70,7 +70,13 @@ export function RentalCard({ order, dueDate }: { order: Order; dueDate: string }
     >
       <ButtonRow>
         {order.actions.includes('confirm_return') && (
-          <Button label="Confirm return" small needsNetwork onPress={() => setReturning(true)} />
+          <Button
+            label="Confirm return"
+            variant={order.overdue || order.nextStep === 'meet' ? 'primary' : 'secondary'}
+            small
+            needsNetwork
+            onPress={() => setReturning(true)}
+          />
         )}
         {order.disputeReasons.includes('not_returned') && (
           <Button

@@ -1,5 +1,7 @@
 import type { Order } from '@campus-market/core/orders';
 import type { OrderStatus } from '@campus-market/core/orders-table';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '@/ui/badge';
@@ -25,16 +27,27 @@ function mainStatus({ role, status }: Order): Status {
   return pickedUp ? { label: 'Picked up', tone: 'success' } : STATUSES[status];
 }
 
-function extraStatus({ role, status, type, refund, overdue, returnedAt }: Order): Status | null {
+function extraStatus({
+  role,
+  status,
+  refund,
+  rentalDueDate,
+  overdue,
+  returnedAt,
+  dispute,
+}: Order): Status | null {
   if (status === 'cancelled') {
     if (role === 'seller' || !refund) return null;
     return refund.status === 'refunded'
       ? { label: 'Refunded', tone: 'success' }
       : { label: 'Refund pending', tone: 'warning' };
   }
-  if (type === 'sale') return null;
+  if (!rentalDueDate) return null;
+  if (dispute?.resolution === 'close_lost') return { label: 'Lost', tone: 'neutral' };
   if (returnedAt) return { label: 'Returned', tone: 'success' };
-  return overdue ? { label: 'Overdue', tone: 'danger' } : { label: 'Rental', tone: 'neutral' };
+  return overdue
+    ? { label: 'Overdue', tone: 'danger' }
+    : { label: `Due ${format(parseISO(rentalDueDate), 'MMM d')}`, tone: 'neutral' };
 }
 
 export function StatusBadges({ order }: { order: Order }): ReactElement {

@@ -10,7 +10,7 @@ import { otherSide } from './next-step-words';
 const DOT = 12;
 
 function stepsAhead(order: Order): string[] {
-  if (order.status === 'cancelled') return [];
+  if (order.status === 'cancelled' || order.nextStep === 'await_review') return [];
   const buying = order.role === 'buyer';
   const confirms = (mine: boolean): string => (mine ? 'You confirm' : `The ${otherSide(order)} confirms`);
   const onLoanLater = order.type === 'rent' && !order.returnedAt && order.nextStep !== 'none';

@@ -1,0 +1,223 @@
+import { campusDate } from '@campus-market/core/rentals';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
+import { openAuthSessionAsync } from 'expo-web-browser';
+import { showOrder } from '@/features/orders/show-order';
+import { setOnline } from '@/platform/online';
+import { createStore, useStore } from '@/platform/store';
+import { fakeApi, refusal } from '@/testing/fake-api';
+import { ME, renderSignedIn, signIn } from '@/testing/render';
+import { BOUGHT } from '@/testing/sample-order';
+import { CheckoutScreen } from './checkout-screen';
+import { rememberCheckout, rememberedCheckout } from './pending-checkout';
+import { PendingCheckoutWatcher } from './pending-checkout-watcher';
+
+const mockParams = createStore({});
+const mockUseStore = useStore;
+jest.mock('expo-router', () => ({
+  router: { push: jest.fn(), setParams: (params: object) => mockParams.set(params) },
+  useIsFocused: () => true,
+  usePathname: () => '/',
+  useLocalSearchParams: () => ({ listingId: 'listing-1', ...mockUseStore(mockParams) }),
+}));
+jest.mock('@/features/orders/show-order');
+jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn() }));
+jest.mock('expo-crypto', () => ({ randomUUID: () => 'key' }));
+
+const LISTING = {
+  ...BOUGHT.listing,
+  id: 'listing-1',
+  priceCents: 1200,
+  mode: 'sale',
+  status: 'active',
+  sellerUsername: 'calm-heron-5678',
+};
+const CHECKOUT = {
+  id: 'checkout-1',
+  listingId: 'listing-1',
+  status: 'open',
+  itemCents: 1200,
+  creditAppliedCents: 0,
+  approveUrl: 'https://paypal.example/approve',
+  ending: null,
+  refund: null,
+};
+
+type Replies = Parameters<typeof fakeApi>[0];
+
+async function openCheckout(replies: Replies = {}, me = {}) {
+  const calls = fakeApi({
+    'GET /listings/listing-1': { body: LISTING },
+    'GET /orders': { body: { items: [], nextCursor: null } },
+    'POST /checkouts': { status: 201, body: CHECKOUT },
+    'POST /orders': { status: 201, body: BOUGHT },
+    ...replies,
+  });
+  await renderSignedIn(<CheckoutScreen />, me);
+  return () => calls.filter(({ route }) => route === 'POST /checkouts').map(({ body }) => body);
+}
+
+function rentalEndingIn(days: number) {
+  const semesterEndDate = campusDate(ME.campus.timeZone, new Date(Date.now() + days * 86_400_000));
+  return openCheckout(
+    { 'GET /listings/listing-1': { body: { ...LISTING, mode: 'rent' } } },
+    { campus: { ...ME.campus, semesterEndDate } },
+  );
+}
+
+async function press(name: string, times = 1) {
+  const button = await screen.findByRole('button', { name });
+  await act(async () => {
+    for (let tap = 0; tap < times; tap += 1) fireEvent.press(button);
+  });
+}
+
+const orderOpened = () => waitFor(() => expect(showOrder).toHaveBeenCalledWith('order-1'));
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  mockParams.set({});
+  jest.mocked(openAuthSessionAsync).mockResolvedValue({ type: 'dismiss' } as never);
+});
+
+test('a double tap pays once, and the order opens though the browser reports a dismissal', async () => {
+  const started = await openCheckout();
+  await press('Pay $12.00', 2);
+  await orderOpened();
+
+  expect(openAuthSessionAsync).toHaveBeenCalledTimes(1);
+  expect(started()).toEqual([
+    {
+      listingId: 'listing-1',
+      useCredit: true,
+      expectedItemCents: 1200,
+      expectedChargedCents: 1200,
+      returnTo: 'app',
+    },
+  ]);
+  expect(await rememberedCheckout()).toBeNull();
+});
+
+test('the payment is checked even when the phone thinks it is offline on coming back', async () => {
+  jest.mocked(openAuthSessionAsync).mockImplementation(async () => {
+    setOnline(false);
+    return { type: 'dismiss' } as never;
+  });
+  await openCheckout();
+  await press('Pay $12.00');
+  await orderOpened();
+  expect(screen.queryByText(/Offline/)).toBeNull();
+});
+
+test('with no answer after paying, Pay is not offered again until the server has spoken', async () => {
+  let reachable = false;
+  await openCheckout({ 'POST /orders': () => (reachable ? { body: BOUGHT } : 'offline') });
+  await press('Pay $12.00');
+  await screen.findByText('We can’t check your payment yet');
+  expect(screen.queryByRole('button', { name: /^Pay/ })).toBeNull();
+  expect(await rememberedCheckout()).toEqual({ id: 'checkout-1', listingId: 'listing-1' });
+
+  reachable = true;
+  act(() => setOnline(true));
+  await orderOpened();
+});
+
+test('credit is on by default and can be switched off', async () => {
+  const started = await openCheckout({}, { creditCents: 500 });
+  await screen.findByRole('button', { name: 'Pay $7.00' });
+  fireEvent(screen.getByLabelText('Use my credit'), 'valueChange', false);
+  await press('Pay $12.00');
+  await orderOpened();
+  expect(started()).toMatchObject([{ useCredit: false, expectedChargedCents: 1200 }]);
+});
+
+test('credit that covers the price pays in one tap, with no card page', async () => {
+  await openCheckout(
+    { 'POST /checkouts': { status: 201, body: { ...CHECKOUT, approveUrl: null } } },
+    { creditCents: 1500 },
+  );
+  await press('Pay with credit');
+  await orderOpened();
+  expect(openAuthSessionAsync).not.toHaveBeenCalled();
+});
+
+test('a price edited before Pay shows both prices and waits for a new tap', async () => {
+  let priceCents = 1200;
+  await openCheckout({
+    'GET /listings/listing-1': () => ({ body: { ...LISTING, priceCents } }),
+    'POST /checkouts': () => {
+      priceCents = 900;
+      return refusal(412, 'checkout_changed', 'The price changed', { itemCents: 900 });
+    },
+  });
+  await press('Pay $12.00');
+  await screen.findByText(/It was \$12\.00 and is now \$9\.00/);
+  expect(screen.getByRole('button', { name: 'Pay $9.00' })).toBeEnabled();
+  expect(openAuthSessionAsync).not.toHaveBeenCalled();
+});
+
+test.each([
+  ['card_declined', 402, 'Your card was declined'],
+  ['credit_spent', 412, 'Your credit was used elsewhere'],
+  ['details_changed', 412, 'The seller edited this listing'],
+  ['timed_out', 422, 'That checkout timed out'],
+])('a checkout that ends as %s says so, and can be paid again', async (ending, status, title) => {
+  await openCheckout({
+    'POST /orders': refusal(status, 'ended', 'Ended', { checkout: { ...CHECKOUT, ending } }),
+  });
+  await press('Pay $12.00');
+  await screen.findByText(title);
+  expect(screen.getByText(/You haven’t been charged/)).toBeOnTheScreen();
+  await press('Pay $12.00');
+  await waitFor(() => expect(openAuthSessionAsync).toHaveBeenCalledTimes(2));
+  await screen.findByText(title);
+});
+
+test('a lost race is told with its refund, even if the listing cannot be reloaded', async () => {
+  mockParams.set({ checkoutId: 'checkout-1' });
+  const checkout = {
+    ...CHECKOUT,
+    status: 'lost',
+    ending: 'sold',
+    currentItemCents: null,
+    refund: { status: 'pending', cents: 1200 },
+  };
+  await openCheckout({
+    'GET /listings/listing-1': 'timeout',
+    'POST /orders': refusal(409, 'item_just_sold', 'Item just sold', { checkout }),
+  });
+  await screen.findByText('Item just sold');
+  expect(screen.getByText(/\$12\.00 is on its way back to your card/)).toBeOnTheScreen();
+});
+
+test('coming back to the checkout of an item already bought leads to its order', async () => {
+  await openCheckout({
+    'GET /listings/listing-1': { body: { ...LISTING, status: 'reserved' } },
+    'GET /orders': { body: { items: [BOUGHT], nextCursor: null } },
+  });
+  await press('See my order');
+  await orderOpened();
+});
+
+test('a rental with under 14 days left needs a nod', async () => {
+  const started = await rentalEndingIn(5);
+  await press('Pay $12.00');
+  await screen.findByText('Tick the box to rent it for the days that are left.');
+  expect(started()).toEqual([]);
+  fireEvent.press(screen.getByRole('checkbox'));
+  await press('Pay $12.00');
+  await orderOpened();
+});
+
+test('a rental cannot be paid for once the term has ended', async () => {
+  await rentalEndingIn(-2);
+  await screen.findByText('Spring has ended');
+  expect(screen.getByRole('button', { name: 'Pay $12.00' })).toBeDisabled();
+});
+
+test('reopening the app goes back to a payment whose outcome was never seen', async () => {
+  await signIn();
+  await rememberCheckout(CHECKOUT);
+  await renderSignedIn(<PendingCheckoutWatcher />);
+  await waitFor(() => expect(router.push).toHaveBeenCalledWith('/checkout/listing-1?checkoutId=checkout-1'));
+});
