@@ -10,6 +10,14 @@ const FIRST_LOAD_BYTES = 600_000;
 const banner = (page: Page) => page.getByRole('status').filter({ hasText: 'Offline' });
 const saved = (page: Page, text: string) =>
   expect.poll(() => page.evaluate('JSON.stringify(localStorage)')).toContain(text);
+const photosLoaded = (page: Page) =>
+  expect
+    .poll(() =>
+      page.evaluate(
+        'document.images.length > 0 && [...document.images].every((image) => image.naturalWidth > 0)',
+      ),
+    )
+    .toBe(true);
 
 test('acceptance 12: opened offline, the app shows the cached feed under the Offline banner, and Buy is disabled', async ({
   open,
@@ -21,13 +29,19 @@ test('acceptance 12: opened offline, the app shows the cached feed under the Off
   await newListing(seller, { description: 'Has a secret drawer.' });
 
   const page = await open(buyer, '/', { serviceWorkers: 'allow' });
+  await expect.poll(() => page.evaluate('navigator.serviceWorker.controller !== null')).toBe(true);
+  await page.reload();
   const desk = page.getByRole('link', { name: 'Oak writing desk' });
+  await expect(desk).toBeVisible();
+  await photosLoaded(page);
   await desk.click();
   await saved(page, 'secret drawer');
+  await photosLoaded(page);
   await page.getByRole('button', { name: 'Back' }).click();
   await page.getByRole('tab', { name: 'Orders' }).click();
   await saved(page, 'Reading lamp');
-  await expect.poll(() => page.evaluate('navigator.serviceWorker.controller !== null')).toBe(true);
+  await expect(page.getByText('Reading lamp')).toBeVisible();
+  await photosLoaded(page);
 
   await page.context().setOffline(true);
   // The second start finds a cache whose every refetch has failed.
@@ -37,12 +51,13 @@ test('acceptance 12: opened offline, the app shows the cached feed under the Off
     await expect(desk).toBeVisible();
   }
   await expect(page.getByRole('link', { name: 'Blue futon' })).toBeVisible();
+  await photosLoaded(page);
   await expectAccessible(page);
 
   await page.getByRole('tab', { name: 'Orders' }).click();
   await expect(page.getByText('Reading lamp')).toBeVisible();
   await page.getByRole('tab', { name: 'Sell' }).click();
-  await expect(page.getByRole('button', { name: 'Publish' })).toBeDisabled();
+  await expect(page.getByRole('button', { name: 'Publish', exact: true })).toBeDisabled();
   await page.getByRole('tab', { name: 'Feed' }).click();
   await desk.click();
   await expect(page.getByText('Has a secret drawer.')).toBeVisible();

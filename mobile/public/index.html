@@ -26,6 +26,12 @@
         outline: 2px solid #217c73;
         outline-offset: 1px;
       }
+      :is(input, textarea, select):focus-visible {
+        outline-offset: -1px;
+      }
+      [aria-invalid='true']:focus-visible {
+        outline-color: #c62828;
+      }
     </style>
   </head>
   <body>

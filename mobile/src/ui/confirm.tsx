@@ -53,12 +53,14 @@ export function ConfirmHost(): ReactElement | null {
           <Text color="secondary" style={styles.message}>
             {question.message}
           </Text>
-          <Button
-            label={question.confirmLabel}
-            variant={question.danger ? 'danger' : 'primary'}
-            onPress={() => close(true)}
-          />
-          <Button label={question.cancelLabel} variant="secondary" onPress={() => close(false)} />
+          <View style={styles.answers}>
+            <Button label={question.cancelLabel} variant="secondary" onPress={() => close(false)} />
+            <Button
+              label={question.confirmLabel}
+              variant={question.danger ? 'danger' : 'primary'}
+              onPress={() => close(true)}
+            />
+          </View>
         </View>
       </View>
     </Modal>
@@ -82,4 +84,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.page,
   },
   message: { marginBottom: space.md },
+  // Cancel comes first, and so takes the focus: a stray Enter agrees to nothing.
+  answers: { flexDirection: 'column-reverse', gap: space.sm },
 });

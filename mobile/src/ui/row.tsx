@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, Switch, View } from 'react-native';
+import { Pressable, StyleSheet, Switch, View } from 'react-native';
 import { Card } from './card';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
@@ -14,23 +14,10 @@ interface RowContent {
   icon?: IconName;
 }
 
-interface SettingsRowProps extends RowContent {
-  onPress?: () => void;
-  danger?: boolean;
-  trailing?: ReactNode;
-}
-
-export function SettingsRow({
-  label,
-  detail,
-  icon,
-  onPress,
-  danger,
-  trailing,
-}: SettingsRowProps): ReactElement {
+function RowWords({ label, detail, icon, danger }: RowContent & { danger?: boolean }): ReactElement {
   const color = danger ? 'danger' : 'ink';
   return (
-    <Card onPress={onPress} style={styles.row}>
+    <>
       {icon && <Icon name={icon} size={22} color={color} />}
       <View style={styles.words}>
         <Text variant="heading" color={color}>
@@ -38,8 +25,22 @@ export function SettingsRow({
         </Text>
         {detail ? <Text variant="caption">{detail}</Text> : null}
       </View>
+    </>
+  );
+}
+
+interface SettingsRowProps extends RowContent {
+  onPress?: () => void;
+  danger?: boolean;
+  trailing?: ReactNode;
+}
+
+export function SettingsRow({ onPress, trailing, ...words }: SettingsRowProps): ReactElement {
+  return (
+    <Card onPress={onPress} style={styles.row}>
+      <RowWords {...words} />
       {trailing}
-      {onPress && !danger && <Icon name="chevron-forward" size={18} color="secondary" />}
+      {onPress && !words.danger && <Icon name="chevron-forward" size={18} color="secondary" />}
     </Card>
   );
 }
@@ -50,25 +51,32 @@ interface SwitchRowProps extends RowContent {
   disabled?: boolean;
 }
 
-export function SwitchRow({ value, onChange, disabled, ...content }: SwitchRowProps): ReactElement {
+/** A tap on the words flips the switch too. Keyboards and screen readers use the switch itself. */
+export function SwitchRow({ value, onChange, disabled, ...words }: SwitchRowProps): ReactElement {
   return (
-    <SettingsRow
-      {...content}
-      trailing={
-        <Switch
-          aria-label={content.label}
-          value={value}
-          onValueChange={onChange}
-          disabled={disabled}
-          trackColor={{ false: colors.inputBorder, true: colors.accent }}
-          {...THUMB}
-        />
-      }
-    />
+    <Card style={styles.row}>
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={() => !disabled && onChange(!value)}
+        style={[styles.row, styles.target]}
+      >
+        <RowWords {...words} />
+      </Pressable>
+      <Switch
+        accessibilityLabel={words.label}
+        value={value}
+        onValueChange={onChange}
+        disabled={disabled}
+        trackColor={{ false: colors.inputBorder, true: colors.accent }}
+        {...THUMB}
+      />
+    </Card>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md, minHeight: 56 },
+  target: { flex: 1, marginVertical: -14, paddingVertical: 14 },
   words: { flex: 1, gap: 2 },
 });

@@ -48,5 +48,5 @@ export function FilterChips({ browse: { criteria, change } }: { browse: Browse }
 
 const styles = StyleSheet.create({
   strip: { flexGrow: 0, flexShrink: 0 },
-  chips: { gap: space.sm, paddingHorizontal: space.gutter, paddingBottom: 2 },
+  chips: { gap: space.sm, paddingHorizontal: space.gutter, paddingBottom: space.xs },
 });

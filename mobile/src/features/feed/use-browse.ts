@@ -1,8 +1,9 @@
 import type { ListingCard } from '@campus-market/core/listings';
 import type { FeedQuery } from '@campus-market/core/search';
+import { useRoute } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
 import { keepPreviousData } from '@tanstack/react-query';
-import { router, useLocalSearchParams } from 'expo-router';
+import { router } from 'expo-router';
 import { type RefObject, useEffect, useRef } from 'react';
 import { type CardList, useCardList } from '@/features/listing/card-pages';
 import { useMe } from '@/platform/me';
@@ -25,7 +26,8 @@ function leftLongAgo(query: { state: { dataUpdatedAt: number } }): boolean {
 /** The criteria in this screen's URL, and the listings that meet them. */
 export function useBrowse(): Browse {
   const { creditCents } = useMe();
-  const asked = readCriteria(useLocalSearchParams());
+  // useLocalSearchParams would decode the text a second time, and turn a typed "%20" into a space.
+  const asked = readCriteria({ ...useRoute().params });
   const criteria = { ...asked, credit: asked.credit && creditCents > 0 };
   const request = toFeedQuery(criteria, creditCents);
   const unfiltered = Object.values(request).every((value) => value === undefined);

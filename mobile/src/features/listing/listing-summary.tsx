@@ -50,9 +50,14 @@ export function ListingSummary({ listing }: { listing: ListingCard }): ReactElem
         <View style={styles.line}>
           <Price listing={listing} large />
           {available && !listing.mine && creditCents > 0 && (
-            <Text variant="control" color="secondary">
-              {chargedCents > 0 ? `${formatCents(chargedCents)} with your credit` : 'Covered by your credit'}
-            </Text>
+            <Badge
+              label={
+                chargedCents > 0 ? `${formatCents(chargedCents)} with your credit` : 'Covered by your credit'
+              }
+              tone="success"
+              icon="wallet-outline"
+              style={styles.credit}
+            />
           )}
         </View>
         {available && <EarnsPoints role={listing.mine ? 'seller' : 'buyer'} />}
@@ -65,6 +70,7 @@ export function ListingSummary({ listing }: { listing: ListingCard }): ReactElem
 const styles = StyleSheet.create({
   summary: { gap: space.sm },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
+  credit: { alignSelf: 'center', marginLeft: 'auto' },
   age: { marginLeft: 'auto' },
   title: { fontSize: 22, lineHeight: 28 },
 });

@@ -12,6 +12,7 @@ interface PhotoCarouselProps {
   onIndexChange: (index: number) => void;
   /** Called as a swipe begins, which a browser would also count as a tap. */
   onSwipe?: () => void;
+  locked?: boolean;
   renderPhoto: (photo: ListingPhoto, index: number) => ReactElement;
 }
 
@@ -27,6 +28,7 @@ export function PhotoCarousel({
   index,
   onIndexChange,
   onSwipe,
+  locked,
   renderPhoto,
 }: PhotoCarouselProps): ReactElement {
   const carousel = useRef<CarouselRef>(null);
@@ -40,7 +42,7 @@ export function PhotoCarousel({
         data={photos}
         defaultIndex={index}
         loop={false}
-        scrollEnabled={photos.length > 1}
+        scrollEnabled={photos.length > 1 && !locked}
         onConfigurePanGesture={swipeSidewaysOnly}
         onScrollStart={onSwipe}
         onSnapToItem={onIndexChange}

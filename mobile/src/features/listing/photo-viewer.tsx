@@ -1,6 +1,6 @@
 import type { Photo as ListingPhoto } from '@campus-market/core/listings';
 import { StatusBar } from 'expo-status-bar';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { apiUrl } from '@/platform/api-url';
@@ -11,6 +11,7 @@ import { Text } from '@/ui/text';
 import { colors, space } from '@/ui/theme';
 import { PhotoCarousel } from './photo-carousel';
 import { PhotoStrip } from './photo-strip';
+import { Zoomable } from './zoomable';
 
 interface PhotoViewerProps {
   title: string;
@@ -24,6 +25,7 @@ interface PhotoViewerProps {
 export function PhotoViewer({ title, onClose, ...pages }: PhotoViewerProps): ReactElement {
   const { top, bottom } = useSafeAreaInsets();
   const online = useOnline();
+  const [zoomedIndexes, setZoomedIndexes] = useState<Record<number, boolean>>({});
   return (
     <Modal aria-label={`Photos of ${title}`} animationType="fade" onRequestClose={onClose}>
       <StatusBar style="light" />
@@ -37,15 +39,21 @@ export function PhotoViewer({ title, onClose, ...pages }: PhotoViewerProps): Rea
         <View style={styles.fill}>
           <PhotoCarousel
             {...pages}
+            locked={zoomedIndexes[pages.index]}
             renderPhoto={(photo, position) => (
-              <Photo
-                url={photo.url}
-                alt={`${title}, photo ${position + 1}`}
-                contentFit="contain"
-                placeholder={online ? undefined : { uri: apiUrl(photo.thumbUrl) }}
-                placeholderContentFit="contain"
-                style={[styles.fill, styles.photo]}
-              />
+              <Zoomable
+                zoomed={zoomedIndexes[position] ?? false}
+                onZoomChange={(zoomed) => setZoomedIndexes((known) => ({ ...known, [position]: zoomed }))}
+              >
+                <Photo
+                  url={photo.url}
+                  alt={`${title}, photo ${position + 1}`}
+                  contentFit="contain"
+                  placeholder={online ? undefined : { uri: apiUrl(photo.thumbUrl) }}
+                  placeholderContentFit="contain"
+                  style={[styles.fill, styles.photo]}
+                />
+              </Zoomable>
             )}
           />
         </View>

@@ -22,7 +22,7 @@ export function DeviceNotifications({ onlyToAsk = false }: { onlyToAsk?: boolean
   });
   if (permission === 'default') {
     return (
-      <Banner icon="notifications-outline" title="Hear when something sells or a buyer writes">
+      <Banner icon="notifications-outline" title="Never miss a sale or a message">
         <Button label="Turn on notifications" small onPress={turnOn} />
       </Banner>
     );

@@ -9,11 +9,12 @@ export function showOrder(orderId: string): void {
 }
 
 function openOrder(): void {
-  if (orderToOpen) router.push(`/order/${orderToOpen}`);
+  const orderId = orderToOpen;
   orderToOpen = null;
+  // A browser's history takes two moves in one tick as one, and its Back would then lead to the card page.
+  if (orderId) setTimeout(() => router.push(`/order/${orderId}`));
 }
 
-/** Orders opens it by itself: two moves at once would leave a browser's Back button on the card page. */
 export function useOpenShownOrder(): void {
   useFocusEffect(openOrder);
 }

@@ -13,11 +13,11 @@ import { Text } from '@/ui/text';
 const SETTINGS = [
   { name: 'notifyOrders', label: 'Orders', detail: 'Sales, confirmations, payouts and reminders' },
   { name: 'notifyMessages', label: 'Messages', detail: 'New chat messages about an order' },
-  { name: 'notifyAlerts', label: 'Alerts', detail: 'Price drops, and things you asked to be told about' },
+  { name: 'notifyAlerts', label: 'Alerts', detail: 'Price drops and saved searches' },
   {
     name: 'notifyByEmail',
     label: 'Email copies',
-    detail: 'Money events and reminders, to your college email',
+    detail: 'Money events and reminders',
   },
 ] as const satisfies { name: keyof Me; label: string; detail: string }[];
 

@@ -57,7 +57,7 @@ export function PaypalScreen(): ReactElement {
       <Text color="secondary">
         We mail a code to this address first, so that a typo can never send your money to a stranger.
       </Text>
-      {paypalEmail && <Banner tone="success" title="Payouts now go to" message={paypalEmail} />}
+      {paypalEmail && <Banner tone="success" title="Linked at the moment" message={paypalEmail} />}
       <FormInput
         control={form.control}
         name="email"

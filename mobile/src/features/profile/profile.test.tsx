@@ -23,7 +23,9 @@ test('a setting that fails to save goes back, and says why', async () => {
   await renderSignedIn(<NotificationsScreen />);
   fireEvent(screen.getByLabelText('Messages'), 'valueChange', false);
   expect(await screen.findByText('Too many changes.')).toBeOnTheScreen();
-  expect(screen.getByLabelText('Messages')).toBeChecked();
+  // The native switch calls its state `value` on iOS and `on` on Android.
+  const { value, on } = screen.getByLabelText('Messages').props;
+  expect(value ?? on).toBe(true);
 });
 
 test.each([

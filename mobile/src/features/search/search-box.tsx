@@ -1,5 +1,5 @@
 import { MAX_SEARCH_LENGTH } from '@campus-market/core/listing-labels';
-import { type ReactElement, useRef, useState } from 'react';
+import { type ReactElement, useRef } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { SEARCH_HINT, searchBoxStyles } from '@/features/feed/search-box-styles';
 import { IconButton } from '@/ui/icon-button';
@@ -13,7 +13,6 @@ interface SearchBoxProps {
 
 export function SearchBox({ text, onType, onSubmit }: SearchBoxProps): ReactElement {
   const input = useRef<TextInput>(null);
-  const [focused, setFocused] = useState(false);
 
   function handleClear(): void {
     onType('');
@@ -21,7 +20,7 @@ export function SearchBox({ text, onType, onSubmit }: SearchBoxProps): ReactElem
   }
 
   return (
-    <View style={[searchBoxStyles.box, focused && styles.focused]}>
+    <View style={styles.frame}>
       <TextInput
         ref={input}
         role="searchbox"
@@ -31,15 +30,13 @@ export function SearchBox({ text, onType, onSubmit }: SearchBoxProps): ReactElem
         value={text}
         onChangeText={onType}
         onSubmitEditing={onSubmit}
-        onFocus={() => setFocused(true)}
-        onBlur={() => setFocused(false)}
         autoFocus={text === ''}
         autoCapitalize="none"
         autoComplete="off"
         autoCorrect={false}
         enterKeyHint="search"
         maxLength={MAX_SEARCH_LENGTH}
-        style={styles.input}
+        style={[searchBoxStyles.box, styles.input, { paddingRight: text ? TOUCH_TARGET : space.xs }]}
       />
       {text !== '' && (
         <IconButton
@@ -48,6 +45,7 @@ export function SearchBox({ text, onType, onSubmit }: SearchBoxProps): ReactElem
           variant="plain"
           color="secondary"
           onPress={handleClear}
+          style={styles.clear}
         />
       )}
     </View>
@@ -55,20 +53,7 @@ export function SearchBox({ text, onType, onSubmit }: SearchBoxProps): ReactElem
 }
 
 const styles = StyleSheet.create({
-  // The box shows the focus, in place of the input inside it.
-  focused: {
-    borderColor: colors.accent,
-    outlineColor: colors.accent,
-    outlineStyle: 'solid',
-    outlineWidth: 1,
-  },
-  input: {
-    flex: 1,
-    minWidth: 0,
-    minHeight: TOUCH_TARGET,
-    marginRight: -space.xs,
-    color: colors.ink,
-    fontSize: 16,
-    outlineWidth: 0,
-  },
+  frame: { flex: 1, flexDirection: 'row', alignItems: 'center' },
+  input: { minWidth: 0, color: colors.ink, fontSize: 16 },
+  clear: { position: 'absolute', right: 0 },
 });

@@ -56,6 +56,7 @@ export function SearchScreen(): ReactElement {
     if (typed === null) return undefined;
     const timer = setTimeout(() => searchTyped(typed), TYPING_PAUSE_MS);
     return () => clearTimeout(timer);
+    // eslint-disable-next-line react-hooks/exhaustive-deps -- the rule predates effect events
   }, [typed]);
 
   function settleOn(text: string): void {

@@ -117,6 +117,7 @@ export function ListingFields({ form: { control }, values, uploads }: ListingFor
           ))}
         </View>
       )}
+      <DemandNote values={values} />
       <FormInput
         control={control}
         name="description"
@@ -151,7 +152,6 @@ export function ListingFields({ form: { control }, values, uploads }: ListingFor
         inputMode="decimal"
       />
       <PayoutPreview price={values.price} />
-      <DemandNote values={values} />
     </>
   );
 }

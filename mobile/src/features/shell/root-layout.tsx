@@ -18,6 +18,7 @@ import { AccountWatchers } from './account-watchers';
 import { CrashBoundary } from './crash-boundary';
 import { useRememberLink } from './return-link';
 import { SIGNED_IN_ROUTES, SIGNED_OUT_ROUTES } from './routes';
+import { Scene, STACK_PRESENTATION } from './scene';
 
 const NAVIGATION_THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.page } };
 
@@ -30,8 +31,8 @@ function Routes({ signedIn }: { signedIn: boolean }): ReactElement {
   return (
     <>
       <Stack
-        screenOptions={{ headerShown: false }}
-        screenLayout={({ children }) => <CrashBoundary>{children}</CrashBoundary>}
+        screenOptions={{ headerShown: false, presentation: STACK_PRESENTATION }}
+        screenLayout={({ children }) => <Scene>{children}</Scene>}
       >
         <Stack.Protected guard={signedIn}>
           {SIGNED_IN_ROUTES.map((name) => (

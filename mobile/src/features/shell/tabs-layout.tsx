@@ -7,7 +7,7 @@ import { useUnreadMessages } from '@/features/chat/unread';
 import { useOrdersBadge } from '@/features/orders/use-orders-badge';
 import { Icon } from '@/ui/icon';
 import { colors } from '@/ui/theme';
-import { TabScene } from './tab-scene';
+import { Scene } from './scene';
 
 const BAR_HEIGHT = 60;
 
@@ -29,7 +29,7 @@ export function TabsLayout(): ReactElement {
   const waiting = useOrdersBadge() + useUnreadMessages().total;
   return (
     <Tabs
-      screenLayout={({ children }) => <TabScene>{children}</TabScene>}
+      screenLayout={({ children }) => <Scene>{children}</Scene>}
       screenOptions={{
         headerShown: false,
         tabBarActiveTintColor: colors.ink,
@@ -51,6 +51,13 @@ export function TabsLayout(): ReactElement {
 
 const styles = StyleSheet.create({
   bar: { paddingTop: 3, borderTopColor: colors.border },
-  label: { fontSize: 11, lineHeight: 15, fontWeight: '700' },
-  badge: { backgroundColor: colors.danger, color: colors.onInk, fontSize: 11, fontWeight: '700' },
+  label: { fontFamily: 'System', fontSize: 11, lineHeight: 15, fontWeight: '700' },
+  badge: {
+    end: -9,
+    fontFamily: 'System',
+    backgroundColor: colors.danger,
+    color: colors.onInk,
+    fontSize: 11,
+    fontWeight: '700',
+  },
 });

@@ -60,12 +60,13 @@ export function CodeEntry({ title, address, back, onVerify, onResend }: CodeEntr
         Check your email
       </Text>
       <Text color="secondary">
-        Enter the code sent to <Text variant="strong">{address}</Text>. It works for 10 minutes.
+        Enter the code sent to <Text variant="strong">{address}</Text>
       </Text>
       <Input
         label="6-digit code"
         value={code}
         onChangeText={handleType}
+        hint="It works for 10 minutes."
         error={refusal}
         autoFocus
         inputMode="numeric"

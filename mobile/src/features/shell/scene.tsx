@@ -1,0 +1,3 @@
+export { CrashBoundary as Scene } from './crash-boundary';
+
+export const STACK_PRESENTATION = 'card';
