@@ -47,6 +47,9 @@ export default defineConfig([
     },
   },
 
+  // Playwright reads a fixture's needs from its first parameter, so one that needs nothing takes {}.
+  { files: ['e2e/**'], rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] } },
+
   // Imports run one way: routes, feature logic, platform, core.
   forbid(
     ['core/src/**'],

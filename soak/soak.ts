@@ -71,6 +71,10 @@ async function soak(): Promise<boolean> {
   const cancelled = trades.filter(({ outcome }) => outcome === 'cancelled').length;
   const withCredit = trades.filter(({ order }) => order.creditAppliedCents > 0).length;
   console.log(`  ${count - cancelled} orders completed, ${cancelled} cancelled; ${withCredit} used credit`);
+  const [stored] = await deployment.rows<{ bytes: string }>(
+    `SELECT sum(pg_total_relation_size(relid)) AS bytes FROM pg_stat_user_tables WHERE schemaname = 'public'`,
+  );
+  console.log(`  ${(Number(stored?.bytes) / count / 1000).toFixed(1)} KB of tables and indexes a trade`);
 
   const checks = [
     ...(await judge(deployment, trades, ledger)),

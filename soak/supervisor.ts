@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 import { setTimeout as pause } from 'node:timers/promises';
 import pLimit from 'p-limit';
-import { freePort } from '../scripts/postgres';
+import { freePort } from '../scripts/free-port';
 import type { Environment } from '../server/src/platform/settings';
 
 export const COMMAND = join(import.meta.dirname, '../bin/campus-market.js');

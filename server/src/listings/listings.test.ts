@@ -160,7 +160,8 @@ describe('selling', () => {
 
   it('tells those who favour a listing of a lower price, once', async () => {
     const { id } = await list();
-    for (const _twice of [1, 2]) expect((await buyer.put(`/favourites/${id}`, {})).status).toBe(204);
+    for (let times = 0; times < 2; times++)
+      expect((await buyer.put(`/favourites/${id}`, {})).status).toBe(204);
     expect((await buyer.get('/favourites/ids')).body.ids).toEqual([id]);
     expect(ids((await buyer.get('/favourites')).body.items)).toEqual([id]);
     expect((await buyer.get(`/listings/${id}`)).body.favourite).toBe(true);

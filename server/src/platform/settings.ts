@@ -1,7 +1,6 @@
 import { resolve } from 'node:path';
 import { emailSchema } from '@campus-market/core/accounts';
 import * as z from 'zod';
-import { assetPath } from './assets';
 import { StartupError } from './startup-error';
 
 export type Environment = Record<string, string | undefined>;
@@ -23,7 +22,6 @@ const localSchema = z.object({
   SANDBOX_PORT: port.default(3001),
   PUBLIC_URL: webAddress.optional(),
   DATA_DIR: z.string().default('data'),
-  WEB_DIR: z.string().default(assetPath('web')),
   DATABASE_URL: address(/^postgres(ql)?$/, 'postgres://user:password@host/database').optional(),
   DATABASE_POOL_SIZE: wholeNumber(2, 200).default(10),
   TRUST_PROXY: wholeNumber(0, 10).default(0),
@@ -73,7 +71,6 @@ export interface Settings extends DatabaseSettings {
   host: string;
   /** Empty until the server listens, when PUBLIC_URL is unset. */
   publicUrl: string;
-  webDir: string;
   trustedProxies: number;
   logLevel: string;
   secret: string;
@@ -115,7 +112,6 @@ export function readSettings(environment: Environment, { live = false } = {}): S
     ...readLocalSettings(environment),
     host: values.HOST,
     publicUrl: values.PUBLIC_URL ?? '',
-    webDir: resolve(values.WEB_DIR),
     trustedProxies: values.TRUST_PROXY,
     logLevel: values.LOG_LEVEL,
     secret: values.JWT_SECRET,

@@ -1,6 +1,6 @@
 import type { Tx } from '../platform/database';
 import { lexeme } from './lexemes';
-import { storedSpellings } from './spelling';
+import { spellingKeys } from './spelling';
 import { isFiller, phraseOf, withParts, wordsOf } from './words';
 
 type SearchedField = 'title' | 'courseCode' | 'isbn' | 'author' | 'brand' | 'edition' | 'description';
@@ -50,7 +50,7 @@ export function vocabularyOf(terms: ListingTerms): VocabularyRow[] {
 
 /** Rows are written in order, so two listings that share words cannot deadlock. */
 export async function addToVocabulary(tx: Tx, campusId: string, rows: VocabularyRow[]): Promise<void> {
-  const spelt = rows.map((row) => ({ ...row, spellings: storedSpellings(campusId, row.word) }));
+  const spelt = rows.map((row) => ({ ...row, spellings: spellingKeys(campusId, row.word) }));
   await tx.$executeRaw`
     INSERT INTO search_words AS known (campus_id, word, in_titles, in_listings, spellings)
     SELECT ${campusId}::uuid, word, in_titles, in_listings, spellings

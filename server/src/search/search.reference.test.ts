@@ -9,7 +9,7 @@ import { publishListing } from '../listings/publish-listing';
 import { feedPage, uploadPhoto } from '../listings/testing';
 import { startWorld } from '../testing/world';
 
-const read = (name: string) => readFileSync(join(process.env.REFERENCE_DIR ?? '', name));
+const read = (name: string) => readFileSync(join(process.env.REFERENCE_DIR ?? '', 'data', name));
 const records = <Row>(name: string) =>
   read(name)
     .toString()

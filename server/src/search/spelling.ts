@@ -4,6 +4,7 @@ import { crc32 } from 'node:zlib';
 // first letters take part, which keeps the keys few and forgives any slip further along.
 const KEYED_LENGTH = 7;
 const MIN_LENGTH = 3;
+const TWICE_DELETED_FROM = 6;
 
 export function isSpellable(word: string): boolean {
   return word.length >= MIN_LENGTH && /^[a-z]+$/.test(word);
@@ -14,20 +15,12 @@ function withOneDeleted(words: string[]): string[] {
   return [...new Set([...words, ...shorter])];
 }
 
-function hashed(campusId: string, keys: string[]): number[] {
-  const seed = crc32(campusId);
-  return keys.map((key) => crc32(key, seed) | 0);
-}
-
-/** The keys under which a campus's word is stored. */
-export function storedSpellings(campusId: string, word: string): number[] {
-  return isSpellable(word) ? hashed(campusId, withOneDeleted([word.slice(0, KEYED_LENGTH)])) : [];
-}
-
-/** The keys that find the stored words near a typed one. */
-export function soughtSpellings(campusId: string, word: string): number[] {
+/** A word is stored under these keys, and a typed word is sought by its own: near words share one. */
+export function spellingKeys(campusId: string, word: string): number[] {
+  if (!isSpellable(word)) return [];
   const once = withOneDeleted([word.slice(0, KEYED_LENGTH)]);
-  return hashed(campusId, allowedSlips(word) > 1 ? withOneDeleted(once) : once);
+  const seed = crc32(campusId);
+  return (word.length >= TWICE_DELETED_FROM ? withOneDeleted(once) : once).map((key) => crc32(key, seed) | 0);
 }
 
 export function allowedSlips(word: string): number {

@@ -1,6 +1,6 @@
 import type { Services } from '../platform/services';
 import { EVERY_LISTING, type VocabularyRow } from './listing-terms';
-import { allowedSlips, isSpellable, slipsBetween, soughtSpellings } from './spelling';
+import { allowedSlips, isSpellable, slipsBetween, spellingKeys } from './spelling';
 import { type Reading, SYNONYM_WORDS } from './word-forms';
 
 /** How many listings have ever had a word, in the title and anywhere. */
@@ -95,7 +95,7 @@ export async function mendings(
   campusId: string,
   typed: string[],
 ): Promise<Map<string, string[]>> {
-  const keys = typed.filter(isSpellable).flatMap((word) => soughtSpellings(campusId, word));
+  const keys = typed.flatMap((word) => spellingKeys(campusId, word));
   const near =
     keys.length > 0 ? await services.query<VocabularyRow>(NEAR_WORDS, [campusId, keys], 'near-words') : [];
   // "Cuoch" should find the sofas even where nobody has written "couch".

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { sizeKeyOf } from '../listings/sizes';
-import { slipsBetween, soughtSpellings, storedSpellings } from './spelling';
+import { slipsBetween, spellingKeys } from './spelling';
 import { wordsOf } from './words';
 
 const SEEDED = { seed: 3, numRuns: 500 };
@@ -42,10 +42,10 @@ describe('spelling', () => {
           other + tail.slice(1),
           `${tail[1]}${tail[0]}${tail.slice(2)}`,
         ];
-        const stored = storedSpellings(campus, word);
+        const stored = spellingKeys(campus, word);
         for (const typed of slips.map((slip) => head + slip)) {
           expect(slipsBetween(typed, word)).toBeLessThanOrEqual(1);
-          expect(soughtSpellings(campus, typed).some((key) => stored.includes(key))).toBe(true);
+          expect(spellingKeys(campus, typed).some((key) => stored.includes(key))).toBe(true);
         }
       }),
       SEEDED,

@@ -3,7 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { createTransport } from 'nodemailer';
 import { expect, it, onTestFinished } from 'vitest';
-import { startListener } from './listener';
+import { freePort } from '../../../scripts/free-port';
 import { startPayPalAccount, valueOf } from './paypal-account';
 
 const MARKUP = '<script>alert("x")</script>';
@@ -41,11 +41,10 @@ it('sends the buyer back from the card page as PayPal does', async () => {
 });
 
 it('serves nothing but the card page on the listener for phones', async () => {
-  const placeholder = await startListener();
-  placeholder.stop();
-  const publicUrl = placeholder.url;
+  const port = await freePort();
+  const publicUrl = `http://127.0.0.1:${port}`;
   const { paypal, newOrder } = await start({
-    cardPage: { host: '127.0.0.1', port: Number(new URL(publicUrl).port), publicUrl },
+    cardPage: { host: '127.0.0.1', port, publicUrl },
   });
 
   const { approveUrl } = valueOf(await paypal.createOrder(newOrder()));

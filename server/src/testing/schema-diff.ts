@@ -20,9 +20,10 @@ async function loadEngine() {
   instance.exports.__wbindgen_start();
 }
 
+await loadEngine();
+
 /** The SQL that would bring a PGlite database in line with the Prisma schema. */
 export async function sqlToMatchSchema(pglite) {
-  await loadEngine();
   const files = readdirSync(schemaDir).map((path) => ({
     path,
     content: readFileSync(join(schemaDir, path), 'utf8'),

@@ -1,11 +1,11 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
-import { createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { Client } from 'minio';
 import { vi } from 'vitest';
+import { freePort } from '../../../scripts/free-port';
 
 const LOOPBACK = '127.0.0.1';
 const BUCKET = 'photos';
@@ -15,20 +15,12 @@ const LISTENERS = ['master', 'volume', 'filer', 's3'].flatMap((part) => [
   `${part}.port.grpc`,
 ]);
 
-async function freePorts(count) {
-  const servers = Array.from({ length: count }, () => createServer().listen(0, LOOPBACK));
-  await Promise.all(servers.map((server) => once(server, 'listening')));
-  const ports = servers.map((server) => server.address().port);
-  await Promise.all(servers.map((server) => once(server.close(), 'close')));
-  return ports;
-}
-
 /** A real SeaweedFS (`weed`, from PATH) on loopback, with one bucket that needs its keys. */
 export async function startSeaweed() {
   const folder = await mkdtemp(join(tmpdir(), 'campus-market-s3-'));
   const identities = [{ name: 'test', credentials: [KEYS], actions: ['Admin', 'Read', 'Write', 'List'] }];
   await writeFile(join(folder, 's3.json'), JSON.stringify({ identities }));
-  const ports = await freePorts(LISTENERS.length);
+  const ports = await Promise.all(LISTENERS.map(freePort));
   const flags = {
     ...Object.fromEntries(LISTENERS.map((name, at) => [name, ports[at]])),
     dir: folder,

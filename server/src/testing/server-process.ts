@@ -18,9 +18,11 @@ export function spawnCommand(args, environment) {
 export async function startServerProcess(environment) {
   const child = spawnCommand(['serve'], { ...environment, PORT: '0', LOG_LEVEL: 'info' });
   child.stderr.pipe(process.stderr);
-  const exited = once(child, 'exit');
+  const exited = once(child, 'close');
+  const log = [];
   const url = await new Promise((resolve, reject) => {
     createInterface(child.stdout).on('line', (line) => {
+      log.push(line);
       if (line.includes('"msg":"listening"')) resolve(JSON.parse(line).url);
       if (line.includes('"level":50')) console.error(line);
     });
@@ -28,9 +30,11 @@ export async function startServerProcess(environment) {
   });
   return {
     url,
+    pid: child.pid,
+    log,
     async kill(signal = 'SIGKILL') {
       child.kill(signal);
-      await exited;
+      return (await exited)[0];
     },
   };
 }

@@ -1,13 +1,14 @@
 import type { ErrorRequestHandler } from 'express';
 import type { Logger } from 'pino';
 import { ApiError } from './errors';
+import { bodyTooLarge } from './read-body';
 
 // Express and its body parsers mark the caller's mistakes with a 4xx status.
 function asRefusal(error: unknown): ApiError | undefined {
   if (error instanceof ApiError) return error;
   const { status, type, expose } = (error ?? {}) as { status?: number; type?: string; expose?: boolean };
   if (!status || (!expose && !(error instanceof URIError))) return undefined;
-  if (status === 413) return new ApiError(413, 'too_large', 'A request body can be at most 64 KB.');
+  if (status === 413) return bodyTooLarge();
   if (type === 'entity.parse.failed')
     return new ApiError(400, 'invalid_json', 'The body is not a JSON object.');
   return new ApiError(status, 'bad_request', 'The address or the encoding of this request cannot be read.');

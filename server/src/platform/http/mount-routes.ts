@@ -1,23 +1,12 @@
-import { promisify } from 'node:util';
-import express, { type Express, type Request, type RequestHandler } from 'express';
+import type { Express, Request } from 'express';
 import { localLimit } from '../limits';
 import type { Services } from '../services';
 import { ApiError, notFound } from './errors';
 import { parseInput } from './input';
+import { readBody } from './read-body';
 import type { Route, Student } from './route';
 
 export type Authenticate = (services: Services, token: string) => Promise<Student | null>;
-
-// Any content type is read, so that a caller who forgets the header is not told that a field is missing.
-const bodyOptions = { limit: '64kb', type: () => true };
-const readJson = express.json(bodyOptions);
-const readBytes = express.raw(bodyOptions);
-
-function bodyReaders({ before, rawBody, body }: Route): RequestHandler[] {
-  if (before) return before;
-  if (rawBody) return [readBytes];
-  return body ? [readJson] : [];
-}
 
 function parseParams({ params }: Route, request: Request): unknown {
   const result = params?.safeParse(request.params);
@@ -49,11 +38,10 @@ export function mountRoutes(
   // Fixed paths go first, so that /orders/badge is not read as an order's id.
   const ordered = routes.toSorted((a, b) => Number(a.path.includes(':')) - Number(b.path.includes(':')));
   for (const route of ordered) {
-    const readers = bodyReaders(route).map((reader) => promisify(reader));
     app[route.method](route.path, async (request, response) => {
       response.setHeader('Cache-Control', 'no-store');
       const student = route.access === 'student' ? await admit(request) : undefined;
-      for (const read of readers) await read(request, response);
+      if (route.body || route.rawBody) await readBody(request, response, route.rawBody ? 'bytes' : 'json');
 
       response.status(route.status ?? 200);
       const reply = await route.handle({
@@ -63,8 +51,7 @@ export function mountRoutes(
         response,
         params: parseParams(route, request),
         query: route.query && parseInput(route.query, request.query),
-        body:
-          route.body && !route.rawBody ? parseInput(route.body, (request.body ?? {}) as object) : undefined,
+        body: route.body && parseInput(route.body, (request.body ?? {}) as object),
       });
       if (response.headersSent) return;
       if (reply === undefined) response.status(204).end();

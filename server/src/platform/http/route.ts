@@ -1,4 +1,4 @@
-import type { Request, RequestHandler, Response } from 'express';
+import type { Request, Response } from 'express';
 import type * as z from 'zod';
 import type { Services } from '../services';
 
@@ -32,8 +32,6 @@ interface RouteShape<Params, Query, Body> {
   status?: number;
   /** Leaves the bytes as sent in `request.body`. */
   rawBody?: boolean;
-  /** Runs once the token is checked, in place of the JSON parser. */
-  before?: RequestHandler[];
 }
 
 /** A handler returns the reply, nothing for a 204, or sends by itself. */

@@ -1,8 +1,9 @@
+import type { ServerResponse } from 'node:http';
 import { basename, extname, sep } from 'node:path';
-import { type Response, Router } from 'express';
+import { Router } from 'express';
 import expressStaticGzip from 'express-static-gzip';
 
-function setCaching(response: Response, path: string): void {
+function setCaching(response: ServerResponse, path: string): void {
   const hashedName = path.includes(`${sep}_expo${sep}`) || path.includes(`${sep}assets${sep}`);
   response.setHeader('Cache-Control', hashedName ? 'public, max-age=31536000, immutable' : 'no-cache');
   if (basename(path).startsWith('sw.js')) response.setHeader('Service-Worker-Allowed', '/app');
