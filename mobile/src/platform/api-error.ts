@@ -26,11 +26,14 @@ export class ApiError extends Error {
   }
 }
 
-export function toApiError({ response, code }: AxiosError<{ error?: Refusal } | undefined>): ApiError {
+export function toApiError(
+  { response, code }: AxiosError<{ error?: Refusal } | undefined>,
+  outOfTime: boolean,
+): ApiError {
   if (response?.status) {
     return new ApiError(response.status, response.data?.error ?? { code: 'unexpected', message: UNEXPECTED });
   }
-  return code === 'ETIMEDOUT'
+  return code === 'ETIMEDOUT' || outOfTime
     ? new ApiError(0, { code: 'timeout', message: 'This is taking too long. Please try again.' })
     : new ApiError(0, { code: 'offline', message: 'No connection. Check your network and try again.' });
 }

@@ -65,3 +65,16 @@ test('one slow call is not offline while the server is healthy', async () => {
   expect(health).toHaveBeenCalledWith('http://127.0.0.1:3000/health', expect.anything());
   expect(onlineManager.isOnline()).toBe(true);
 });
+
+test('a network error after the whole wait is a time-out, which is how Android reports one', async () => {
+  jest.spyOn(axios, 'get').mockResolvedValue({});
+  const clock = jest.spyOn(Date, 'now');
+  fakeApi({
+    'GET /slow': () => {
+      clock.mockReturnValue(Date.now() + 15_000);
+      return 'offline';
+    },
+  });
+  await expect(http.get('/slow')).rejects.toMatchObject({ code: 'timeout' });
+  clock.mockRestore();
+});

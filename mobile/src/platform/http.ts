@@ -18,7 +18,11 @@ function bearer(): string | undefined {
   return session ? `Bearer ${session.token}` : undefined;
 }
 
+// Android reports a time-out as a network error, so only the clock tells them apart.
+const deadlines = new WeakMap<object, number>();
+
 http.interceptors.request.use((request) => {
+  deadlines.set(request, Date.now() + (request.timeout ?? TIMEOUT_MS));
   request.headers.Authorization = bearer();
   return request;
 });
@@ -31,7 +35,7 @@ http.interceptors.response.use(
   async (failure: AxiosError<undefined>) => {
     const sentWith = failure.config?.headers.Authorization;
     if (isCancel(failure)) throw failure;
-    const error = toApiError(failure);
+    const error = toApiError(failure, Date.now() >= (deadlines.get(failure.config ?? {}) ?? Infinity));
     if (error.code === 'timeout') void checkConnection();
     else setOnline(error.code !== 'offline');
     // A late 401 for an earlier sign-in must not end the present one.

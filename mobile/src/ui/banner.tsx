@@ -3,6 +3,7 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
 import { radius, space, type Tone, tones } from './theme';
+import { useAnnouncement } from './use-announcement';
 
 const ICONS: Record<Tone, IconName> = {
   neutral: 'information-circle-outline',
@@ -25,6 +26,7 @@ interface BannerProps {
 
 export function Banner({ tone = 'info', icon, title, message, children, style }: BannerProps): ReactElement {
   const { text, tint, border } = tones[tone];
+  useAnnouncement(tone === 'danger' && [title, message].filter(Boolean).join('. '));
   return (
     <View
       role={tone === 'danger' ? 'alert' : 'status'}

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
 import { colors, radius, TOUCH_TARGET } from './theme';
-import { Touchable } from './touchable';
 import { toggleState } from './toggle-state';
+import { Touchable } from './touchable';
 
 interface ChipProps {
   label: string;

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from './text';
 import { colors, radius } from './theme';
+import { useAnnouncement } from './use-announcement';
 
 export interface FieldProps {
   label: string;
@@ -11,6 +12,7 @@ export interface FieldProps {
 
 /** A label above any control, with its error or hint below. */
 export function Field({ label, hint, error, children }: FieldProps & { children: ReactNode }): ReactElement {
+  useAnnouncement(error);
   return (
     <View style={styles.field}>
       <Text variant="label">{label}</Text>

@@ -14,6 +14,8 @@ export function Input({ label, hint, error, style, ...props }: InputProps): Reac
         aria-label={label}
         aria-invalid={Boolean(error)}
         placeholderTextColor={colors.secondary}
+        // iOS brings a focused field above the keyboard only if the field does not scroll by itself.
+        scrollEnabled={!props.multiline}
         {...props}
         style={[
           inputStyles.box,

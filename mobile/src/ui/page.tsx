@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
-import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { Text } from './text';
 import { colors, space, TOUCH_TARGET } from './theme';
+import { useKeyboardHeight } from './use-keyboard-height';
 
 export interface PageContent {
   children: ReactNode;
@@ -24,8 +25,11 @@ interface PageProps extends PageContent {
 /** The frame that screens and sheets share: header, body and sticky footer. */
 export function Page(props: PageProps): ReactElement {
   const { header, children, footer, scroll = true, scrollRef, refresh, insets, keyboardOffset = 0 } = props;
+  const keyboardUp = useKeyboardHeight() > 0;
   return (
     <KeyboardAvoidingView
+      // Android would keep a strip of padding after the keyboard has gone.
+      enabled={Platform.OS !== 'android' || keyboardUp}
       behavior="padding"
       keyboardVerticalOffset={keyboardOffset - insets.bottom}
       style={styles.page}

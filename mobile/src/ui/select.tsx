@@ -1,6 +1,6 @@
 import { Picker } from '@react-native-picker/picker';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { Field, type FieldProps, inputStyles } from './field';
 import { colors } from './theme';
 
@@ -23,7 +23,8 @@ export function Select<Value extends string>(props: SelectProps<Value>): ReactEl
         style={[inputStyles.box, error ? inputStyles.invalid : null]}
         itemStyle={styles.wheel}
       >
-        {!value && <Picker.Item value="" label={placeholder} />}
+        {/* Taking a row out of iOS's wheel would make it jump. */}
+        {(!value || Platform.OS === 'ios') && <Picker.Item value="" label={placeholder} />}
         {options.map((option) => (
           <Picker.Item key={option.value} value={option.value} label={option.label} />
         ))}

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStore, useStore } from '@/platform/store';
 import { Text } from './text';
 import { colors, radius, space } from './theme';
+import { useKeyboardHeight } from './use-keyboard-height';
 
 const SHOWN_MS = 4_000;
 /** Clears a tab bar or a sticky footer. */
@@ -24,6 +25,7 @@ export function ToastHost(): ReactElement | null {
   const shown = useStore(current);
   const onTop = useStore(hosts).at(-1) === id;
   const { bottom } = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardHeight();
 
   useEffect(() => {
     hosts.set([...hosts.get(), id]);
@@ -38,7 +40,7 @@ export function ToastHost(): ReactElement | null {
 
   if (!shown || !onTop) return null;
   return (
-    <View role="status" style={[styles.host, { bottom: bottom + LIFT }]}>
+    <View role="status" style={[styles.host, { bottom: Math.max(bottom, keyboardHeight) + LIFT }]}>
       <View style={styles.toast}>
         <Text variant="strong" color="onInk" center>
           {shown.message}

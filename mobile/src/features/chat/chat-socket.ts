@@ -2,6 +2,7 @@ import type { ClientFrame, ServerFrame } from '@campus-market/core/chat';
 import { SIGNED_OUT_CLOSE_CODE } from '@campus-market/core/chat-rules';
 import { apiUrl } from '@/platform/api-url';
 import { ME_KEY } from '@/platform/me';
+import { openSocket } from '@/platform/open-socket';
 import { queryClient } from '@/platform/query-client';
 import { currentSession } from '@/platform/session';
 
@@ -37,6 +38,9 @@ export function openChatSocket(orderId: string, { onFrame, onDrop }: Listeners):
     clearInterval(pulse);
     socket.onmessage = null;
     socket.onclose = null;
+    // Android ignores a close until the socket has opened.
+    const closing = socket;
+    socket.onopen = () => closing.close();
     socket.close();
   }
 
@@ -56,7 +60,7 @@ export function openChatSocket(orderId: string, { onFrame, onDrop }: Listeners):
 
   function connect(): void {
     const url = apiUrl(`/chat/${orderId}`).replace(/^http/, 'ws');
-    socket = new WebSocket(url, ['bearer', currentSession()?.token ?? 'none']);
+    socket = openSocket(url, currentSession()?.token ?? 'none');
     heard = false;
     pulse = setInterval(checkPulse, PING_EVERY_MS);
     socket.onmessage = ({ data }) => {

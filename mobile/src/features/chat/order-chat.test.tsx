@@ -19,7 +19,8 @@ class FakeSocket {
 
   constructor(
     readonly url: string,
-    readonly protocols: string[],
+    readonly protocols: null,
+    readonly options: object,
   ) {
     sockets.push(this);
   }
@@ -86,7 +87,7 @@ test('it warns, keeps the token out of the address, orders messages and marks th
   expect(screen.getByText('Don’t share personal information')).toBeOnTheScreen();
   expect(socket()).toMatchObject({
     url: expect.stringMatching(/^ws.*\/chat\/order-1$/),
-    protocols: ['bearer', 'token-of-ann'],
+    options: { headers: { Authorization: 'Bearer token-of-ann' } },
   });
   await history([message(1, 'line one')]);
   for (const arrived of [message(3, 'line three'), message(2, 'line two'), message(3, 'line three')]) {

@@ -4,6 +4,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { useIsFocused, useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useEffect } from 'react';
 import { useListing } from '@/features/listing/queries';
+import { showOrder } from '@/features/orders/show-order';
 import { isApiError } from '@/platform/api-error';
 import { haptics } from '@/platform/haptics';
 import { Screen } from '@/ui/screen';
@@ -13,7 +14,6 @@ import { CheckoutForm } from './checkout-form';
 import { type GoneReason, ItemGone } from './item-gone';
 import { usePaymentOutcome, useStartPayment } from './payment';
 import { PaymentProgress } from './payment-progress';
-import { showOrder } from '@/features/orders/show-order';
 
 function useShowOrderOnce(orderId: string | undefined): void {
   // Android also delivers the return link, which can put a second checkout above this one.

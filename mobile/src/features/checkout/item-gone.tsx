@@ -4,12 +4,12 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { SimilarListings } from '@/features/listing/similar-listings';
 import { useOrders } from '@/features/orders/queries';
+import { showOrder } from '@/features/orders/show-order';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { Screen } from '@/ui/screen';
 import { EmptyState, LoadingState } from '@/ui/states';
 import { moneyAfter } from './setbacks';
-import { showOrder } from '@/features/orders/show-order';
 
 const REASONS = {
   sold: { icon: 'hourglass-outline', title: 'Item just sold', message: 'Another student paid for it first.' },

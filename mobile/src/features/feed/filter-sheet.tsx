@@ -15,6 +15,7 @@ import { Chip } from '@/ui/chip';
 import { Field } from '@/ui/field';
 import { IconButton } from '@/ui/icon-button';
 import { Input } from '@/ui/input';
+import { AMOUNT_INPUT } from '@/ui/keyboards';
 import { SwitchRow } from '@/ui/row';
 import { Sheet } from '@/ui/sheet';
 import { space } from '@/ui/theme';
@@ -94,7 +95,7 @@ function FilterSheet({ criteria, onApply, onClose }: FilterSheetProps): ReactEle
           <Input
             label="Min price"
             placeholder="$0"
-            inputMode="decimal"
+            {...AMOUNT_INPUT}
             value={minText}
             onChangeText={setMinText}
             error={tried ? min.error : undefined}
@@ -104,7 +105,7 @@ function FilterSheet({ criteria, onApply, onClose }: FilterSheetProps): ReactEle
           <Input
             label="Max price"
             placeholder="Any"
-            inputMode="decimal"
+            {...AMOUNT_INPUT}
             value={maxText}
             onChangeText={setMaxText}
             onSubmitEditing={handleApply}

@@ -22,14 +22,18 @@ export function DeviceNotifications({ onlyToAsk = false }: { onlyToAsk?: boolean
   });
   if (permission === 'default') {
     return (
-      <Banner icon="notifications-outline" title="Never miss a sale or a message">
+      <Banner icon="notifications-outline" title="See sales and messages as they happen">
         <Button label="Turn on notifications" small onPress={turnOn} />
       </Banner>
     );
   }
   if (!permission || onlyToAsk) return null;
   return permission === 'granted' ? (
-    <Banner tone="success" title="On for this device" message="They show while the app is running.">
+    <Banner
+      tone="success"
+      title="On for this device"
+      message="They show while the app is open. Sales and payouts are emailed too."
+    >
       <Button label="Send a test" variant="secondary" small onPress={() => localPush.fire(TEST_MESSAGE)} />
     </Banner>
   ) : (

@@ -17,6 +17,7 @@ import { useMe } from '@/platform/me';
 import { Choice } from '@/ui/choice';
 import { Field } from '@/ui/field';
 import { FormInput } from '@/ui/form-input';
+import { AMOUNT_INPUT } from '@/ui/keyboards';
 import { Select } from '@/ui/select';
 import { space } from '@/ui/theme';
 import { DemandNote } from './demand-note';
@@ -149,7 +150,7 @@ export function ListingFields({ form: { control }, values, uploads }: ListingFor
         name="price"
         label={forRent ? 'Price per semester' : 'Price'}
         placeholder="$0.00"
-        inputMode="decimal"
+        {...AMOUNT_INPUT}
       />
       <PayoutPreview price={values.price} />
     </>

@@ -16,6 +16,7 @@ import { colors } from '@/ui/theme';
 import { ToastHost } from '@/ui/toast';
 import { AccountWatchers } from './account-watchers';
 import { CrashBoundary } from './crash-boundary';
+import { GestureRoot } from './gesture-root';
 import { useRememberLink } from './return-link';
 import { SIGNED_IN_ROUTES, SIGNED_OUT_ROUTES } from './routes';
 import { Scene, STACK_PRESENTATION } from './scene';
@@ -62,11 +63,13 @@ export function RootLayout(): ReactElement {
     <QueryClientProvider client={queryClient}>
       <ThemeProvider value={NAVIGATION_THEME}>
         <StatusBar style="dark" />
-        <Column>
-          <CrashBoundary>{session !== undefined && <Routes signedIn={session !== null} />}</CrashBoundary>
-          <ToastHost />
-          <ConfirmHost />
-        </Column>
+        <GestureRoot>
+          <Column>
+            <CrashBoundary>{session !== undefined && <Routes signedIn={session !== null} />}</CrashBoundary>
+            <ToastHost />
+            <ConfirmHost />
+          </Column>
+        </GestureRoot>
       </ThemeProvider>
     </QueryClientProvider>
   );

@@ -8,3 +8,8 @@ export const EMAIL_INPUT = {
   autoCorrect: false,
   enterKeyHint: 'send',
 } as const satisfies TextInputProps;
+
+/** Where the phone's region writes 1,5 its number pad has no point, which dollars and cents need. */
+export const AMOUNT_INPUT = {
+  inputMode: (1.5).toLocaleString().includes('.') ? 'decimal' : 'text',
+} as const satisfies TextInputProps;
