@@ -1,5 +1,5 @@
-import expo from 'eslint-config-expo/flat.js';
 import { defineConfig } from 'eslint/config';
+import expo from 'eslint-config-expo/flat.js';
 import typescript from 'typescript-eslint';
 
 const TESTS = ['**/*.test.{ts,tsx}', '**/testing/**', '**/testing.{ts,tsx}', 'e2e/**'];
@@ -18,6 +18,8 @@ export default defineConfig([
       'import/resolver': {
         typescript: { project: ['tsconfig.json', 'mobile/tsconfig.json'], noWarnOnMultipleProjects: true },
       },
+      'import/internal-regex': '^@/',
+      'import/external-module-folders': ['node_modules', 'core', 'sandbox'],
       'import/ignore': ['node_modules', 'generated'],
     },
     rules: {
@@ -25,6 +27,10 @@ export default defineConfig([
       'import/namespace': 'off',
       'import/no-named-as-default': 'off',
       'import/no-named-as-default-member': 'off',
+      'import/order': [
+        'error',
+        { groups: ['builtin', 'external', 'internal', 'parent', 'sibling'], alphabetize: { order: 'asc' } },
+      ],
       'import/no-cycle': ['error', { ignoreExternal: true }],
     },
   },

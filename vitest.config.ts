@@ -10,6 +10,8 @@ export default defineConfig({
       ...(REFERENCE_DIR ? [] : ['**/*.reference.test.ts']),
     ],
     globalSetup: ['server/src/testing/global-setup.ts'],
+    // Not UTC, so that code which assumes the machine's zone fails here.
+    env: { TZ: 'Pacific/Honolulu' },
     maxWorkers: 3,
     slowTestThreshold: 10_000,
     testTimeout: 120_000,

@@ -1,17 +1,8 @@
 import { createHash } from 'node:crypto';
-import {
-  cpSync,
-  existsSync,
-  mkdirSync,
-  readFileSync,
-  readdirSync,
-  rmSync,
-  statSync,
-  writeFileSync,
-} from 'node:fs';
+import { existsSync, mkdirSync, readFileSync, readdirSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import manifest from '../package.json';
-import { assetSources } from '../server/src/platform/assets';
+import { assets } from '../server/src/platform/assets';
 
 interface Step {
   name: string;
@@ -30,7 +21,8 @@ async function bundleServer(): Promise<void> {
   mkdirSync('dist', { recursive: true });
   for (const name of readdirSync('dist')) if (name !== 'web') rmSync(join('dist', name), { recursive: true });
   await build({
-    entryPoints: ['server/src/cli/main.ts'],
+    entryPoints: ['server/src/cli/main.ts', 'server/src/photos/render-photo.ts'],
+    entryNames: '[name]',
     outdir: 'dist',
     bundle: true,
     splitting: true,
@@ -40,8 +32,6 @@ async function bundleServer(): Promise<void> {
     define: { 'process.env.BUNDLED': '"yes"' },
     external: Object.keys(manifest.dependencies).filter((name) => !INLINED.includes(name)),
   });
-  for (const name of ['migrations', 'views'] as const)
-    cpSync(assetSources[name], join('dist', name), { recursive: true });
 }
 
 const steps: Step[] = [
@@ -64,7 +54,7 @@ const steps: Step[] = [
     progress: 'Building the app (a few minutes the first time)…',
     inputs: ['core/src', 'mobile', 'scripts/build-web.ts'],
     output: 'dist/web/index.html',
-    run: async () => (await import('./build-web')).buildWeb(assetSources.web),
+    run: async () => (await import('./build-web')).buildWeb(assets.web),
   },
 ];
 

@@ -2,7 +2,8 @@ import { startPostgres } from './postgres';
 import { succeeds } from './run';
 
 const filters = process.argv.length > 2 ? process.argv.slice(2) : ['server/src'];
-const postgres = await startPostgres({ fsync: 'off' });
+// Not UTC, so that code which assumes the database's zone fails here.
+const postgres = await startPostgres({ fsync: 'off', timezone: 'America/Los_Angeles' });
 // Ctrl-C ends the tests, and this process then stops the database.
 process.on('SIGINT', () => {});
 const passed = await succeeds(`vitest run ${filters.join(' ')}`, {

@@ -116,7 +116,7 @@ const TRANSITIONS: readonly Transition[] = [
   { step: 'not_received', who: ['buyer'], from: LIVE, to: 'disputed', guard: (o) => takesComplaint(o) && !o.disputeWindowClosed },
   { step: 'not_as_described', who: ['buyer'], from: LIVE, to: 'disputed', guard: (o) => takesComplaint(o) && !o.disputeWindowClosed },
   { step: 'buyer_wont_confirm', who: ['seller'], from: BEFORE_HANDOFF, to: 'disputed', guard: (o) => takesComplaint(o) && !o.buyerConfirmed && !o.handedOff },
-  { step: 'not_returned', who: ['seller'], from: AFTER_HANDOFF, to: 'disputed', guard: (o) => o.onLoan && o.overdue },
+  { step: 'not_returned', who: ['seller', 'system'], from: AFTER_HANDOFF, to: 'disputed', guard: (o) => o.onLoan && o.overdue },
   { step: 'no_handoff', who: ['system'], from: ['paid'], to: 'disputed' },
   { step: 'chargeback', who: ['system'], from: LIVE, to: 'disputed', guard: (o) => o.dispute !== 'chargeback' },
 

@@ -4,14 +4,26 @@ export const SHORT_RENTAL_DAYS = 14;
 /** How long before its due date a renter is first asked to bring a book back. */
 export const RETURN_NOTICE_DAYS = 7;
 
+/** This long after its due date, a loan that nobody has closed or reported goes to the admin. */
+export const LOAN_REVIEW_DAYS = 30;
+
 const DAY_MS = 86_400_000;
+
+// Making a formatter takes far longer than using one.
+const calendars = new Map<string, Intl.DateTimeFormat>();
+
+function calendarOf(timeZone: string): Intl.DateTimeFormat {
+  const calendar =
+    calendars.get(timeZone) ??
+    new Intl.DateTimeFormat('en-US', { timeZone, year: 'numeric', month: '2-digit', day: '2-digit' });
+  calendars.set(timeZone, calendar);
+  return calendar;
+}
 
 /** The calendar date on campus at an instant, as YYYY-MM-DD. */
 export function campusDate(timeZone: string, now: Date): string {
   // Hermes has no formatToParts on every platform, but en-US always prints MM/DD/YYYY.
-  const [month, day, year] = now
-    .toLocaleDateString('en-US', { timeZone, year: 'numeric', month: '2-digit', day: '2-digit' })
-    .split('/');
+  const [month, day, year] = calendarOf(timeZone).format(now).split('/');
   return `${year}-${month}-${day}`;
 }
 

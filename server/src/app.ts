@@ -3,7 +3,7 @@ import express, { type Express } from 'express';
 import helmet from 'helmet';
 import { authenticate } from './accounts/sign-ins';
 import { features } from './features';
-import { assetPath } from './platform/assets';
+import { assets } from './platform/assets';
 import { errorHandler } from './platform/http/error-handler';
 import { ApiError, notFound } from './platform/http/errors';
 import { mountRoutes } from './platform/http/mount-routes';
@@ -68,7 +68,7 @@ export function createApp(services: Services): Express {
 
   app.use(pageHeaders);
   app.get('/', (_request, response) => response.redirect('/app'));
-  app.use('/app', webApp(assetPath('web')));
+  app.use('/app', webApp(assets.web));
   for (const { router } of features) if (router) app.use(router(services));
 
   app.use(() => {

@@ -17,12 +17,13 @@ import { searchFeature } from './search/feature';
 import { webhooksFeature } from './webhooks/feature';
 
 export const features: Feature[] = [
+  // Express tries routes in order, and these are the busiest.
+  listingsFeature,
   accountsFeature,
   adminFeature,
   chatFeature,
   checkoutFeature,
   disputesFeature,
-  listingsFeature,
   meetupsFeature,
   noticesFeature,
   ordersFeature,

@@ -59,7 +59,12 @@ export async function startService(
     services.settings.publicUrl ||= url;
     for (const { attach } of features) if (attach) closers.add(attach(services, server));
 
-    if (runsWorkers) await workers.start();
+    if (runsWorkers) {
+      // pg-boss does not await the saving of a job's outcome, so a database restart would end the process.
+      const logRejection = (err: unknown): void => services.log.error({ err }, 'unhandled rejection');
+      process.on('unhandledRejection', logRejection);
+      await workers.start();
+    }
     return { services, workers, url, stop: closers.closeAll };
   } catch (error) {
     await closers.closeAll();

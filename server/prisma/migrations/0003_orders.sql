@@ -88,6 +88,8 @@ CREATE INDEX orders_buyer_id_status_idx ON orders (buyer_id, status);
 CREATE INDEX orders_seller_id_status_idx ON orders (seller_id, status);
 CREATE INDEX orders_listing_id_idx ON orders (listing_id);
 CREATE INDEX orders_status_review_at_idx ON orders (status, review_at);
+CREATE INDEX orders_on_loan ON orders (review_at)
+  WHERE status = 'completed' AND type = 'rent' AND returned_at IS NULL AND lost_at IS NULL;
 CREATE INDEX orders_remind_at_idx ON orders (remind_at);
 CREATE INDEX orders_payout_due_at_idx ON orders (payout_due_at);
 CREATE INDEX orders_payout_stuck_at_idx ON orders (payout_stuck_at);

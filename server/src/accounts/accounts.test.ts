@@ -1,5 +1,5 @@
-import { afterAll, describe, expect, test } from 'vitest';
 import { campusFormSchema } from '@campus-market/core/campuses';
+import { afterAll, describe, expect, test } from 'vitest';
 import { saveCampus } from '../campuses/campuses';
 import { notify } from '../notices/notify';
 import { apiClient } from '../testing/client';
@@ -107,6 +107,20 @@ describe('signing in', () => {
       expect((await start('gus@live.edu')).body.error.code).toBe('mail_unavailable');
     await world.faults({});
     expect((await start('gus@live.edu')).status).toBe(204);
+  });
+
+  test('a mail that fails neither voids the last code nor gives more guesses', async () => {
+    const email = 'ida@live.edu';
+    await start(email);
+    const code = await world.codeMailedTo(email);
+    const guess = () =>
+      world.anonymous.post('/auth/verify', { email, code: code === '000000' ? '000001' : '000000' });
+    await guess();
+    await world.faults({ smtp: 'down' });
+    await start(email);
+    await world.faults({});
+    expect((await guess()).body.error.message).toContain('3 tries left');
+    expect((await world.anonymous.post('/auth/verify', { email, code })).status).toBe(200);
   });
 
   test('signing out ends that token alone', async () => {

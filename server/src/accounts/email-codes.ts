@@ -43,22 +43,17 @@ export async function mailCode(
   services: Services,
   { purpose, owner, address, ip, link }: CodeRequest,
 ): Promise<void> {
-  await enforceSharedLimit(services, perNetwork, fingerprint(services, ip ?? ''));
-  await enforceSharedLimit(services, perAddress, fingerprint(services, address));
+  const network = fingerprint(services, ip ?? '');
+  await enforceSharedLimit(services, perNetwork, network);
+  await enforceSharedLimit(services, perAddress, fingerprint(services, address)).catch(
+    async (refusal: unknown) => {
+      // One phone that keeps asking must not use up its whole campus's codes.
+      await refundSharedLimit(services, perNetwork, network);
+      throw refusal;
+    },
+  );
 
   const code = String(randomInt(1_000_000)).padStart(6, '0');
-  const stored = {
-    address,
-    codeHash: fingerprint(services, purpose, owner, code),
-    attempts: 0,
-    expiresAt: addMinutes(services.clock.now(), LIFE_MINUTES),
-  };
-  await services.db.emailCode.upsert({
-    where: { purpose_owner: { purpose, owner } },
-    create: { purpose, owner, ...stored },
-    update: stored,
-  });
-
   const paragraphs = [
     `Your code is ${code}`,
     `Enter it within ${LIFE_MINUTES} minutes to ${use[purpose]}.${link ? `\n${link}` : ''}`,
@@ -79,6 +74,19 @@ export async function mailCode(
       "We couldn't send the email. Check the address and try again.",
     );
   }
+
+  // Stored only once it is sent: a failed mail must neither void the last code nor buy fresh guesses.
+  const stored = {
+    address,
+    codeHash: fingerprint(services, purpose, owner, code),
+    attempts: 0,
+    expiresAt: addMinutes(services.clock.now(), LIFE_MINUTES),
+  };
+  await services.db.emailCode.upsert({
+    where: { purpose_owner: { purpose, owner } },
+    create: { purpose, owner, ...stored },
+    update: stored,
+  });
 }
 
 export function spentCode(): ApiError {

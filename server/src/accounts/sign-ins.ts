@@ -34,11 +34,7 @@ function gateOf(services: Services): Gate {
   let gate = gates.get(services);
   if (!gate) {
     const loadStudents = async (ids: readonly string[]): Promise<(Student | null)[]> => {
-      const rows = await services.query<Student>(
-        STUDENTS_BY_SIGN_IN,
-        [ids, services.clock.now()],
-        'students',
-      );
+      const rows = await services.query<Student>(STUDENTS_BY_SIGN_IN, [ids, services.clock.now()]);
       return ids.map((id) => rows.find(({ signInId }) => signInId === id) ?? null);
     };
     gate = {

@@ -1,5 +1,6 @@
 import { afterAll, afterEach, expect, test } from 'vitest';
 import { auditBooks } from '../audit/audit';
+import { approvedCheckout, place } from '../testing/market';
 import { buy, giveCredit, handOff } from '../testing/trade';
 import { startWorld } from '../testing/world';
 import { ADMIN, signedInAdmin } from './testing';
@@ -180,4 +181,44 @@ test('a day-21 review can be resumed, and an overdue rental closed as lost', asy
     /Closed as lost the rental of "Lost atlas".*Due back/,
   );
   expect([await rental.status(), await rental.paidOut()]).toEqual(['completed', [4575]]);
+});
+
+test('a loan that its lender never closes comes up for review, so that the renter is not tied for ever', async () => {
+  const shortTerm = await world.campus({
+    semesterEndDate: new Date(world.clock.now().getTime() + 2 * 86_400_000),
+  });
+  const { order, buyer, seller, status } = await paidOrder({ category: 'books', mode: 'rent' }, shortTerm);
+  await handOff(world, order, buyer, seller);
+  await daysLater(30);
+  expect(await status()).toBe('completed');
+  await daysLater(3);
+  expect(await status()).toBe('disputed');
+  await resolve(order, 'close_lost');
+  expect((await buyer.delete('/me')).status).toBe(204);
+});
+
+test('a payment with no result can be ended, which returns the credit', async () => {
+  const [seller, buyer] = await Promise.all([world.student(campus), world.student(campus)]);
+  await giveCredit(world, buyer, 500);
+  const checkout = await approvedCheckout(buyer, await world.listing(seller, { title: 'Limbo lamp' }));
+  await world.faults({ capture: 'pending' });
+  expect((await place(buyer, checkout)).status).toBe(202);
+  await daysLater(1);
+  expect((await admin.get('/payments')).text).toContain('Limbo lamp');
+  expect((await admin.post(`/payments/${checkout.id}`, { decision: 'not_charged' })).text).toContain(
+    'No stuck payments',
+  );
+  expect((await buyer.get('/me')).body.creditCents).toBe(500);
+});
+
+test('a seller who keeps cancelling is flagged, and once suspended is not relisted by a cancel', async () => {
+  const { seller, buyer, order } = await paidOrder();
+  const listing = await world.listing(seller);
+  for (let count = 0; count < 5; count++)
+    await seller.post(`/orders/${(await buy(buyer, listing)).id}/cancel`);
+  expect((await admin.get('/flags')).text).toContain(`5 orders cancelled in 7 days ${seller.username}`);
+
+  await admin.post(`/students/${seller.id}/suspend`);
+  await buyer.post(`/orders/${order.id}/cancel`);
+  expect((await buyer.get(`/listings/${order.listingId}`)).body.status).toBe('removed');
 });

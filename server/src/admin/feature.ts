@@ -3,7 +3,7 @@ import { id } from '@campus-market/core/common';
 import cookieParser from 'cookie-parser';
 import { doubleCsrf } from 'csrf-csrf';
 import express, { type ErrorRequestHandler, type Request, type RequestHandler, Router } from 'express';
-import { assetPath } from '../platform/assets';
+import { assets } from '../platform/assets';
 import type { Feature } from '../platform/feature';
 import { ApiError, notFound } from '../platform/http/errors';
 import type { Services } from '../platform/services';
@@ -17,6 +17,7 @@ import { paymentRoutes } from './payments';
 import { reportRoutes } from './reports';
 import { cookieOptions, sessionKeyOf, signedInAdmin } from './sessions';
 import { signInRoutes } from './sign-in';
+import { stuckPaymentRoutes } from './stuck-payments';
 import { suspensionRoutes } from './suspensions';
 import { termWarningSweep } from './terms';
 
@@ -25,6 +26,7 @@ const ROUTES = [
   campusRoutes,
   reportRoutes,
   orderRoutes,
+  stuckPaymentRoutes,
   paymentRoutes,
   flagRoutes,
   suspensionRoutes,
@@ -95,7 +97,7 @@ const errorPage: ErrorRequestHandler = (error: unknown, _request, response, next
 function pages(services: Services): Router {
   const router = Router()
     .get('/admin.css', (_request, response) =>
-      response.sendFile(join(assetPath('views'), 'admin.css'), { dotfiles: 'allow' }),
+      response.sendFile(join(assets.views, 'admin.css'), { dotfiles: 'allow' }),
     )
     .use((_request, response, next) => {
       response.set(HEADERS);

@@ -3,8 +3,9 @@ import * as z from 'zod';
 import { ApiError } from '../platform/http/errors';
 import { decodeCursor, encodeCursor } from '../platform/paging';
 import type { Services } from '../platform/services';
-import { type FarmingFlag, farmingFlags } from '../rewards/farming';
+import { type Flag, farmingFlags } from '../rewards/farming';
 import { logAction } from './action-log';
+import { cancelFlags } from './cancel-flags';
 import { formOf, listQueryOf } from './forms';
 import { refuseOwnCase } from './impartiality';
 import type { AdminRoute, Outcome, Screen, Visit } from './page';
@@ -13,12 +14,12 @@ const ORDERS_SHOWN = 8;
 
 const dismissalForm = z.object({ key: z.string('Say which flag to dismiss.') });
 
-function latestOrderOf(flag: FarmingFlag): string | null {
+function latestOrderOf(flag: Flag): string | null {
   return flag.orderIds[0] ?? null;
 }
 
-export async function openFlags(services: Services): Promise<FarmingFlag[]> {
-  const flags = await farmingFlags(services);
+export async function openFlags(services: Services): Promise<Flag[]> {
+  const flags = [...(await cancelFlags(services)), ...(await farmingFlags(services))];
   const dismissals = await services.db.dismissedFlag.findMany({
     where: { key: { in: flags.map(({ key }) => key) } },
   });
@@ -41,7 +42,7 @@ async function list({ services, request }: Visit): Promise<Screen> {
     orders: orders.filter(({ id }) => flag.orderIds.includes(id)),
   }));
   const nextCursor = all.length > start + PAGE_SIZE ? encodeCursor(start + PAGE_SIZE) : null;
-  return { view: 'flags', title: 'Farming flags', data: { items, nextCursor } };
+  return { view: 'flags', title: 'Flags', data: { items, nextCursor } };
 }
 
 async function dismiss(visit: Visit): Promise<Outcome> {

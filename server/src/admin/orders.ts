@@ -4,6 +4,7 @@ import * as z from 'zod';
 import { resolutionsFor, resolveDispute } from '../disputes/resolve-dispute';
 import { isParty } from '../orders/admin-call';
 import { readOrder } from '../orders/order-record';
+import { needsLookUp } from '../payouts/admin-retry';
 import { notFound } from '../platform/http/errors';
 import { newestFirst, olderThan, toPage } from '../platform/paging';
 import { logged } from './action-log';
@@ -67,6 +68,7 @@ async function detail(visit: Visit): Promise<Screen> {
       value,
       ...RESOLUTION_TEXTS[value],
     })),
+    payoutNeedsLookUp: needsLookUp(order),
     chat: await chatEvidence(services, orderId, request),
     ownCase: await isParty(services.db, visit.adminEmail, [order.buyerId, order.sellerId]),
   };

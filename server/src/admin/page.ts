@@ -11,7 +11,7 @@ import { REPORT_REASON_LABELS } from '@campus-market/core/reports';
 import { Eta } from 'eta';
 import type { Request, Response } from 'express';
 import { photoOf } from '../photos/photo-urls';
-import { assetPath } from '../platform/assets';
+import { assets } from '../platform/assets';
 import type { Services } from '../platform/services';
 
 export const ADMIN_ROOT = '/admin';
@@ -39,7 +39,7 @@ export interface AdminRoute {
   handle(visit: Visit): Promise<Outcome>;
 }
 
-const templates = new Eta({ views: assetPath('views'), cache: true, autoEscape: true });
+const templates = new Eta({ views: assets.views, cache: true, autoEscape: true });
 
 function itemFacts(item: Record<CategoryField, string | null> & { condition: Condition }): object {
   const details = Object.entries(FIELD_LABELS).map(([field, label]) => [label, item[field as CategoryField]]);

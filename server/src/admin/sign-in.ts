@@ -1,6 +1,7 @@
 import { startSignInSchema, verifySignInSchema } from '@campus-market/core/accounts';
 import { Router } from 'express';
 import { mailCode, redeemCode } from '../accounts/email-codes';
+import { ApiError, invalidField } from '../platform/http/errors';
 import type { Services } from '../platform/services';
 import { formOf, refused } from './forms';
 import { ADMIN_ROOT, type Screen, show } from './page';
@@ -33,7 +34,12 @@ export function signInRoutes(services: Services): Router {
     .post('/code', async (request, response) => {
       try {
         const { email, code } = formOf(verifySignInSchema, request);
-        await redeemCode(services, 'admin', email, code);
+        await redeemCode(services, 'admin', email, code).catch((error: unknown) => {
+          // "Tries left" would show that this address is an admin's.
+          throw error instanceof ApiError
+            ? invalidField('code', 'That code is not right, or has expired.')
+            : error;
+        });
         await startSession(services, response, email);
         response.redirect(303, destination((request.body as { next?: unknown }).next));
       } catch (error) {

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { beforeAll, expect, test } from 'vitest';
-import { buy, handOff } from '../testing/trade';
 import { useMarket } from '../testing/market';
 import { modelCampus } from '../testing/market-model';
+import { buy, handOff } from '../testing/trade';
 import { auditBooks } from './audit';
 
 const market = useMarket();

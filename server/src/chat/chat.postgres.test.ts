@@ -51,13 +51,19 @@ test('signing out on one process closes the socket on another', async () => {
   expect(await chat.closed).toBe(4401);
 });
 
-test('one process holds 2,000 sockets and delivers to each', async () => {
-  const { seller, buyer, order } = await trade();
+test('one process holds 2,000 sockets and delivers to each, but gives one account only 100', async () => {
   const limit = pLimit(50);
-  const chats = await Promise.all(
-    Array.from({ length: 2000 }, () => limit(() => joinChat(other.url, seller, order.id))),
+  const rooms = await Promise.all(
+    Array.from({ length: 20 }, async () => {
+      const { seller, buyer, order } = await trade();
+      const join = () => joinChat(other.url, seller, order.id);
+      return { buyer, order, join, chats: await Promise.all(Array.from({ length: 100 }, () => limit(join))) };
+    }),
   );
-  const sent = await (await joinChat(world.url, buyer, order.id)).say('Anyone there?');
-  expect(await Promise.all(chats.map((chat) => chat.next()))).toEqual(chats.map(() => sent));
-  for (const { socket } of chats) socket.close();
+  await expect(rooms[0].join()).rejects.toThrow('429');
+  for (const { buyer, order, chats } of rooms) {
+    const sent = await (await joinChat(world.url, buyer, order.id)).say('Anyone there?');
+    expect(await Promise.all(chats.map((chat) => chat.next()))).toEqual(chats.map(() => sent));
+  }
+  for (const { socket } of rooms.flatMap(({ chats }) => chats)) socket.close();
 });

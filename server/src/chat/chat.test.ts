@@ -3,6 +3,7 @@ import { afterAll, describe, expect, test } from 'vitest';
 import { BUS_RECONNECTED } from '../platform/bus';
 import { buy, handOff } from '../testing/trade';
 import { startWorld } from '../testing/world';
+import { postMessage } from './post-message';
 import { joinChat } from './testing';
 
 const world = await startWorld();
@@ -85,6 +86,14 @@ describe('a chat', () => {
 
     expect(await selling.next()).toEqual(first);
     expect(await selling.say('See you', 'same-id')).toMatchObject({ text: 'See you', position: 2 });
+  });
+
+  test('delivers a repeated message that was stored but never announced', async () => {
+    const { seller, buyer, order, join } = await trade();
+    const selling = await join(seller);
+    await postMessage(world.services, buyer, order.id, { text: 'On my way', clientId: 'cut-off' });
+    await (await join(buyer)).say('On my way', 'cut-off');
+    expect(await selling.next()).toMatchObject({ text: 'On my way', position: 1 });
   });
 
   test('gives someone who joins during a burst every message once, in order', async () => {

@@ -18,7 +18,7 @@ import type { Student } from '../platform/http/route';
 import { enforceSharedLimit } from '../platform/limits';
 import type { Services } from '../platform/services';
 import { chatOrder, markRead, messagePage } from './messages';
-import { postMessage } from './post-message';
+import { MESSAGE_POSTED, type MessagePosted, postMessage } from './post-message';
 
 const MAX_WAITING_FRAMES = 2 * MESSAGES_PER_MINUTE;
 const MAX_UNSENT_BYTES = 4 * 1024 * 1024;
@@ -53,6 +53,7 @@ export class ChatConnection {
   /** Messages posted while the history is being read; null once it has been sent. */
   private heldBack: ChatMessage[] | null = [];
   private historyEnd = 0;
+  private readonly sentSinceHistory = new Set<number>();
 
   constructor(
     private readonly services: Services,
@@ -71,7 +72,8 @@ export class ChatConnection {
 
   deliver(message: ChatMessage): void {
     if (this.heldBack) this.heldBack.push(message);
-    else if (message.position > this.historyEnd) this.send({ type: 'message', ...message });
+    else if (message.position > this.historyEnd && !this.sentSinceHistory.has(message.position))
+      this.sendMessage(message);
   }
 
   /** Drops a socket that did not answer the last ping, as a phone that lost its signal never says goodbye. */
@@ -149,8 +151,18 @@ export class ChatConnection {
       return this.refuse('rate_limited', draft.clientId);
     }
     const outcome = await postMessage(this.services, student, orderId, draft);
-    if ('refused' in outcome) this.refuse(outcome.refused, draft.clientId);
-    if ('repeated' in outcome) this.send({ type: 'message', ...outcome.repeated });
+    if ('refused' in outcome) return this.refuse(outcome.refused, draft.clientId);
+    this.sendMessage(outcome.stored);
+    // A repeat is announced too: the process that stored it may have died before it could.
+    await this.services.bus.publish(MESSAGE_POSTED, {
+      orderId,
+      message: outcome.stored,
+    } satisfies MessagePosted);
+  }
+
+  private sendMessage(message: ChatMessage): void {
+    this.sentSinceHistory.add(message.position);
+    this.send({ type: 'message', ...message });
   }
 
   private refuse(code: ChatErrorCode, clientId?: string): void {

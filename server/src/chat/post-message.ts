@@ -12,9 +12,9 @@ export interface MessagePosted {
   message: ChatMessage;
 }
 
-type Outcome = { posted: ChatMessage } | { repeated: ChatMessage } | { refused: ChatErrorCode };
+type Outcome = { stored: ChatMessage } | { refused: ChatErrorCode };
 
-/** Stores a message and tells every process. A `clientId` seen before stores nothing new. */
+/** Stores a message. A `clientId` seen before stores nothing new. */
 export async function postMessage(
   services: Services,
   sender: { id: string; username: string },
@@ -26,12 +26,12 @@ export async function postMessage(
   const problem = messageProblem(text);
   if (problem) return { refused: problem };
 
-  const outcome = await services.db.$transaction(async (tx): Promise<Outcome> => {
+  return services.db.$transaction(async (tx): Promise<Outcome> => {
     await lockRow(tx, 'orders', orderId);
     const order = await chatOrder(tx, orderId, sender.id);
     const senderId = sender.id;
     const earlier = clientId && (await tx.message.findFirst({ where: { orderId, senderId, clientId } }));
-    if (earlier) return { repeated: messageView(earlier, sender.username) };
+    if (earlier) return { stored: messageView(earlier, sender.username) };
     const sentAt = services.clock.now();
     if (isChatReadOnly(order, sentAt)) return { refused: 'read_only' };
 
@@ -42,12 +42,6 @@ export async function postMessage(
       data: { orderId, position, senderId, recipientId, clientId, text, sentAt },
     });
     await scheduleUnreadNotice(services, tx, { orderId, recipientId });
-    return { posted: messageView(message, sender.username) };
+    return { stored: messageView(message, sender.username) };
   });
-
-  if ('posted' in outcome) {
-    const event: MessagePosted = { orderId, message: outcome.posted };
-    await services.bus.publish(MESSAGE_POSTED, event);
-  }
-  return outcome;
 }

@@ -10,11 +10,13 @@ import { admit, BEARER_PROTOCOL, refuseUpgrade } from './handshake';
 import { MESSAGE_POSTED, type MessagePosted } from './post-message';
 
 const MAX_FRAME_BYTES = 64 * 1024;
+const SOCKETS_PER_ACCOUNT = 100;
 const PING_EVERY_MS = 30_000;
 
 /** Serves /chat/:orderId on the HTTP server, and returns the function that stops it. */
 export function attachChat(services: Services, server: Server): () => Promise<void> {
   const rooms = new Map<string, Set<ChatConnection>>();
+  const accounts = new Map<string, Set<ChatConnection>>();
   const everyone = (): ChatConnection[] => [...rooms.values()].flatMap((room) => [...room]);
   const sockets = new WebSocketServer({
     noServer: true,
@@ -24,18 +26,30 @@ export function attachChat(services: Services, server: Server): () => Promise<vo
 
   function join(socket: WebSocket, admission: Admission): void {
     const connection = new ChatConnection(services, socket, admission);
-    const room = rooms.get(admission.orderId) ?? new Set();
-    rooms.set(admission.orderId, room.add(connection));
-    socket.on('close', () => {
-      room.delete(connection);
-      if (room.size === 0) rooms.delete(admission.orderId);
-    });
+    for (const [groups, key] of [
+      [rooms, admission.orderId],
+      [accounts, admission.student.id],
+    ] as const) {
+      const group = groups.get(key) ?? new Set();
+      groups.set(key, group.add(connection));
+      socket.on('close', () => {
+        group.delete(connection);
+        if (group.size === 0) groups.delete(key);
+      });
+    }
   }
 
   async function upgrade(request: IncomingMessage, socket: Duplex, head: Buffer): Promise<void> {
     socket.on('error', () => socket.destroy());
     try {
       const admission = await admit(services, request);
+      if ((accounts.get(admission.student.id)?.size ?? 0) >= SOCKETS_PER_ACCOUNT) {
+        throw new ApiError(
+          429,
+          'rate_limited',
+          `An account can have ${SOCKETS_PER_ACCOUNT} chats open at once.`,
+        );
+      }
       sockets.handleUpgrade(request, socket, head, (opened) => join(opened, admission));
     } catch (error) {
       if (error instanceof ApiError) return refuseUpgrade(socket, error);
@@ -49,9 +63,9 @@ export function attachChat(services: Services, server: Server): () => Promise<vo
       rooms.get(orderId)?.forEach((connection) => connection.deliver(message));
     }),
     services.bus.subscribe<{ userId: string; signInId?: string }>(SIGN_IN_ENDED, (ended) => {
-      for (const connection of everyone()) {
-        const { id, signInId } = connection.admission.student;
-        if (id === ended.userId && (ended.signInId ?? signInId) === signInId) connection.signOut();
+      for (const connection of accounts.get(ended.userId) ?? []) {
+        const { signInId } = connection.admission.student;
+        if ((ended.signInId ?? signInId) === signInId) connection.signOut();
       }
     }),
     services.bus.subscribe(BUS_RECONNECTED, () => {

@@ -46,14 +46,14 @@ function keepWaiting(services: Services, checkout: Checkout, captureId: string |
 
 async function captureAndSettle(services: Services, checkout: Checkout): Promise<boolean> {
   const { id, paypalOrderId } = checkout;
-  if (!paypalOrderId) return settleCheckout(services, id, 'credit');
+  if (!paypalOrderId) return settleCheckout(services, checkout, 'credit');
 
   const outcome = await askForMoney(services, checkout, paypalOrderId);
   const capture = outcome.kind === 'ok' ? outcome.value : undefined;
   if (capture === null || capture?.status === 'DECLINED' || capture?.status === 'FAILED') {
-    return settleCheckout(services, id, 'declined');
+    return settleCheckout(services, checkout, 'declined');
   }
-  if (capture && capture.status !== 'PENDING') return settleCheckout(services, id, capture);
+  if (capture && capture.status !== 'PENDING') return settleCheckout(services, checkout, capture);
 
   if (!capture) services.log.warn({ checkoutId: id, outcome }, 'the result of a capture is not known yet');
   await keepWaiting(services, checkout, capture?.id);
@@ -72,4 +72,13 @@ export async function capture(services: Services, checkout: Checkout): Promise<b
   const mine = captureAndSettle(services, checkout).finally(() => underWay.delete(checkout.id));
   underWay.set(checkout.id, mine);
   return mine;
+}
+
+/** A checkout can be written off as unpaid while a capture whose reply was lost still goes through. */
+export async function returnLateMoney(services: Services, checkout: Checkout): Promise<void> {
+  if (!checkout.paypalOrderId || checkout.capturedCents !== null) return;
+  const order = await services.paypal.getOrder(checkout.paypalOrderId);
+  if (order.kind === 'unknown') throw new Error(`Could not read checkout ${checkout.id}: ${order.reason}`);
+  const late = order.kind === 'ok' ? order.value.capture : null;
+  if (late?.status === 'COMPLETED') await settleCheckout(services, checkout, late);
 }

@@ -139,7 +139,7 @@ describe('races', () => {
     const { campus, buyer, listing, moved } = await market.stall();
     const late = await approvedCheckout(buyer, listing);
     await buy(await market.world.student(campus), listing);
-    await market.world.runDueWork();
+    await market.later({ minutes: 1 });
     expect(await noticesOf(buyer, 'checkout_ended')).toMatchObject([
       { body: expect.stringContaining('not charged') },
     ]);
@@ -154,6 +154,7 @@ describe('races', () => {
     const checkout = await startCheckout(buyer, listing);
     const returnUrl = await approve(checkout);
     await world.sandbox.flushWebhooks();
+    world.clock.advance({ minutes: 1 });
     const [back, first, second] = await Promise.all([
       fetch(returnUrl, { redirect: 'manual' }),
       place(buyer, checkout),
@@ -287,18 +288,42 @@ describe('what PayPal answers', () => {
     expect((await place(buyer, checkout)).status).toBe(201);
   });
 
-  test('money that arrives after a racing call was refused goes back', async () => {
-    const { services } = market.world;
-    const { buyer, listing, moved, credit } = await stallWithCredit();
-    const checkout = await approvedCheckout(buyer, listing);
-    const { captureOrder } = services.paypal;
-    vi.spyOn(services.paypal, 'captureOrder').mockImplementation(async (...call) => {
-      await settleCheckout(services, checkout.id, 'declined');
-      return captureOrder(...call);
-    });
-    expect(refusal(await place(buyer, checkout))).toEqual([402, 'payment_declined']);
-    await market.world.drainJobs();
-    expect([await moved(), await credit()]).toEqual([{ captures: [700], refunds: [700], payouts: [] }, 500]);
+  test.each([{}, { capture: 'lost_reply' }])(
+    'money that arrives after a racing call was refused goes back, with faults %j',
+    async (faults) => {
+      const { services, sandbox, url } = market.world;
+      sandbox.setWebhookUrl(`${url}/paypal/webhook`);
+      await market.world.faults(faults);
+      const { buyer, listing, moved, credit } = await stallWithCredit();
+      const checkout = await approvedCheckout(buyer, listing);
+      const { captureOrder } = services.paypal;
+      vi.spyOn(services.paypal, 'captureOrder').mockImplementation(async (...call) => {
+        await settleCheckout(
+          services,
+          await services.db.checkout.findUnique({ where: { id: checkout.id } }),
+          'declined',
+        );
+        return captureOrder(...call);
+      });
+      expect(refusal(await place(buyer, checkout))).toEqual([402, 'payment_declined']);
+      await sandbox.flushWebhooks();
+      await market.world.drainJobs();
+      expect([await moved(), await credit()]).toEqual([
+        { captures: [700], refunds: [700], payouts: [] },
+        500,
+      ]);
+    },
+  );
+
+  test('an abandoned checkout is asked about less and less often, and a late approval still makes the order', async () => {
+    const { buyer, listing } = await market.stall();
+    const checkout = await startCheckout(buyer, listing);
+    const asked = vi.spyOn(market.world.services.paypal, 'getOrder');
+    for (let minute = 0; minute < 28; minute++) await market.later({ minutes: 1 });
+    expect(asked.mock.calls.filter(([id]) => checkout.approveUrl.includes(id)).length).toBeLessThan(16);
+    await approve(checkout);
+    await market.later({ minutes: 1 });
+    expect((await read(buyer, `/checkouts/${checkout.id}`)).status).toBe('completed');
   });
 
   test("the card page's Cancel leads back to the phone app and leaves the checkout open", async () => {

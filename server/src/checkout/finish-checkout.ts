@@ -1,6 +1,6 @@
 import type { CheckoutEnding } from '@campus-market/core/checkout';
 import { isOverdue } from '@campus-market/core/rentals';
-import { lockRow, type Tx } from '../platform/database';
+import type { Tx } from '../platform/database';
 import { calendarDate } from '../platform/dates';
 import type { Checkout } from '../platform/generated/client';
 import type { Services } from '../platform/services';
@@ -53,16 +53,22 @@ async function claimBuyer(services: Services, tx: Tx, checkout: Checkout): Promi
 }
 
 /** The point of no return, unless something is in the way: the credit is taken, and nothing expires any more. */
-function beginCapture(services: Services, id: string, obstacle: CheckoutEnding | null): Promise<Checkout> {
+function beginCapture(
+  services: Services,
+  checkout: Checkout,
+  obstacle: CheckoutEnding | null,
+): Promise<Checkout> {
+  const { id } = checkout;
   return services.db.$transaction(async (tx) => {
-    await lockRow(tx, 'checkouts', id);
-    const checkout = await tx.checkout.findUniqueOrThrow({ where: { id } });
-    if (checkout.status !== 'open') return checkout;
+    const now = services.clock.now();
+    const capturing = { status: 'capturing' as const, capturingAt: now, nextCheckAt: now };
+    const { count } = await tx.checkout.updateMany({ where: { id, status: 'open' }, data: capturing });
+    if (count === 0) return tx.checkout.findUniqueOrThrow({ where: { id } });
 
     const ending = obstacle ?? (await claimBuyer(services, tx, checkout));
-    if (ending) await tellBuyerNoOrder(services, tx, checkout, ending);
-    const data = ending ? ended(ending) : { status: 'capturing' as const, capturingAt: services.clock.now() };
-    return tx.checkout.update({ where: { id }, data });
+    if (!ending) return { ...checkout, ...capturing };
+    await tellBuyerNoOrder(services, tx, checkout, ending);
+    return tx.checkout.update({ where: { id }, data: { ...ended(ending), capturingAt: null } });
   });
 }
 
@@ -79,7 +85,7 @@ export async function finishCheckout(services: Services, found: Checkout): Promi
       if (obstacle) await endIfOpen(services.db, { id }, obstacle);
       return approval === 'unknown' ? 'paypal_unavailable' : 'done';
     }
-    checkout = await beginCapture(services, id, obstacle);
+    checkout = await beginCapture(services, checkout, obstacle);
   }
   return checkout.status === 'capturing' && (await capture(services, checkout)) ? 'ordered' : 'done';
 }

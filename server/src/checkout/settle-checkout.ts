@@ -1,8 +1,8 @@
 import type { CheckoutEnding } from '@campus-market/core/checkout';
 import { alertAdmins } from '../notices/alert-admins';
 import { createOrder } from '../orders/create-order';
-import { lockRow, type Tx } from '../platform/database';
-import type { Checkout } from '../platform/generated/client';
+import type { Tx } from '../platform/database';
+import type { Checkout, Listing } from '../platform/generated/client';
 import { CURRENCY } from '../platform/paypal/amounts';
 import type { Capture } from '../platform/paypal/payments';
 import type { Services } from '../platform/services';
@@ -13,6 +13,23 @@ import { tellBuyerNoOrder } from './tell-buyer';
 
 /** What PayPal finally said about the charge, or `credit` when there was nothing to charge. */
 export type Payment = Capture | 'credit' | 'declined';
+
+type Offer = Pick<Listing, 'status' | 'priceCents' | 'revision' | 'campusId' | 'sellerId'>;
+
+/** Locks a checkout, and reads again what a racing call can have changed. */
+async function lockCheckout(tx: Tx, checkout: Checkout): Promise<Checkout> {
+  const [current] = await tx.$queryRaw<[Partial<Checkout>]>`
+    SELECT status, ending, capture_id AS "captureId", captured_cents AS "capturedCents"
+    FROM checkouts WHERE id = ${checkout.id}::uuid FOR NO KEY UPDATE`;
+  return { ...checkout, ...current };
+}
+
+async function lockListing(tx: Tx, id: string): Promise<Offer> {
+  const [listing] = await tx.$queryRaw<[Offer]>`
+    SELECT status, price_cents AS "priceCents", revision, campus_id AS "campusId", seller_id AS "sellerId"
+    FROM listings WHERE id = ${id}::uuid FOR NO KEY UPDATE`;
+  return listing;
+}
 
 function isExact(capture: Capture, checkout: Checkout): boolean {
   return (
@@ -43,34 +60,39 @@ async function giveBack(
 }
 
 /** Turns a known payment into an order, or gives it back. True for the one call that makes the order. */
-export function settleCheckout(services: Services, checkoutId: string, payment: Payment): Promise<boolean> {
-  return services.db.$transaction(async (tx) => {
-    await lockRow(tx, 'checkouts', checkoutId);
-    const found = await tx.checkout.findUniqueOrThrow({ where: { id: checkoutId } });
-    const capture = typeof payment === 'string' ? null : payment;
-    // PayPal may refuse one of two racing calls and honour the other. That money must still go back.
-    const isLateMoney = capture !== null && found.capturedCents === null;
-    if (found.status !== 'capturing' && !isLateMoney) return false;
+export async function settleIn(
+  services: Services,
+  tx: Tx,
+  begun: Checkout,
+  payment: Payment,
+): Promise<boolean> {
+  const found = await lockCheckout(tx, begun);
+  const capture = typeof payment === 'string' ? null : payment;
+  // PayPal may refuse one of two racing calls and honour the other. That money must still go back.
+  const isLateMoney = capture !== null && found.capturedCents === null;
+  if (found.status !== 'capturing' && !isLateMoney) return false;
 
-    await lockRow(tx, 'listings', found.listingId);
-    const listing = await tx.listing.findUniqueOrThrow({ where: { id: found.listingId } });
-    const ending =
-      found.ending ??
-      (payment === 'declined' ? 'card_declined' : null) ??
-      (capture && !isExact(capture, found) ? 'wrong_amount' : listingObstacle(found, listing));
+  const listing = await lockListing(tx, found.listingId);
+  const ending =
+    found.ending ??
+    (payment === 'declined' ? 'card_declined' : null) ??
+    (capture && !isExact(capture, found) ? 'wrong_amount' : listingObstacle(found, listing));
 
-    const changes = {
-      ...(capture && {
-        captureId: capture.id,
-        capturedCents: capture.cents,
-        captureFeeCents: capture.feeCents,
-      }),
-      ...(ending ? ended(ending) : { status: 'completed' as const, nextCheckAt: null }),
-    };
-    await tx.checkout.updateMany({ where: { id: checkoutId }, data: changes });
-    const checkout = { ...found, ...changes };
-    if (ending) await giveBack(services, tx, checkout, ending);
-    else await createOrder(services, tx, checkout, listing);
-    return ending === null;
-  });
+  const changes = {
+    ...(capture && {
+      captureId: capture.id,
+      capturedCents: capture.cents,
+      captureFeeCents: capture.feeCents,
+    }),
+    ...(ending ? ended(ending) : { status: 'completed' as const, nextCheckAt: null }),
+  };
+  await tx.checkout.updateMany({ where: { id: found.id }, data: changes });
+  const checkout = { ...found, ...changes };
+  if (ending) await giveBack(services, tx, checkout, ending);
+  else await createOrder(services, tx, checkout, listing);
+  return ending === null;
+}
+
+export function settleCheckout(services: Services, begun: Checkout, payment: Payment): Promise<boolean> {
+  return services.db.$transaction((tx) => settleIn(services, tx, begun, payment));
 }

@@ -3,7 +3,7 @@ import { CHECKOUT_MINUTES, type startCheckoutSchema } from '@campus-market/core/
 import { formatCents, type OrderAmounts, priceOrder } from '@campus-market/core/money';
 import { itemDetailsSchema } from '@campus-market/core/orders';
 import { campusDate, formatDueDate, isOverdue } from '@campus-market/core/rentals';
-import { addMinutes } from 'date-fns';
+import { addMinutes, addSeconds } from 'date-fns';
 import type * as z from 'zod';
 import { assertMayTrade } from '../accounts/standing';
 import { CANCEL_LIMIT, cardPausedUntil } from '../orders/cancel-limit';
@@ -20,6 +20,8 @@ type Terms = OrderAmounts & Pick<Checkout, 'listingRevision' | 'rentalDueDate' |
 
 /** An open checkout with less life than this is replaced, so that the buyer has time to type a card. */
 const REUSE_MINUTES = 10;
+/** Nobody types a card faster, so asking PayPal sooner would be wasted. */
+const FIRST_CHECK_SECONDS = 10;
 
 async function buyableListing({ db }: Services, student: Student, id: string): Promise<Listing> {
   const listing = await db.listing.findUnique({
@@ -164,7 +166,7 @@ export async function startCheckout(
         photos: listing.photos,
         details: itemDetailsSchema.parse(listing),
         status: 'open',
-        nextCheckAt: now,
+        nextCheckAt: addSeconds(now, FIRST_CHECK_SECONDS),
         createdAt: now,
         expiresAt: addMinutes(now, CHECKOUT_MINUTES),
       },

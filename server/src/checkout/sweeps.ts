@@ -1,4 +1,5 @@
-import { workThrough } from '../orders/due-work';
+import { min, subMinutes } from 'date-fns';
+import { nextCheck, workThrough } from '../orders/due-work';
 import { daysAfter } from '../orders/order-record';
 import type { Services } from '../platform/services';
 import { finishCheckout } from './finish-checkout';
@@ -6,7 +7,14 @@ import { finishCheckout } from './finish-checkout';
 const KEEP_DEAD_DAYS = 7;
 
 async function finishUnattended(services: Services, id: string): Promise<void> {
-  await finishCheckout(services, await services.db.checkout.findUniqueOrThrow({ where: { id } }));
+  const checkout = await services.db.checkout.findUniqueOrThrow({ where: { id } });
+  await finishCheckout(services, checkout);
+  // The last look is just before the end, so that no approval in time is missed.
+  const nextCheckAt = min([
+    nextCheck(checkout.createdAt, services.clock.now()),
+    subMinutes(checkout.expiresAt, 2),
+  ]);
+  await services.db.checkout.updateMany({ where: { id, status: 'open' }, data: { nextCheckAt } });
 }
 
 export async function finishDueCheckouts(services: Services): Promise<void> {

@@ -58,3 +58,14 @@ it.each([
     await server.kill();
   },
 );
+
+it("keeps serving when a sweep's outcome cannot be saved", async () => {
+  const { sql } = world.services;
+  await sql.query(`CREATE TRIGGER broken BEFORE UPDATE ON pgboss.job FOR EACH ROW
+    WHEN (NEW.state = 'completed') EXECUTE FUNCTION refuse_ledger_change()`);
+  const server = await world.addProcess();
+  await expect.poll(() => server.log.join()).toContain('unhandled rejection');
+  expect((await apiClient(server.url).get('/health')).status).toBe(200);
+  await server.kill();
+  await sql.query('DROP TRIGGER broken ON pgboss.job');
+});

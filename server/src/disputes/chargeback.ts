@@ -6,7 +6,7 @@ import { holdOrder } from './open-dispute';
 
 export interface Chargeback {
   captureId: string;
-  /** PayPal's name for the event. */
+  /** PayPal's name for what happened. */
   type: string;
 }
 
@@ -27,4 +27,22 @@ export function onChargeback(services: Services, { captureId, type }: Chargeback
       await alertAdmins(services, tx, 'News of a disputed payment', text);
     }
   });
+}
+
+/** Before the first payout, looks for a refund or reversal whose webhook never came. */
+export async function holdIfPaymentUndone(services: Services, orderId: string): Promise<void> {
+  const order = await services.db.order.findFirst({
+    where: {
+      id: orderId,
+      status: 'handed_off',
+      chargedCents: { gt: 0 },
+      payouts: { none: {} },
+      disputes: { none: { reason: 'chargeback' } },
+    },
+    select: { paymentRef: true },
+  });
+  const capture = order && (await services.paypal.getCapture(order.paymentRef));
+  if (capture?.kind === 'ok' && capture.value.status !== 'COMPLETED') {
+    await onChargeback(services, { captureId: capture.value.id, type: capture.value.status });
+  }
 }

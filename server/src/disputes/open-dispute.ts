@@ -6,6 +6,7 @@ import {
   statusAfter,
   type StudentDisputeReason,
 } from '@campus-market/core/orders-table';
+import { LOAN_REVIEW_DAYS } from '@campus-market/core/rentals';
 import { alertAdmins } from '../notices/alert-admins';
 import { workThrough } from '../orders/due-work';
 import { factsOf, lockOrder, type OrderRecord, roleIn } from '../orders/order-record';
@@ -71,20 +72,33 @@ export async function openDispute(
   return true;
 }
 
+const HANDOFF_REVIEW: Complaint = {
+  reason: 'no_handoff',
+  actor: 'system',
+  text: `The hand-off was not confirmed by both sides within ${HANDOFF_REVIEW_DAYS} days.`,
+};
+const LOAN_REVIEW: Complaint = {
+  reason: 'not_returned',
+  actor: 'system',
+  text: `The lender has neither confirmed the return nor reported it, ${LOAN_REVIEW_DAYS} days after the due date.`,
+};
+
 function reviewStaleOrder(services: Services, orderId: string): Promise<void> {
   return services.db.$transaction(async (tx) => {
     const order = await lockOrder(tx, orderId);
-    if (order.status !== 'paid' || order.reviewAt > services.clock.now()) return;
-    const text = `The hand-off was not confirmed by both sides within ${HANDOFF_REVIEW_DAYS} days.`;
-    await holdOrder(services, tx, order, { reason: 'no_handoff', actor: 'system', text });
+    const now = services.clock.now();
+    const review = order.handedOffAt ? LOAN_REVIEW : HANDOFF_REVIEW;
+    if (order.reviewAt <= now && statusAfter(factsOf(order, now), review.reason, 'system'))
+      await holdOrder(services, tx, order, review);
   });
 }
 
 /** Time never releases money: it only calls in the admin. */
 export async function reviewStaleOrders(services: Services): Promise<void> {
-  const stale = await services.db.order.findMany({
-    where: { status: 'paid', reviewAt: { lte: services.clock.now() } },
-    select: { id: true },
-  });
+  const stale = await services.query<{ id: string }>(
+    `SELECT id FROM orders WHERE review_at <= $1
+       AND (status = 'paid' OR (status = 'completed' AND type = 'rent' AND returned_at IS NULL AND lost_at IS NULL))`,
+    [services.clock.now()],
+  );
   await workThrough(services, stale, reviewStaleOrder);
 }

@@ -45,20 +45,19 @@ function carryOut(
 ): Promise<OrderRecord> {
   const now = services.clock.now();
   const move = { step: resolution, actor: 'admin' } as const;
+  const carryOn = { ...move, changes: { reviewAt: max([order.reviewAt, daysAfter(now, RESUMED_DAYS)]) } };
   switch (resolution) {
     case 'refund':
       if (unsettledPayout(order)) {
         const message =
-          "The seller's payout is still with PayPal. Refund once it has been paid, failed or come back.";
+          "The seller's payout is still with PayPal. Refund once it has been paid, failed or come back, or you have settled it on this order's page.";
         throw new ApiError(422, 'payout_in_flight', message);
       }
       return undoOrder(services, tx, order, move);
     case 'release':
-      return order.handedOffAt ? takeStep(services, tx, order, move) : handOff(services, tx, order, move);
-    case 'resume': {
-      const reviewAt = max([order.reviewAt, daysAfter(now, RESUMED_DAYS)]);
-      return takeStep(services, tx, order, { ...move, changes: { reviewAt } });
-    }
+      return order.handedOffAt ? takeStep(services, tx, order, carryOn) : handOff(services, tx, order, move);
+    case 'resume':
+      return takeStep(services, tx, order, carryOn);
     case 'close_lost':
       return endLoan(services, tx, order, { ...move, changes: { lostAt: now }, relist: false });
   }

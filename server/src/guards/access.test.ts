@@ -4,10 +4,10 @@ import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { routes } from '../app';
 import { joinChat } from '../chat/testing';
 import { bodyOf } from '../testing/client';
+import { buy } from '../testing/trade';
 import { startWorld } from '../testing/world';
 import { exampleOf, EXAMPLES, nameOf, send } from './testing/examples';
 import { meetupAt, setScene } from './testing/scene';
-import { buy } from '../testing/trade';
 
 const named = (some) => some.map((route) => [nameOf(route), route]);
 const studentRoutes = routes.filter(({ access }) => access === 'student');

@@ -17,7 +17,7 @@ const DETAIL = `
 
 /** Answers whatever the status, so that the app can say that an item was sold or removed. */
 export async function listingDetail(services: Services, viewer: Viewer, id: string): Promise<Listing> {
-  const [row] = await services.query<DetailRow>(DETAIL, [id, viewer.campusId, viewer.id], 'listing-detail');
+  const [row] = await services.query<DetailRow>(DETAIL, [id, viewer.campusId, viewer.id]);
   if (!row) throw notFound('listing');
   return { ...row, mine: row.sellerId === viewer.id, photos: row.photos.map(photoOf) };
 }

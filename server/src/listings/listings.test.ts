@@ -158,6 +158,10 @@ describe('selling', () => {
     });
   });
 
+  it('dates a listing by the clock, whatever the zone of the database or the machine', async () => {
+    expect(Math.abs(Date.parse((await list()).createdAt) - world.clock.now().getTime())).toBeLessThan(60_000);
+  });
+
   it('tells those who favour a listing of a lower price, once', async () => {
     const { id } = await list();
     for (let times = 0; times < 2; times++)

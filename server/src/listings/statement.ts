@@ -1,9 +1,6 @@
 import type { Services } from '../platform/services';
 
-// Values are always bound, so the texts are a small fixed set: one for each mix of filters and sort.
-const names = new Map<string, string>();
-
-/** One SQL statement whose text depends on what was asked, prepared once for each connection. */
+/** One SQL statement whose text depends on the mix of filters and sort, and never on their values. */
 export class Statement {
   private readonly values: unknown[] = [];
 
@@ -21,8 +18,6 @@ export class Statement {
   }
 
   run<Row extends object>(services: Services, text: string): Promise<Row[]> {
-    const name = names.get(text) ?? `listings-${names.size}`;
-    names.set(text, name);
-    return services.query<Row>(text, this.values, name);
+    return services.query<Row>(text, this.values);
   }
 }

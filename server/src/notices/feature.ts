@@ -8,9 +8,8 @@ import {
 import type { Feature } from '../platform/feature';
 import type { Notice as StoredNotice } from '../platform/generated/client';
 import { route } from '../platform/http/route';
-import { onJob } from '../platform/jobs';
 import { newestFirst, olderThan, toPage } from '../platform/paging';
-import { mailJob } from './mail-job';
+import { sendQueuedMail } from './mail-job';
 
 function noticeView({ id, kind, title, body, orderId, listingId, readAt, createdAt }: StoredNotice): Notice {
   const dates = { readAt: readAt?.toISOString() ?? null, createdAt: createdAt.toISOString() };
@@ -47,5 +46,5 @@ export const noticesFeature: Feature = {
       },
     }),
   ],
-  jobs: [onJob(mailJob, (services, mail) => services.mailer.send(mail))],
+  jobs: [sendQueuedMail],
 };

@@ -1,18 +1,25 @@
+import { v7 as uuid } from 'uuid';
 import type { Tx } from '../platform/database';
 import type { Services } from '../platform/services';
 import { queueMail } from './mail-job';
 
-const settingOfTopic = {
-  orders: 'notifyOrders',
-  messages: 'notifyMessages',
-  alerts: 'notifyAlerts',
-} as const;
+const COLUMN_OF_TOPIC = { orders: 'notify_orders', messages: 'notify_messages', alerts: 'notify_alerts' };
+
+/** Gives no row for a repeat, or for a deleted account. */
+const storeNotice = (setting: string): string => `
+  WITH stored AS (
+    INSERT INTO notices (id, user_id, kind, title, body, order_id, listing_id, dedupe_key, created_at, read_at)
+    SELECT $1, id, $3, $4, $5, $6, $7, $8, $9, CASE WHEN NOT ${setting} THEN $9::timestamptz END
+    FROM users WHERE id = $2 AND NOT deleted
+    ON CONFLICT DO NOTHING RETURNING user_id
+  )
+  SELECT email, notify_by_email AS "wantsMail" FROM stored, users WHERE id = $2`;
 
 export interface NewNotice {
   userId: string;
   kind: string;
   /** Picks the notification setting that can silence it. */
-  topic: keyof typeof settingOfTopic;
+  topic: keyof typeof COLUMN_OF_TOPIC;
   title: string;
   body: string;
   orderId?: string;
@@ -34,15 +41,20 @@ export async function notify(
   tx: Tx,
   { topic, mail, ...notice }: NewNotice,
 ): Promise<void> {
-  const user = await tx.user.findUniqueOrThrow({ where: { id: notice.userId } });
-  if (user.deleted) return;
+  const [told] = await tx.$queryRawUnsafe<{ email: string; wantsMail: boolean }[]>(
+    storeNotice(COLUMN_OF_TOPIC[topic]),
+    uuid(),
+    notice.userId,
+    notice.kind,
+    notice.title,
+    notice.body,
+    notice.orderId ?? null,
+    notice.listingId ?? null,
+    notice.dedupeKey ?? null,
+    services.clock.now().toISOString(),
+  );
+  if (!mail || !told?.wantsMail) return;
 
-  const now = services.clock.now();
-  const { count } = await tx.notice.createMany({
-    data: { ...notice, createdAt: now, readAt: user[settingOfTopic[topic]] ? null : now },
-    skipDuplicates: true,
-  });
-  if (count === 0 || !mail || !user.notifyByEmail) return;
   const link = `${services.settings.publicUrl}/app/${screenOf(notice)}`;
-  await queueMail(services, tx, { to: user.email, subject: notice.title, text: `${notice.body}\n\n${link}` });
+  await queueMail(services, tx, { to: told.email, subject: notice.title, text: `${notice.body}\n\n${link}` });
 }

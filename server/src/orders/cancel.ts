@@ -1,4 +1,5 @@
 import { formatCents } from '@campus-market/core/money';
+import { listingSavedJob } from '../listings/jobs';
 import { alertAdmins } from '../notices/alert-admins';
 import type { Tx } from '../platform/database';
 import type { ListingStatus, Order } from '../platform/generated/client';
@@ -11,9 +12,9 @@ import { assertAllowed, type Move, takeStep } from './take-step';
 import { tell } from './tell';
 
 /** An item that may have changed hands is not offered again behind its seller's back. */
-function listingAfterUndo(order: Order): ListingStatus {
+function listingAfterUndo(order: OrderRecord): ListingStatus {
   if (order.handedOffAt) return order.type === 'sale' ? 'sold' : 'removed';
-  return order.sellerDroppedAt || order.buyerPickedAt ? 'removed' : 'active';
+  return order.sellerDroppedAt || order.buyerPickedAt || order.seller.suspended ? 'removed' : 'active';
 }
 
 export function moneyBack({ chargedCents, creditAppliedCents }: Order): string {
@@ -35,7 +36,11 @@ export async function undoOrder(
 
   await tx.meetup.deleteMany({ where: { orderId: order.id } });
   if (holdsListing(order)) {
-    await tx.listing.update({ where: { id: order.listingId }, data: { status: listingAfterUndo(order) } });
+    await tx.listing.update({
+      where: { id: order.listingId },
+      data: { status: listingAfterUndo(order), updatedAt: now },
+    });
+    await services.queue.send(tx, listingSavedJob, { listingId: order.listingId });
   }
   if (order.completedAt) await reverseTradePoints(services, tx, order);
   await returnCredit(services, tx, source);
@@ -68,7 +73,7 @@ export function cancelOrder(services: Services, userId: string, orderId: string)
     });
     if (role === 'seller') return order;
 
-    const body = `${order.buyer.username} cancelled, so don't hand it over. Your listing is back in the feed.`;
+    const body = `${order.buyer.username} cancelled, so don't hand it over.${order.seller.suspended ? '' : ' Your listing is back in the feed.'}`;
     await tell(services, tx, order, { ...news, to: 'seller', body });
     if (await cardPausedUntil(tx, userId, services.clock.now())) {
       const text = `${order.buyer.username} has cancelled ${CANCEL_LIMIT.cancels} or more orders in ${CANCEL_LIMIT.days} days, so their card checkouts are paused.`;

@@ -22,7 +22,8 @@ export async function createOrder(
   const order = { id: randomUUID(), buyerId, sellerId: listing.sellerId };
 
   await tx.listing.updateMany({ where: { id: listingId }, data: { status: 'reserved' } });
-  await tx.order.createMany({
+  await tx.order.create({
+    select: { id: true },
     data: {
       ...order,
       ...{ listingId, type, title, photos, rentalDueDate },
@@ -39,7 +40,8 @@ export async function createOrder(
       createdAt: now,
     },
   });
-  await tx.orderEvent.createMany({
+  await tx.orderEvent.create({
+    select: { id: true },
     data: { orderId: order.id, kind: 'paid', actor: 'buyer', status: 'paid', createdAt: now },
   });
 

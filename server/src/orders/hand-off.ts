@@ -1,12 +1,13 @@
 import { formatCents } from '@campus-market/core/money';
 import type { ConfirmOrder } from '@campus-market/core/orders';
 import { type OrderRole, statusAfter } from '@campus-market/core/orders-table';
+import { LOAN_REVIEW_DAYS } from '@campus-market/core/rentals';
 import { payoutJob } from '../payouts/payout-job';
 import type { Tx } from '../platform/database';
 import { ApiError } from '../platform/http/errors';
 import type { Services } from '../platform/services';
 import { nextLoanReminder } from './loan-reminders';
-import { factsOf, lockOrder, type OrderRecord, otherSide, roleIn } from './order-record';
+import { daysAfter, factsOf, lockOrder, type OrderRecord, otherSide, roleIn } from './order-record';
 import { assertAllowed, type Move, takeStep } from './take-step';
 import { tell } from './tell';
 
@@ -24,9 +25,10 @@ export async function handOff(
     data: { status: order.type === 'rent' ? 'rented' : 'sold' },
   });
   await services.queue.send(tx, payoutJob, { orderId: order.id });
+  const reviewAt = order.rentalDueDate ? daysAfter(order.rentalDueDate, LOAN_REVIEW_DAYS) : undefined;
   return takeStep(services, tx, order, {
     ...move,
-    changes: { handedOffAt: now, payoutDueAt: now, remindAt: nextLoanReminder(order, now) },
+    changes: { handedOffAt: now, payoutDueAt: now, remindAt: nextLoanReminder(order, now), reviewAt },
   });
 }
 

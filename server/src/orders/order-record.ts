@@ -14,7 +14,7 @@ import { notFound } from '../platform/http/errors';
 /** An order with all that its rules and its screens need. Disputes and payouts come latest first. */
 export const ORDER_RECORD = {
   buyer: { select: { username: true } },
-  seller: { select: { username: true, paypalEmail: true } },
+  seller: { select: { username: true, paypalEmail: true, suspended: true } },
   campus: { select: { timeZone: true } },
   meetup: true,
   refund: true,
@@ -53,6 +53,9 @@ export function holdsListing(order: Order): boolean {
 export function factsOf(order: OrderRecord, now: Date): OrderFacts {
   const { handedOffAt, rentalDueDate } = order;
   const onLoan = order.type === 'rent' && handedOffAt !== null && holdsListing(order);
+  const complaintRejected = order.disputes.some(
+    ({ openedById, resolution }) => openedById === order.buyerId && resolution === 'release',
+  );
   return {
     status: order.status,
     sellerConfirmed: order.sellerDroppedAt !== null,
@@ -63,7 +66,8 @@ export function factsOf(order: OrderRecord, now: Date): OrderFacts {
     onLoan,
     overdue:
       onLoan && rentalDueDate !== null && isOverdue(calendarDate(rentalDueDate), order.campus.timeZone, now),
-    disputeWindowClosed: handedOffAt !== null && now > daysAfter(handedOffAt, DISPUTE_WINDOW_DAYS),
+    disputeWindowClosed:
+      complaintRejected || (handedOffAt !== null && now > daysAfter(handedOffAt, DISPUTE_WINDOW_DAYS)),
     codeAttemptsLeft: HANDOFF_CODE_ATTEMPTS - order.wrongCodes,
     dispute: order.disputes.find(({ closedAt }) => closedAt === null)?.reason ?? null,
   };

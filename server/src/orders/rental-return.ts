@@ -1,5 +1,6 @@
 import type { ReturnOrder } from '@campus-market/core/orders';
 import { assertMayTrade } from '../accounts/standing';
+import { listingSavedJob } from '../listings/jobs';
 import type { Tx } from '../platform/database';
 import type { Student } from '../platform/http/route';
 import type { Services } from '../platform/services';
@@ -26,6 +27,7 @@ export async function endLoan(
       ? { status: 'active', createdAt: now, updatedAt: now, revision: { increment: 1 } }
       : { status: 'removed', updatedAt: now },
   });
+  if (relist) await services.queue.send(tx, listingSavedJob, { listingId: order.listingId });
   return ended;
 }
 

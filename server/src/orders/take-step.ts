@@ -20,14 +20,16 @@ export interface Move {
   changes?: Prisma.OrderUncheckedUpdateInput;
 }
 
+const COMPLAINT_RULE = `Only the buyer can report this, until ${DISPUTE_WINDOW_DAYS} days after hand-off, and not once an admin has decided it.`;
+
 const REFUSALS: Partial<Record<Step, string>> = {
   enter_code: "Only the seller enters the buyer's hand-off code.",
   cancel:
     'A hand-off has been confirmed, so this order can no longer be cancelled. Report a problem instead.',
   confirm_return: 'Only the lender can confirm a return, once the book has been handed over.',
   arrange_meetup: 'This order needs no more meet-ups.',
-  not_received: `Only the buyer can report this, until ${DISPUTE_WINDOW_DAYS} days after hand-off.`,
-  not_as_described: `Only the buyer can report this, until ${DISPUTE_WINDOW_DAYS} days after hand-off.`,
+  not_received: COMPLAINT_RULE,
+  not_as_described: COMPLAINT_RULE,
   buyer_wont_confirm: 'Only the seller can report this, while the buyer has not confirmed pick-up.',
   not_returned: 'Only the lender can report this, once the book is overdue.',
   close_lost: 'Only a book that is still on loan can be closed as lost.',

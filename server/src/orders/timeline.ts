@@ -37,7 +37,8 @@ function wording(
     not_received: reported('not_received'),
     not_as_described: reported('not_as_described'),
     buyer_wont_confirm: reported('buyer_wont_confirm'),
-    not_returned: reported('not_returned'),
+    not_returned:
+      actor === 'system' ? 'Sent for review, as no return was confirmed' : reported('not_returned'),
     no_handoff: `Sent for review after ${HANDOFF_REVIEW_DAYS} days without a hand-off`,
     chargeback: 'The payment was disputed with PayPal',
     refund: 'An admin refunded the order',

@@ -5,7 +5,7 @@ import { ApiError } from '../platform/http/errors';
 import type { Services } from '../platform/services';
 import { unsettledPayout } from './advance-payout';
 import { payoutJob } from './payout-job';
-import { recordResult } from './payout-results';
+import { recordResult, UNREADABLE } from './payout-results';
 
 type PayoutCall = AdminCall & { orderId: string };
 
@@ -39,6 +39,13 @@ export function retryPayout(services: Services, call: PayoutCall): Promise<void>
   });
 }
 
+/** Whether only a look in PayPal's own pages can say what became of the latest attempt. */
+export function needsLookUp(order: OrderRecord): boolean {
+  const payout = unsettledPayout(order);
+  if (!payout || !order.payoutStuckAt) return false;
+  return payout.status === 'review' || payout.status === 'sending' || payout.detail === UNREADABLE;
+}
+
 /** Records what the admin found in PayPal about an attempt that the API could not settle. */
 export function settlePayout(
   services: Services,
@@ -47,9 +54,11 @@ export function settlePayout(
   return services.db.$transaction(async (tx) => {
     const order = await lockUnpaidOrder(tx, call);
     const payout = unsettledPayout(order);
-    if (payout?.status !== 'review')
+    if (!payout || !needsLookUp(order))
       throw new ApiError(422, 'not_allowed', 'This order has no payout under review.');
-    const status = call.outcome === 'paid' ? 'succeeded' : 'failed';
+    // `refused` keeps the batch id, so PayPal itself stops a second payment if the admin overlooked the first.
+    const unpaid = payout.status === 'sending' ? 'refused' : 'failed';
+    const status = call.outcome === 'paid' ? 'succeeded' : unpaid;
     await recordResult(services, tx, { order, payout }, { status, detail: 'settled by an admin' });
     await call.record?.(tx);
   });

@@ -1,3 +1,4 @@
+import { holdIfPaymentUndone } from '../disputes/chargeback';
 import { workThrough } from '../orders/due-work';
 import { daysAfter, lockOrder, type OrderRecord, UNSETTLED_PAYOUT } from '../orders/order-record';
 import type { Tx } from '../platform/database';
@@ -5,7 +6,7 @@ import type { Payout, PayoutStatus } from '../platform/generated/client';
 import type { PayoutState } from '../platform/paypal/payouts';
 import type { Services } from '../platform/services';
 import type { PayoutRun } from './payout-job';
-import { type Attempt, type PayoutResult, recordResult } from './payout-results';
+import { type Attempt, type PayoutResult, flagStuck, recordResult, UNREADABLE } from './payout-results';
 
 /** PayPal remembers a batch id for 30 days. After that, sending it again could pay twice. */
 const SAFE_RESEND_DAYS = 29;
@@ -46,7 +47,7 @@ function newAttempt(tx: Tx, order: OrderRecord, now: Date): Promise<Payout> {
 async function claimAttempt(
   services: Services,
   tx: Tx,
-  { orderId, retryNow }: PayoutRun,
+  { orderId, retryNow, recall }: PayoutRun,
 ): Promise<Attempt | null> {
   const order = await lockOrder(tx, orderId);
   const now = services.clock.now();
@@ -58,6 +59,12 @@ async function claimAttempt(
   }
   if (payout.status === 'review') return null;
   if (payout.status !== 'sending') return { order, payout };
+  if (order.status === 'disputed') {
+    // Only sending it again can show whether PayPal ever got it, and that could pay the seller.
+    if (recall)
+      await flagStuck(services, tx, order, 'may not have reached PayPal, and a refund is waiting for it');
+    return null;
+  }
   if (now > daysAfter(payout.createdAt, SAFE_RESEND_DAYS)) {
     await recordResult(
       services,
@@ -78,7 +85,7 @@ async function readBatch({ paypal }: Services, batchId: string, unwanted: boolea
     await paypal.cancelPayoutItem(item.value.itemId);
     item = await paypal.getPayout(batchId);
   }
-  if (item.kind !== 'ok') return { status: 'pending', batchId };
+  if (item.kind !== 'ok') return { status: 'pending', batchId, detail: UNREADABLE };
   const { status, feeCents, issue } = item.value;
   const settled = unwanted && status === 'RETURNED' ? 'cancelled' : (STATUS_OF_ITEM[status] ?? 'review');
   return { status: settled, batchId, feeCents, detail: issue ?? status };
@@ -121,12 +128,10 @@ async function reconcile(tx: Tx, payout: Payout, answer: PayoutResult): Promise<
 
 /**
  * Takes an order's payout one step further: starts an attempt that is due, or learns what became of the last.
- * It can be repeated and raced. `recall` takes back an unclaimed payout, so that the buyer can be refunded.
+ * It can be repeated and raced.
  */
-export async function advancePayout(
-  services: Services,
-  run: PayoutRun & { recall?: boolean },
-): Promise<void> {
+export async function advancePayout(services: Services, run: PayoutRun): Promise<void> {
+  await holdIfPaymentUndone(services, run.orderId);
   const attempt = await services.db.$transaction((tx) => claimAttempt(services, tx, run));
   if (!attempt) return;
   const answer = await askPayPal(services, attempt, run.recall ?? false);

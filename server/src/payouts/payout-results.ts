@@ -14,6 +14,8 @@ import { payoutJob } from './payout-job';
 
 const RETRIES = 24;
 
+export const UNREADABLE = 'PayPal does not show this batch';
+
 export interface PayoutResult {
   status: PayoutStatus;
   batchId?: string;
@@ -27,7 +29,7 @@ export interface Attempt {
   payout: Payout;
 }
 
-async function flagStuck(services: Services, tx: Tx, order: OrderRecord, why: string): Promise<void> {
+export async function flagStuck(services: Services, tx: Tx, order: OrderRecord, why: string): Promise<void> {
   if (order.payoutStuckAt) return;
   await tx.order.update({ where: { id: order.id }, data: { payoutStuckAt: services.clock.now() } });
   const text = `The payout of ${formatCents(order.payoutCents)} for order ${order.id} (${order.title}) ${why}.`;
@@ -67,9 +69,16 @@ async function complete(
   });
 }
 
-async function fail(services: Services, tx: Tx, { order }: Attempt, { detail }: PayoutResult): Promise<void> {
+async function fail(
+  services: Services,
+  tx: Tx,
+  { order, payout }: Attempt,
+  { detail }: PayoutResult,
+): Promise<void> {
   const payoutFailures = order.payoutFailures + 1;
-  const givesUp = payoutFailures > RETRIES;
+  // Sent to the same address again, it would only lie unclaimed for another 30 days.
+  const cameBack = payout.status === 'unclaimed';
+  const givesUp = cameBack || payoutFailures > RETRIES;
   await takeStep(services, tx, order, {
     step: 'payout_failed',
     actor: 'system',
@@ -83,11 +92,13 @@ async function fail(services: Services, tx: Tx, { order }: Attempt, { detail }: 
     to: 'seller',
     kind: 'payout_failed',
     title: `Your payout for ${order.title} is delayed`,
-    body: `PayPal could not deliver ${formatCents(order.payoutCents)}. The money is safe and we try again every hour. Check your PayPal address in Profile.`,
-    oncePer: order.id,
+    body: `PayPal could not deliver ${formatCents(order.payoutCents)}. The money is safe. ${cameBack ? 'Link your PayPal address again in Profile, and we send it at once.' : 'We try again every hour. Check your PayPal address in Profile.'}`,
+    oncePer: cameBack ? payout.id : order.id,
   });
-  if (givesUp)
-    await flagStuck(services, tx, order, `failed on all ${RETRIES} retries: ${detail ?? 'no reason given'}`);
+  const why = cameBack
+    ? 'came back unclaimed'
+    : `failed on all ${RETRIES} retries: ${detail ?? 'no reason given'}`;
+  if (givesUp) await flagStuck(services, tx, order, why);
 }
 
 async function wait(
@@ -106,7 +117,9 @@ async function wait(
       body: `PayPal has no confirmed account at your PayPal address. Open or confirm one there, or link another address in Profile, to get your payout for ${order.title}.`,
       oncePer: payout.id,
     });
-  } else if (now > daysAfter(payout.createdAt, SLOW_AFTER_DAYS)) {
+  }
+  const waitsForSeller = status === 'unclaimed' && payout.receiver === order.seller.paypalEmail;
+  if (!waitsForSeller && now > daysAfter(payout.createdAt, SLOW_AFTER_DAYS)) {
     await flagStuck(services, tx, order, 'has had no result from PayPal for over a day');
   }
 }

@@ -110,6 +110,29 @@ describe('payouts', () => {
     ]);
   });
 
+  test('an unclaimed payout that comes back waits for a new address, and the admin is told', async () => {
+    const { seller, order, moved } = await handedOff({ payout: 'unclaimed' });
+    const { db, paypal } = market.world.services;
+    const { batchId } = await db.payout.findFirst({ where: { orderId: order.id } });
+    await paypal.cancelPayoutItem((await paypal.getPayout(batchId)).value.itemId);
+    await market.world.faults({});
+    for (let hour = 0; hour < 3; hour++) await market.later({ hours: 1 });
+    expect([(await moved()).payouts, (await market.alertsAbout(order.id)).length]).toEqual([[], 1]);
+    await changeAddress(seller);
+    expect((await moved()).payouts).toEqual([4575]);
+  });
+
+  test('a batch that PayPal will not show for a day can be settled by the admin', async () => {
+    spyOnPayPal('getPayout').mockResolvedValue(refused('AUTHORIZATION_ERROR'));
+    const { seller, order, path } = await handedOff();
+    const settle = () =>
+      settlePayout(market.world.services, { orderId: order.id, adminEmail: ADMIN, outcome: 'paid' });
+    await expect(settle()).rejects.toMatchObject({ code: 'not_allowed' });
+    await market.later({ hours: 25 });
+    await settle();
+    expect((await read(seller, path)).status).toBe('completed');
+  });
+
   test('an unclaimed payout completes when the seller claims it', async () => {
     const { seller, path } = await handedOff({ payout: 'unclaimed' });
     await market.control('/claims', { receiver: seller.paypalEmail });
@@ -353,6 +376,55 @@ describe('disputes', () => {
     await market.decide(order, 'refund');
     await market.world.drainJobs();
     expect((await read(buyer, path)).refund.status).toBe('review');
+  });
+
+  test('a dispute holds a payout that never reached PayPal, and the admin can then refund', async () => {
+    const { buyer, order, moved } = await handedOff({ paypal: 'down' });
+    await report(buyer, order, 'not_received');
+    await market.world.faults({});
+    await market.later({ hours: 2 });
+    await expect(market.decide(order, 'refund')).rejects.toMatchObject({ code: 'payout_in_flight' });
+    await settlePayout(market.world.services, { orderId: order.id, adminEmail: ADMIN, outcome: 'not_paid' });
+    await market.decide(order, 'refund');
+    await market.later({ hours: 2 });
+    expect(await moved()).toEqual({ captures: [5000], refunds: [5000], payouts: [] });
+  });
+
+  test('an admin who overlooks a payout whose reply was lost does not pay it twice', async () => {
+    const { buyer, order, path, moved } = await handedOff({ payout: 'lost_reply' });
+    await report(buyer, order, 'not_received');
+    await market.world.faults({});
+    await expect(market.decide(order, 'refund')).rejects.toMatchObject({ code: 'payout_in_flight' });
+    await settlePayout(market.world.services, { orderId: order.id, adminEmail: ADMIN, outcome: 'not_paid' });
+    await market.decide(order, 'release');
+    await market.later({ hours: 2 });
+    expect([(await read(buyer, path)).status, (await moved()).payouts]).toEqual(['completed', [4575]]);
+  });
+
+  test('a complaint that the admin has rejected cannot be made again', async () => {
+    const { buyer, order } = await handedOff();
+    await report(buyer, order, 'not_received');
+    await market.decide(order, 'release');
+    expect(refusal(await report(buyer, order, 'not_received'))).toEqual([422, 'not_allowed']);
+  });
+
+  test('without any webhook, a payment refunded outside the app is not paid out', async () => {
+    const { buyer, seller, order, moved } = await market.sale();
+    await market.world.services.paypal.refundCapture(order.paymentRef, 'unannounced');
+    expect((await handOff(market.world, order, buyer, seller)).dispute.reason).toBe('chargeback');
+    expect((await moved()).payouts).toEqual([]);
+    await market.decide(order, 'refund');
+  });
+
+  test('a chargeback that names no payment still reaches the admin', async () => {
+    const subject = { kind: 'chargeback', captureIds: [], resolved: false };
+    await handleEvent(market.world.services, {
+      id: 'WH-NAMELESS',
+      type: 'PAYMENT.CAPTURE.REVERSED',
+      subject,
+    });
+    await market.world.drainJobs();
+    expect(await market.alertsAbout('WH-NAMELESS')).toHaveLength(1);
   });
 
   test('a refund made outside the app holds the order too', async () => {

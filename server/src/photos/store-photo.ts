@@ -1,15 +1,31 @@
 import type { Photo } from '@campus-market/core/listings';
-import pLimit from 'p-limit';
+import { Tinypool } from 'tinypool';
+import { assets } from '../platform/assets';
+import { ApiError } from '../platform/http/errors';
 import type { Services } from '../platform/services';
 import { photoFiles, photoOf } from './photo-urls';
+import type { Rendering } from './render-photo';
 
-// Uploads wait on disk, and only this many are ever in memory as pixels.
-const inTurn = pLimit(2);
+// Decoding has a process of its own, without our settings: its memory goes back when it is idle,
+// and a file that crashes a decoder interrupts no payment. Uploads wait their turn on disk.
+const darkroom = new Tinypool({
+  filename: assets.photoRenderer,
+  name: 'renderPhoto',
+  runtime: 'child_process',
+  serialization: 'advanced',
+  minThreads: 0,
+  maxThreads: 1,
+  concurrentTasksPerWorker: 2,
+  idleTimeout: 60_000,
+  execArgv: [],
+  // As sharp advises, against fragmentation on Linux.
+  env: { MALLOC_ARENA_MAX: '2' },
+});
 
 export async function storePhoto(services: Services, ownerId: string, path: string): Promise<Photo> {
-  // Loading sharp takes longer than the rest of the server's start.
-  const { renderPhoto } = await import('./render-photo');
-  const { full, thumb, thumbhash } = await inTurn(() => renderPhoto(path));
+  const rendering = (await darkroom.run(path)) as Rendering;
+  if ('refusal' in rendering) throw new ApiError(...rendering.refusal);
+  const { full, thumb, thumbhash } = rendering;
   const now = services.clock.now();
   // The row comes first: if writing a file fails, the clean-up still finds what was left.
   const { id } = await services.db.photo.create({

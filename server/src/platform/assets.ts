@@ -1,14 +1,11 @@
 import { join } from 'node:path';
 
-/** Folders that the server reads at run time, relative to the repository. The build copies them into dist/. */
-export const assetSources = {
-  migrations: 'server/prisma/migrations',
-  views: 'server/src/admin/views',
-  web: 'dist/web',
-} as const;
+const PACKAGE_ROOT = join(import.meta.dirname, process.env.BUNDLED ? '..' : '../../..');
 
-export function assetPath(name: keyof typeof assetSources): string {
-  return process.env.BUNDLED
-    ? join(import.meta.dirname, name)
-    : join(import.meta.dirname, '../../..', assetSources[name]);
-}
+/** What the server reads at run time. `files` in package.json must cover each. */
+export const assets = {
+  migrations: join(PACKAGE_ROOT, 'server/prisma/migrations'),
+  views: join(PACKAGE_ROOT, 'server/src/admin/views'),
+  web: join(PACKAGE_ROOT, 'dist/web'),
+  photoRenderer: join(PACKAGE_ROOT, 'dist/render-photo.js'),
+};

@@ -2,16 +2,17 @@ import { PrismaPg } from '@prisma/adapter-pg';
 import { runner } from 'node-pg-migrate';
 import pg from 'pg';
 import type { Logger } from 'pino';
-import { assetPath } from './assets';
+import { assets } from './assets';
 import { type Prisma, PrismaClient } from './generated/client';
 import type { DatabaseSettings } from './settings';
 import { StartupError } from './startup-error';
+import { statementName } from './statement-names';
 
 export type Db = PrismaClient;
 export type Tx = Prisma.TransactionClient;
 
-/** Raw SQL for hot paths. A name makes it a prepared statement, so one name must always carry one text. */
-export type Query = <Row>(text: string, values?: unknown[], name?: string) => Promise<Row[]>;
+/** Raw SQL, for hot paths and for what Prisma cannot say. */
+export type Query = <Row>(text: string, values?: unknown[]) => Promise<Row[]>;
 
 export interface Database {
   db: Db;
@@ -29,7 +30,9 @@ const WAIT_MS = 30_000;
 
 async function connectionFor(settings: DatabaseSettings): Promise<Connection> {
   if (settings.databaseUrl) {
-    return { pool: { connectionString: settings.databaseUrl, max: settings.databasePoolSize } };
+    // Prisma's adapter writes and reads times as if the session were in UTC.
+    const options = '-c TimeZone=UTC';
+    return { pool: { connectionString: settings.databaseUrl, max: settings.databasePoolSize, options } };
   }
   const { startEmbeddedDatabase } = await import('./embedded-database');
   return startEmbeddedDatabase(settings.dataDir);
@@ -40,7 +43,7 @@ export async function migrate(sql: pg.Pool): Promise<void> {
   try {
     await runner({
       dbClient: client,
-      dir: assetPath('migrations'),
+      dir: assets.migrations,
       direction: 'up',
       migrationsTable: 'pgmigrations',
       advisoryLockMode: 'wait',
@@ -60,15 +63,17 @@ export async function openDatabase(settings: DatabaseSettings, log: Logger): Pro
   await sql.query('SELECT 1').catch((error: NodeJS.ErrnoException) => {
     throw new StartupError(`Cannot reach the database: ${error.message || error.code}`);
   });
+  // Prepared statements do not survive an SQL error on the embedded database.
+  const nameOf = settings.databaseUrl ? statementName : () => '';
   const db = new PrismaClient({
-    adapter: new PrismaPg(sql),
+    adapter: new PrismaPg(sql, { statementNameGenerator: (statement) => nameOf(statement.sql) }),
+    // The longer formats take a stack trace on every call.
+    errorFormat: 'minimal',
     transactionOptions: { maxWait: WAIT_MS, timeout: WAIT_MS },
   });
 
-  // Prepared statements do not survive an SQL error on the embedded database.
-  const prepares = Boolean(settings.databaseUrl);
-  const query: Query = async <Row>(text: string, values?: unknown[], name?: string) =>
-    (await sql.query({ text, values, name: prepares ? name : undefined })).rows as Row[];
+  const query: Query = async <Row>(text: string, values?: unknown[]) =>
+    (await sql.query({ text, values, name: nameOf(text) })).rows as Row[];
 
   async function close(): Promise<void> {
     await db.$disconnect();
@@ -80,10 +85,6 @@ export async function openDatabase(settings: DatabaseSettings, log: Logger): Pro
 }
 
 /** Holds a row until the transaction ends. NO KEY lets others insert rows that refer to it meanwhile. */
-export async function lockRow(
-  tx: Tx,
-  table: 'checkouts' | 'orders' | 'listings' | 'users',
-  id: string,
-): Promise<void> {
+export async function lockRow(tx: Tx, table: 'orders' | 'listings' | 'users', id: string): Promise<void> {
   await tx.$executeRawUnsafe(`SELECT FROM ${table} WHERE id = $1::uuid FOR NO KEY UPDATE`, id);
 }

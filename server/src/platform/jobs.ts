@@ -1,5 +1,5 @@
-import type { Services } from './services';
 import type { Job, Lane } from './queue';
+import type { Services } from './services';
 
 export interface JobHandler {
   name: string;

@@ -47,7 +47,7 @@ export async function refundSharedLimit(services: Services, limit: Limit, key: s
 }
 
 /** Counted in this process, for floods that are not worth a query each. */
-export function localLimit(limit: Limit): (key: string) => Promise<void> {
+export function localLimit(limit: Limit): Record<'enforce' | 'refund', (key: string) => Promise<unknown>> {
   const limiter = new RateLimiterMemory({ points: limit.points, duration: limit.seconds });
-  return (key) => consume(limiter, limit, key);
+  return { enforce: (key) => consume(limiter, limit, key), refund: (key) => limiter.reward(key) };
 }

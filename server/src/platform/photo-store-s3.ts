@@ -30,7 +30,7 @@ export function createS3PhotoStore({
 
   return {
     async put(key, bytes) {
-      await client.putObject(bucket, key, bytes);
+      await client.putObject(bucket, key, Buffer.from(bytes));
     },
 
     async get(key) {

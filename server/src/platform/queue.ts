@@ -1,5 +1,5 @@
-import PgBoss from 'pg-boss';
 import type pg from 'pg';
+import PgBoss from 'pg-boss';
 import type { Logger } from 'pino';
 import type { Tx } from './database';
 
@@ -47,7 +47,14 @@ export async function openQueue(
   { workers }: { workers: boolean },
 ): Promise<Queue> {
   const boss = new PgBoss({
-    db: { executeSql: (text, values) => sql.query(text, values) },
+    db: {
+      // Logged here because pg-boss takes a failed fetch for an empty queue.
+      executeSql: (text, values) =>
+        sql.query(text, values).catch((err: unknown) => {
+          log.warn({ err }, 'job queue query failed');
+          throw err;
+        }),
+    },
     schedule: workers,
     supervise: workers,
     maintenanceIntervalSeconds: 30,

@@ -27,23 +27,31 @@ export function createWorkers(services: Services, handlers: JobHandler[], sweeps
   const stopping = new AbortController();
   let loops: Promise<void>[] = [];
 
-  async function runJob(lane: Lane, { id, data: job }: PgBoss.Job<QueuedJob>): Promise<void> {
+  async function succeeds({
+    data: job,
+    retryCount,
+    retryLimit,
+  }: PgBoss.JobWithMetadata<QueuedJob>): Promise<boolean> {
     try {
       const handler = handlerByName.get(job.name);
       if (!handler) throw new Error(`No handler for the job ${job.name}`);
       await handler.run(services, job.data);
+      return true;
     } catch (error) {
-      log.warn({ err: error, job: job.name }, 'job failed');
-      await boss.fail(lane, id);
-      return;
+      if (retryCount < retryLimit) log.warn({ err: error, job: job.name }, 'job failed');
+      else log.error({ err: error, job: job.name }, 'job failed for the last time');
+      return false;
     }
-    await boss.deleteJob(lane, id);
   }
 
   async function runBatch(lane: Lane): Promise<number> {
-    const jobs = await boss.fetch<QueuedJob>(lane, { batchSize: JOBS_AT_ONCE });
+    const jobs = await boss.fetch<QueuedJob>(lane, { batchSize: JOBS_AT_ONCE, includeMetadata: true });
+    const outcomes = await Promise.all(jobs.map(succeeds));
+    const idsOf = (outcome: boolean): string[] =>
+      jobs.filter((_, at) => outcomes[at] === outcome).map(({ id }) => id);
     // A job whose outcome could not be saved expires and runs again.
-    await Promise.allSettled(jobs.map((job) => runJob(lane, job)));
+    if (outcomes.includes(true)) await boss.deleteJob(lane, idsOf(true));
+    if (outcomes.includes(false)) await boss.fail(lane, idsOf(false));
     return jobs.length;
   }
 
@@ -55,11 +63,13 @@ export function createWorkers(services: Services, handlers: JobHandler[], sweeps
   }
 
   async function runSweeps(every: Sweep['every']): Promise<void> {
-    for (const sweep of sweeps.filter((candidate) => candidate.every === every)) {
-      await sweep
-        .run(services)
-        .catch((error: unknown) => log.error({ err: error, sweep: sweep.name }, 'sweep failed'));
-    }
+    // Side by side, so that one which waits for PayPal holds up no reminder.
+    const due = sweeps.filter((sweep) => sweep.every === every);
+    await Promise.all(
+      due.map(({ name, run }) =>
+        run(services).catch((err: unknown) => log.error({ err, sweep: name }, 'sweep failed')),
+      ),
+    );
   }
 
   async function drain(): Promise<void> {
@@ -79,7 +89,7 @@ export function createWorkers(services: Services, handlers: JobHandler[], sweeps
       for (const every of ['minute', 'hour'] as const) {
         const name = `sweeps-every-${every}`;
         // "short" keeps one run waiting at most, however long the service was down.
-        await boss.createQueue(name, { name, policy: 'short', expireInMinutes: 5, retryLimit: 0 });
+        await boss.createQueue(name, { name, policy: 'short', expireInSeconds: 300, retryLimit: 0 });
         await boss.schedule(name, TIMETABLE[every]);
         await boss.work(name, { pollingIntervalSeconds: 5 }, () => runSweeps(every));
         await boss.send(name, {});

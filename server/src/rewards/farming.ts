@@ -4,17 +4,17 @@ import type { Services } from '../platform/services';
 const REPEAT_TRADES = 5;
 const REPEAT_WINDOW_DAYS = 30;
 
-export interface FarmingFlag {
+export interface Flag {
   /** Stable while the same students are flagged for the same reason. */
   key: string;
-  kind: 'repeat_pair' | 'shared_paypal';
+  kind: 'repeat_pair' | 'shared_paypal' | 'keeps_cancelling';
   summary: string;
   students: { id: string; username: string }[];
-  /** Completed orders between these students, newest first. */
+  /** The orders that show it, newest first. */
   orderIds: string[];
 }
 
-type Suspects = Pick<FarmingFlag, 'students' | 'orderIds'>;
+type Suspects = Pick<Flag, 'students' | 'orderIds'>;
 
 const STUDENTS = `json_agg(json_build_object('id', u.id, 'username', u.username) ORDER BY u.id)`;
 
@@ -38,13 +38,13 @@ const SHARED_ADDRESSES = `
     GROUP BY regexp_replace(u.paypal_email, '\\+[^@]*', '') HAVING count(*) > 1
   ) sharers`;
 
-function flag(kind: FarmingFlag['kind'], summary: string, suspects: Suspects): FarmingFlag {
+function flag(kind: Flag['kind'], summary: string, suspects: Suspects): Flag {
   const key = [kind, ...suspects.students.map((student) => student.id)].join(':');
   return { key, kind, summary, ...suspects };
 }
 
 /** Patterns that may be points farming, most trades first. They are for an admin to judge, and block nothing. */
-export async function farmingFlags(services: Services): Promise<FarmingFlag[]> {
+export async function farmingFlags(services: Services): Promise<Flag[]> {
   const since = subDays(services.clock.now(), REPEAT_WINDOW_DAYS);
   const pairs = await services.query<Suspects>(REPEAT_PAIRS, [since, REPEAT_TRADES]);
   const sharers = await services.query<Suspects>(SHARED_ADDRESSES, []);

@@ -1,8 +1,8 @@
 import { PAGE_SIZE } from '@campus-market/core/common';
 import { POINTS_PER_TRADE } from '@campus-market/core/points';
 import type { Balances, WalletEntry, WalletLedger, WalletPage } from '@campus-market/core/wallet';
-import { positionBefore, positionCursor } from './position-cursor';
 import type { Services } from '../platform/services';
+import { positionBefore, positionCursor } from './position-cursor';
 
 type EntryRow = Omit<WalletEntry, 'createdAt'> & { position: number; createdAt: string };
 type WalletRow = Balances & { openOrders: number; entries: EntryRow[] };
@@ -48,11 +48,12 @@ export async function walletPage(
   userId: string,
   { ledger, cursor }: { ledger: WalletLedger; cursor?: string },
 ): Promise<WalletPage> {
-  const [wallet] = await services.query<WalletRow>(
-    WALLET_PAGE,
-    [userId, positionBefore(cursor), ledger !== 'credit', ledger !== 'points'],
-    'wallet-page',
-  );
+  const [wallet] = await services.query<WalletRow>(WALLET_PAGE, [
+    userId,
+    positionBefore(cursor),
+    ledger !== 'credit',
+    ledger !== 'points',
+  ]);
   if (!wallet) throw new Error(`No user ${userId} to hold a wallet`);
   return {
     pointsBalance: wallet.pointsBalance,

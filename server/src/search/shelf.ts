@@ -63,7 +63,7 @@ function groupByEdition(cheapestFirst: Copy[]): Edition[] {
 export async function courseShelf(services: Services, campusId: string, text: string): Promise<Shelf> {
   const isbn = toIsbn13(text);
   const course = isbn ? null : formatCourseCode(text);
-  const copies = await services.query<Copy>(COPIES, [campusId, isbn, course], 'shelf');
+  const copies = await services.query<Copy>(COPIES, [campusId, isbn, course]);
   if (copies.length === 0) return { label: null, editions: [] };
   return { label: course ?? `ISBN ${isbn}`, editions: groupByEdition(copies) };
 }

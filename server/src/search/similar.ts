@@ -43,9 +43,7 @@ export async function similarListings(
   const { title, category, isbn13, courseCode } = listing;
 
   const copies =
-    (isbn13 ?? courseCode)
-      ? await services.query<CardRow>(COPIES, [campusId, isbn13, courseCode, id], 'copies')
-      : [];
+    (isbn13 ?? courseCode) ? await services.query<CardRow>(COPIES, [campusId, isbn13, courseCode, id]) : [];
   const seen = new Set([id, ...copies.map((copy) => copy.id)]);
   const similar: SimilarListings['similar'] = [];
   for (const word of [...(await sharedWords(services, campusId, title)), null]) {

@@ -18,7 +18,7 @@ export async function suggest(services: Services, viewer: Viewer, text: string):
   const coursePrefix = formatCourseCode(text).replace(/[\s-]+$/, '');
   if (!coursePrefix) return { items: [] };
   const [courses, page] = await Promise.all([
-    services.query<{ text: string }>(COURSES, [viewer.campusId, coursePrefix], 'course-suggestions'),
+    services.query<{ text: string }>(COURSES, [viewer.campusId, coursePrefix]),
     searchListings(services, viewer, text),
   ]);
   const titles = new Map(page.items.map(({ title }) => [wordsOf(title).join(' '), title]));

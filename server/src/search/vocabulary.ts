@@ -59,15 +59,11 @@ export async function lookUpWords(
   readings: Reading[],
   phrase: string | null,
 ): Promise<Vocabulary> {
-  const rows = await services.query<VocabularyRow & { isLonger: boolean }>(
-    LOOK_UP,
-    [
-      campusId,
-      [EVERY_LISTING, phrase, ...readings.flatMap((reading) => reading.forms)],
-      readings.filter((reading) => reading.isPrefix).map((reading) => reading.word),
-    ],
-    'look-up-words',
-  );
+  const rows = await services.query<VocabularyRow & { isLonger: boolean }>(LOOK_UP, [
+    campusId,
+    [EVERY_LISTING, phrase, ...readings.flatMap((reading) => reading.forms)],
+    readings.filter((reading) => reading.isPrefix).map((reading) => reading.word),
+  ]);
   const exactly = (words: (string | null)[]): VocabularyRow[] =>
     rows.filter((row) => !row.isLonger && words.includes(row.word));
   return {
@@ -96,8 +92,7 @@ export async function mendings(
   typed: string[],
 ): Promise<Map<string, string[]>> {
   const keys = typed.flatMap((word) => spellingKeys(campusId, word));
-  const near =
-    keys.length > 0 ? await services.query<VocabularyRow>(NEAR_WORDS, [campusId, keys], 'near-words') : [];
+  const near = keys.length > 0 ? await services.query<VocabularyRow>(NEAR_WORDS, [campusId, keys]) : [];
   // "Cuoch" should find the sofas even where nobody has written "couch".
   const candidates = [...near, ...SYNONYM_WORDS.map((word) => ({ word, in_titles: 0, in_listings: 0 }))];
   const likeliest = (word: string): string[] =>

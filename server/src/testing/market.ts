@@ -80,6 +80,7 @@ export function useMarket() {
   afterEach(async () => {
     vi.restoreAllMocks();
     market.world.sandbox.setWebhookUrl(null);
+    await market.world.sandbox.flushWebhooks();
     await market.world.faults({});
     expect(await auditBooks(market.world.services)).toEqual([]);
   });

@@ -4,6 +4,7 @@ import type { Feature } from '../platform/feature';
 import { ApiError } from '../platform/http/errors';
 import { publicRoute } from '../platform/http/route';
 import { defineJob, onJob } from '../platform/jobs';
+import { localLimit } from '../platform/limits';
 import type { WebhookEvent } from '../platform/paypal/webhooks';
 import type { Services } from '../platform/services';
 import { handleEvent } from './handle-event';
@@ -11,7 +12,24 @@ import { handleEvent } from './handle-event';
 /** PayPal stops redelivering after 3 days, and an operator can resend an event for 30. */
 const REMEMBER_DAYS = 31;
 
+// Each check is a call to PayPal, and a flood of those would have it refuse our captures too.
+const forgeries = localLimit({
+  name: 'forged-events',
+  points: 300,
+  seconds: 60,
+  message: 'This address has sent 300 events in a minute that PayPal did not sign.',
+});
+
 const eventJob = defineJob<WebhookEvent>('paypal-event', 'money');
+
+/** Most events trail a purchase that the buyer's own request has already finished. */
+async function isNews({ query }: Services, { subject }: WebhookEvent): Promise<boolean> {
+  if (subject.kind !== 'order') return subject.kind !== 'other';
+  const completed = await query(`SELECT FROM checkouts WHERE paypal_order_id = $1 AND status = 'completed'`, [
+    subject.orderId,
+  ]);
+  return completed.length === 0;
+}
 
 function queueOnce(services: Services, event: WebhookEvent): Promise<void> {
   return services.db.$transaction(async (tx) => {
@@ -32,10 +50,13 @@ export const webhooksFeature: Feature = {
       rawBody: true,
       handle: async ({ services, request }) => {
         const bytes = Buffer.isBuffer(request.body) ? request.body : Buffer.alloc(0);
+        const sender = request.ip ?? '';
+        await forgeries.enforce(sender);
         const verified = await services.paypal.verifyWebhook(request.headers, bytes);
+        if (verified.kind === 'unknown' || verified.value) await forgeries.refund(sender);
         if (verified.kind === 'unknown') throw paypalUnavailable();
         if (!verified.value) throw new ApiError(400, 'invalid_signature', 'PayPal did not sign this event.');
-        if (verified.value.subject.kind !== 'other') await queueOnce(services, verified.value);
+        if (await isNews(services, verified.value)) await queueOnce(services, verified.value);
       },
     }),
   ],

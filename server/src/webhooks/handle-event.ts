@@ -1,3 +1,4 @@
+import { returnLateMoney } from '../checkout/capture';
 import { finishCheckout } from '../checkout/finish-checkout';
 import { onChargeback } from '../disputes/chargeback';
 import { alertAdmins } from '../notices/alert-admins';
@@ -22,12 +23,13 @@ async function recheckPaidPayout(services: Services, payout: Payout, batchId: st
 }
 
 /** An event is only a cue to ask PayPal, so its order and its repeats do not matter. */
-export async function handleEvent(services: Services, { type, subject }: WebhookEvent): Promise<void> {
+export async function handleEvent(services: Services, { id, type, subject }: WebhookEvent): Promise<void> {
   const { db } = services;
   switch (subject.kind) {
     case 'order': {
       const checkout = await db.checkout.findUnique({ where: { paypalOrderId: subject.orderId } });
-      if (checkout) await finishCheckout(services, checkout);
+      if (checkout?.status === 'declined') await returnLateMoney(services, checkout);
+      else if (checkout) await finishCheckout(services, checkout);
       return;
     }
     case 'refund': {
@@ -51,6 +53,10 @@ export async function handleEvent(services: Services, { type, subject }: Webhook
       return;
     }
     case 'chargeback':
+      if (subject.captureIds.length === 0) {
+        const text = `PayPal's event ${id} (${type}) names no payment. Look it up in PayPal.`;
+        await alertAdmins(services, db, 'News of a disputed payment', text);
+      }
       for (const captureId of subject.captureIds) await onChargeback(services, { captureId, type });
   }
 }

@@ -20,7 +20,7 @@ export function mountRoutes(
   routes: Route[],
   authenticate: Authenticate,
 ): void {
-  const limitWrites = localLimit({
+  const writes = localLimit({
     name: 'writes',
     points: 600,
     seconds: 60,
@@ -31,13 +31,11 @@ export function mountRoutes(
     const token = /^bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
     const student = token ? await authenticate(services, token) : null;
     if (!student) throw new ApiError(401, 'unauthorized', 'Sign in to continue.');
-    if (request.method !== 'GET') await limitWrites(student.id);
+    if (request.method !== 'GET') await writes.enforce(student.id);
     return student;
   }
 
-  // Fixed paths go first, so that /orders/badge is not read as an order's id.
-  const ordered = routes.toSorted((a, b) => Number(a.path.includes(':')) - Number(b.path.includes(':')));
-  for (const route of ordered) {
+  for (const route of routes) {
     app[route.method](route.path, async (request, response) => {
       response.setHeader('Cache-Control', 'no-store');
       const student = route.access === 'student' ? await admit(request) : undefined;
@@ -55,7 +53,7 @@ export function mountRoutes(
       });
       if (response.headersSent) return;
       if (reply === undefined) response.status(204).end();
-      else response.type('application/json; charset=utf-8').end(JSON.stringify(reply));
+      else response.setHeader('Content-Type', 'application/json; charset=utf-8').end(JSON.stringify(reply));
     });
   }
 }

@@ -1,3 +1,4 @@
+import { request } from 'undici';
 import * as z from 'zod';
 import { accepted, unknown, type Accepted, type Outcome, type Unknown } from './outcome';
 
@@ -41,16 +42,15 @@ const errorReply = z.object({
   details: z.array(z.object({ issue: z.string().optional() })).optional(),
 });
 
-async function exchange(url: URL, init: RequestInit): Promise<Reply> {
+async function exchange(
+  url: URL,
+  init: { method: Call['method']; headers: Record<string, string>; body?: string },
+): Promise<Reply> {
   try {
-    const response = await fetch(url, {
-      ...init,
-      redirect: 'error',
-      signal: AbortSignal.timeout(TIMEOUT_MS),
-    });
+    const response = await request(url, { ...init, headersTimeout: TIMEOUT_MS, bodyTimeout: TIMEOUT_MS });
     // A gateway in front of PayPal answers in HTML; its status still matters.
-    const body: unknown = await response.json().catch(() => null);
-    return accepted({ status: response.status, body });
+    const body: unknown = await response.body.json().catch(() => null);
+    return accepted({ status: response.statusCode, body });
   } catch (error) {
     return unknown(`No answer from PayPal: ${String(error)}`);
   }
@@ -63,8 +63,11 @@ async function requestToken({
 }: Credentials): Promise<Accepted<Token> | Unknown> {
   const reply = await exchange(new URL('/v1/oauth2/token', apiUrl), {
     method: 'POST',
-    headers: { Authorization: `Basic ${Buffer.from(`${clientId}:${clientSecret}`).toString('base64')}` },
-    body: new URLSearchParams({ grant_type: 'client_credentials' }),
+    headers: {
+      Authorization: `Basic ${Buffer.from(`${clientId}:${clientSecret}`).toString('base64')}`,
+      'Content-Type': 'application/x-www-form-urlencoded',
+    },
+    body: 'grant_type=client_credentials',
   });
   if (reply.kind === 'unknown') return reply;
   if (reply.value.status === 401) {
