@@ -3,7 +3,10 @@ import { findChromium } from './scripts/chromium';
 
 export default defineConfig({
   testDir: 'e2e',
-  testMatch: '**/*.spec.ts',
+  projects: [
+    { name: 'journeys', testMatch: '**/*.spec.ts' },
+    { name: 'screenshots', testMatch: 'screenshots.ts' },
+  ],
   globalSetup: './e2e/support/demo-server.ts',
   // The sandbox's faults apply to the whole server, so journeys take turns.
   workers: 1,

@@ -4,7 +4,7 @@ import { succeeds } from './run';
 const SUITES = {
   'Rules and API': 'vitest run',
   'App, as iOS and Android': 'npm test -s -w mobile',
-  'Browser journeys': 'playwright test',
+  'Browser journeys': 'playwright test --project journeys',
 };
 
 if (!(await ensureChromium())) {

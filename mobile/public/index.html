@@ -22,6 +22,11 @@
       #root {
         display: flex;
       }
+      select {
+        appearance: none;
+        background: url("data:image/svg+xml,%3Csvg xmlns='http://www.w3.org/2000/svg' viewBox='0 0 12 8'%3E%3Cpath d='m1 1.5 5 5 5-5' fill='none' stroke='%23555' stroke-width='1.8' stroke-linecap='round'/%3E%3C/svg%3E")
+          right 14px center / 12px no-repeat;
+      }
       :focus-visible {
         outline: 2px solid #217c73;
         outline-offset: 1px;

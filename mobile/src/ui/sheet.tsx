@@ -51,10 +51,11 @@ export function Sheet({ visible, title, onClose, actions, ...content }: SheetPro
 }
 
 const styles = StyleSheet.create({
-  backdrop: { flex: 1, alignItems: 'center' },
+  backdrop: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
   scrim: { backgroundColor: colors.scrim },
   sheet: {
-    flex: 1,
+    // A browser can size it to what it holds.
+    ...Platform.select({ web: { flexShrink: 1 }, default: { flex: 1 } }),
     width: '100%',
     maxWidth: COLUMN_WIDTH,
     overflow: 'hidden',

@@ -8,7 +8,7 @@ import { useKeyboardHeight } from './use-keyboard-height';
 
 const SHOWN_MS = 4_000;
 /** Clears a tab bar or a sticky footer. */
-const LIFT = 96;
+const LIFT = 120;
 
 const current = createStore<{ message: string } | null>(null);
 const hosts = createStore<string[]>([]);

@@ -1,6 +1,6 @@
 import { CHAT_ERRORS } from '@campus-market/core/chat-rules';
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { ScrollView, type ScrollViewProps, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useMe } from '@/platform/me';
 import { useStore } from '@/platform/store';
 import { Banner } from '@/ui/banner';
@@ -20,10 +20,9 @@ interface OrderChatProps {
   order: { id: string };
   /** Scrolls with the chat, above it. */
   header?: ReactNode;
-  refreshControl?: ScrollViewProps['refreshControl'];
 }
 
-function Chat({ order, header, refreshControl }: OrderChatProps): ReactElement {
+function Chat({ order, header }: OrderChatProps): ReactElement {
   const { username } = useMe();
   const [unsent] = useState(() => createUnsent(order.id));
   const { draft, outbox, problem } = useStore(unsent.state);
@@ -52,7 +51,6 @@ function Chat({ order, header, refreshControl }: OrderChatProps): ReactElement {
           {...scrollProps}
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
-          refreshControl={refreshControl}
           contentContainerStyle={styles.content}
         >
           {header}

@@ -22,7 +22,7 @@ export function DeviceNotifications({ onlyToAsk = false }: { onlyToAsk?: boolean
   });
   if (permission === 'default') {
     return (
-      <Banner icon="notifications-outline" title="See sales and messages as they happen">
+      <Banner icon="notifications-outline" title="Hear about sales and messages">
         <Button label="Turn on notifications" small onPress={turnOn} />
       </Banner>
     );

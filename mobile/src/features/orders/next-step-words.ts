@@ -16,7 +16,7 @@ export function nextStepWords(order: Order, timeZone: string, now: Date): string
   const due = order.rentalDueDate && formatDueDate(order.rentalDueDate);
   const words: Record<NextStep, string | null> = {
     propose_meetup: 'Suggest a meet-up',
-    answer_meetup: 'Accept or change the meet-up',
+    answer_meetup: 'Answer the suggestion',
     await_meetup_answer: `Waiting for the ${other}’s answer`,
     meet: `Meeting ${slot?.replace(/^(Today|Tomorrow|Yesterday)/, (day) => day.toLowerCase())}`,
     reschedule: 'Pick a new meet-up time',

@@ -6,7 +6,6 @@ import { refreshListing } from '@/features/listing/queries';
 import { refreshRewards } from '@/features/rewards/queries';
 import { isApiError } from '@/platform/api-error';
 import { Button } from '@/ui/button';
-
 import { Screen } from '@/ui/screen';
 import { EmptyState, ErrorState, LoadingState } from '@/ui/states';
 import { OrderDetails } from './order-details';

@@ -36,5 +36,5 @@ const INPUT: CSSProperties = {
   borderRadius: radius.card,
   background: colors.surface,
   color: colors.ink,
-  font: '16px system-ui, sans-serif',
+  font: '16px -apple-system, "Segoe UI", Roboto, Helvetica, Arial, sans-serif',
 };

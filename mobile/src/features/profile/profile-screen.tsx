@@ -48,7 +48,7 @@ export function ProfileScreen(): ReactElement {
         <SettingsRow
           icon="heart-outline"
           label="Saved"
-          detail="Favourites and search alerts"
+          detail="Items you like, and search alerts"
           onPress={() => router.push('/saved')}
         />
       </View>

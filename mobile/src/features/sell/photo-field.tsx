@@ -148,6 +148,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 6,
+    padding: space.sm,
     borderWidth: 1.5,
     borderStyle: 'dashed',
     borderColor: colors.inputBorder,

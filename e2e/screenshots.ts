@@ -1,0 +1,38 @@
+import { expect, type Page } from '@playwright/test';
+import sharp from 'sharp';
+import { button, payByCard, shown } from './buying/steps';
+import { test } from './support/fixtures';
+import { signedInStudent } from './support/students';
+
+const PHOTOS_LOADED = '[...document.images].every((image) => image.complete)';
+
+async function capture(page: Page, name: string): Promise<void> {
+  await page.waitForTimeout(1000);
+  await page.waitForFunction(PHOTOS_LOADED);
+  await sharp(await page.screenshot())
+    .png({ palette: true })
+    .toFile(`docs/screenshots/${name}.png`);
+}
+
+test("the README's pictures, from the demo", async ({ open }) => {
+  const page = await open(await signedInStudent('demo@state.edu'), '/rewards', { deviceScaleFactor: 2 });
+  await expect(shown(page, '520')).not.toHaveCount(0);
+  await capture(page, 'rewards');
+
+  await page.getByRole('tab', { name: 'Feed' }).click();
+  await expect(page.getByRole('link').first()).toBeVisible();
+  await capture(page, 'feed');
+
+  await page.goto('/app/search?q=math151');
+  const cheapest = page.getByRole('link', { name: 'Buy from' }).first();
+  await expect(cheapest).toBeVisible();
+  await capture(page, 'search');
+
+  await cheapest.click();
+  await button(page, 'Buy now').click();
+  const pay = page.getByRole('button', { name: /^Pay \$/ });
+  await payByCard(page, (await pay.getAttribute('aria-label')) ?? '');
+  await expect(button(page, 'Confirm pick-up')).toBeVisible();
+  await expect(shown(page, 'Payment received')).toBeHidden();
+  await capture(page, 'order');
+});
