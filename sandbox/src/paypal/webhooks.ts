@@ -1,5 +1,6 @@
 import { createHmac, randomBytes, randomUUID } from 'node:crypto';
 import pLimit from 'p-limit';
+import { request } from 'undici';
 import * as z from 'zod';
 import { newId } from './books';
 
@@ -63,10 +64,10 @@ export function createWebhooks(webhookId: string, apiUrl: string): Webhooks {
     if (!url) return true;
     const id = randomUUID();
     const time = new Date().toISOString();
-    const response = await fetch(url, {
+    const response = await request(url, {
       method: 'POST',
       body,
-      signal: AbortSignal.timeout(TIMEOUT_MS),
+      headersTimeout: TIMEOUT_MS,
       headers: {
         'Content-Type': 'application/json',
         'PayPal-Auth-Algo': 'SHA256withRSA',
@@ -76,8 +77,8 @@ export function createWebhooks(webhookId: string, apiUrl: string): Webhooks {
         'PayPal-Transmission-Sig': sign(id, time, webhookId, body),
       },
     });
-    await response.arrayBuffer();
-    return response.ok;
+    await response.body.dump();
+    return response.statusCode < 300;
   }
 
   function schedule(delivery: Delivery, delayMs: number | undefined): void {

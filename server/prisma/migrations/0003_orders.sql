@@ -170,7 +170,9 @@ CREATE TABLE webhook_events (
 );
 CREATE INDEX webhook_events_created_at_idx ON webhook_events (created_at);
 
--- Locks keep these true. The indexes make a mistake in the locking fail instead of moving money twice.
+-- With these, a race or a mistake in the locking fails instead of moving money twice.
+CREATE UNIQUE INDEX checkouts_one_unfinished_per_buyer ON checkouts (listing_id, buyer_id)
+  WHERE status IN ('open', 'capturing');
 CREATE UNIQUE INDEX orders_one_live_per_listing ON orders (listing_id)
   WHERE cancelled_at IS NULL AND returned_at IS NULL AND lost_at IS NULL;
 CREATE UNIQUE INDEX payouts_one_paying_per_order ON payouts (order_id)

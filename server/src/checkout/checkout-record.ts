@@ -34,11 +34,14 @@ export async function endIfOpen(
   await db.checkout.updateMany({ where: { ...where, status: 'open' }, data: ended(ending) });
 }
 
+export type Offer = Pick<Listing, 'status' | 'priceCents' | 'revision' | 'campusId' | 'sellerId'>;
+
+export const OFFER_BY_ID = `
+  SELECT status, price_cents AS "priceCents", revision, campus_id AS "campusId", seller_id AS "sellerId"
+  FROM listings WHERE id = $1`;
+
 /** Why the listing is no longer what the buyer agreed to, if it is not. */
-export function listingObstacle(
-  checkout: Checkout,
-  listing: Pick<Listing, 'status' | 'priceCents' | 'revision'>,
-): CheckoutEnding | null {
+export function listingObstacle(checkout: Checkout, listing: Offer): CheckoutEnding | null {
   if (listing.status === 'removed') return 'removed';
   if (listing.status !== 'active') return 'sold';
   if (listing.priceCents !== checkout.itemCents) return 'price_changed';

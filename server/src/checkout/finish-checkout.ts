@@ -6,7 +6,7 @@ import type { Checkout } from '../platform/generated/client';
 import type { Services } from '../platform/services';
 import { takeCredit } from '../rewards/ledger';
 import { capture } from './capture';
-import { ended, endIfOpen, listingObstacle } from './checkout-record';
+import { ended, endIfOpen, listingObstacle, type Offer, OFFER_BY_ID } from './checkout-record';
 import { tellBuyerNoOrder } from './tell-buyer';
 
 /** `ordered` goes to the one call that made the order. Whatever else happened is on the checkout's row. */
@@ -14,11 +14,11 @@ export type Progress = 'ordered' | 'paypal_unavailable' | 'done';
 
 type Approval = 'approved' | 'waiting' | 'gone' | 'unknown';
 
-async function obstacleTo({ db, clock }: Services, checkout: Checkout): Promise<CheckoutEnding | null> {
-  const listing = await db.listing.findUniqueOrThrow({
-    where: { id: checkout.listingId },
-    select: { status: true, priceCents: true, revision: true, campusId: true },
-  });
+async function obstacleTo(
+  { db, query, clock }: Services,
+  checkout: Checkout,
+): Promise<CheckoutEnding | null> {
+  const [listing] = (await query<Offer>(OFFER_BY_ID, [checkout.listingId])) as [Offer];
   const obstacle = listingObstacle(checkout, listing);
   if (obstacle || !checkout.rentalDueDate) return obstacle;
 

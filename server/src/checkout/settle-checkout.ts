@@ -2,19 +2,17 @@ import type { CheckoutEnding } from '@campus-market/core/checkout';
 import { alertAdmins } from '../notices/alert-admins';
 import { createOrder } from '../orders/create-order';
 import type { Tx } from '../platform/database';
-import type { Checkout, Listing } from '../platform/generated/client';
+import type { Checkout } from '../platform/generated/client';
 import { CURRENCY } from '../platform/paypal/amounts';
 import type { Capture } from '../platform/paypal/payments';
 import type { Services } from '../platform/services';
 import { startRefund } from '../refunds/start-refund';
 import { returnCredit } from '../rewards/ledger';
-import { ended, listingObstacle } from './checkout-record';
+import { ended, listingObstacle, type Offer, OFFER_BY_ID } from './checkout-record';
 import { tellBuyerNoOrder } from './tell-buyer';
 
 /** What PayPal finally said about the charge, or `credit` when there was nothing to charge. */
 export type Payment = Capture | 'credit' | 'declined';
-
-type Offer = Pick<Listing, 'status' | 'priceCents' | 'revision' | 'campusId' | 'sellerId'>;
 
 /** Locks a checkout, and reads again what a racing call can have changed. */
 async function lockCheckout(tx: Tx, checkout: Checkout): Promise<Checkout> {
@@ -22,13 +20,6 @@ async function lockCheckout(tx: Tx, checkout: Checkout): Promise<Checkout> {
     SELECT status, ending, capture_id AS "captureId", captured_cents AS "capturedCents"
     FROM checkouts WHERE id = ${checkout.id}::uuid FOR NO KEY UPDATE`;
   return { ...checkout, ...current };
-}
-
-async function lockListing(tx: Tx, id: string): Promise<Offer> {
-  const [listing] = await tx.$queryRaw<[Offer]>`
-    SELECT status, price_cents AS "priceCents", revision, campus_id AS "campusId", seller_id AS "sellerId"
-    FROM listings WHERE id = ${id}::uuid FOR NO KEY UPDATE`;
-  return listing;
 }
 
 function isExact(capture: Capture, checkout: Checkout): boolean {
@@ -72,7 +63,7 @@ export async function settleIn(
   const isLateMoney = capture !== null && found.capturedCents === null;
   if (found.status !== 'capturing' && !isLateMoney) return false;
 
-  const listing = await lockListing(tx, found.listingId);
+  const [listing] = await tx.$queryRawUnsafe<[Offer]>(`${OFFER_BY_ID} FOR NO KEY UPDATE`, found.listingId);
   const ending =
     found.ending ??
     (payment === 'declined' ? 'card_declined' : null) ??

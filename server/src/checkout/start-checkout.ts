@@ -8,7 +8,7 @@ import type * as z from 'zod';
 import { assertMayTrade } from '../accounts/standing';
 import { CANCEL_LIMIT, cardPausedUntil } from '../orders/cancel-limit';
 import { calendarDate } from '../platform/dates';
-import type { Checkout, Listing } from '../platform/generated/client';
+import { type Checkout, type Listing, Prisma } from '../platform/generated/client';
 import { ApiError, notFound } from '../platform/http/errors';
 import type { Student } from '../platform/http/route';
 import type { Services } from '../platform/services';
@@ -124,12 +124,12 @@ export async function startCheckout(
   services: Services,
   student: Student,
   request: Request,
+  triesLeft = 20,
 ): Promise<CheckoutRecord> {
   assertMayTrade(student);
   const now = services.clock.now();
   const listing = await buyableListing(services, student, request.listingId);
   const pair = { buyerId: student.id, listingId: listing.id };
-  const unfinished = { where: { ...pair, ...UNFINISHED_CHECKOUT } };
   const asRecord = (checkout: Checkout): CheckoutRecord => ({
     ...checkout,
     listing,
@@ -138,7 +138,7 @@ export async function startCheckout(
   });
 
   const terms = await termsFor(services, student, listing, request);
-  const earlier = await services.db.checkout.findFirst(unfinished);
+  const earlier = await services.db.checkout.findFirst({ where: { ...pair, ...UNFINISHED_CHECKOUT } });
   if (earlier?.status === 'capturing') return asRecord(earlier);
   assertAsShown(request, terms);
   if (terms.chargedCents > 0) await assertCardAllowed(services, student);
@@ -149,16 +149,9 @@ export async function startCheckout(
   const charge = { cents: terms.chargedCents, description: listing.title };
   const cardPage = charge.cents > 0 ? await openCardPage(services, id, charge) : undefined;
 
-  const checkout = await services.db.$transaction(async (tx) => {
-    await tx.$executeRaw`SELECT pg_advisory_xact_lock(hashtext(${student.id}), hashtext(${listing.id}))`;
-    const rival = await tx.checkout.findFirst(unfinished);
-    if (rival) {
-      if (standsIn(rival, terms, now)) return rival;
-      await endIfOpen(tx, { id: rival.id }, 'abandoned');
-      const begun = await tx.checkout.findFirst(unfinished);
-      if (begun) return begun;
-    }
-    return tx.checkout.create({
+  if (earlier) await endIfOpen(services.db, { id: earlier.id }, 'abandoned');
+  try {
+    const checkout = await services.db.checkout.create({
       data: {
         ...{ id, ...pair, ...terms, ...cardPage },
         type: listing.mode,
@@ -171,6 +164,11 @@ export async function startCheckout(
         expiresAt: addMinutes(now, CHECKOUT_MINUTES),
       },
     });
-  });
-  return asRecord(checkout);
+    return asRecord(checkout);
+  } catch (error) {
+    // The database allows one unfinished checkout, and a racing tap made it first. The next pass finds that one.
+    const lostRace = error instanceof Prisma.PrismaClientKnownRequestError && error.code === 'P2002';
+    if (lostRace && triesLeft > 0) return startCheckout(services, student, request, triesLeft - 1);
+    throw error;
+  }
 }

@@ -31,10 +31,9 @@ async function findOrders(
   return rows.map((row) => orderView(row, userId, now));
 }
 
-/** Who must act depends on the clock, so it is worked out here, over the few orders that are unfinished. */
-async function waitingFor(services: Services, userId: string, role: OrdersQuery['role']): Promise<Order[]> {
-  const unfinished = await findOrders(services, userId, [ordersOf(userId, role), UNFINISHED_ORDER]);
-  return unfinished.filter((order) => order.needsMe);
+/** Newest first, as the database sorts them. */
+function byAge(one: Order, other: Order): number {
+  return one.createdAt + one.id < other.createdAt + other.id ? 1 : -1;
 }
 
 /** The orders that need the student, newest first, and then the rest, newest first. */
@@ -44,23 +43,24 @@ export async function listOrders(
   { role, cursor }: OrdersQuery,
 ): Promise<Page<Order>> {
   const [amongWaiting, time, lastId] = cursor ? decodeCursor(cursorSchema, cursor) : [true, Infinity, ''];
-  const waiting = await waitingFor(services, userId, role);
-  const first = waiting.filter((order) => {
-    const placed = Date.parse(order.createdAt);
-    return amongWaiting && (placed < time || (placed === time && order.id < lastId));
-  });
-  const rest = await findOrders(
+  const isPastCursor = ({ createdAt, id }: Order): boolean =>
+    Date.parse(createdAt) < time || (Date.parse(createdAt) === time && id < lastId);
+  const mine = ordersOf(userId, role);
+  const older = amongWaiting ? {} : olderThan(encodeCursor([time, lastId]));
+  // Who must act depends on the clock, so it is worked out here, over the few orders that are unfinished.
+  const unfinished = await findOrders(services, userId, [mine, UNFINISHED_ORDER]);
+  const finished = await findOrders(
     services,
     userId,
-    [
-      ordersOf(userId, role),
-      { id: { notIn: waiting.map((order) => order.id) } },
-      amongWaiting ? {} : olderThan(encodeCursor([time, lastId])),
-    ],
+    [mine, { NOT: UNFINISHED_ORDER }, older],
     PAGE_SIZE + 1,
   );
+  // An order that finished between the two reads is in both.
+  const open = unfinished.filter(({ id }) => !finished.some((order) => order.id === id));
 
-  const orders = [...first, ...rest];
+  const first = open.filter((order) => order.needsMe && amongWaiting && isPastCursor(order));
+  const idle = open.filter((order) => !order.needsMe && (amongWaiting || isPastCursor(order)));
+  const orders = [...first, ...[...idle, ...finished].sort(byAge)];
   const last = orders.length > PAGE_SIZE ? orders[PAGE_SIZE - 1] : undefined;
   return {
     items: orders.slice(0, PAGE_SIZE),
@@ -69,7 +69,8 @@ export async function listOrders(
 }
 
 export async function ordersBadge(services: Services, userId: string): Promise<OrdersBadge> {
-  const waiting = await waitingFor(services, userId, undefined);
+  const unfinished = await findOrders(services, userId, [partyTo(userId), UNFINISHED_ORDER]);
+  const waiting = unfinished.filter((order) => order.needsMe);
   const buying = waiting.filter((order) => order.role === 'buyer').length;
   return { count: waiting.length, buying, selling: waiting.length - buying };
 }
