@@ -6,9 +6,10 @@ import { buffer } from 'node:stream/consumers';
 export async function startListener(answer = (_request) => [200, {}]) {
   const requests = [];
   const server = createServer(async (incoming, response) => {
-    const request = { path: incoming.url, headers: incoming.headers, body: await buffer(incoming) };
+    const { method, url: path, headers } = incoming;
+    const request = { method, path, headers, body: await buffer(incoming) };
     requests.push(request);
-    const [status, body] = answer(request);
+    const [status, body] = await answer(request);
     response
       .writeHead(status, { Connection: 'close' })
       .end(typeof body === 'string' ? body : JSON.stringify(body));

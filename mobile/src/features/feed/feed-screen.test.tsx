@@ -7,9 +7,9 @@ import { FeedScreen } from './feed-screen';
 
 jest.mock('expo-router', () => ({
   router: { push: jest.fn(), navigate: jest.fn(), setParams: jest.fn() },
-  useLocalSearchParams: () => ({}),
   useIsFocused: () => true,
 }));
+jest.mock('@react-navigation/native', () => ({ useRoute: () => ({}) }));
 // Jest lays nothing out, and the list draws only what fits its measured size.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   const box = () => ({ x: 0, y: 0, width: 390, height: 300 });

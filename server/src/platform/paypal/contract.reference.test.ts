@@ -3,9 +3,10 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import Ajv from 'ajv';
 import addFormats from 'ajv-formats';
-import { beforeAll, expect, it, vi } from 'vitest';
+import { beforeAll, expect, it } from 'vitest';
 import { startListener } from '../../testing/listener';
 import { startPayPalAccount, valueOf } from '../../testing/paypal-account';
+import { createPayPal } from './client';
 
 const folder = join(process.env.REFERENCE_DIR, 'paypal-openapi');
 const ajv = addFormats(new Ajv({ strict: false, unicodeRegExp: false, allErrors: true, logger: false }));
@@ -77,32 +78,24 @@ let events;
 beforeAll(async () => {
   const listener = await startListener();
   const account = await startPayPalAccount({ webhookUrl: listener.url });
-  const realFetch = fetch;
-  vi.stubGlobal('fetch', async (url, init) => {
-    const response = await realFetch(url, init);
-    const { pathname } = new URL(url);
+  const recorder = await startListener(async ({ method, path, headers, body }) => {
+    const sent = body.length > 0 ? body : undefined;
+    const response = await fetch(account.sandbox.url + path, { method, headers, body: sent });
+    const [status, reply] = [response.status, await response.json()];
     const operation = operations.find(
-      (each) => each.method === init?.method.toLowerCase() && each.pattern.test(pathname),
+      (each) => each.method === method.toLowerCase() && each.pattern.test(path.split('?')[0]),
     );
-    if (operation) {
-      const request = init.body && JSON.parse(init.body);
-      exchanges.push({
-        operation,
-        headers: init.headers,
-        request,
-        status: response.status,
-        reply: await response.clone().json(),
-      });
-    }
-    return response;
+    if (operation) exchanges.push({ operation, headers, request: sent && JSON.parse(sent), status, reply });
+    return [status, reply];
   });
+  const paypal = createPayPal({ ...account.sandbox.paypal, apiUrl: recorder.url });
 
-  await playEverything(account);
+  await playEverything({ ...account, paypal });
   await account.sandbox.flushWebhooks();
-  for (const { headers, body } of listener.requests) await account.paypal.verifyWebhook(headers, body);
+  for (const { headers, body } of listener.requests) await paypal.verifyWebhook(headers, body);
   events = listener.requests.map(({ body }) => JSON.parse(body));
 
-  vi.unstubAllGlobals();
+  recorder.stop();
   listener.stop();
   await account.sandbox.stop();
 });
@@ -157,6 +150,6 @@ it('keeps the rules that the schemas are too lax to check', () => {
     expect(request.items.map(({ amount }) => amount)).toEqual([{ currency: 'USD', value: '45.75' }]);
   }
   for (const { headers } of exchanges.filter(({ operation }) => operation.name.startsWith('POST /v2'))) {
-    expect(headers['PayPal-Request-Id']).toMatch(/^.{1,108}$/);
+    expect(headers['paypal-request-id']).toMatch(/^.{1,108}$/);
   }
 });
