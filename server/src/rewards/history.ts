@@ -11,9 +11,10 @@ const openOrdersAs = (party: 'buyer_id' | 'seller_id'): string => `(
   SELECT count(*) FROM orders WHERE ${party} = $1 AND completed_at IS NULL
     AND status IN ('paid', 'handed_off', 'disputed', 'payout_failed'))`;
 
+// A limit that the planner cannot see makes it walk the index. With a plain one it expects a short history, and sorts it all.
 const newestOf = (ledger: string, wanted: string): string => `(
   SELECT position FROM ${ledger} WHERE ${wanted} AND user_id = $1 AND position < $2
-  ORDER BY position DESC LIMIT ${PAGE_SIZE + 1})`;
+  ORDER BY position DESC LIMIT (SELECT ${PAGE_SIZE + 1}))`;
 
 // One statement, so that the balances and the lines that explain them come from one snapshot.
 const WALLET_PAGE = `
