@@ -1,11 +1,12 @@
 import type { Order } from '@campus-market/core/orders';
 import { router } from 'expo-router';
-import { type ReactElement, useState } from 'react';
-import { SectionList, StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useUnreadMessages } from '@/features/chat/unread';
 import { UnfinishedCheckouts } from '@/features/checkout/unfinished-checkouts';
 import { Button } from '@/ui/button';
 import { ErrorBanner } from '@/ui/error-banner';
+import { PagedSections } from '@/ui/paged-sections';
 import { EmptyState, ErrorState, LoadingState } from '@/ui/states';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/theme';
@@ -55,33 +56,19 @@ function ListEnd({ side, query }: OrdersListProps): ReactElement | null {
 
 export function OrdersList({ side, query }: OrdersListProps): ReactElement {
   const unread = useUnreadMessages().byOrder;
-  const [refreshing, setRefreshing] = useState(false);
   const orders = query.data?.pages.flatMap((page) => page.items) ?? [];
 
-  async function pullToRefresh(): Promise<void> {
-    setRefreshing(true);
-    await refreshOrders();
-    setRefreshing(false);
-  }
-
-  function loadMore(): void {
-    if (query.hasNextPage && !query.isFetchNextPageError) void query.fetchNextPage({ cancelRefetch: false });
-  }
-
   return (
-    <SectionList
+    <PagedSections
+      query={query}
       sections={inSections(orders)}
-      keyExtractor={(order) => order.id}
       renderItem={({ item }) => <OrderRow order={item} unread={unread[item.id]} />}
       renderSectionHeader={({ section }) => (
         <Text variant="label" level={2} style={styles.section}>
           {section.key}
         </Text>
       )}
-      stickySectionHeadersEnabled={false}
-      onEndReached={loadMore}
-      refreshing={refreshing}
-      onRefresh={pullToRefresh}
+      onRefresh={refreshOrders}
       contentContainerStyle={styles.content}
       ListHeaderComponent={
         <View style={styles.top}>{side === 'buying' ? <UnfinishedCheckouts /> : <EarningsCard />}</View>

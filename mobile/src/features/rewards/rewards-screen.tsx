@@ -3,9 +3,10 @@ import type { WalletEntry, WalletLedger } from '@campus-market/core/wallet';
 import { format } from 'date-fns/format';
 import { useFocusEffect } from 'expo-router';
 import { type ReactElement, useState } from 'react';
-import { SectionList, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Chip } from '@/ui/chip';
 import { IconButton } from '@/ui/icon-button';
+import { PagedSections } from '@/ui/paged-sections';
 import { Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
 import { Text } from '@/ui/text';
@@ -47,7 +48,6 @@ function refreshOnFocus(): void {
 export function RewardsScreen(): ReactElement {
   const [ledger, setLedger] = useState<WalletLedger>('all');
   const [sheet, setSheet] = useState<'redeem' | 'rules' | null>(null);
-  const [refreshing, setRefreshing] = useState(false);
   const wallet = useWallet('all');
   const history = useWallet(ledger);
   const months = useEarnings().data?.months;
@@ -55,18 +55,6 @@ export function RewardsScreen(): ReactElement {
 
   const summary = wallet.data?.pages[0];
   const entries = history.data?.pages.flatMap((page) => page.items) ?? [];
-
-  async function pullToRefresh(): Promise<void> {
-    setRefreshing(true);
-    await refreshRewards();
-    setRefreshing(false);
-  }
-
-  function loadMore(): void {
-    if (history.hasNextPage && !history.isFetchNextPageError) {
-      void history.fetchNextPage({ cancelRefetch: false });
-    }
-  }
 
   return (
     <Screen
@@ -76,19 +64,16 @@ export function RewardsScreen(): ReactElement {
       updatedAt={wallet.dataUpdatedAt}
       actions={<IconButton icon="help" label="How points work" onPress={() => setSheet('rules')} />}
     >
-      <SectionList
+      <PagedSections
+        query={history}
         sections={byMonth(entries)}
-        keyExtractor={(entry) => entry.id}
         renderItem={({ item }) => <HistoryRow entry={item} />}
         renderSectionHeader={({ section }) => (
           <Text variant="label" level={3} style={styles.month}>
             {section.key}
           </Text>
         )}
-        stickySectionHeadersEnabled={false}
-        onEndReached={loadMore}
-        refreshing={refreshing}
-        onRefresh={pullToRefresh}
+        onRefresh={refreshRewards}
         contentContainerStyle={styles.content}
         ListHeaderComponent={
           <View style={styles.top}>
