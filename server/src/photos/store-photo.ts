@@ -22,8 +22,26 @@ const darkroom = new Tinypool({
   env: { MALLOC_ARENA_MAX: '2' },
 });
 
+// An idle decoder's end, by Ctrl-C for one, loses nothing: the next upload starts another.
+darkroom.on('error', () => darkroom.cancelPendingTasks());
+
+async function render({ log }: Services, path: string): Promise<Rendering> {
+  try {
+    return (await darkroom.run(path)) as Rendering;
+  } catch (error) {
+    log.warn({ err: error }, 'photo decoder stopped');
+    // The pool starts no new process for uploads that are already waiting.
+    darkroom.cancelPendingTasks();
+    throw new ApiError(
+      503,
+      'photo_interrupted',
+      'We were interrupted while preparing this photo. Try again.',
+    );
+  }
+}
+
 export async function storePhoto(services: Services, ownerId: string, path: string): Promise<Photo> {
-  const rendering = (await darkroom.run(path)) as Rendering;
+  const rendering = await render(services, path);
   if ('refusal' in rendering) throw new ApiError(...rendering.refusal);
   const { full, thumb, thumbhash } = rendering;
   const now = services.clock.now();
