@@ -31,6 +31,7 @@ CREATE TABLE "users" (
     "notify_by_email" BOOLEAN NOT NULL DEFAULT true,
     "suspended" BOOLEAN NOT NULL DEFAULT false,
     "deleted" BOOLEAN NOT NULL DEFAULT false,
+    "earlier_ids" UUID[] DEFAULT ARRAY[]::UUID[],
     "created_at" TIMESTAMPTZ(3) NOT NULL,
 
     CONSTRAINT "users_pkey" PRIMARY KEY ("id")
@@ -82,6 +83,8 @@ CREATE TABLE "notices" (
 CREATE INDEX "campuses_email_domains_idx" ON "campuses" USING GIN ("email_domains");
 
 CREATE UNIQUE INDEX "users_auth_id_key" ON "users"("auth_id");
+
+CREATE INDEX "users_earlier_ids_idx" ON "users" USING GIN ("earlier_ids");
 
 CREATE UNIQUE INDEX "users_email_key" ON "users"("email");
 

@@ -38,6 +38,8 @@ model User {
   notifyByEmail  Boolean       @default(true) @map("notify_by_email")
   suspended      Boolean       @default(false)
   deleted        Boolean       @default(false)
+  /// Deleted accounts with this address, whose reports and cancels count against this one.
+  earlierIds     String[]      @default([]) @map("earlier_ids") @db.Uuid
   createdAt      DateTime      @map("created_at") @db.Timestamptz(3)
   campus         Campus        @relation(fields: [campusId], references: [id])
   signIns        SignIn[]
@@ -56,6 +58,7 @@ model User {
 
   @@index([campusId])
   @@index([paypalEmail])
+  @@index([earlierIds], type: Gin)
   @@map("users")
 }
 

@@ -1,5 +1,6 @@
 import { campusFormSchema } from '@campus-market/core/campuses';
 import { afterAll, describe, expect, test } from 'vitest';
+import { signedInAdmin } from '../admin/testing';
 import { saveCampus } from '../campuses/campuses';
 import { notify } from '../notices/notify';
 import { apiClient } from '../testing/client';
@@ -7,6 +8,7 @@ import { buy, handOff } from '../testing/trade';
 import { startWorld } from '../testing/world';
 
 const world = await startWorld();
+const admin = await signedInAdmin(world);
 afterAll(world.stop);
 const { db } = world.services;
 const campus = await world.campus({ emailDomains: ['live.edu'] });
@@ -186,13 +188,57 @@ describe('deleting an account', () => {
     expect(await signUp(seller.email)).toMatchObject({ pointsBalance: 0, suspended: false });
   });
 
+  async function startOver(student) {
+    expect((await student.delete('/me')).status).toBe(204);
+    return { ...(await signUp(student.email)), email: student.email };
+  }
+
+  async function reportedSeller() {
+    const [seller, reporter] = [await world.student(campus), await world.student(campus)];
+    const { id: listingId } = await world.listing(seller);
+    await reporter.post('/reports', { listingId, reason: 'scam', text: 'Asks for cash' });
+    const { id } = await db.report.findFirstOrThrow({ where: { listingId } });
+    return { seller, reportPage: `/reports/${id}` };
+  }
+
   test('does not lift a suspension', async () => {
     const student = await world.student(campus);
     await db.user.update({ where: { id: student.id }, data: { suspended: true } });
-    await student.delete('/me');
-    const again = await signUp(student.email);
-    expect(again.suspended).toBe(true);
-    expect((await again.delete('/me')).status).toBe(204);
+    expect((await startOver(await startOver(student))).suspended).toBe(true);
+  });
+
+  test('does not escape a report decided before the student comes back', async () => {
+    const { seller, reportPage } = await reportedSeller();
+    await seller.delete('/me');
+    await admin.post(reportPage, { decision: 'suspend' });
+    expect((await signUp(seller.email)).suspended).toBe(true);
+  });
+
+  test('does not escape a report decided after the student comes back', async () => {
+    const { seller, reportPage } = await reportedSeller();
+    const again = await startOver(await startOver(seller));
+    expect(again.suspended).toBe(false);
+    expect((await admin.get(reportPage)).text).toContain(`Suspend ${again.username}`);
+    await admin.post(reportPage, { decision: 'suspend' });
+    expect((await again.get('/me')).body.suspended).toBe(true);
+  });
+
+  test('does not reset the count of cancels', async () => {
+    const listing = await world.listing(await world.student(campus));
+    let buyer = await world.student(campus);
+    for (const cancels of [3, 2]) {
+      for (let done = 0; done < cancels; done++)
+        await buyer.post(`/orders/${(await buy(buyer, listing)).id}/cancel`);
+      await world.drainJobs();
+      buyer = await startOver(buyer);
+    }
+    const { body } = await buyer.post('/checkouts', { listingId: listing.id });
+    expect(body.error.code).toBe('card_checkouts_paused');
+  });
+
+  test('ties nothing to the address of a student in good standing', async () => {
+    const again = await startOver(await world.student(campus));
+    expect((await db.user.findUnique({ where: { id: again.id } })).earlierIds).toEqual([]);
   });
 });
 

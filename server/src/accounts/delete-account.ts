@@ -1,10 +1,9 @@
-import { randomUUID } from 'node:crypto';
 import { removeListings } from '../listings/remove-listing';
 import { openOrdersOf } from '../orders/open-orders';
 import { lockRow } from '../platform/database';
 import { ApiError } from '../platform/http/errors';
 import type { Services } from '../platform/services';
-import { suspensionMark } from './email-sign-in';
+import { authIdOnceDeleted } from './kept-standing';
 import { SIGN_IN_ENDED, type SignInEnded } from './sign-ins';
 
 /** Orders, ledgers and chats stay, under a name that says nothing: they are the other side's records too. */
@@ -22,12 +21,12 @@ export async function deleteAccount(services: Services, userId: string): Promise
     // An order cancelled since the first pass has put its listing back.
     await removeListings(services, tx, { sellerId: userId });
 
-    const { email, suspended } = await tx.user.findUniqueOrThrow({ where: { id: userId } });
+    const user = await tx.user.findUniqueOrThrow({ where: { id: userId } });
     await tx.user.update({
       where: { id: userId },
       data: {
         deleted: true,
-        authId: suspended ? suspensionMark(services, email) : randomUUID(),
+        authId: await authIdOnceDeleted(services, tx, user),
         email: `${userId}@deleted.invalid`,
         username: `deleted-${userId.slice(-12)}`,
         paypalEmail: null,
@@ -41,7 +40,7 @@ export async function deleteAccount(services: Services, userId: string): Promise
     await tx.emailCode.deleteMany({
       where: {
         OR: [
-          { purpose: 'sign_in', owner: email },
+          { purpose: 'sign_in', owner: user.email },
           { purpose: 'paypal', owner: userId },
         ],
       },

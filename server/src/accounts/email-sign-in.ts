@@ -6,17 +6,12 @@ import type { User } from '../platform/generated/client';
 import { ApiError } from '../platform/http/errors';
 import type { Services } from '../platform/services';
 import { mailCode, redeemCode, spentCode } from './email-codes';
-import { fingerprint } from './fingerprint';
+import { takeOverStanding } from './kept-standing';
 import { readMe } from './me';
 import { startSignIn } from './sign-ins';
 import { randomUsername } from './usernames';
 
 const notLive = (): ApiError => new ApiError(422, 'campus_not_live', 'campus not live');
-
-/** The `authId` that a suspended account keeps once deleted, so that signing up again does not lift the suspension. */
-export function suspensionMark(services: Services, email: string): string {
-  return fingerprint(services, 'suspended', email);
-}
 
 // The app stops at "not live", so this mail carries the way to the code screen.
 async function mailCodeIfOrdersOpen(
@@ -54,11 +49,8 @@ export async function sendSignInCode(
 
 async function createUser(services: Services, email: string, campusId: string): Promise<User> {
   return services.db.$transaction(async (tx) => {
-    const marked = await tx.user.updateMany({
-      where: { authId: suspensionMark(services, email) },
-      data: { authId: randomUUID() },
-    });
-    const account = { email, campusId, suspended: marked.count > 0, createdAt: services.clock.now() };
+    const standing = await takeOverStanding(services, tx, email);
+    const account = { email, campusId, ...standing, createdAt: services.clock.now() };
     // A username that is taken inserts nothing, and another is drawn.
     for (;;) {
       const data = { ...account, authId: randomUUID(), username: randomUsername() };

@@ -1,5 +1,6 @@
 import { PAGE_SIZE } from '@campus-market/core/common';
 import * as z from 'zod';
+import { answeringAccount } from '../accounts/kept-standing';
 import { removeListings } from '../listings/remove-listing';
 import { notify } from '../notices/notify';
 import { isParty } from '../orders/admin-call';
@@ -70,13 +71,13 @@ async function detail(visit: Visit): Promise<Screen> {
   });
   if (!report) throw notFound('report');
   const { reportedId, reporterId, orderId } = report;
+  const { id, earlierIds, username, suspended } =
+    (await answeringAccount(services.db, reportedId)) ??
+    (await services.db.user.findUniqueOrThrow({ where: { id: reportedId } }));
   const data = {
     report,
-    reported: await services.db.user.findUnique({
-      where: { id: reportedId },
-      select: { username: true, suspended: true },
-    }),
-    timesReported: await services.db.report.count({ where: { reportedId } }),
+    reported: { username, suspended },
+    timesReported: await services.db.report.count({ where: { reportedId: { in: [id, ...earlierIds] } } }),
     chat: orderId && (await chatEvidence(services, orderId, request)),
     ownCase: await isParty(services.db, visit.adminEmail, [reportedId, reporterId]),
   };

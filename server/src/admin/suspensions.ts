@@ -1,4 +1,5 @@
 import { PAGE_SIZE } from '@campus-market/core/common';
+import { answeringAccount } from '../accounts/kept-standing';
 import { removeListings } from '../listings/remove-listing';
 import { notify } from '../notices/notify';
 import type { Tx } from '../platform/database';
@@ -27,15 +28,11 @@ async function changeStanding(
 ): Promise<string> {
   const suspended = kind === 'suspended';
   const [student] = await tx.user.updateManyAndReturn({
-    where: { id: userId, suspended: !suspended, deleted: false },
+    where: { id: userId, suspended: !suspended },
     data: { suspended },
   });
   if (!student) {
-    throw new ApiError(
-      422,
-      'not_allowed',
-      `This account is already ${suspended ? 'suspended' : 'active'}, or has been deleted.`,
-    );
+    throw new ApiError(422, 'not_allowed', `This account is already ${suspended ? 'suspended' : 'active'}.`);
   }
   await notify(services, tx, { userId, kind, topic: 'orders', mail: true, ...NOTICES[kind] });
   return student.username;
@@ -43,8 +40,10 @@ async function changeStanding(
 
 /** Gives the line for the log. */
 export async function suspend(services: Services, tx: Tx, userId: string): Promise<string> {
-  await removeListings(services, tx, { sellerId: userId });
-  return `Suspended ${await changeStanding(services, tx, userId, 'suspended')}`;
+  const account = await answeringAccount(tx, userId);
+  if (!account) throw new ApiError(422, 'not_allowed', 'This account has been deleted.');
+  await removeListings(services, tx, { sellerId: account.id });
+  return `Suspended ${await changeStanding(services, tx, account.id, 'suspended')}`;
 }
 
 async function list({ services, request }: Visit): Promise<Screen> {

@@ -9,7 +9,8 @@ export interface AdminCall {
 }
 
 export async function isParty(db: Tx, adminEmail: string, partyIds: string[]): Promise<boolean> {
-  return (await db.user.count({ where: { id: { in: partyIds }, email: accountAddress(adminEmail) } })) > 0;
+  const nowOrEarlier = [{ id: { in: partyIds } }, { earlierIds: { hasSome: partyIds } }];
+  return (await db.user.count({ where: { email: accountAddress(adminEmail), OR: nowOrEarlier } })) > 0;
 }
 
 export async function assertImpartial(db: Tx, adminEmail: string, partyIds: string[]): Promise<void> {

@@ -1,17 +1,26 @@
 import type { Tx } from '../platform/database';
+import type { Prisma, User } from '../platform/generated/client';
 import { daysAfter } from './order-record';
 
 export const CANCEL_LIMIT = { cancels: 5, days: 7 };
 
+export function recentCancelsBy(buyerIds: string[], now: Date): Prisma.OrderWhereInput {
+  return {
+    buyerId: { in: buyerIds },
+    status: 'cancelled',
+    cancelledById: { in: buyerIds },
+    cancelledAt: { gt: daysAfter(now, -CANCEL_LIMIT.days) },
+  };
+}
+
 /** PayPal keeps its fee on a refund, so a buyer who keeps cancelling must wait before paying by card again. */
-export async function cardPausedUntil(db: Tx, buyerId: string, now: Date): Promise<Date | null> {
+export async function cardPausedUntil(
+  db: Tx,
+  buyer: Pick<User, 'id' | 'earlierIds'>,
+  now: Date,
+): Promise<Date | null> {
   const oldestCounted = await db.order.findFirst({
-    where: {
-      buyerId,
-      status: 'cancelled',
-      cancelledById: buyerId,
-      cancelledAt: { gt: daysAfter(now, -CANCEL_LIMIT.days) },
-    },
+    where: recentCancelsBy([buyer.id, ...buyer.earlierIds], now),
     orderBy: { cancelledAt: 'desc' },
     skip: CANCEL_LIMIT.cancels - 1,
     select: { cancelledAt: true },
