@@ -17,7 +17,7 @@ const LIFE_DAYS = 365;
 
 const STUDENTS_BY_SIGN_IN = `
   SELECT u.id, u.username, u.campus_id AS "campusId", s.id AS "signInId", u.suspended,
-         u.earlier_ids AS "earlierIds", c.status = 'active' AS "campusActive"
+         c.status = 'active' AS "campusActive"
   FROM sign_ins s JOIN users u ON u.id = s.user_id JOIN campuses c ON c.id = u.campus_id
   WHERE s.id = ANY($1::uuid[]) AND s.expires_at > $2 AND NOT u.deleted`;
 

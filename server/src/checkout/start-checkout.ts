@@ -86,7 +86,7 @@ async function termsFor(
 }
 
 async function assertCardAllowed({ db, clock }: Services, student: Student): Promise<void> {
-  const until = await cardPausedUntil(db, student, clock.now());
+  const until = await cardPausedUntil(db, student.id, clock.now());
   if (!until) return;
   const { timeZone } = await db.campus.findUniqueOrThrow({ where: { id: student.campusId } });
   const message = `You cancelled ${CANCEL_LIMIT.cancels} orders in ${CANCEL_LIMIT.days} days, so paying by card is paused until ${formatDueDate(campusDate(timeZone, until))}.`;

@@ -1,5 +1,5 @@
 import type { Tx } from '../platform/database';
-import type { Prisma, User } from '../platform/generated/client';
+import type { Prisma } from '../platform/generated/client';
 import { daysAfter } from './order-record';
 
 export const CANCEL_LIMIT = { cancels: 5, days: 7 };
@@ -14,13 +14,13 @@ export function recentCancelsBy(buyerIds: string[], now: Date): Prisma.OrderWher
 }
 
 /** PayPal keeps its fee on a refund, so a buyer who keeps cancelling must wait before paying by card again. */
-export async function cardPausedUntil(
-  db: Tx,
-  buyer: Pick<User, 'id' | 'earlierIds'>,
-  now: Date,
-): Promise<Date | null> {
+export async function cardPausedUntil(db: Tx, buyerId: string, now: Date): Promise<Date | null> {
+  const { earlierIds } = await db.user.findUniqueOrThrow({
+    where: { id: buyerId },
+    select: { earlierIds: true },
+  });
   const oldestCounted = await db.order.findFirst({
-    where: recentCancelsBy([buyer.id, ...buyer.earlierIds], now),
+    where: recentCancelsBy([buyerId, ...earlierIds], now),
     orderBy: { cancelledAt: 'desc' },
     skip: CANCEL_LIMIT.cancels - 1,
     select: { cancelledAt: true },

@@ -75,8 +75,7 @@ export function cancelOrder(services: Services, userId: string, orderId: string)
 
     const body = `${order.buyer.username} cancelled, so don't hand it over.${order.seller.suspended ? '' : ' Your listing is back in the feed.'}`;
     await tell(services, tx, order, { ...news, to: 'seller', body });
-    const buyer = await tx.user.findUniqueOrThrow({ where: { id: userId } });
-    if (await cardPausedUntil(tx, buyer, services.clock.now())) {
+    if (await cardPausedUntil(tx, userId, services.clock.now())) {
       const text = `${order.buyer.username} has cancelled ${CANCEL_LIMIT.cancels} or more orders in ${CANCEL_LIMIT.days} days, so their card checkouts are paused.`;
       await alertAdmins(services, tx, 'A buyer keeps cancelling', text);
     }

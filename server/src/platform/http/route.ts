@@ -9,8 +9,6 @@ export interface Student {
   campusId: string;
   signInId: string;
   suspended: boolean;
-  /** Deleted accounts with the same address that still count against this one. */
-  earlierIds: string[];
   campusActive: boolean;
 }
 
