@@ -1,0 +1,91 @@
+import { afterAll, describe, expect, test } from 'vitest';
+import { signedInAdmin } from '../admin/testing';
+import { buy, handOff } from '../testing/trade';
+import { startWorld } from '../testing/world';
+import { signUp } from './testing';
+
+const world = await startWorld();
+afterAll(world.stop);
+const { db } = world.services;
+const campus = await world.campus({ emailDomains: ['state.edu'] });
+const admin = await signedInAdmin(world);
+
+describe('deleting an account', () => {
+  test('is refused with the open orders, and then anonymises, removes listings and ends tokens', async () => {
+    const [seller, buyer] = [await world.student(campus), await world.student(campus)];
+    const unsold = await world.listing(seller);
+    const order = await buy(buyer, await world.listing(seller, { title: 'Floor lamp' }));
+    const refused = await seller.delete('/me');
+    expect(refused.body.error).toMatchObject({
+      code: 'open_orders',
+      openOrders: [{ orderId: order.id, title: 'Floor lamp' }],
+    });
+    expect((await buyer.get(`/listings/${unsold.id}`)).body.status).toBe('active');
+
+    await handOff(world, order, buyer, seller);
+    expect((await seller.delete('/me')).status).toBe(204);
+    expect((await seller.get('/me')).status).toBe(401);
+    expect((await buyer.get(`/listings/${unsold.id}`)).body.status).toBe('removed');
+    const kept = JSON.stringify([
+      await db.user.findUnique({ where: { id: seller.id } }),
+      (await buyer.get(`/orders/${order.id}`)).body,
+    ]);
+    for (const secret of [seller.email, seller.paypalEmail, seller.username])
+      expect(kept).not.toContain(secret);
+    expect(await signUp(world, seller.email)).toMatchObject({ pointsBalance: 0, suspended: false });
+  });
+
+  async function startOver(student) {
+    expect((await student.delete('/me')).status).toBe(204);
+    return { ...(await signUp(world, student.email)), email: student.email };
+  }
+
+  async function reportedSeller() {
+    const [seller, reporter] = [await world.student(campus), await world.student(campus)];
+    const { id: listingId } = await world.listing(seller);
+    const { body } = await reporter.post('/reports', { listingId, reason: 'scam', text: 'Asks for cash' });
+    return { seller, reportPage: `/reports/${body.id}` };
+  }
+
+  test('does not lift a suspension', async () => {
+    const student = await world.student(campus);
+    await db.user.update({ where: { id: student.id }, data: { suspended: true } });
+    const again = await startOver(student);
+    expect(again.suspended).toBe(true);
+    expect((await startOver(again)).suspended).toBe(true);
+  });
+
+  test('does not escape a report decided before the student comes back', async () => {
+    const { seller, reportPage } = await reportedSeller();
+    await seller.delete('/me');
+    await admin.post(reportPage, { decision: 'suspend' });
+    expect((await signUp(world, seller.email)).suspended).toBe(true);
+  });
+
+  test('does not escape a report decided after the student comes back', async () => {
+    const { seller, reportPage } = await reportedSeller();
+    const again = await startOver(await startOver(seller));
+    expect(again.suspended).toBe(false);
+    expect((await admin.get(reportPage)).text).toContain(`Suspend ${again.username}`);
+    await admin.post(reportPage, { decision: 'suspend' });
+    expect((await again.get('/me')).body.suspended).toBe(true);
+  });
+
+  test('does not reset the count of cancels', async () => {
+    const listing = await world.listing(await world.student(campus));
+    let buyer = await world.student(campus);
+    for (const cancels of [3, 2]) {
+      for (let done = 0; done < cancels; done++)
+        await buyer.post(`/orders/${(await buy(buyer, listing)).id}/cancel`);
+      await world.drainJobs();
+      buyer = await startOver(buyer);
+    }
+    const { body } = await buyer.post('/checkouts', { listingId: listing.id });
+    expect(body.error.code).toBe('card_checkouts_paused');
+  });
+
+  test('ties nothing to the address of a student in good standing', async () => {
+    const again = await startOver(await world.student(campus));
+    expect((await db.user.findUnique({ where: { id: again.id } })).earlierIds).toEqual([]);
+  });
+});
