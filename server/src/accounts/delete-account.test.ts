@@ -1,5 +1,5 @@
 import { afterAll, describe, expect, test } from 'vitest';
-import { signedInAdmin } from '../admin/testing';
+import { ADMIN, signedInAdmin } from '../admin/testing';
 import { buy, handOff } from '../testing/trade';
 import { startWorld } from '../testing/world';
 import { signUp } from './testing';
@@ -68,6 +68,29 @@ describe('deleting an account', () => {
     expect(again.suspended).toBe(false);
     expect((await admin.get(reportPage)).text).toContain(`Suspend ${again.username}`);
     await admin.post(reportPage, { decision: 'suspend' });
+    expect((await again.get('/me')).body.suspended).toBe(true);
+  });
+
+  test('passes a reinstatement on to the new account', async () => {
+    const student = await world.student(campus);
+    await admin.post(`/students/${student.id}/suspend`);
+    const again = await startOver(student);
+    expect(again.suspended).toBe(true);
+    await admin.post(`/students/${student.id}/reinstate`);
+    expect((await again.get('/me')).body.suspended).toBe(false);
+  });
+
+  test.each(['suspend', 'reinstate'])('in good standing leaves nobody to %s', async (verb) => {
+    const student = await world.student(campus);
+    await student.delete('/me');
+    expect((await admin.post(`/students/${student.id}/${verb}`)).text).toContain('has been deleted');
+  });
+
+  test('does not let an admin decide their own case', async () => {
+    const own = { ...(await signUp(world, ADMIN)), email: ADMIN };
+    await db.user.update({ where: { id: own.id }, data: { suspended: true } });
+    const again = await startOver(own);
+    expect((await admin.post(`/students/${own.id}/reinstate`)).text).toContain('another admin must decide');
     expect((await again.get('/me')).body.suspended).toBe(true);
   });
 

@@ -26,24 +26,24 @@ async function changeStanding(
   userId: string,
   kind: keyof typeof NOTICES,
 ): Promise<string> {
+  const account = await answeringAccount(tx, userId);
+  if (!account) throw new ApiError(422, 'not_allowed', 'This account has been deleted.');
   const suspended = kind === 'suspended';
+  if (suspended) await removeListings(services, tx, { sellerId: account.id });
   const [student] = await tx.user.updateManyAndReturn({
-    where: { id: userId, suspended: !suspended },
+    where: { id: account.id, suspended: !suspended },
     data: { suspended },
   });
   if (!student) {
     throw new ApiError(422, 'not_allowed', `This account is already ${suspended ? 'suspended' : 'active'}.`);
   }
-  await notify(services, tx, { userId, kind, topic: 'orders', mail: true, ...NOTICES[kind] });
+  await notify(services, tx, { userId: account.id, kind, topic: 'orders', mail: true, ...NOTICES[kind] });
   return student.username;
 }
 
 /** Gives the line for the log. */
 export async function suspend(services: Services, tx: Tx, userId: string): Promise<string> {
-  const account = await answeringAccount(tx, userId);
-  if (!account) throw new ApiError(422, 'not_allowed', 'This account has been deleted.');
-  await removeListings(services, tx, { sellerId: account.id });
-  return `Suspended ${await changeStanding(services, tx, account.id, 'suspended')}`;
+  return `Suspended ${await changeStanding(services, tx, userId, 'suspended')}`;
 }
 
 async function list({ services, request }: Visit): Promise<Screen> {
