@@ -1,6 +1,7 @@
 import { defineConfig } from 'eslint/config';
 import expo from 'eslint-config-expo/flat.js';
 import typescript from 'typescript-eslint';
+import { oneWayZones } from './scripts/folder-order.mjs';
 
 const TESTS = ['**/*.test.{ts,tsx}', '**/testing/**', '**/testing.{ts,tsx}', 'e2e/**'];
 
@@ -56,7 +57,6 @@ export default defineConfig([
   // Playwright reads a fixture's needs from its first parameter, so one that needs nothing takes {}.
   { files: ['e2e/**'], rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] } },
 
-  // Imports run one way: routes, feature logic, platform, core.
   forbid(
     ['core/src/**'],
     [],
@@ -82,9 +82,8 @@ export default defineConfig([
         'error',
         {
           zones: [
-            { target: 'server/src/platform', from: 'server/src', except: ['./platform'] },
-            { target: 'server/src/*/**', from: 'server/src/!(platform)/feature.ts' },
-            { target: ['mobile/src/platform', 'mobile/src/ui'], from: 'mobile/src/features' },
+            ...oneWayZones,
+            { target: 'server/src/*/**', from: 'server/src/!(platform)/**/feature.ts' },
           ],
         },
       ],

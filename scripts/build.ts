@@ -21,7 +21,7 @@ async function bundleServer(): Promise<void> {
   mkdirSync('dist', { recursive: true });
   for (const name of readdirSync('dist')) if (name !== 'web') rmSync(join('dist', name), { recursive: true });
   await build({
-    entryPoints: ['server/src/cli/main.ts', 'server/src/photos/render-photo.ts'],
+    entryPoints: ['server/src/cli/main.ts', 'server/src/catalog/photos/render-photo.ts'],
     entryNames: '[name]',
     outdir: 'dist',
     bundle: true,

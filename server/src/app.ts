@@ -1,7 +1,7 @@
 import cors from 'cors';
 import express, { type Express } from 'express';
 import helmet from 'helmet';
-import { authenticate } from './accounts/sign-ins';
+import { authenticate } from './access/sign-ins';
 import { features } from './features';
 import { assets } from './platform/assets';
 import { errorHandler } from './platform/http/error-handler';

@@ -1,20 +1,22 @@
 import { accountsFeature } from './accounts/feature';
-import { adminFeature } from './admin/feature';
-import { chatFeature } from './chat/feature';
-import { checkoutFeature } from './checkout/feature';
-import { disputesFeature } from './disputes/feature';
-import { listingsFeature } from './listings/feature';
-import { meetupsFeature } from './meetups/feature';
+import { adminFeature } from './admin/pages/feature';
+import { reportsFeature } from './admin/reports/feature';
+import { listingsFeature } from './catalog/listings/feature';
+import { photosFeature } from './catalog/photos/feature';
+import { savedFeature } from './catalog/saved/feature';
+import { searchFeature } from './catalog/search/feature';
 import { noticesFeature } from './notices/feature';
-import { ordersFeature } from './orders/feature';
-import { payoutsFeature } from './payouts/feature';
-import { photosFeature } from './photos/feature';
 import type { Feature } from './platform/feature';
-import { refundsFeature } from './refunds/feature';
-import { reportsFeature } from './reports/feature';
 import { rewardsFeature } from './rewards/feature';
-import { searchFeature } from './search/feature';
-import { webhooksFeature } from './webhooks/feature';
+import { checkoutFeature } from './trade/checkout/feature';
+import { disputesFeature } from './trade/disputes/feature';
+import { chatFeature } from './trade/hand-offs/chat/feature';
+import { handOffsFeature } from './trade/hand-offs/feature';
+import { meetupsFeature } from './trade/hand-offs/meetups/feature';
+import { ordersFeature } from './trade/orders/feature';
+import { payoutsFeature } from './trade/payouts/feature';
+import { refundsFeature } from './trade/refunds/feature';
+import { webhooksFeature } from './trade/webhooks/feature';
 
 export const features: Feature[] = [
   // Express tries routes in order, and these are the busiest.
@@ -24,6 +26,7 @@ export const features: Feature[] = [
   chatFeature,
   checkoutFeature,
   disputesFeature,
+  handOffsFeature,
   meetupsFeature,
   noticesFeature,
   ordersFeature,
@@ -32,6 +35,7 @@ export const features: Feature[] = [
   refundsFeature,
   reportsFeature,
   rewardsFeature,
+  savedFeature,
   searchFeature,
   webhooksFeature,
 ];

@@ -1,6 +1,6 @@
 import { campusFormSchema } from '@campus-market/core/campuses';
 import { afterAll, describe, expect, test } from 'vitest';
-import { saveCampus } from '../campuses/campuses';
+import { saveCampus } from '../access/campuses';
 import { apiClient } from '../testing/client';
 import { buy } from '../testing/trade';
 import { startWorld } from '../testing/world';

@@ -1,5 +1,5 @@
 import { afterAll, describe, expect, test } from 'vitest';
-import { ADMIN, signedInAdmin } from '../admin/testing';
+import { ADMIN, signedInAdmin } from '../admin/pages/testing';
 import { buy, handOff } from '../testing/trade';
 import { startWorld } from '../testing/world';
 import { signUp } from './testing';

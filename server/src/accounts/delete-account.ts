@@ -1,10 +1,10 @@
-import { removeListings } from '../listings/remove-listing';
-import { openOrdersOf } from '../orders/open-orders';
+import { SIGN_IN_ENDED, type SignInEnded } from '../access/sign-ins';
+import { removeListings } from '../catalog/listings/remove-listing';
 import { lockRow } from '../platform/database';
 import { ApiError } from '../platform/http/errors';
 import type { Services } from '../platform/services';
+import { openOrdersOf } from '../trade/orders/open-orders';
 import { authIdOnceDeleted } from './kept-standing';
-import { SIGN_IN_ENDED, type SignInEnded } from './sign-ins';
 
 /** Orders, ledgers and chats stay, under a name that says nothing: they are the other side's records too. */
 export async function deleteAccount(services: Services, userId: string): Promise<void> {

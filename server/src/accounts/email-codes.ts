@@ -1,10 +1,10 @@
 import { randomInt } from 'node:crypto';
 import { addMinutes } from 'date-fns/addMinutes';
+import { fingerprint } from '../access/fingerprint';
 import type { CodePurpose } from '../platform/generated/client';
 import { ApiError, invalidField } from '../platform/http/errors';
 import { type Limit, enforceSharedLimit, refundSharedLimit } from '../platform/limits';
 import type { Services } from '../platform/services';
-import { fingerprint } from './fingerprint';
 
 const LIFE_MINUTES = 10;
 const ATTEMPTS = 5;

@@ -1,14 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { type SignedIn, accountAddress } from '@campus-market/core/accounts';
-import { campusOfEmail } from '../campuses/campuses';
-import { openOrdersOf } from '../orders/open-orders';
+import { campusOfEmail } from '../access/campuses';
+import { startSignIn } from '../access/sign-ins';
 import type { User } from '../platform/generated/client';
 import { ApiError } from '../platform/http/errors';
 import type { Services } from '../platform/services';
+import { openOrdersOf } from '../trade/orders/open-orders';
 import { mailCode, redeemCode, spentCode } from './email-codes';
 import { takeOverStanding } from './kept-standing';
 import { readMe } from './me';
-import { startSignIn } from './sign-ins';
 import { randomUsername } from './usernames';
 
 const notLive = (): ApiError => new ApiError(422, 'campus_not_live', 'campus not live');

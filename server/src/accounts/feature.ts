@@ -7,6 +7,7 @@ import {
   updateMeSchema,
   verifySignInSchema,
 } from '@campus-market/core/accounts';
+import { endSignIn } from '../access/sign-ins';
 import type { Feature } from '../platform/feature';
 import { publicRoute, route } from '../platform/http/route';
 import type { Services } from '../platform/services';
@@ -14,7 +15,6 @@ import { deleteAccount } from './delete-account';
 import { sendSignInCode, signInWithCode } from './email-sign-in';
 import { readMe } from './me';
 import { linkPaypalAddress, sendPaypalCode } from './paypal-address';
-import { endSignIn } from './sign-ins';
 
 async function forgetExpired({ db, clock }: Services): Promise<void> {
   const expired = { expiresAt: { lt: clock.now() } };

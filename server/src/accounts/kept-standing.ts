@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { recentCancelsBy } from '../orders/cancel-limit';
+import { fingerprint } from '../access/fingerprint';
 import type { Tx } from '../platform/database';
 import type { User } from '../platform/generated/client';
 import type { Services } from '../platform/services';
-import { fingerprint } from './fingerprint';
+import { recentCancelsBy } from '../trade/orders/cancel-limit';
 
 // Deleting an account and signing up again must not shed a suspension, an open report or recent cancels.
 const MARK_PREFIX = 'kept:';

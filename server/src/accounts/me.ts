@@ -1,5 +1,5 @@
 import type { Me } from '@campus-market/core/accounts';
-import { campusView } from '../campuses/campuses';
+import { campusView } from '../access/campuses';
 import type { Services } from '../platform/services';
 
 export async function readMe(services: Services, id: string): Promise<Me> {

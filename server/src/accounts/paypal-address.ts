@@ -1,7 +1,7 @@
 import { queueMail } from '../notices/mail-job';
-import { onPaypalAddressChanged } from '../payouts/address-changed';
 import { type Limit, enforceSharedLimit } from '../platform/limits';
 import type { Services } from '../platform/services';
+import { onPaypalAddressChanged } from '../trade/payouts/address-changed';
 import { mailCode, redeemCode } from './email-codes';
 
 // These codes go to any address, so an account may not send them without end.

@@ -1,5 +1,5 @@
 import { existsSync } from 'node:fs';
-import { auditBooks } from '../audit/audit';
+import { auditBooks } from '../admin/audit/audit';
 import type { Closers } from '../platform/closers';
 import { openDatabase } from '../platform/database';
 import { embeddedFolder } from '../platform/embedded-database';

@@ -1,8 +1,8 @@
 import { demoCampuses } from '@campus-market/sandbox/demo/campuses';
 import { DEMO_EMAIL, seedDemo } from '@campus-market/sandbox/demo/seed';
 import { afterAll, expect, test } from 'vitest';
-import { auditBooks } from '../audit/audit';
-import { saveCampus } from '../campuses/campuses';
+import { saveCampus } from '../access/campuses';
+import { auditBooks } from '../admin/audit/audit';
 import { farmingFlags } from '../rewards/farming';
 import { startWorld } from '../testing/world';
 

@@ -2,10 +2,10 @@ import { randomUUID } from 'node:crypto';
 import jwt from 'jsonwebtoken';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { routes } from '../app';
-import { joinChat } from '../chat/testing';
 import { bodyOf } from '../testing/client';
 import { buy } from '../testing/trade';
 import { startWorld } from '../testing/world';
+import { joinChat } from '../trade/hand-offs/chat/testing';
 import { exampleOf, EXAMPLES, nameOf, send } from './testing/examples';
 import { meetupAt, setScene } from './testing/scene';
 

@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { expect, it, onTestFinished } from 'vitest';
 import { startPostgres } from '../../../scripts/postgres';
-import { auditBooks } from '../audit/audit';
+import { auditBooks } from '../admin/audit/audit';
 import { readSettings } from '../platform/settings';
 import { startService } from '../service';
 import { bodyOf } from '../testing/client';

@@ -5,10 +5,10 @@ import { json } from 'node:stream/consumers';
 import { gzipSync } from 'node:zlib';
 import sharp from 'sharp';
 import { afterAll, afterEach, beforeAll, beforeEach, expect, it } from 'vitest';
-import { joinChat } from '../chat/testing';
 import { apiClient, bodyOf } from '../testing/client';
 import { buy } from '../testing/trade';
 import { startWorld } from '../testing/world';
+import { joinChat } from '../trade/hand-offs/chat/testing';
 import { setScene } from './testing/scene';
 
 const MB = 1024 * 1024;

@@ -2,12 +2,12 @@ import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import sharp from 'sharp';
 import { afterAll, beforeAll, expect, it } from 'vitest';
-import { auditBooks } from '../audit/audit';
-import { joinChat } from '../chat/testing';
+import { auditBooks } from '../admin/audit/audit';
 import { apiClient, bodyOf } from '../testing/client';
 import { startSeaweed } from '../testing/seaweed';
 import { approve } from '../testing/trade';
 import { startWorld } from '../testing/world';
+import { joinChat } from '../trade/hand-offs/chat/testing';
 
 let store, world, other;
 

@@ -5,6 +5,7 @@ import type { Logger } from 'pino';
 import { assets } from './assets';
 import { type Prisma, PrismaClient } from './generated/client';
 import type { DatabaseSettings } from './settings';
+import { raw, type Sql } from './sql';
 import { StartupError } from './startup-error';
 import { statementName } from './statement-names';
 
@@ -14,10 +15,17 @@ export type Tx = Prisma.TransactionClient;
 /** Raw SQL, for hot paths and for what Prisma cannot say. */
 export type Query = <Row>(text: string, values?: unknown[]) => Promise<Row[]>;
 
+/**
+ * Runs tagged SQL, for hot paths and for what Prisma cannot say: inside `tx` when given one.
+ * Cast counts to int and dates to text, which read the same both ways.
+ */
+export type Rows = <Row>(statement: Sql, tx?: Tx) => Promise<Row[]>;
+
 export interface Database {
   db: Db;
   sql: pg.Pool;
   query: Query;
+  rows: Rows;
   close(): Promise<void>;
 }
 
@@ -75,16 +83,19 @@ export async function openDatabase(settings: DatabaseSettings, log: Logger): Pro
   const query: Query = async <Row>(text: string, values?: unknown[]) =>
     (await sql.query({ text, values, name: nameOf(text) })).rows as Row[];
 
+  const rows: Rows = <Row>(statement: Sql, tx?: Tx) =>
+    tx ? tx.$queryRaw<Row[]>(statement) : query<Row>(statement.text, statement.values);
+
   async function close(): Promise<void> {
     await db.$disconnect();
     await sql.end();
     await connection.close?.();
   }
 
-  return { db, sql, query, close };
+  return { db, sql, query, rows, close };
 }
 
 /** Holds a row until the transaction ends. NO KEY lets others insert rows that refer to it meanwhile. */
 export async function lockRow(tx: Tx, table: 'orders' | 'listings' | 'users', id: string): Promise<void> {
-  await tx.$executeRawUnsafe(`SELECT FROM ${table} WHERE id = $1::uuid FOR NO KEY UPDATE`, id);
+  await tx.$executeRaw`SELECT FROM ${raw(table)} WHERE id = ${id}::uuid FOR NO KEY UPDATE`;
 }

@@ -1,8 +1,8 @@
 import { PAGE_SIZE } from '@campus-market/core/common';
 import { POINTS_PER_TRADE } from '@campus-market/core/points';
 import type { Balances, WalletEntry, WalletLedger, WalletPage } from '@campus-market/core/wallet';
+import { positionBefore, positionCursor } from '../platform/position-cursor';
 import type { Services } from '../platform/services';
-import { positionBefore, positionCursor } from './position-cursor';
 
 type EntryRow = Omit<WalletEntry, 'createdAt'> & { position: number; createdAt: string };
 type WalletRow = Balances & { openOrders: number; entries: EntryRow[] };

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import type { WalletEntry } from '@campus-market/core/wallet';
 import { afterAll, afterEach, describe, expect, test } from 'vitest';
-import { openDispute } from '../disputes/open-dispute';
-import { resolveDispute } from '../disputes/resolve-dispute';
 import { approve, buy, giveCredit, handOff } from '../testing/trade';
 import { startWorld } from '../testing/world';
+import { resolveDispute } from '../trade/decisions/resolve-dispute';
+import { openDispute } from '../trade/disputes/open-dispute';
 import { earningsByMonth } from './earnings';
 import { farmingFlags } from './farming';
 import { awardTradePoints, returnCredit, reverseTradePoints } from './ledger';

@@ -1,26 +1,27 @@
 import { randomUUID } from 'node:crypto';
 import { cp } from 'node:fs/promises';
-import { join } from 'node:path';
 import pg from 'pg';
-import { inject } from 'vitest';
 
-async function onServer(serverUrl, statement) {
-  const client = new pg.Client(serverUrl);
+async function onServer(statement) {
+  const client = new pg.Client(process.env.TEST_DATABASE_URL);
   await client.connect();
   await client.query(statement).finally(() => client.end());
 }
 
-/** An empty database: on the PostgreSQL in TEST_DATABASE_URL, or else embedded in `dataDir`. */
-export async function freshDatabase(dataDir) {
-  const serverUrl = process.env.TEST_DATABASE_URL;
-  if (!serverUrl) {
-    await cp(inject('emptyCluster'), join(dataDir, 'database'), { recursive: true });
-    return { url: undefined, drop: async () => {} };
-  }
+/** On the PostgreSQL in TEST_DATABASE_URL. Without one there is no `url`, and the server embeds its own. */
+export async function emptyDatabase(template = 'template1') {
+  if (!process.env.TEST_DATABASE_URL) return { drop: async () => {} };
   const name = `test_${randomUUID().replaceAll('-', '')}`;
-  await onServer(serverUrl, `CREATE DATABASE ${name}`);
+  await onServer(`CREATE DATABASE ${name} TEMPLATE ${template}`);
   return {
-    url: new URL(`/${name}`, serverUrl).href,
-    drop: () => onServer(serverUrl, `DROP DATABASE ${name} WITH (FORCE)`),
+    name,
+    url: new URL(`/${name}`, process.env.TEST_DATABASE_URL).href,
+    drop: () => onServer(`DROP DATABASE ${name} WITH (FORCE)`),
   };
+}
+
+/** A copy of the migrated template: a database's name, or an embedded one's data folder. */
+export async function copyOfDatabase(template, dataDir) {
+  if (!process.env.TEST_DATABASE_URL) await cp(template, dataDir, { recursive: true });
+  return emptyDatabase(template);
 }

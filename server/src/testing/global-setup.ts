@@ -1,14 +1,23 @@
-import { existsSync } from 'node:fs';
-import { mkdir } from 'node:fs/promises';
-import { resolve } from 'node:path';
-import manifest from '../../../package.json';
-import { createCluster } from '../platform/embedded-database';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { migrate, openDatabase } from '../platform/database';
+import { createLog } from '../platform/log';
+import { openQueue } from '../platform/queue';
+import { emptyDatabase } from './databases';
 
-// Making an embedded database takes seconds, so tests copy one that is made once.
+// Migrating takes seconds, so every test server copies one database that is migrated here.
 export default async function setup(project) {
-  if (process.env.TEST_DATABASE_URL) return;
-  const cluster = resolve('.cache', `empty-cluster-${manifest.dependencies['@electric-sql/pglite']}`);
-  await mkdir('.cache', { recursive: true });
-  if (!existsSync(cluster)) await createCluster(cluster);
-  project.provide('emptyCluster', cluster);
+  const dataDir = await mkdtemp(join(tmpdir(), 'campus-market-template-'));
+  const template = await emptyDatabase();
+  const log = createLog('error');
+  const database = await openDatabase({ databaseUrl: template.url, dataDir, databasePoolSize: 2 }, log);
+  try {
+    await migrate(database.sql);
+    await (await openQueue(database.sql, log, { workers: false })).boss.stop({ close: false });
+  } finally {
+    await database.close();
+  }
+  project.provide('template', template.name ?? dataDir);
+  return () => Promise.all([template.drop(), rm(dataDir, { recursive: true })]);
 }

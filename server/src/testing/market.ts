@@ -1,6 +1,6 @@
 import { afterAll, afterEach, beforeAll, expect, vi } from 'vitest';
-import { auditBooks } from '../audit/audit';
-import { resolveDispute } from '../disputes/resolve-dispute';
+import { auditBooks } from '../admin/audit/audit';
+import { resolveDispute } from '../trade/decisions/resolve-dispute';
 import { apiClient, bodyOf } from './client';
 import { approve, buy } from './trade';
 import { startWorld } from './world';

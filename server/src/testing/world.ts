@@ -5,14 +5,15 @@ import { join } from 'node:path';
 import { startSandbox } from '@campus-market/sandbox/sandbox';
 import { add } from 'date-fns/add';
 import sharp from 'sharp';
-import { startSignIn } from '../accounts/sign-ins';
+import { inject } from 'vitest';
+import { startSignIn } from '../access/sign-ins';
 import { randomUsername } from '../accounts/usernames';
 import { sandboxEnvironment } from '../cli/sandbox-environment';
 import { createMovableClock } from '../platform/clock';
 import { readSettings } from '../platform/settings';
 import { startService } from '../service';
 import { apiClient, bodyOf } from './client';
-import { freshDatabase } from './databases';
+import { copyOfDatabase } from './databases';
 import { startServerProcess } from './server-process';
 
 const unique = () => randomUUID().slice(0, 8);
@@ -20,7 +21,10 @@ const unique = () => randomUUID().slice(0, 8);
 /** The real server on a fresh database, with the sandbox as its outside world and a clock that tests can move. */
 export async function startWorld({ workers = false, environment: overrides = {} } = {}) {
   const dataDir = await mkdtemp(join(tmpdir(), 'campus-market-test-'));
-  const [database, sandbox] = await Promise.all([freshDatabase(dataDir), startSandbox({ port: 0 })]);
+  const [database, sandbox] = await Promise.all([
+    copyOfDatabase(inject('template'), dataDir),
+    startSandbox({ port: 0 }),
+  ]);
   const environment = {
     ...sandboxEnvironment(sandbox),
     PORT: '0',

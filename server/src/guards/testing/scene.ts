@@ -1,7 +1,7 @@
 import { addDays } from 'date-fns/addDays';
-import { postMessage } from '../../chat/post-message';
 import { bodyOf } from '../../testing/client';
 import { buy, handOff } from '../../testing/trade';
+import { postMessage } from '../../trade/hand-offs/chat/post-message';
 
 export const BOOK = {
   category: 'books',

@@ -1,0 +1,23 @@
+enum CampusStatus {
+  active
+  inactive
+
+  @@map("campus_status")
+}
+
+model Campus {
+  id              String       @id @default(uuid(7)) @db.Uuid
+  name            String
+  emailDomains    String[]     @map("email_domains")
+  status          CampusStatus
+  semesterEndDate DateTime     @map("semester_end_date") @db.Date
+  termName        String       @map("term_name")
+  timeZone        String       @map("time_zone")
+  meetupSpots     String[]     @map("meetup_spots")
+  users           User[]
+  listings        Listing[]
+  orders          Order[]
+
+  @@index([emailDomains], type: Gin)
+  @@map("campuses")
+}

@@ -1,0 +1,38 @@
+model SignIn {
+  id        String   @id @default(uuid(7)) @db.Uuid
+  userId    String   @map("user_id") @db.Uuid
+  createdAt DateTime @map("created_at") @db.Timestamptz(3)
+  expiresAt DateTime @map("expires_at") @db.Timestamptz(3)
+  user      User     @relation(fields: [userId], references: [id])
+
+  @@index([userId])
+  @@map("sign_ins")
+}
+
+enum CodePurpose {
+  sign_in
+  paypal
+  admin
+
+  @@map("code_purpose")
+}
+
+model EmailCode {
+  purpose   CodePurpose
+  owner     String
+  address   String
+  codeHash  String      @map("code_hash")
+  attempts  Int         @default(0)
+  expiresAt DateTime    @map("expires_at") @db.Timestamptz(3)
+
+  @@id([purpose, owner])
+  @@map("email_codes")
+}
+
+model RateLimit {
+  key    String    @id
+  points Int
+  expire DateTime? @db.Timestamptz(3)
+
+  @@map("rate_limits")
+}

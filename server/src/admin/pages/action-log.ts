@@ -1,0 +1,57 @@
+import { PAGE_SIZE } from '@campus-market/core/common';
+import type { AdminCall } from '../../access/admin-call';
+import type { Tx } from '../../platform/database';
+import { newestFirst, olderThan, toPage } from '../../platform/paging';
+import { listQueryOf } from './forms';
+import type { AdminRoute, Outcome, Visit } from './page';
+
+interface Action {
+  summary: string;
+  note?: string;
+  /** The page that shows what was acted on. */
+  path: string;
+}
+
+/** Writes the action to the log, and leads back to its page, which then confirms it. */
+export async function logAction(
+  { services, adminEmail }: Visit,
+  tx: Tx,
+  { summary, note = '', path }: Action,
+): Promise<Outcome> {
+  const { id } = await tx.adminAction.create({
+    data: { adminEmail, summary, note, path, createdAt: services.clock.now() },
+  });
+  return { goTo: `${path}?done=${id}` };
+}
+
+/** For an operation that opens its own transaction and calls `record` inside it. */
+export async function logged(
+  visit: Visit,
+  action: Action,
+  operation: (call: Required<AdminCall>) => Promise<unknown>,
+): Promise<Outcome> {
+  let outcome: Outcome = { goTo: action.path };
+  await operation({
+    adminEmail: visit.adminEmail,
+    async record(tx) {
+      outcome = await logAction(visit, tx, action);
+    },
+  });
+  return outcome;
+}
+
+export const logRoutes: AdminRoute[] = [
+  {
+    method: 'get',
+    path: '/log',
+    async handle({ services, request }) {
+      const where = olderThan(listQueryOf(request).cursor);
+      const rows = await services.db.adminAction.findMany({
+        where,
+        orderBy: newestFirst,
+        take: PAGE_SIZE + 1,
+      });
+      return { view: 'log', title: 'Action log', data: toPage(rows, (row) => row) };
+    },
+  },
+];

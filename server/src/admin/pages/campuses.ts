@@ -1,0 +1,83 @@
+import { campusFormSchema } from '@campus-market/core/campuses';
+import { id, PAGE_SIZE } from '@campus-market/core/common';
+import { saveCampus } from '../../access/campuses';
+import { calendarDate } from '../../platform/dates';
+import type { Campus } from '../../platform/generated/client';
+import { notFound } from '../../platform/http/errors';
+import { decodeCursor, encodeCursor } from '../../platform/paging';
+import { logAction } from './action-log';
+import { formOf, idOf, listQueryOf, refused } from './forms';
+import type { AdminRoute, Outcome, Screen, Visit } from './page';
+import { termWarning } from './terms';
+
+const TIME_ZONES = Intl.supportedValuesOf('timeZone');
+
+function formScreen({ services }: Visit, campus?: Campus): Screen {
+  const values = campus
+    ? {
+        ...campus,
+        emailDomains: campus.emailDomains.join('\n'),
+        meetupSpots: campus.meetupSpots.join('\n'),
+        semesterEndDate: calendarDate(campus.semesterEndDate),
+      }
+    : { status: 'active' };
+  const warning = campus && termWarning(campus, services.clock.now());
+  return {
+    view: 'campus',
+    title: campus?.name ?? 'Add a campus',
+    data: { values, warning, timeZones: TIME_ZONES },
+  };
+}
+
+async function campusOf({ services, request }: Visit): Promise<Campus> {
+  const campus = await services.db.campus.findUnique({ where: { id: idOf(request) } });
+  if (!campus) throw notFound('campus');
+  return campus;
+}
+
+function verbFor(before: Campus | undefined, after: Campus): string {
+  if (!before) return 'Added';
+  if (before.status === after.status) return 'Edited';
+  return after.status === 'active' ? 'Activated' : 'Deactivated';
+}
+
+async function save(visit: Visit, before?: Campus): Promise<Outcome> {
+  const { services, request } = visit;
+  let outcome: Outcome = { goTo: '/campuses' };
+  try {
+    await saveCampus(services, formOf(campusFormSchema, request), before?.id, async (tx, campus) => {
+      outcome = await logAction(visit, tx, {
+        summary: `${verbFor(before, campus)} ${campus.name}`,
+        note: `${campus.emailDomains.join(', ')}; ${campus.termName} ends ${calendarDate(campus.semesterEndDate)}`,
+        path: `/campuses/${campus.id}`,
+      });
+    });
+    return outcome;
+  } catch (error) {
+    return refused(formScreen(visit, before), request, error);
+  }
+}
+
+async function list({ services, request }: Visit): Promise<Screen> {
+  const { cursor } = listQueryOf(request);
+  const rows = await services.db.campus.findMany({
+    orderBy: [{ name: 'asc' }, { id: 'asc' }],
+    take: PAGE_SIZE + 1,
+    ...(cursor && { cursor: { id: decodeCursor(id, cursor) } }),
+  });
+  const next = rows[PAGE_SIZE];
+  const items = rows.slice(0, PAGE_SIZE).map((campus) => ({
+    ...campus,
+    semesterEndDate: calendarDate(campus.semesterEndDate),
+    warning: termWarning(campus, services.clock.now()),
+  }));
+  return { view: 'campuses', title: 'Campuses', data: { items, nextCursor: next && encodeCursor(next.id) } };
+}
+
+export const campusRoutes: AdminRoute[] = [
+  { method: 'get', path: '/campuses', handle: list },
+  { method: 'get', path: '/campuses/new', handle: async (visit) => formScreen(visit) },
+  { method: 'post', path: '/campuses/new', handle: (visit) => save(visit) },
+  { method: 'get', path: '/campuses/:id', handle: async (visit) => formScreen(visit, await campusOf(visit)) },
+  { method: 'post', path: '/campuses/:id', handle: async (visit) => save(visit, await campusOf(visit)) },
+];

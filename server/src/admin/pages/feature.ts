@@ -1,0 +1,122 @@
+import { join } from 'node:path';
+import { id } from '@campus-market/core/common';
+import cookieParser from 'cookie-parser';
+import { doubleCsrf } from 'csrf-csrf';
+import express, { type ErrorRequestHandler, type Request, type RequestHandler, Router } from 'express';
+import { assets } from '../../platform/assets';
+import type { Feature } from '../../platform/feature';
+import { ApiError, notFound } from '../../platform/http/errors';
+import type { Services } from '../../platform/services';
+import { logRoutes } from './action-log';
+import { campusRoutes } from './campuses';
+import { flagRoutes } from './flags';
+import { orderRoutes } from './orders';
+import { overviewRoutes } from './overview';
+import { ADMIN_ROOT, type AdminRoute, show } from './page';
+import { paymentRoutes } from './payments';
+import { reportRoutes } from './reports';
+import { cookieOptions, sessionKeyOf, signedInAdmin } from './sessions';
+import { signInRoutes } from './sign-in';
+import { stuckPaymentRoutes } from './stuck-payments';
+import { suspensionRoutes } from './suspensions';
+import { termWarningSweep } from './terms';
+
+const ROUTES = [
+  overviewRoutes,
+  campusRoutes,
+  reportRoutes,
+  orderRoutes,
+  stuckPaymentRoutes,
+  paymentRoutes,
+  flagRoutes,
+  suspensionRoutes,
+  logRoutes,
+].flat();
+
+/** The pages run no script, so markup that slipped past escaping could still do nothing. */
+const HEADERS = {
+  'Content-Security-Policy':
+    "default-src 'none'; style-src 'self'; img-src 'self' data:; form-action 'self'; base-uri 'none'; frame-ancestors 'none'",
+  'Cache-Control': 'no-store',
+};
+
+function forgeryGuard(services: Services): RequestHandler {
+  const { doubleCsrfProtection, invalidCsrfTokenError } = doubleCsrf({
+    getSecret: () => `admin-forms:${services.settings.secret}`,
+    getSessionIdentifier: sessionKeyOf,
+    getCsrfTokenFromRequest: (request) => (request.body as { csrf?: string } | undefined)?.csrf,
+    cookieName: 'admin_csrf',
+    cookieOptions: cookieOptions(services),
+  });
+  const stale = new ApiError(
+    403,
+    'stale_form',
+    'This form is out of date, so nothing was changed. Reload its page and try again.',
+  );
+  return (request, response, next) => {
+    doubleCsrfProtection(request, response, (error?: unknown) =>
+      next(error === invalidCsrfTokenError ? stale : error),
+    );
+  };
+}
+
+/** The log entry that a form's redirect names, which the page shows as its confirmation. */
+async function confirmation({ db }: Services, request: Request): Promise<string | undefined> {
+  const done = id.safeParse(request.query.done);
+  return done.success ? (await db.adminAction.findUnique({ where: { id: done.data } }))?.summary : undefined;
+}
+
+function signedIn(services: Services, handle: AdminRoute['handle']): RequestHandler {
+  return async (request, response) => {
+    const adminEmail = await signedInAdmin(services, request);
+    if (!adminEmail) {
+      const comeBack = request.method === 'GET' && request.path !== '/';
+      return response.redirect(
+        303,
+        `${ADMIN_ROOT}/sign-in${comeBack ? `?next=${encodeURIComponent(request.path)}` : ''}`,
+      );
+    }
+    Object.assign(response.locals, { adminEmail, done: await confirmation(services, request) });
+    const outcome = await handle({ services, adminEmail, request });
+    if ('goTo' in outcome) response.redirect(303, ADMIN_ROOT + outcome.goTo);
+    else show(response, outcome);
+  };
+}
+
+const errorPage: ErrorRequestHandler = (error: unknown, _request, response, next): void => {
+  if (!(error instanceof ApiError)) return next(error);
+  const { status, message } = error;
+  show(response, {
+    view: 'error',
+    title: status === 404 ? 'Not found' : 'That did not work',
+    status,
+    data: { problem: message },
+  });
+};
+
+function pages(services: Services): Router {
+  const router = Router()
+    .get('/admin.css', (_request, response) =>
+      response.sendFile(join(assets.views, 'admin.css'), { dotfiles: 'allow' }),
+    )
+    .use((_request, response, next) => {
+      response.set(HEADERS);
+      next();
+    })
+    .use(
+      cookieParser(),
+      express.urlencoded({ limit: '64kb' }),
+      forgeryGuard(services),
+      signInRoutes(services),
+    );
+  for (const { method, path, handle } of ROUTES) router[method](path, signedIn(services, handle));
+  return router.use(
+    signedIn(services, () => Promise.reject(notFound('page'))),
+    errorPage,
+  );
+}
+
+export const adminFeature: Feature = {
+  router: (services) => Router().use(ADMIN_ROOT, pages(services)),
+  sweeps: [termWarningSweep],
+};

@@ -1,0 +1,77 @@
+import { PAGE_SIZE } from '@campus-market/core/common';
+import { formatCents } from '@campus-market/core/money';
+import * as z from 'zod';
+import type { Prisma } from '../../platform/generated/client';
+import { notFound } from '../../platform/http/errors';
+import { newestFirst, olderThan, toPage } from '../../platform/paging';
+import { retryPayout, settlePayout } from '../../trade/payouts/admin-retry';
+import { retryRefund, settleRefund } from '../../trade/refunds/admin-refunds';
+import { logged } from './action-log';
+import { formOf, idOf, listQueryOf, noteForm } from './forms';
+import type { AdminRoute, Outcome, Screen, Visit } from './page';
+
+export const STUCK_PAYOUTS = { payoutStuckAt: { not: null } } satisfies Prisma.OrderWhereInput;
+export const REFUNDS_OWED = { status: { in: ['pending', 'review'] } } satisfies Prisma.RefundWhereInput;
+
+const PAYOUT_ACTIONS = { retry: 'Retried', paid: 'Marked as paid', not_paid: 'Marked as not paid' };
+const REFUND_ACTIONS = { retry: 'Retried', settle: 'Marked as settled' };
+
+const payoutForm = noteForm.extend({ decision: z.enum(['retry', 'paid', 'not_paid'], 'Choose what to do.') });
+const refundForm = noteForm.extend({ decision: z.enum(['retry', 'settle'], 'Choose what to do.') });
+
+async function listPayouts({ services, request }: Visit): Promise<Screen> {
+  const rows = await services.db.order.findMany({
+    where: { ...STUCK_PAYOUTS, ...olderThan(listQueryOf(request).cursor) },
+    include: { seller: { select: { username: true } }, payouts: { orderBy: { attempt: 'desc' }, take: 1 } },
+    orderBy: newestFirst,
+    take: PAGE_SIZE + 1,
+  });
+  return { view: 'payouts', title: 'Stuck payouts', data: toPage(rows, (row) => row) };
+}
+
+async function decidePayout(visit: Visit): Promise<Outcome> {
+  const { services, request } = visit;
+  const orderId = idOf(request);
+  const { decision, note } = formOf(payoutForm, request);
+  const order = await services.db.order.findUnique({ where: { id: orderId } });
+  if (!order) throw notFound('order');
+  const summary = `${PAYOUT_ACTIONS[decision]} the ${formatCents(order.payoutCents)} payout for "${order.title}"`;
+  return logged(visit, { summary, note, path: `/orders/${orderId}` }, (admin) =>
+    decision === 'retry'
+      ? retryPayout(services, { orderId, ...admin })
+      : settlePayout(services, { orderId, outcome: decision, ...admin }),
+  );
+}
+
+async function listRefunds({ services, request }: Visit): Promise<Screen> {
+  const rows = await services.db.refund.findMany({
+    where: { ...REFUNDS_OWED, ...olderThan(listQueryOf(request).cursor) },
+    include: { checkout: { select: { title: true, buyer: { select: { username: true } } } } },
+    orderBy: newestFirst,
+    take: PAGE_SIZE + 1,
+  });
+  return { view: 'refunds', title: 'Refunds owed', data: toPage(rows, (row) => row) };
+}
+
+async function decideRefund(visit: Visit): Promise<Outcome> {
+  const { services, request } = visit;
+  const refundId = idOf(request);
+  const { decision, note } = formOf(refundForm, request);
+  const refund = await services.db.refund.findUnique({
+    where: { id: refundId },
+    include: { checkout: true },
+  });
+  if (!refund) throw notFound('refund');
+  const summary = `${REFUND_ACTIONS[decision]} the ${formatCents(refund.cents)} refund for "${refund.checkout.title}"`;
+  const operation = decision === 'retry' ? retryRefund : settleRefund;
+  return logged(visit, { summary, note, path: '/refunds' }, (admin) =>
+    operation(services, { refundId, ...admin }),
+  );
+}
+
+export const paymentRoutes: AdminRoute[] = [
+  { method: 'get', path: '/payouts', handle: listPayouts },
+  { method: 'post', path: '/orders/:id/payout', handle: decidePayout },
+  { method: 'get', path: '/refunds', handle: listRefunds },
+  { method: 'post', path: '/refunds/:id', handle: decideRefund },
+];

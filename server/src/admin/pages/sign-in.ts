@@ -1,0 +1,53 @@
+import { startSignInSchema, verifySignInSchema } from '@campus-market/core/accounts';
+import { Router } from 'express';
+import { mailCode, redeemCode } from '../../accounts/email-codes';
+import { ApiError, invalidField } from '../../platform/http/errors';
+import type { Services } from '../../platform/services';
+import { formOf, refused } from './forms';
+import { ADMIN_ROOT, type Screen, show } from './page';
+import { endSession, startSession } from './sessions';
+
+const EMAIL_SCREEN: Screen = { view: 'sign-in', title: 'Sign in', data: {} };
+const CODE_SCREEN: Screen = { view: 'code', title: 'Enter your code', data: {} };
+
+/** Only the admin's own pages, so that a link to sign in cannot lead anywhere else. */
+function destination(next: unknown): string {
+  return typeof next === 'string' && /^(\/[\w-]+)+$/.test(next) ? ADMIN_ROOT + next : ADMIN_ROOT;
+}
+
+export function signInRoutes(services: Services): Router {
+  return Router()
+    .get('/sign-in', (request, response) => {
+      show(response, { ...EMAIL_SCREEN, data: { values: { next: request.query.next } } });
+    })
+    .post('/sign-in', async (request, response) => {
+      try {
+        const { email } = formOf(startSignInSchema, request);
+        if (services.settings.adminEmails.includes(email)) {
+          await mailCode(services, { purpose: 'admin', owner: email, address: email, ip: request.ip });
+        }
+        show(response, { ...CODE_SCREEN, data: { values: { ...(request.body as object), email } } });
+      } catch (error) {
+        show(response, refused(EMAIL_SCREEN, request, error));
+      }
+    })
+    .post('/code', async (request, response) => {
+      try {
+        const { email, code } = formOf(verifySignInSchema, request);
+        await redeemCode(services, 'admin', email, code).catch((error: unknown) => {
+          // "Tries left" would show that this address is an admin's.
+          throw error instanceof ApiError
+            ? invalidField('code', 'That code is not right, or has expired.')
+            : error;
+        });
+        await startSession(services, response, email);
+        response.redirect(303, destination((request.body as { next?: unknown }).next));
+      } catch (error) {
+        show(response, refused(CODE_SCREEN, request, error));
+      }
+    })
+    .post('/sign-out', async (_request, response) => {
+      await endSession(services, response);
+      response.redirect(303, `${ADMIN_ROOT}/sign-in`);
+    });
+}

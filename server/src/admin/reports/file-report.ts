@@ -1,0 +1,105 @@
+import {
+  type FiledReport,
+  opensDispute,
+  REPORT_REASON_LABELS,
+  type ValidReport,
+} from '@campus-market/core/reports';
+import { alertAdmins } from '../../notices/alert-admins';
+import { lockRow, type Tx } from '../../platform/database';
+import type { Report } from '../../platform/generated/client';
+import { invalidField, notFound } from '../../platform/http/errors';
+import type { Student } from '../../platform/http/route';
+import type { Services } from '../../platform/services';
+import { openDispute } from '../../trade/disputes/open-dispute';
+
+type Subject = Pick<Report, 'orderId' | 'listingId' | 'reportedId' | 'title' | 'description'>;
+
+async function orderSubject(tx: Tx, student: Student, orderId: string, input: ValidReport): Promise<Subject> {
+  await lockRow(tx, 'orders', orderId);
+  const order = await tx.order.findFirst({
+    where: { id: orderId, OR: [{ buyerId: student.id }, { sellerId: student.id }] },
+  });
+  if (!order) throw notFound('order');
+  if (input.listingId && input.listingId !== order.listingId) {
+    throw invalidField('listingId', 'This order is for a different listing.');
+  }
+  if (input.reason === 'handed_over_then_cancelled' && order.status !== 'cancelled') {
+    throw invalidField('reason', 'This order has not been cancelled.');
+  }
+  const reportedId = order.buyerId === student.id ? order.sellerId : order.buyerId;
+  return { orderId, listingId: null, reportedId, title: order.title, description: null };
+}
+
+async function listingSubject(
+  tx: Tx,
+  student: Student,
+  listingId: string,
+  { reason }: ValidReport,
+): Promise<Subject> {
+  await lockRow(tx, 'listings', listingId);
+  const listing = await tx.listing.findFirst({ where: { id: listingId, campusId: student.campusId } });
+  if (!listing) throw notFound('listing');
+  if (listing.sellerId === student.id) {
+    throw invalidField('listingId', 'This is your own listing. You can edit or delete it instead.');
+  }
+  if (opensDispute(reason) || reason === 'handed_over_then_cancelled') {
+    throw invalidField('reason', 'This reason is about an order. Report it from the order.');
+  }
+  return {
+    orderId: null,
+    listingId,
+    reportedId: listing.sellerId,
+    title: listing.title,
+    description: listing.description,
+  };
+}
+
+function subjectOf(tx: Tx, student: Student, input: ValidReport): Promise<Subject> {
+  if (input.orderId) return orderSubject(tx, student, input.orderId, input);
+  if (input.listingId) return listingSubject(tx, student, input.listingId, input);
+  throw invalidField('orderId', 'Say which order or listing this is about.');
+}
+
+/** Sending the same report again, as a double tap does, gives the first one back. */
+export function fileReport(services: Services, student: Student, input: ValidReport): Promise<FiledReport> {
+  return services.db.$transaction(async (tx) => {
+    const { reason, text } = input;
+    const reporterId = student.id;
+    const subject = await subjectOf(tx, student, input);
+    const { orderId, listingId, reportedId } = subject;
+    const disputeOpened = orderId !== null && opensDispute(reason);
+    const reply = ({ id, status }: Report): FiledReport => ({
+      id,
+      reporterId,
+      orderId,
+      listingId,
+      reason,
+      text,
+      status,
+      disputeOpened,
+    });
+
+    const open = await tx.report.findMany({ where: { reportedId, orderId, listingId, status: 'open' } });
+    const same = open.find(
+      (report) => report.reporterId === reporterId && report.reason === reason && report.text === text,
+    );
+    if (same && !disputeOpened) return reply(same);
+
+    const adminsTold =
+      disputeOpened && (await openDispute(services, tx, { orderId, userId: reporterId, reason, text }));
+    const report =
+      same ??
+      (await tx.report.create({
+        data: { ...subject, reporterId, reason, text, createdAt: services.clock.now() },
+      }));
+    if (!adminsTold && open.length === 0) {
+      await alertAdmins(
+        services,
+        tx,
+        `New report: ${REPORT_REASON_LABELS[reason]}`,
+        `A student reported "${subject.title}".`,
+      );
+    }
+    return reply(report);
+  });
+}

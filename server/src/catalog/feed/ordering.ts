@@ -1,0 +1,81 @@
+import { id, PAGE_SIZE } from '@campus-market/core/common';
+import { MAX_SEARCH_LENGTH, type Sort } from '@campus-market/core/listing-labels';
+import type { FeedPage } from '@campus-market/core/search';
+import * as z from 'zod';
+import { decodeCursor, encodeCursor } from '../../platform/paging';
+import { type CardRow, cardOf, type Viewer } from './cards';
+import type { Statement } from './statement';
+
+/** One more than a page, which shows whether another page follows. */
+export const ROWS_FETCHED = PAGE_SIZE + 1;
+
+const LATEST_TIME = Date.UTC(9999, 0);
+
+const BY_DATE = { column: 'l.created_at', direction: 'DESC', beyond: '<' } as const;
+const ORDERS = {
+  newest: BY_DATE,
+  relevance: BY_DATE,
+  price_asc: { column: 'l.price_cents', direction: 'ASC', beyond: '>' },
+  price_desc: { column: 'l.price_cents', direction: 'DESC', beyond: '<' },
+} as const;
+
+/** The last card of a page. A search adds that card's tier, and the mended text if it was mended. */
+export interface Position {
+  key: number;
+  id: string;
+  tier: number;
+  correctedQuery: string | undefined;
+}
+
+function cursorSchema(sort: Sort): z.ZodType<[Sort, number, string, number, string]> {
+  const corrected = z.string().max(2 * MAX_SEARCH_LENGTH);
+  return z.tuple([z.literal(sort), z.int().min(0).max(LATEST_TIME), id, z.int().min(0).max(9), corrected]);
+}
+
+// A cursor names its sort, so one from another sort is refused and not misread.
+const CURSORS = {
+  newest: cursorSchema('newest'),
+  relevance: cursorSchema('relevance'),
+  price_asc: cursorSchema('price_asc'),
+  price_desc: cursorSchema('price_desc'),
+};
+
+export function readPosition(sort: Sort, cursor: string | undefined): Position | undefined {
+  if (!cursor) return undefined;
+  const [, key, lastId, tier, corrected] = decodeCursor(CURSORS[sort], cursor);
+  return { key, id: lastId, tier, correctedQuery: corrected || undefined };
+}
+
+export function orderBy(sort: Sort): string {
+  const { column, direction } = ORDERS[sort];
+  return `${column} ${direction}, l.id ${direction}`;
+}
+
+/** The rows past a position. The id breaks ties, so no row is met twice or missed. */
+export function beyond(sql: Statement, sort: Sort, position: Position | undefined): string[] {
+  if (!position) return [];
+  const order = ORDERS[sort];
+  const key =
+    order === BY_DATE
+      ? sql.bindUnseen(new Date(position.key).toISOString(), 'timestamptz')
+      : sql.bindUnseen(position.key, 'bigint');
+  return [`(${order.column}, l.id) ${order.beyond} (${key}, ${sql.bindUnseen(position.id, 'uuid')})`];
+}
+
+export function pageOfCards(
+  rows: (CardRow & { tier?: number })[],
+  viewer: Viewer,
+  sort: Sort,
+  correctedQuery?: string,
+): FeedPage {
+  const last = rows.length > PAGE_SIZE ? rows[PAGE_SIZE - 1] : undefined;
+  const keyOf = (row: CardRow): number =>
+    ORDERS[sort] === BY_DATE ? Date.parse(row.createdAt) : row.priceCents;
+  return {
+    items: rows.slice(0, PAGE_SIZE).map((row) => cardOf(row, viewer)),
+    nextCursor: last
+      ? encodeCursor([sort, keyOf(last), last.id, last.tier ?? 0, correctedQuery ?? ''])
+      : null,
+    correctedQuery,
+  };
+}

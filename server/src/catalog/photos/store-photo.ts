@@ -1,0 +1,55 @@
+import type { Photo } from '@campus-market/core/listings';
+import { Tinypool } from 'tinypool';
+import { assets } from '../../platform/assets';
+import { ApiError } from '../../platform/http/errors';
+import type { Services } from '../../platform/services';
+import { photoFiles, photoOf } from './photo-urls';
+import type { Rendering } from './render-photo';
+
+// Decoding has a process of its own, without our settings: its memory goes back when it is idle,
+// and a file that crashes a decoder interrupts no payment. Uploads wait their turn on disk.
+const darkroom = new Tinypool({
+  filename: assets.photoRenderer,
+  name: 'renderPhoto',
+  runtime: 'child_process',
+  serialization: 'advanced',
+  minThreads: 0,
+  maxThreads: 1,
+  concurrentTasksPerWorker: 2,
+  idleTimeout: 60_000,
+  execArgv: [],
+  // As sharp advises, against fragmentation on Linux.
+  env: { MALLOC_ARENA_MAX: '2' },
+});
+
+// An idle decoder's end, by Ctrl-C for one, loses nothing: the next upload starts another.
+darkroom.on('error', () => darkroom.cancelPendingTasks());
+
+async function render({ log }: Services, path: string): Promise<Rendering> {
+  try {
+    return (await darkroom.run(path)) as Rendering;
+  } catch (error) {
+    log.warn({ err: error }, 'photo decoder stopped');
+    // The pool starts no new process for uploads that are already waiting.
+    darkroom.cancelPendingTasks();
+    throw new ApiError(
+      503,
+      'photo_interrupted',
+      'We were interrupted while preparing this photo. Try again.',
+    );
+  }
+}
+
+export async function storePhoto(services: Services, ownerId: string, path: string): Promise<Photo> {
+  const rendering = await render(services, path);
+  if ('refusal' in rendering) throw new ApiError(...rendering.refusal);
+  const { full, thumb, thumbhash } = rendering;
+  const now = services.clock.now();
+  // The row comes first: if writing a file fails, the clean-up still finds what was left.
+  const { id } = await services.db.photo.create({
+    data: { ownerId, thumbhash, unusedSince: now, createdAt: now },
+  });
+  const files = photoFiles(id);
+  await Promise.all([services.photoStore.put(files.full, full), services.photoStore.put(files.thumb, thumb)]);
+  return photoOf(id);
+}

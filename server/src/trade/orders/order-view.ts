@@ -1,0 +1,120 @@
+import { type Meetup, meetupState } from '@campus-market/core/meetups';
+import type { ItemDetails, Order, PayoutView } from '@campus-market/core/orders';
+import { needsMe, nextStep } from '@campus-market/core/orders-next-step';
+import {
+  allowedSteps,
+  ORDER_ACTIONS,
+  type OrderFacts,
+  statusAfter,
+  STUDENT_DISPUTE_REASONS,
+} from '@campus-market/core/orders-table';
+import { daysUntil, RETURN_NOTICE_DAYS } from '@campus-market/core/rentals';
+import { photoOf } from '../../catalog/photos/photo-urls';
+import { calendarDate } from '../../platform/dates';
+import { refundView } from '../refunds/refund-view';
+import { factsOf, type OrderRecord, otherSide, roleIn } from './order-record';
+import { timelineOf } from './timeline';
+
+const iso = (date: Date | null): string | null => date?.toISOString() ?? null;
+
+function payoutStatus(order: OrderRecord, facts: OrderFacts): PayoutView['status'] {
+  if (facts.paidOut) return 'paid';
+  if (!facts.handedOff || facts.dispute) return 'held';
+  if (order.payouts[0]?.status === 'unclaimed') return 'unclaimed';
+  if (order.payoutStuckAt) return 'review';
+  return facts.payoutFailed ? 'retrying' : 'sending';
+}
+
+function payoutView(order: OrderRecord, facts: OrderFacts): PayoutView | null {
+  if (order.cancelledAt && !facts.paidOut) return null;
+  const status = payoutStatus(order, facts);
+  const sentTo = status === 'paid' || status === 'unclaimed' ? order.payouts[0]?.receiver : undefined;
+  return {
+    status,
+    receiver: sentTo ?? order.seller.paypalEmail,
+    nextAttemptAt: status === 'retrying' ? iso(order.payoutDueAt) : null,
+  };
+}
+
+function meetupView({ meetup, handedOffAt }: OrderRecord, userId: string, now: Date): Meetup | null {
+  return (
+    meetup && {
+      purpose: handedOffAt ? 'return' : 'handoff',
+      place: meetup.place,
+      startsAt: meetup.startsAt.toISOString(),
+      state: meetupState(meetup.startsAt, meetup.agreed, now),
+      proposedByMe: meetup.proposedById === userId,
+      revision: meetup.revision,
+    }
+  );
+}
+
+function disputeView({ disputes: [dispute] }: OrderRecord, userId: string): Order['dispute'] {
+  if (!dispute) return null;
+  return {
+    reason: dispute.reason,
+    openedAt: dispute.createdAt.toISOString(),
+    openedByMe: dispute.openedById === userId,
+    closedAt: iso(dispute.closedAt),
+    resolution: dispute.resolution,
+  };
+}
+
+/** Every field is named here, so that a new column never reaches a student by accident. */
+export function orderView(order: OrderRecord, userId: string, now: Date): Order {
+  const role = roleIn(order, userId);
+  const facts = factsOf(order, now);
+  const actions = allowedSteps(facts, ORDER_ACTIONS, role);
+  const rentalDueDate = order.rentalDueDate && calendarDate(order.rentalDueDate);
+  const meetup = actions.includes('arrange_meetup') ? meetupView(order, userId, now) : null;
+  const refund = refundView(order.refund);
+  const step = nextStep(facts, role, {
+    meetup,
+    payoutUnclaimed: order.payouts[0]?.status === 'unclaimed',
+    refundOwed: refund !== null && refund.status !== 'refunded',
+    dueSoon:
+      rentalDueDate !== null && daysUntil(rentalDueDate, order.campus.timeZone, now) <= RETURN_NOTICE_DAYS,
+  });
+  const showsCode = role === 'buyer' && statusAfter(facts, 'enter_code', 'seller') !== null;
+
+  return {
+    id: order.id,
+    listingId: order.listingId,
+    buyerId: order.buyerId,
+    sellerId: order.sellerId,
+    type: order.type,
+    status: order.status,
+    itemCents: order.itemCents,
+    creditAppliedCents: order.creditAppliedCents,
+    chargedCents: order.chargedCents,
+    platformFeeCents: order.platformFeeCents,
+    paypalFeeCents: order.paypalFeeCents,
+    payoutCents: order.payoutCents,
+    paymentRef: order.paymentRef,
+    payoutRef: order.payoutRef,
+    chatId: order.chatId,
+    sellerDroppedAt: iso(order.sellerDroppedAt),
+    buyerPickedAt: iso(order.buyerPickedAt),
+    handedOffAt: iso(order.handedOffAt),
+    completedAt: iso(order.completedAt),
+    cancelledAt: iso(order.cancelledAt),
+    rentalDueDate,
+    returnedAt: iso(order.returnedAt),
+    createdAt: order.createdAt.toISOString(),
+    role,
+    otherUsername: order[otherSide(role)].username,
+    listing: { ...(order.details as ItemDetails), title: order.title, photos: order.photos.map(photoOf) },
+    overdue: facts.overdue,
+    actions,
+    disputeReasons: allowedSteps(facts, STUDENT_DISPUTE_REASONS, role),
+    nextStep: step,
+    needsMe: needsMe(step),
+    handoffCode: showsCode ? order.handoffCode : null,
+    codeAttemptsLeft: facts.codeAttemptsLeft,
+    meetup,
+    refund,
+    payout: role === 'seller' ? payoutView(order, facts) : null,
+    dispute: disputeView(order, userId),
+    timeline: timelineOf(order, role),
+  };
+}

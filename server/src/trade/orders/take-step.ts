@@ -1,0 +1,73 @@
+import {
+  type Actor,
+  DISPUTE_REASONS,
+  DISPUTE_WINDOW_DAYS,
+  type OrderFacts,
+  type OrderStatus,
+  RESOLUTIONS,
+  statusAfter,
+  type Step,
+} from '@campus-market/core/orders-table';
+import type { Tx } from '../../platform/database';
+import type { Prisma } from '../../platform/generated/client';
+import { ApiError } from '../../platform/http/errors';
+import type { Services } from '../../platform/services';
+import { factsOf, ORDER_RECORD, type OrderRecord } from './order-record';
+
+export interface Move {
+  step: Step;
+  actor: Actor;
+  changes?: Prisma.OrderUncheckedUpdateInput;
+}
+
+const COMPLAINT_RULE = `Only the buyer can report this, until ${DISPUTE_WINDOW_DAYS} days after hand-off, and not once an admin has decided it.`;
+
+const REFUSALS: Partial<Record<Step, string>> = {
+  enter_code: "Only the seller enters the buyer's hand-off code.",
+  cancel:
+    'A hand-off has been confirmed, so this order can no longer be cancelled. Report a problem instead.',
+  confirm_return: 'Only the lender can confirm a return, once the book has been handed over.',
+  arrange_meetup: 'This order needs no more meet-ups.',
+  not_received: COMPLAINT_RULE,
+  not_as_described: COMPLAINT_RULE,
+  buyer_wont_confirm: 'Only the seller can report this, while the buyer has not confirmed pick-up.',
+  not_returned: 'Only the lender can report this, once the book is overdue.',
+  close_lost: 'Only a book that is still on loan can be closed as lost.',
+};
+
+function refusal(facts: OrderFacts, step: Step): string {
+  if (facts.status === 'cancelled') return 'This order was cancelled.';
+  if (facts.status === 'disputed' && step !== 'close_lost')
+    return 'This order is on hold while an admin reviews it.';
+  return REFUSALS[step] ?? 'This order is past that step.';
+}
+
+/** The status that the order table gives for a move. Throws a 422 where it gives none. */
+export function assertAllowed(order: OrderRecord, { step, actor }: Move, now: Date): OrderStatus {
+  const facts = factsOf(order, now);
+  const status = statusAfter(facts, step, actor);
+  if (!status) throw new ApiError(422, 'not_allowed', refusal(facts, step));
+  return status;
+}
+
+/** The only writer of an order's status. The caller holds the order's lock. */
+export async function takeStep(
+  services: Services,
+  tx: Tx,
+  order: OrderRecord,
+  move: Move,
+): Promise<OrderRecord> {
+  const { step, actor, changes } = move;
+  const now = services.clock.now();
+  const status = assertAllowed(order, move, now);
+
+  const replacesDispute = DISPUTE_REASONS.some((reason) => reason === step);
+  if (order.status === 'disputed' && (status !== 'disputed' || replacesDispute)) {
+    await tx.dispute.updateMany({
+      where: { orderId: order.id, closedAt: null },
+      data: { closedAt: now, resolution: RESOLUTIONS.find((resolution) => resolution === step) },
+    });
+  }
+  await tx.orderEvent.create({ data: { orderId: order.id, kind: step, actor, status, createdAt: now } });
+  return tx.order.update({ where: { id: order.id }, data: { ...changes, status }, include: ORDER_RECORD });
+}

@@ -1,0 +1,158 @@
+import { formatCents } from '@campus-market/core/money';
+import { POINTS_PER_TRADE } from '@campus-market/core/points';
+import { addHours } from 'date-fns';
+import { alertAdmins } from '../../notices/alert-admins';
+import type { Tx } from '../../platform/database';
+import { daysAfter } from '../../platform/dates';
+import { nextCheck, SLOW_AFTER_DAYS } from '../../platform/due-work';
+import type { Payout, PayoutStatus } from '../../platform/generated/client';
+import type { Services } from '../../platform/services';
+import { awardTradePoints } from '../../rewards/ledger';
+import { type OrderRecord } from '../orders/order-record';
+import { takeStep } from '../orders/take-step';
+import { tell } from '../orders/tell';
+import { payoutJob } from './payout-job';
+
+const RETRIES = 24;
+
+export const UNREADABLE = 'PayPal does not show this batch';
+
+export interface PayoutResult {
+  status: PayoutStatus;
+  batchId?: string;
+  feeCents?: number | null;
+  detail?: string | null;
+}
+
+/** An order under its lock, with the attempt as it was before the result was stored. */
+export interface Attempt {
+  order: OrderRecord;
+  payout: Payout;
+}
+
+export async function flagStuck(services: Services, tx: Tx, order: OrderRecord, why: string): Promise<void> {
+  if (order.payoutStuckAt) return;
+  await tx.order.update({ where: { id: order.id }, data: { payoutStuckAt: services.clock.now() } });
+  const text = `The payout of ${formatCents(order.payoutCents)} for order ${order.id} (${order.title}) ${why}.`;
+  await alertAdmins(services, tx, 'A payout is stuck', text);
+}
+
+async function complete(
+  services: Services,
+  tx: Tx,
+  { order, payout }: Attempt,
+  result: PayoutResult,
+): Promise<void> {
+  await takeStep(services, tx, order, {
+    step: 'payout_succeeded',
+    actor: 'system',
+    changes: {
+      completedAt: services.clock.now(),
+      payoutRef: result.batchId ?? payout.batchId ?? payout.senderBatchId,
+      payoutDueAt: null,
+      payoutStuckAt: null,
+    },
+  });
+  await awardTradePoints(services, tx, order);
+  const points = `You earned ${POINTS_PER_TRADE} points.`;
+  await tell(services, tx, order, {
+    to: 'seller',
+    kind: 'paid_out',
+    title: `You were paid ${formatCents(payout.cents)}`,
+    body: `Your payout for ${order.title} is in your PayPal account. ${points}`,
+  });
+  await tell(services, tx, order, {
+    to: 'buyer',
+    kind: 'completed',
+    title: `Completed: ${order.title}`,
+    body: points,
+    mail: false,
+  });
+}
+
+async function fail(
+  services: Services,
+  tx: Tx,
+  { order, payout }: Attempt,
+  { detail }: PayoutResult,
+): Promise<void> {
+  const payoutFailures = order.payoutFailures + 1;
+  // Sent to the same address again, it would only lie unclaimed for another 30 days.
+  const cameBack = payout.status === 'unclaimed';
+  const givesUp = cameBack || payoutFailures > RETRIES;
+  await takeStep(services, tx, order, {
+    step: 'payout_failed',
+    actor: 'system',
+    changes: {
+      payoutFailures,
+      payoutDueAt: givesUp ? null : addHours(services.clock.now(), 1),
+      payoutStuckAt: givesUp ? undefined : null,
+    },
+  });
+  await tell(services, tx, order, {
+    to: 'seller',
+    kind: 'payout_failed',
+    title: `Your payout for ${order.title} is delayed`,
+    body: `PayPal could not deliver ${formatCents(order.payoutCents)}. The money is safe. ${cameBack ? 'Link your PayPal address again in Profile, and we send it at once.' : 'We try again every hour. Check your PayPal address in Profile.'}`,
+    oncePer: cameBack ? payout.id : order.id,
+  });
+  const why = cameBack
+    ? 'came back unclaimed'
+    : `failed on all ${RETRIES} retries: ${detail ?? 'no reason given'}`;
+  if (givesUp) await flagStuck(services, tx, order, why);
+}
+
+async function wait(
+  services: Services,
+  tx: Tx,
+  { order, payout }: Attempt,
+  { status }: PayoutResult,
+): Promise<void> {
+  const now = services.clock.now();
+  await tx.order.update({ where: { id: order.id }, data: { payoutDueAt: nextCheck(payout.createdAt, now) } });
+  if (status === 'unclaimed') {
+    await tell(services, tx, order, {
+      to: 'seller',
+      kind: 'payout_unclaimed',
+      title: `${formatCents(payout.cents)} is waiting for you at PayPal`,
+      body: `PayPal has no confirmed account at your PayPal address. Open or confirm one there, or link another address in Profile, to get your payout for ${order.title}.`,
+      oncePer: payout.id,
+    });
+  }
+  const waitsForSeller = status === 'unclaimed' && payout.receiver === order.seller.paypalEmail;
+  if (!waitsForSeller && now > daysAfter(payout.createdAt, SLOW_AFTER_DAYS)) {
+    await flagStuck(services, tx, order, 'has had no result from PayPal for over a day');
+  }
+}
+
+/** Stores what became of an unsettled attempt, and moves its order along. */
+export async function recordResult(
+  services: Services,
+  tx: Tx,
+  attempt: Attempt,
+  result: PayoutResult,
+): Promise<void> {
+  const { order, payout } = attempt;
+  await tx.payout.update({ where: { id: payout.id }, data: result });
+  switch (result.status) {
+    case 'succeeded':
+      return complete(services, tx, attempt, result);
+    case 'failed':
+    case 'refused':
+      return fail(services, tx, attempt, result);
+    case 'cancelled':
+      await tx.order.update({ where: { id: order.id }, data: { payoutDueAt: services.clock.now() } });
+      await services.queue.send(tx, payoutJob, { orderId: order.id });
+      return;
+    case 'review':
+      await tx.order.update({ where: { id: order.id }, data: { payoutDueAt: null } });
+      return flagStuck(
+        services,
+        tx,
+        { ...order, payoutStuckAt: null },
+        `needs a look in PayPal: ${result.detail}`,
+      );
+    default:
+      return wait(services, tx, attempt, result);
+  }
+}

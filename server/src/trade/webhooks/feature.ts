@@ -1,0 +1,72 @@
+import { daysAfter } from '../../platform/dates';
+import type { Feature } from '../../platform/feature';
+import { ApiError } from '../../platform/http/errors';
+import { publicRoute } from '../../platform/http/route';
+import { defineJob, onJob } from '../../platform/jobs';
+import { localLimit } from '../../platform/limits';
+import type { WebhookEvent } from '../../platform/paypal/webhooks';
+import type { Services } from '../../platform/services';
+import { paypalUnavailable } from '../checkout/checkout-view';
+import { handleEvent } from './handle-event';
+
+/** PayPal stops redelivering after 3 days, and an operator can resend an event for 30. */
+const REMEMBER_DAYS = 31;
+
+// Each check is a call to PayPal, and a flood of those would have it refuse our captures too.
+const forgeries = localLimit({
+  name: 'forged-events',
+  points: 300,
+  seconds: 60,
+  message: 'This address has sent 300 events in a minute that PayPal did not sign.',
+});
+
+const eventJob = defineJob<WebhookEvent>('paypal-event', 'money');
+
+/** Most events trail a purchase that the buyer's own request has already finished. */
+async function isNews({ query }: Services, { subject }: WebhookEvent): Promise<boolean> {
+  if (subject.kind !== 'order') return subject.kind !== 'other';
+  const completed = await query(`SELECT FROM checkouts WHERE paypal_order_id = $1 AND status = 'completed'`, [
+    subject.orderId,
+  ]);
+  return completed.length === 0;
+}
+
+function queueOnce(services: Services, event: WebhookEvent): Promise<void> {
+  return services.db.$transaction(async (tx) => {
+    const { count } = await tx.webhookEvent.createMany({
+      data: { id: event.id, createdAt: services.clock.now() },
+      skipDuplicates: true,
+    });
+    if (count > 0) await services.queue.send(tx, eventJob, event);
+  });
+}
+
+export const webhooksFeature: Feature = {
+  routes: [
+    publicRoute({
+      method: 'post',
+      path: '/paypal/webhook',
+      summary: 'Receive an event that PayPal has signed',
+      rawBody: true,
+      handle: async ({ services, request }) => {
+        const bytes = Buffer.isBuffer(request.body) ? request.body : Buffer.alloc(0);
+        const sender = request.ip ?? '';
+        await forgeries.enforce(sender);
+        const verified = await services.paypal.verifyWebhook(request.headers, bytes);
+        if (verified.kind === 'unknown' || verified.value) await forgeries.refund(sender);
+        if (verified.kind === 'unknown') throw paypalUnavailable();
+        if (!verified.value) throw new ApiError(400, 'invalid_signature', 'PayPal did not sign this event.');
+        if (await isNews(services, verified.value)) await queueOnce(services, verified.value);
+      },
+    }),
+  ],
+  jobs: [onJob(eventJob, handleEvent)],
+  sweeps: [
+    {
+      name: 'forget-paypal-events',
+      every: 'hour',
+      run: ({ db, clock }) =>
+        db.webhookEvent.deleteMany({ where: { createdAt: { lt: daysAfter(clock.now(), -REMEMBER_DAYS) } } }),
+    },
+  ],
+};
