@@ -16,6 +16,11 @@ model User {
   deleted        Boolean       @default(false)
   /// Deleted accounts with this address, whose reports and cancels count against this one.
   earlierIds     String[]      @default([]) @map("earlier_ids") @db.Uuid
+  pickupArea     String?       @map("pickup_area")
+  pickupTimes    Json          @default("[]") @map("pickup_times")
+  lastDay        DateTime?     @map("last_day") @db.Date
+  awayUntil      DateTime?     @map("away_until") @db.Date
+  lastSeenAt     DateTime?     @map("last_seen_at") @db.Timestamptz(3)
   createdAt      DateTime      @map("created_at") @db.Timestamptz(3)
   campus         Campus        @relation(fields: [campusId], references: [id])
   signIns        SignIn[]
@@ -30,6 +35,8 @@ model User {
   pointsEntries  PointsEntry[]
   creditEntries  CreditEntry[]
   messages       Message[]
+  blocksMade     Block[]       @relation("blocker")
+  blocksReceived Block[]       @relation("blocked")
   reports        Report[]
 
   @@index([campusId])

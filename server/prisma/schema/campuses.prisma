@@ -14,6 +14,8 @@ model Campus {
   termName        String       @map("term_name")
   timeZone        String       @map("time_zone")
   meetupSpots     String[]     @map("meetup_spots")
+  /// The parts of campus that sellers choose from.
+  areas           String[]     @default([])
   users           User[]
   listings        Listing[]
   orders          Order[]

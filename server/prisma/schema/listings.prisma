@@ -32,6 +32,17 @@ enum ListingStatus {
   @@map("listing_status")
 }
 
+/// Why a listing is off the market for now. `silent` is an unanswered order, and `quiet` an unanswered "Still have it?".
+enum PauseReason {
+  seller
+  away
+  last_day
+  silent
+  quiet
+
+  @@map("pause_reason")
+}
+
 /// The feed's and the search's indexes cover active rows only, and stand in the migration.
 model Listing {
   id             String                   @id @default(uuid(7)) @db.Uuid
@@ -58,6 +69,9 @@ model Listing {
   sizeKey        String?                  @map("size_key")
   search         Unsupported("tsvector")?
   status         ListingStatus            @default(active)
+  pausedFor      PauseReason[]            @default([]) @map("paused_for")
+  /// What it cost before a price cut.
+  previousPriceCents Int?                 @map("previous_price_cents")
   revision       Int                      @default(1)
   createdAt      DateTime                 @map("created_at") @db.Timestamptz(3)
   updatedAt      DateTime                 @map("updated_at") @db.Timestamptz(3)

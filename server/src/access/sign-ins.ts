@@ -5,6 +5,7 @@ import jwt from 'jsonwebtoken';
 import { LRUCache } from 'lru-cache';
 import type { Student } from '../platform/http/route';
 import type { Services } from '../platform/services';
+import { type Sql, sql } from '../platform/sql';
 
 /** Bus channel. Without a `signInId`, every sign-in of the user has ended. */
 export const SIGN_IN_ENDED = 'sign-in-ended';
@@ -15,11 +16,13 @@ export interface SignInEnded {
 
 const LIFE_DAYS = 365;
 
-const STUDENTS_BY_SIGN_IN = `
+const studentsBySignIn = (ids: readonly string[], now: Date): Sql => sql`
   SELECT u.id, u.username, u.campus_id AS "campusId", s.id AS "signInId", u.suspended,
-         c.status = 'active' AS "campusActive"
+         c.status = 'active' AS "campusActive",
+         ARRAY(SELECT blocked_id FROM blocks WHERE blocker_id = u.id
+               UNION ALL SELECT blocker_id FROM blocks WHERE blocked_id = u.id) AS "blockedIds"
   FROM sign_ins s JOIN users u ON u.id = s.user_id JOIN campuses c ON c.id = u.campus_id
-  WHERE s.id = ANY($1::uuid[]) AND s.expires_at > $2 AND NOT u.deleted`;
+  WHERE s.id = ANY(${ids}::uuid[]) AND s.expires_at > ${now} AND NOT u.deleted`;
 
 interface Gate {
   key: KeyObject;
@@ -34,7 +37,7 @@ function gateOf(services: Services): Gate {
   let gate = gates.get(services);
   if (!gate) {
     const loadStudents = async (ids: readonly string[]): Promise<(Student | null)[]> => {
-      const rows = await services.query<Student>(STUDENTS_BY_SIGN_IN, [ids, services.clock.now()]);
+      const rows = await services.rows<Student>(studentsBySignIn(ids, services.clock.now()));
       return ids.map((id) => rows.find(({ signInId }) => signInId === id) ?? null);
     };
     gate = {

@@ -4,10 +4,13 @@ export interface Mail {
   to: string;
   subject: string;
   text: string;
+  html?: string;
+  headers?: Record<string, string>;
 }
 
 export interface Mailer {
-  send(mail: Mail): Promise<void>;
+  /** Somebody is waiting for a `code`, so it goes first. `bulk` mail goes last. */
+  send(mail: Mail, urgency?: 'code' | 'ordinary' | 'bulk'): Promise<void>;
   close(): void;
 }
 
@@ -27,8 +30,8 @@ export function createMailer(smtpUrl: string, from: string): Mailer {
   }
   const transport = createTransport(url.href);
   return {
-    async send({ to, subject, text }) {
-      await transport.sendMail({ from, to: { name: '', address: to }, subject, text });
+    async send({ to, ...content }) {
+      await transport.sendMail({ from, to: { name: '', address: to }, ...content });
     },
     close: () => transport.close(),
   };

@@ -3,8 +3,8 @@ import PgBoss from 'pg-boss';
 import type { Logger } from 'pino';
 import type { Tx } from './database';
 
-/** One pg-boss queue each, so that slow mail never holds up money. */
-export const lanes = ['money', 'mail', 'background'] as const;
+/** One pg-boss queue each, so that slow mail never holds up money, nor work for thousands of students a trade's. */
+export const lanes = ['money', 'mail', 'background', 'bulk', 'bulk-mail'] as const;
 export type Lane = (typeof lanes)[number];
 
 export interface Job<Data> {

@@ -10,6 +10,8 @@ export interface Student {
   signInId: string;
   suspended: boolean;
   campusActive: boolean;
+  /** Those whom this student has blocked, and those who have blocked them. */
+  blockedIds: string[];
 }
 
 interface Call<Params, Query, Body> {

@@ -1,0 +1,23 @@
+import type { Listing } from '../../platform/generated/client';
+import type { Student } from '../../platform/http/route';
+import { empty, type Sql, sql } from '../../platform/sql';
+
+export type Shopper = Pick<Student, 'campusId' | 'blockedIds'>;
+
+/** Whether anybody at all can see and buy the listing aliased `l`. */
+export const ON_OFFER = sql`l.status = 'active' AND l.paused_for = '{}'`;
+
+/** The one rule of which listings, aliased `l`, a student can see and buy. Filter by it, or select it as a flag. */
+export function visibleTo({ campusId, blockedIds }: Shopper): Sql {
+  const notBlocked = blockedIds.length > 0 ? sql`AND l.seller_id <> ALL (${blockedIds}::uuid[])` : empty;
+  // Behind a SELECT the planner cannot see the campus, and so keeps one plan for all.
+  return sql`(l.campus_id = (SELECT ${campusId}::uuid) AND ${ON_OFFER} ${notBlocked})`;
+}
+
+/** Why a listing of the student's campus is not visible. A block reads like a pause, so that nobody is told of it. */
+export function whyUnavailable({
+  status,
+}: Pick<Listing, 'status'>): 'removed' | 'sold' | 'seller_unavailable' {
+  if (status === 'active') return 'seller_unavailable';
+  return status === 'removed' ? 'removed' : 'sold';
+}
