@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
-import { radius, space, type Tone, tones } from './theme';
+import { radius, space, type Tone, useTone } from './theme';
 
 interface BadgeProps {
   label: string;
@@ -12,9 +12,9 @@ interface BadgeProps {
 }
 
 export function Badge({ label, tone = 'neutral', icon, style }: BadgeProps): ReactElement {
-  const { text, tint, border } = tones[tone];
+  const { text, ground } = useTone(tone);
   return (
-    <View style={[styles.badge, { backgroundColor: tint, borderColor: border }, style]}>
+    <View style={[styles.badge, ground, style]}>
       {icon && <Icon name={icon} size={13} color={text} />}
       <Text variant="badge" color={text}>
         {label}

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
-import { radius, space, type Tone, tones } from './theme';
+import { radius, space, type Tone, useTone } from './theme';
 import { useAnnouncement } from './use-announcement';
 
 const ICONS: Record<Tone, IconName> = {
@@ -25,12 +25,12 @@ interface BannerProps {
 }
 
 export function Banner({ tone = 'info', icon, title, message, children, style }: BannerProps): ReactElement {
-  const { text, tint, border } = tones[tone];
+  const { text, ground } = useTone(tone);
   useAnnouncement(tone === 'danger' && [title, message].filter(Boolean).join('. '));
   return (
     <View
       role={tone === 'danger' ? 'alert' : 'status'}
-      style={[styles.banner, { backgroundColor: tint, borderColor: border }, style]}
+      style={[styles.banner, ground, style]}
     >
       <Icon name={icon ?? ICONS[tone]} color={text} />
       <View style={styles.words}>

@@ -3,15 +3,15 @@ import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from 'r
 import { useOnline } from '@/platform/online';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
-import { colors, radius, space, tones, TOUCH_TARGET } from './theme';
+import { radius, space, TOUCH_TARGET, useColors } from './theme';
 import { Touchable } from './touchable';
 
 const VARIANTS = {
-  primary: { text: 'onInk', fill: colors.ink, border: colors.ink },
-  secondary: { text: 'ink', fill: colors.page, border: colors.border },
-  accent: { text: 'ink', fill: colors.accentOnInk, border: colors.accentOnInk },
-  danger: { text: 'danger', fill: tones.danger.tint, border: tones.danger.border },
-  plain: { text: 'accent', fill: 'transparent', border: 'transparent' },
+  primary: { text: 'onInk', fill: 'ink', border: 'ink' },
+  secondary: { text: 'ink', fill: 'page', border: 'border' },
+  accent: { text: 'ink', fill: 'accentOnHero', border: 'accentOnHero' },
+  danger: { text: 'danger', fill: 'dangerTint', border: 'dangerBorder' },
+  plain: { text: 'accent', fill: undefined, border: undefined },
 } as const;
 
 interface ButtonProps {
@@ -30,6 +30,7 @@ interface ButtonProps {
 }
 
 export function Button(props: ButtonProps): ReactElement {
+  const colors = useColors();
   const { label, onPress, variant = 'primary', small, icon, loading = false, style } = props;
   const online = useOnline();
   const { text, fill, border } = VARIANTS[variant];
@@ -39,7 +40,7 @@ export function Button(props: ButtonProps): ReactElement {
       aria-busy={loading}
       disabled={Boolean(props.disabled || loading || (props.needsNetwork && !online))}
       onPress={() => onPress()}
-      style={[styles.button, small && styles.small, { backgroundColor: fill, borderColor: border }, style]}
+      style={[styles.button, small && styles.small, fill && { backgroundColor: colors[fill], borderColor: colors[border] }, style]}
     >
       {loading && <ActivityIndicator aria-hidden color={colors[text]} />}
       {icon && !loading && <Icon name={icon} size={small ? 18 : 20} color={text} />}
@@ -61,6 +62,7 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm,
     borderRadius: radius.button,
     borderWidth: 1.5,
+    borderColor: 'transparent',
   },
   small: { minHeight: TOUCH_TARGET, paddingHorizontal: 14, borderRadius: radius.card },
   label: { flexShrink: 1 },

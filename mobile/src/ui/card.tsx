@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
-import { colors, radius, space } from './theme';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
+import { radius, space, themedStyles } from './theme';
 import { Touchable } from './touchable';
 
 interface CardProps {
@@ -12,6 +12,7 @@ interface CardProps {
 }
 
 export function Card({ children, onPress, label, style }: CardProps): ReactElement {
+  const styles = useStyles();
   if (!onPress) return <View style={[styles.card, style]}>{children}</View>;
   return (
     <Touchable aria-label={label} onPress={() => onPress()} style={[styles.card, style]}>
@@ -20,7 +21,7 @@ export function Card({ children, onPress, label, style }: CardProps): ReactEleme
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   card: {
     gap: space.sm,
     padding: 14,
@@ -29,4 +30,4 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-});
+}));

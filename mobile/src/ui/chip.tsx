@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
-import { colors, radius, TOUCH_TARGET } from './theme';
+import { radius, themedStyles, TOUCH_TARGET } from './theme';
 import { toggleState } from './toggle-state';
 import { Touchable } from './touchable';
 
@@ -17,6 +17,7 @@ interface ChipProps {
 }
 
 export function Chip({ label, onPress, selected, icon, removable, disabled }: ChipProps): ReactElement {
+  const styles = useStyles();
   const color = selected ? 'onInk' : 'chipText';
   return (
     <Touchable
@@ -37,7 +38,7 @@ export function Chip({ label, onPress, selected, icon, removable, disabled }: Ch
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   target: { minHeight: TOUCH_TARGET, maxWidth: '100%', justifyContent: 'center' },
   chip: {
     flexDirection: 'row',
@@ -52,4 +53,4 @@ const styles = StyleSheet.create({
   },
   selected: { borderColor: colors.ink, backgroundColor: colors.ink },
   label: { flexShrink: 1 },
-});
+}));

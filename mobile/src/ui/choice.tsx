@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { CountBadge } from './count-badge';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
-import { colors, radius, space } from './theme';
+import { radius, space, themedStyles } from './theme';
 import { Touchable } from './touchable';
 
 interface ChoiceProps<Value extends string> {
@@ -16,6 +16,7 @@ interface ChoiceProps<Value extends string> {
 
 /** Equal buttons side by side, of which one is chosen. */
 export function Choice<Value extends string>(props: ChoiceProps<Value>): ReactElement {
+  const styles = useStyles();
   return (
     <View role="radiogroup" aria-label={props.label} style={styles.group}>
       {props.options.map(({ value, label, icon, count = 0 }) => {
@@ -41,7 +42,7 @@ export function Choice<Value extends string>(props: ChoiceProps<Value>): ReactEl
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   group: { flexDirection: 'row', gap: space.md },
   option: {
     flex: 1,
@@ -58,4 +59,4 @@ const styles = StyleSheet.create({
   },
   chosen: { borderColor: colors.ink, backgroundColor: colors.ink },
   label: { flexShrink: 1 },
-});
+}));

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { Alert, Modal, Platform, StyleSheet, View } from 'react-native';
+import { Alert, Modal, Platform, View } from 'react-native';
 import { createStore, useStore } from '@/platform/store';
 import { Button } from './button';
 import { Text } from './text';
-import { colors, radius, space } from './theme';
+import { radius, space, themedStyles } from './theme';
 
 interface Question {
   title: string;
@@ -37,6 +37,7 @@ export function confirm({ cancelLabel = 'Cancel', ...question }: Question): Prom
 }
 
 export function ConfirmHost(): ReactElement | null {
+  const styles = useStyles();
   const question = useStore(asked);
   if (!question) return null;
   const close = (agreed: boolean): void => {
@@ -67,7 +68,7 @@ export function ConfirmHost(): ReactElement | null {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   scrim: {
     flex: 1,
     alignItems: 'center',
@@ -81,9 +82,11 @@ const styles = StyleSheet.create({
     gap: space.sm,
     padding: space.gutter,
     borderRadius: radius.chip,
+    borderWidth: 1,
+    borderColor: colors.border,
     backgroundColor: colors.page,
   },
   message: { marginBottom: space.md },
   // Cancel comes first, and so takes the focus: a stray Enter agrees to nothing.
   answers: { flexDirection: 'column-reverse', gap: space.sm },
-});
+}));

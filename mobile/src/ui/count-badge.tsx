@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
 import { Text } from './text';
-import { colors, radius } from './theme';
+import { radius, themedStyles } from './theme';
 
 const MAX_SHOWN = 99;
 
@@ -11,6 +11,7 @@ interface CountBadgeProps {
 }
 
 export function CountBadge({ count, style }: CountBadgeProps): ReactElement | null {
+  const styles = useStyles();
   if (count <= 0) return null;
   return (
     <View style={[styles.badge, style]}>
@@ -21,7 +22,7 @@ export function CountBadge({ count, style }: CountBadgeProps): ReactElement | nu
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   badge: {
     minWidth: 19,
     paddingHorizontal: 5,
@@ -30,4 +31,4 @@ const styles = StyleSheet.create({
     borderRadius: radius.round,
     backgroundColor: colors.danger,
   },
-});
+}));

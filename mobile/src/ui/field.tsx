@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from './text';
-import { colors, radius } from './theme';
+import { radius, themedStyles } from './theme';
 import { useAnnouncement } from './use-announcement';
 
 export interface FieldProps {
@@ -27,7 +27,7 @@ export function Field({ label, hint, error, children }: FieldProps & { children:
   );
 }
 
-export const inputStyles = StyleSheet.create({
+export const useInputStyles = themedStyles((colors) => ({
   box: {
     minHeight: 50,
     paddingHorizontal: 14,
@@ -40,7 +40,7 @@ export const inputStyles = StyleSheet.create({
     fontSize: 16,
   },
   invalid: { borderColor: colors.danger },
-});
+}));
 
 const styles = StyleSheet.create({
   field: { gap: 6 },

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Text } from './text';
-import { colors, radius, space } from './theme';
+import { radius, space, themedStyles } from './theme';
 
 interface HeroCardProps {
   label: string;
@@ -12,14 +12,15 @@ interface HeroCardProps {
 }
 
 export function HeroCard({ label, figure, progress, children }: HeroCardProps): ReactElement {
+  const styles = useStyles();
   const percent = Math.round(Math.min(1, Math.max(0, progress?.value ?? 0)) * 100);
   return (
     <View style={styles.card}>
-      <Text variant="label" color="mutedOnInk">
+      <Text variant="label" color="mutedOnHero">
         {label}
       </Text>
       {figure !== undefined && (
-        <Text variant="figure" color="onInk">
+        <Text variant="figure" color="onHero">
           {figure}
         </Text>
       )}
@@ -28,7 +29,7 @@ export function HeroCard({ label, figure, progress, children }: HeroCardProps): 
           <View role="progressbar" aria-label={progress.label} aria-valuenow={percent} style={styles.track}>
             <View style={[styles.bar, { width: `${percent}%` }]} />
           </View>
-          <Text variant="caption" color="mutedOnInk">
+          <Text variant="caption" color="mutedOnHero">
             {progress.label}
           </Text>
         </>
@@ -38,8 +39,8 @@ export function HeroCard({ label, figure, progress, children }: HeroCardProps): 
   );
 }
 
-const styles = StyleSheet.create({
-  card: { gap: space.sm, padding: space.gutter, borderRadius: radius.hero, backgroundColor: colors.ink },
-  track: { height: 8, overflow: 'hidden', borderRadius: radius.round, backgroundColor: colors.trackOnInk },
-  bar: { height: 8, borderRadius: radius.round, backgroundColor: colors.accentOnInk },
-});
+const useStyles = themedStyles((colors) => ({
+  card: { gap: space.sm, padding: space.gutter, borderRadius: radius.hero, backgroundColor: colors.hero },
+  track: { height: 8, overflow: 'hidden', borderRadius: radius.round, backgroundColor: colors.trackOnHero },
+  bar: { height: 8, borderRadius: radius.round, backgroundColor: colors.accentOnHero },
+}));

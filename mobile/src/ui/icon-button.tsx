@@ -2,16 +2,14 @@ import type { ReactElement } from 'react';
 import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { CountBadge } from './count-badge';
 import { Icon, type IconName } from './icon';
-import { type ColorName, colors, radius, TOUCH_TARGET } from './theme';
+import { type ColorName, radius, TOUCH_TARGET, useColors } from './theme';
 import { Touchable } from './touchable';
-
-const FILLS = { surface: colors.surface, page: colors.page, ink: colors.ink, plain: 'transparent' } as const;
 
 interface IconButtonProps {
   icon: IconName;
   label: string;
   onPress: () => void;
-  variant?: keyof typeof FILLS;
+  variant?: 'surface' | 'page' | 'ink' | 'plain';
   color?: ColorName;
   count?: number;
   disabled?: boolean;
@@ -19,13 +17,14 @@ interface IconButtonProps {
 }
 
 export function IconButton(props: IconButtonProps): ReactElement {
+  const colors = useColors();
   const { icon, label, onPress, variant = 'surface', color, count = 0, disabled, style } = props;
   return (
     <Touchable
       aria-label={label}
       disabled={disabled}
       onPress={() => onPress()}
-      style={[styles.button, { backgroundColor: FILLS[variant] }, style]}
+      style={[styles.button, variant !== 'plain' && { backgroundColor: colors[variant] }, style]}
     >
       <Icon name={icon} size={22} color={color ?? (variant === 'ink' ? 'onInk' : 'ink')} />
       <CountBadge count={count} style={styles.count} />

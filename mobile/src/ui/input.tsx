@@ -1,13 +1,15 @@
 import type { ReactElement, Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
-import { Field, type FieldProps, inputStyles } from './field';
-import { colors } from './theme';
+import { Field, type FieldProps, useInputStyles } from './field';
+import { useColors } from './theme';
 
 export interface InputProps extends FieldProps, TextInputProps {
   ref?: Ref<TextInput>;
 }
 
 export function Input({ label, hint, error, style, ...props }: InputProps): ReactElement {
+  const colors = useColors();
+  const inputStyles = useInputStyles();
   return (
     <Field label={label} hint={hint} error={error}>
       <TextInput

@@ -1,14 +1,15 @@
 import { type ReactElement, useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { timeAgo } from '@/platform/time-ago';
 import { Icon } from './icon';
 import { Text } from './text';
-import { radius, space, tones } from './theme';
+import { radius, space, themedStyles } from './theme';
 
 const TICK_MS = 30_000;
 
 /** `updatedAt` is when the data on screen was fetched. */
 export function OfflineBanner({ updatedAt }: { updatedAt?: number }): ReactElement {
+  const styles = useStyles();
   const [now, setNow] = useState(Date.now);
   useEffect(() => {
     const timer = setInterval(() => setNow(Date.now()), TICK_MS);
@@ -27,7 +28,7 @@ export function OfflineBanner({ updatedAt }: { updatedAt?: number }): ReactEleme
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   banner: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -38,8 +39,8 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
     borderRadius: radius.card,
     borderWidth: 1,
-    borderColor: tones.warning.border,
-    backgroundColor: tones.warning.tint,
+    borderColor: colors.warningBorder,
+    backgroundColor: colors.warningTint,
   },
   age: { flex: 1, textAlign: 'right' },
-});
+}));

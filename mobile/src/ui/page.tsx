@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
-import { KeyboardAvoidingView, Platform, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, RefreshControl, ScrollView, View } from 'react-native';
 import { Text } from './text';
-import { colors, space, TOUCH_TARGET } from './theme';
+import { space, themedStyles, TOUCH_TARGET } from './theme';
 import { useKeyboardHeight } from './use-keyboard-height';
 
 export interface PageContent {
@@ -24,6 +24,7 @@ interface PageProps extends PageContent {
 
 /** The frame that screens and sheets share: header, body and sticky footer. */
 export function Page(props: PageProps): ReactElement {
+  const styles = useStyles();
   const { header, children, footer, scroll = true, scrollRef, refresh, insets, keyboardOffset = 0 } = props;
   const keyboardUp = useKeyboardHeight() > 0;
   return (
@@ -64,6 +65,7 @@ interface TitleBarProps {
 
 /** A round button at the left and a centred title. */
 export function TitleBar({ title, subtitle, leading, actions }: TitleBarProps): ReactElement {
+  const styles = useStyles();
   return (
     <View style={styles.bar}>
       <View style={styles.side}>{leading}</View>
@@ -82,7 +84,7 @@ export function TitleBar({ title, subtitle, leading, actions }: TitleBarProps): 
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   page: { flex: 1, backgroundColor: colors.page },
   fill: { flex: 1 },
   content: { flexGrow: 1, gap: space.lg, padding: space.gutter, paddingTop: space.sm },
@@ -103,4 +105,4 @@ const styles = StyleSheet.create({
   side: { flexGrow: 1, flexBasis: 0, flexDirection: 'row', minWidth: TOUCH_TARGET },
   actions: { justifyContent: 'flex-end', gap: space.sm },
   titles: { flexShrink: 1, maxWidth: '66%' },
-});
+}));

@@ -1,8 +1,7 @@
 import { Image, type ImageProps } from 'expo-image';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { apiUrl } from '@/platform/api-url';
-import { colors } from './theme';
+import { themedStyles } from './theme';
 
 interface PhotoProps extends Omit<ImageProps, 'source' | 'alt'> {
   /** A path on our server, or a local file. */
@@ -13,6 +12,7 @@ interface PhotoProps extends Omit<ImageProps, 'source' | 'alt'> {
 }
 
 export function Photo({ url, alt, thumbhash, style, ...props }: PhotoProps): ReactElement {
+  const styles = useStyles();
   return (
     <Image
       source={{ uri: apiUrl(url) }}
@@ -28,6 +28,6 @@ export function Photo({ url, alt, thumbhash, style, ...props }: PhotoProps): Rea
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   photo: { backgroundColor: colors.surface },
-});
+}));

@@ -3,10 +3,7 @@ import { Pressable, StyleSheet, Switch, View } from 'react-native';
 import { Card } from './card';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
-import { colors, space } from './theme';
-
-// react-native-web colours the thumb of a switch that is on by a prop of its own.
-const THUMB = { thumbColor: colors.page, activeThumbColor: colors.page };
+import { space, useColors } from './theme';
 
 interface RowContent {
   label: string;
@@ -53,6 +50,9 @@ interface SwitchRowProps extends RowContent {
 
 /** A tap on the words flips the switch too. Keyboards and screen readers use the switch itself. */
 export function SwitchRow({ value, onChange, disabled, ...words }: SwitchRowProps): ReactElement {
+  const colors = useColors();
+  // react-native-web colours the thumb of a switch that is on by a prop of its own.
+  const thumb = { thumbColor: colors.onHero, activeThumbColor: colors.onHero };
   return (
     <Card style={styles.row}>
       <Pressable
@@ -69,7 +69,7 @@ export function SwitchRow({ value, onChange, disabled, ...words }: SwitchRowProp
         onValueChange={onChange}
         disabled={disabled}
         trackColor={{ false: colors.inputBorder, true: colors.accent }}
-        {...THUMB}
+        {...thumb}
       />
     </Card>
   );

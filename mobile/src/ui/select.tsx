@@ -1,8 +1,8 @@
 import { Picker } from '@react-native-picker/picker';
 import type { ReactElement } from 'react';
-import { Platform, StyleSheet } from 'react-native';
-import { Field, type FieldProps, inputStyles } from './field';
-import { colors } from './theme';
+import { Platform } from 'react-native';
+import { Field, type FieldProps, useInputStyles } from './field';
+import { themedStyles, useColors } from './theme';
 
 interface SelectProps<Value extends string> extends FieldProps {
   options: readonly { value: Value; label: string }[];
@@ -13,6 +13,9 @@ interface SelectProps<Value extends string> extends FieldProps {
 
 /** The platform's own picker: a wheel on iOS, a menu on Android and the web. */
 export function Select<Value extends string>(props: SelectProps<Value>): ReactElement {
+  const colors = useColors();
+  const inputStyles = useInputStyles();
+  const styles = useStyles();
   const { label, hint, error, options, value, onChange, placeholder = 'Choose…' } = props;
   return (
     <Field label={label} hint={hint} error={error}>
@@ -21,6 +24,7 @@ export function Select<Value extends string>(props: SelectProps<Value>): ReactEl
         selectedValue={value ?? ''}
         onValueChange={(chosen) => chosen !== '' && onChange(chosen)}
         style={[inputStyles.box, error ? inputStyles.invalid : null]}
+        dropdownIconColor={colors.secondary}
         itemStyle={styles.wheel}
       >
         {/* Taking a row out of iOS's wheel would make it jump. */}
@@ -33,6 +37,6 @@ export function Select<Value extends string>(props: SelectProps<Value>): ReactEl
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   wheel: { height: 120, fontSize: 16, color: colors.ink },
-});
+}));

@@ -1,9 +1,9 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { Modal, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Modal, Platform, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './icon-button';
 import { Page, type PageContent, TitleBar } from './page';
-import { colors, COLUMN_WIDTH, radius, space } from './theme';
+import { COLUMN_WIDTH, radius, space, themedStyles } from './theme';
 import { ToastHost } from './toast';
 
 // iOS draws a page sheet by itself. Elsewhere we draw its outline over a scrim.
@@ -17,6 +17,7 @@ interface SheetProps extends PageContent {
 }
 
 export function Sheet({ visible, title, onClose, actions, ...content }: SheetProps): ReactElement {
+  const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   const display = useWindowDimensions();
   const [height, setHeight] = useState(display.height);
@@ -50,7 +51,7 @@ export function Sheet({ visible, title, onClose, actions, ...content }: SheetPro
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   backdrop: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
   scrim: { backgroundColor: colors.scrim },
   sheet: {
@@ -59,7 +60,9 @@ const styles = StyleSheet.create({
     width: '100%',
     maxWidth: COLUMN_WIDTH,
     overflow: 'hidden',
+    // A scrim alone does not set a dark sheet off from a dark page.
+    boxShadow: `0 0 0 1px ${colors.border}`,
     borderTopLeftRadius: radius.chip,
     borderTopRightRadius: radius.chip,
   },
-});
+}));

@@ -4,7 +4,7 @@ import { isApiError, messageOf } from '@/platform/api-error';
 import { Button } from './button';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
-import { colors, space } from './theme';
+import { space, useColors } from './theme';
 
 interface EmptyStateProps {
   icon: IconName;
@@ -44,6 +44,7 @@ export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => 
 }
 
 export function LoadingState({ label = 'Loading' }: { label?: string }): ReactElement {
+  const colors = useColors();
   return (
     <View style={styles.state}>
       <ActivityIndicator aria-label={label} size="large" color={colors.ink} />

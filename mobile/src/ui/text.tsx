@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from 'react-native';
-import { type ColorName, colors, typography } from './theme';
+import { type ColorName, textColors, type TextVariant, typography, useColors } from './theme';
 
 interface TextProps extends NativeTextProps {
-  variant?: keyof typeof typography;
+  variant?: TextVariant;
   color?: ColorName;
   center?: boolean;
   /** Makes it a heading for screen readers. A screen's own title is level 1. */
@@ -11,14 +11,14 @@ interface TextProps extends NativeTextProps {
 }
 
 export function Text({ variant = 'body', color, center, level, style, ...props }: TextProps): ReactElement {
+  const colors = useColors();
   return (
     <NativeText
       {...(level && { role: 'heading', 'aria-level': level })}
       {...props}
       style={[
-        styles.base,
         variants[variant],
-        color && { color: colors[color] },
+        { color: colors[color ?? textColors[variant] ?? 'ink'] },
         center && styles.center,
         style,
       ]}
@@ -29,6 +29,5 @@ export function Text({ variant = 'body', color, center, level, style, ...props }
 const variants = StyleSheet.create(typography);
 
 const styles = StyleSheet.create({
-  base: { color: colors.ink },
   center: { textAlign: 'center' },
 });

@@ -1,9 +1,9 @@
 import { type ReactElement, useEffect, useId } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStore, useStore } from '@/platform/store';
 import { Text } from './text';
-import { colors, radius, space } from './theme';
+import { radius, space, themedStyles } from './theme';
 import { useKeyboardHeight } from './use-keyboard-height';
 
 const SHOWN_MS = 4_000;
@@ -21,6 +21,7 @@ export function toast(message: string): void {
 
 /** A sheet covers the app's host, so it brings its own, and only the newest draws. */
 export function ToastHost(): ReactElement | null {
+  const styles = useStyles();
   const id = useId();
   const shown = useStore(current);
   const onTop = useStore(hosts).at(-1) === id;
@@ -42,7 +43,7 @@ export function ToastHost(): ReactElement | null {
   return (
     <View role="status" style={[styles.host, { bottom: Math.max(bottom, keyboardHeight) + LIFT }]}>
       <View style={styles.toast}>
-        <Text variant="strong" color="onInk" center>
+        <Text variant="strong" color="onHero" center>
           {shown.message}
         </Text>
       </View>
@@ -50,7 +51,7 @@ export function ToastHost(): ReactElement | null {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   host: {
     position: 'absolute',
     left: space.gutter,
@@ -64,4 +65,4 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
     backgroundColor: colors.ownBubble,
   },
-});
+}));

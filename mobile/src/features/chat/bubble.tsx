@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Text } from '@/ui/text';
-import { colors, radius, space } from '@/ui/theme';
+import { radius, space, themedStyles } from '@/ui/theme';
 
 const TAIL = 4;
 
@@ -14,6 +14,7 @@ interface BubbleProps {
 }
 
 export function Bubble({ text, from, note }: BubbleProps): ReactElement {
+  const styles = useStyles();
   return (
     <View
       accessible
@@ -21,17 +22,17 @@ export function Bubble({ text, from, note }: BubbleProps): ReactElement {
       aria-label={`${from ?? 'You'}, ${note}: ${text}`}
       style={[styles.bubble, from ? styles.theirs : styles.own]}
     >
-      <Text selectable color={from ? 'ink' : 'onInk'}>
+      <Text selectable color={from ? 'ink' : 'onHero'}>
         {text}
       </Text>
-      <Text variant="caption" color={from ? 'secondary' : 'mutedOnInk'} style={styles.note}>
+      <Text variant="caption" color={from ? 'secondary' : 'mutedOnHero'} style={styles.note}>
         {note}
       </Text>
     </View>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   bubble: {
     maxWidth: '80%',
     paddingHorizontal: space.md,
@@ -41,4 +42,4 @@ const styles = StyleSheet.create({
   own: { alignSelf: 'flex-end', borderBottomRightRadius: TAIL, backgroundColor: colors.ownBubble },
   theirs: { alignSelf: 'flex-start', borderBottomLeftRadius: TAIL, backgroundColor: colors.surface },
   note: { alignSelf: 'flex-end', fontSize: 11, lineHeight: 15 },
-});
+}));

@@ -4,10 +4,10 @@ import type { ReactElement } from 'react';
 import { Platform, StyleSheet, TextInput, type TextInputKeyPressEvent, View } from 'react-native';
 import { useOnline } from '@/platform/online';
 import { Banner } from '@/ui/banner';
-import { inputStyles } from '@/ui/field';
+import { useInputStyles } from '@/ui/field';
 import { IconButton } from '@/ui/icon-button';
 import { Text } from '@/ui/text';
-import { colors, space, TOUCH_TARGET } from '@/ui/theme';
+import { space, TOUCH_TARGET, useColors } from '@/ui/theme';
 
 const TALLEST_INPUT = 120;
 
@@ -28,6 +28,8 @@ export function Composer({
   onSend,
   onFocus,
 }: ComposerProps): ReactElement {
+  const colors = useColors();
+  const inputStyles = useInputStyles();
   const online = useOnline();
   const canSend = online && draft.trim() !== '';
 

@@ -1,13 +1,13 @@
 import { CHAT_ERRORS } from '@campus-market/core/chat-rules';
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useMe } from '@/platform/me';
 import { useStore } from '@/platform/store';
 import { Banner } from '@/ui/banner';
 import { Chip } from '@/ui/chip';
 import { Section } from '@/ui/section';
 import { Text } from '@/ui/text';
-import { colors, space } from '@/ui/theme';
+import { space, themedStyles } from '@/ui/theme';
 import { Composer } from './composer';
 import { MessageList } from './message-list';
 import { useThread } from './thread';
@@ -23,6 +23,7 @@ interface OrderChatProps {
 }
 
 function Chat({ order, header }: OrderChatProps): ReactElement {
+  const styles = useStyles();
   const { username } = useMe();
   const [unsent] = useState(() => createUnsent(order.id));
   const { draft, outbox, problem } = useStore(unsent.state);
@@ -95,7 +96,7 @@ export function OrderChat(props: OrderChatProps): ReactElement {
   return <Chat key={props.order.id} {...props} />;
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   fill: { flex: 1 },
   content: { gap: space.lg, padding: space.gutter, paddingTop: space.sm },
   jump: { position: 'absolute', bottom: space.xs, alignSelf: 'center' },
@@ -106,4 +107,4 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
     borderTopColor: colors.border,
   },
-});
+}));

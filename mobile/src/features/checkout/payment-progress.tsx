@@ -4,7 +4,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Button } from '@/ui/button';
 import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
-import { colors, space } from '@/ui/theme';
+import { space, useColors } from '@/ui/theme';
 
 const STAGES = {
   checking: { title: 'Checking your payment', message: 'This only takes a moment.' },
@@ -21,6 +21,7 @@ const STAGES = {
 };
 
 export function PaymentProgress({ stage }: { stage: keyof typeof STAGES }): ReactElement {
+  const colors = useColors();
   const { title, message } = STAGES[stage];
   return (
     <Screen

@@ -16,10 +16,11 @@ import { FilterButton } from './filter-sheet';
 import { ListHeading } from './list-heading';
 import { NewListingsPill } from './new-listings-pill';
 import { NoListings } from './no-listings';
-import { SEARCH_HINT, searchBoxStyles } from './search-box-styles';
+import { SEARCH_HINT, useSearchBoxStyles } from './search-box-styles';
 import { useBrowse, useListAtTop } from './use-browse';
 
 export function FeedScreen(): ReactElement {
+  const searchBoxStyles = useSearchBoxStyles();
   const { campus, creditCents } = useMe();
   const browse = useBrowse();
   const { criteria, change, list } = browse;

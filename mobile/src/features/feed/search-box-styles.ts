@@ -1,10 +1,9 @@
-import { StyleSheet } from 'react-native';
-import { colors, radius, space, TOUCH_TARGET } from '@/ui/theme';
+import { radius, space, themedStyles, TOUCH_TARGET } from '@/ui/theme';
 
 export const SEARCH_HINT = 'Search items, courses, ISBNs';
 
 /** The feed's search box opens the real one, so the two look the same. */
-export const searchBoxStyles = StyleSheet.create({
+export const useSearchBoxStyles = themedStyles((colors) => ({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -24,4 +23,4 @@ export const searchBoxStyles = StyleSheet.create({
     borderColor: colors.inputBorder,
     backgroundColor: colors.surface,
   },
-});
+}));

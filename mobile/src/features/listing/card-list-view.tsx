@@ -6,7 +6,7 @@ import { messageOf } from '@/platform/api-error';
 import { Button } from '@/ui/button';
 import { ErrorState, LoadingState } from '@/ui/states';
 import { Text } from '@/ui/text';
-import { colors, space } from '@/ui/theme';
+import { space, useColors } from '@/ui/theme';
 import type { CardList } from './card-pages';
 import { CardSkeleton, ListingCard } from './listing-card';
 
@@ -37,6 +37,7 @@ function GridSkeleton(): ReactElement {
 }
 
 function ListEnd({ list: { query, loadMore } }: { list: CardList }): ReactElement | null {
+  const colors = useColors();
   if (!query.hasNextPage) return null;
   return (
     <View style={styles.end}>

@@ -3,12 +3,13 @@ import { type ReactElement, useRef, useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { IconButton } from '@/ui/icon-button';
 import { Photo } from '@/ui/photo';
-import { colors, space } from '@/ui/theme';
+import { space, themedStyles } from '@/ui/theme';
 import { PhotoCarousel } from './photo-carousel';
 import { PhotoStrip } from './photo-strip';
 import { PhotoViewer } from './photo-viewer';
 
 export function Gallery({ listing: { title, photos, thumbhash } }: { listing: ListingCard }): ReactElement {
+  const styles = useStyles();
   const [chosen, setChosen] = useState(0);
   const [fullScreen, setFullScreen] = useState(false);
   const swiped = useRef(false);
@@ -56,7 +57,7 @@ export function Gallery({ listing: { title, photos, thumbhash } }: { listing: Li
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   gallery: {
     aspectRatio: 1,
     marginHorizontal: -space.gutter,
@@ -67,4 +68,4 @@ const styles = StyleSheet.create({
   sharp: { ...StyleSheet.absoluteFillObject, backgroundColor: 'transparent' },
   strip: { position: 'absolute', bottom: space.md, left: space.gutter },
   expand: { position: 'absolute', top: space.md, right: space.gutter },
-});
+}));

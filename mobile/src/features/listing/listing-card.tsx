@@ -1,13 +1,13 @@
 import { CONDITION_LABELS } from '@campus-market/core/listing-labels';
 import type { ListingCard as Card } from '@campus-market/core/listings';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { FavouriteButton } from '@/features/saved/favourite-button';
 import { Badge } from '@/ui/badge';
 import { Photo } from '@/ui/photo';
 import { Skeleton } from '@/ui/skeleton';
 import { Text } from '@/ui/text';
-import { colors, radius, space } from '@/ui/theme';
+import { radius, space, themedStyles } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
 import { ModeBadge } from './mode-badge';
 import { Price } from './price';
@@ -20,6 +20,7 @@ interface ListingCardProps {
 }
 
 export function ListingCard({ card, onOpen }: ListingCardProps): ReactElement {
+  const styles = useStyles();
   const [cover] = card.photos;
   const gone = card.status !== 'active';
 
@@ -67,6 +68,7 @@ export function ListingCard({ card, onOpen }: ListingCardProps): ReactElement {
 }
 
 export function CardSkeleton(): ReactElement {
+  const styles = useStyles();
   return (
     <View style={styles.card}>
       <Skeleton style={[styles.square, styles.flat]} />
@@ -80,7 +82,7 @@ export function CardSkeleton(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   card: {
     flexGrow: 1,
     overflow: 'hidden',
@@ -104,4 +106,4 @@ const styles = StyleSheet.create({
     marginTop: 'auto',
     paddingTop: 6,
   },
-});
+}));

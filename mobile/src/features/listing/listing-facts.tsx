@@ -9,13 +9,13 @@ import { format } from 'date-fns/format';
 import { setStringAsync } from 'expo-clipboard';
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Card } from '@/ui/card';
 import { Icon } from '@/ui/icon';
 import { IconButton } from '@/ui/icon-button';
 import { Section } from '@/ui/section';
 import { Text } from '@/ui/text';
-import { colors, radius, space, TOUCH_TARGET } from '@/ui/theme';
+import { radius, space, themedStyles, TOUCH_TARGET } from '@/ui/theme';
 import { toast } from '@/ui/toast';
 import { counted } from './wording';
 
@@ -26,6 +26,7 @@ interface FactProps {
 }
 
 function Fact({ label, value, children }: FactProps): ReactElement {
+  const styles = useStyles();
   return (
     <View style={styles.fact}>
       <Text color="secondary" style={styles.name}>
@@ -45,12 +46,13 @@ async function copyIsbn(isbn: string): Promise<void> {
 }
 
 function Seller({ listing }: { listing: Listing }): ReactElement {
+  const styles = useStyles();
   const { sellerUsername, sellerTrades, mine } = listing;
   return (
     <Card>
       <View style={styles.line}>
         <View style={styles.avatar}>
-          <Icon name="person" color="accentOnInk" />
+          <Icon name="person" color="accentOnHero" />
         </View>
         <View style={styles.fill}>
           <Text variant="heading">{mine ? `${sellerUsername} (you)` : sellerUsername}</Text>
@@ -115,7 +117,7 @@ export function ListingFacts({ listing }: { listing: Listing }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   fact: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -134,7 +136,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.round,
-    backgroundColor: colors.ink,
+    backgroundColor: colors.hero,
   },
   fill: { flex: 1 },
-});
+}));

@@ -1,8 +1,8 @@
 import type { Photo as ListingPhoto } from '@campus-market/core/listings';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Photo } from '@/ui/photo';
-import { colors, radius, space, TOUCH_TARGET } from '@/ui/theme';
+import { radius, space, themedStyles, TOUCH_TARGET } from '@/ui/theme';
 import { toggleState } from '@/ui/toggle-state';
 import { Touchable } from '@/ui/touchable';
 
@@ -14,6 +14,7 @@ interface PhotoStripProps {
 
 /** Thumbnails that lead to each photo, for those who cannot swipe too. */
 export function PhotoStrip({ photos, index, onIndexChange }: PhotoStripProps): ReactElement | null {
+  const styles = useStyles();
   if (photos.length < 2) return null;
   return (
     <View style={styles.strip}>
@@ -32,7 +33,7 @@ export function PhotoStrip({ photos, index, onIndexChange }: PhotoStripProps): R
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   strip: { flexDirection: 'row', justifyContent: 'center', gap: space.xs },
   frame: {
     width: TOUCH_TARGET,
@@ -42,6 +43,6 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderColor: colors.page,
   },
-  shown: { borderWidth: 3, borderColor: colors.accentOnInk },
+  shown: { borderWidth: 3, borderColor: colors.accentOnHero },
   thumb: { flex: 1 },
-});
+}));

@@ -1,14 +1,14 @@
 import type { Photo as ListingPhoto } from '@campus-market/core/listings';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useState } from 'react';
-import { Modal, StyleSheet, View } from 'react-native';
+import { Modal, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { apiUrl } from '@/platform/api-url';
 import { useOnline } from '@/platform/online';
 import { IconButton } from '@/ui/icon-button';
 import { Photo } from '@/ui/photo';
 import { Text } from '@/ui/text';
-import { colors, space } from '@/ui/theme';
+import { space, themedStyles } from '@/ui/theme';
 import { PhotoCarousel } from './photo-carousel';
 import { PhotoStrip } from './photo-strip';
 import { Zoomable } from './zoomable';
@@ -23,6 +23,7 @@ interface PhotoViewerProps {
 
 /** Each photo whole, on black. */
 export function PhotoViewer({ title, onClose, ...pages }: PhotoViewerProps): ReactElement {
+  const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   const online = useOnline();
   const [zoomedIndexes, setZoomedIndexes] = useState<Record<number, boolean>>({});
@@ -32,7 +33,7 @@ export function PhotoViewer({ title, onClose, ...pages }: PhotoViewerProps): Rea
       <View style={[styles.viewer, { paddingTop: top + space.md, paddingBottom: bottom + space.xl }]}>
         <View style={styles.bar}>
           <IconButton icon="close" label="Close" onPress={onClose} />
-          <Text variant="strong" color="onInk" aria-live="polite">
+          <Text variant="strong" color="onHero" aria-live="polite">
             {pages.index + 1} of {pages.photos.length}
           </Text>
         </View>
@@ -63,8 +64,8 @@ export function PhotoViewer({ title, onClose, ...pages }: PhotoViewerProps): Rea
   );
 }
 
-const styles = StyleSheet.create({
-  viewer: { flex: 1, gap: space.md, backgroundColor: colors.ink },
+const useStyles = themedStyles((colors) => ({
+  viewer: { flex: 1, gap: space.md, backgroundColor: colors.photoGround },
   bar: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -72,5 +73,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.gutter,
   },
   fill: { flex: 1 },
-  photo: { backgroundColor: colors.ink },
-});
+  photo: { backgroundColor: colors.photoGround },
+}));

@@ -1,11 +1,11 @@
 import type { Notice } from '@campus-market/core/notices';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { timeAgo } from '@/platform/time-ago';
 import { Card } from '@/ui/card';
 import { Icon, type IconName } from '@/ui/icon';
 import { Text } from '@/ui/text';
-import { colors, radius, space } from '@/ui/theme';
+import { radius, space, themedStyles } from '@/ui/theme';
 
 function iconOf({ kind, orderId, listingId }: Notice): IconName {
   if (kind === 'reward_ready') return 'gift-outline';
@@ -15,6 +15,7 @@ function iconOf({ kind, orderId, listingId }: Notice): IconName {
 }
 
 export function NoticeRow({ notice, onPress }: { notice: Notice; onPress: () => void }): ReactElement {
+  const styles = useStyles();
   const unread = notice.readAt === null;
   const age = timeAgo(notice.createdAt);
   return (
@@ -37,10 +38,10 @@ export function NoticeRow({ notice, onPress }: { notice: Notice; onPress: () => 
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   row: { flexDirection: 'row', alignItems: 'flex-start', gap: space.md },
   read: { backgroundColor: colors.page },
   disc: { padding: 10, borderRadius: radius.round, backgroundColor: colors.surface },
   unreadDisc: { backgroundColor: colors.ink },
   words: { flex: 1, gap: 2 },
-});
+}));

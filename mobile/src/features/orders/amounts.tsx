@@ -1,9 +1,9 @@
 import { formatCents } from '@campus-market/core/money';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Card } from '@/ui/card';
 import { Text } from '@/ui/text';
-import { colors, space } from '@/ui/theme';
+import { space, themedStyles } from '@/ui/theme';
 
 type Amount = [label: string, cents: number];
 
@@ -16,6 +16,7 @@ interface AmountsProps {
 }
 
 function Line({ label, figure, total }: { label: string; figure: string; total?: boolean }): ReactElement {
+  const styles = useStyles();
   return (
     <View
       accessible
@@ -47,9 +48,9 @@ export function Amounts({ price, less, total, children }: AmountsProps): ReactEl
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   line: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   total: { marginTop: 2, paddingTop: 10, borderTopWidth: 1, borderTopColor: colors.border },
   label: { flex: 1 },
   figure: { fontVariant: ['tabular-nums'] },
-});
+}));

@@ -15,7 +15,7 @@ export function EarningsCard(): ReactElement | null {
   if (facts.length === 0) return null;
   return (
     <HeroCard label="Total earnings" figure={formatCents(paidOutCents)}>
-      <Text variant="subtitle" color="mutedOnInk">
+      <Text variant="subtitle" color="mutedOnHero">
         {facts.join(' · ')}
       </Text>
     </HeroCard>

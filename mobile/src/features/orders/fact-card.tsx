@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Card } from '@/ui/card';
 import { Icon, type IconName } from '@/ui/icon';
 import { Text } from '@/ui/text';
-import { colors, radius, space } from '@/ui/theme';
+import { radius, space, themedStyles } from '@/ui/theme';
 
 interface FactCardProps {
   icon: IconName;
@@ -17,6 +17,7 @@ interface FactCardProps {
 
 /** One fact about a trade, with what can be done about it below. */
 export function FactCard({ icon, title, detail, badge, link, children }: FactCardProps): ReactElement {
+  const styles = useStyles();
   return (
     <Card style={styles.card}>
       <View style={styles.top}>
@@ -39,7 +40,7 @@ export function FactCard({ icon, title, detail, badge, link, children }: FactCar
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   card: { gap: space.md },
   top: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   disc: { padding: 10, borderRadius: radius.round, backgroundColor: colors.page },
@@ -47,4 +48,4 @@ const styles = StyleSheet.create({
   titles: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm, rowGap: 2 },
   title: { flexGrow: 1, flexShrink: 1 },
   link: { marginVertical: -space.sm },
-});
+}));

@@ -15,10 +15,10 @@ export function HandOffCode({ order }: { order: Order }): ReactElement {
   return (
     <>
       <HeroCard label={`Show this to the ${other}`}>
-        <Text color="accentOnInk" center adjustsFontSizeToFit numberOfLines={1} style={styles.code}>
+        <Text color="accentOnHero" center adjustsFontSizeToFit numberOfLines={1} style={styles.code}>
           {code.slice(0, 3)} {code.slice(3)}
         </Text>
-        <Text variant="subtitle" color="mutedOnInk">
+        <Text variant="subtitle" color="mutedOnHero">
           When {order.otherUsername} types it in, the hand-off is confirmed for you both. Your phone needs no
           signal.
         </Text>

@@ -1,28 +1,29 @@
 import type { Order } from '@campus-market/core/orders';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useMe } from '@/platform/me';
 import { Icon } from '@/ui/icon';
 import { Text } from '@/ui/text';
-import { colors, space } from '@/ui/theme';
+import { space, themedStyles } from '@/ui/theme';
 import { nextStepWords } from './next-step-words';
 
 /** The last line of an order's card: who acts next. */
-export function NextStepLine({ order, onInk }: { order: Order; onInk?: boolean }): ReactElement | null {
+export function NextStepLine({ order, onHero }: { order: Order; onHero?: boolean }): ReactElement | null {
+  const styles = useStyles();
   const words = nextStepWords(order, useMe().campus.timeZone, new Date());
   if (!words) return null;
-  const accent = onInk ? 'accentOnInk' : 'accent';
-  const [mine, theirs] = onInk ? (['onInk', 'mutedOnInk'] as const) : (['ink', 'secondary'] as const);
-  const variant = onInk ? 'strong' : 'control';
+  const accent = onHero ? 'accentOnHero' : 'accent';
+  const [mine, theirs] = onHero ? (['onHero', 'mutedOnHero'] as const) : (['ink', 'secondary'] as const);
+  const variant = onHero ? 'strong' : 'control';
   return (
-    <View style={[styles.line, onInk && styles.onInk]}>
+    <View style={[styles.line, onHero && styles.onHero]}>
       <Icon
         name={order.needsMe ? 'flash' : 'time-outline'}
         size={18}
         color={order.needsMe ? accent : theirs}
       />
-      <Text variant={variant} color={order.needsMe || onInk ? mine : theirs} style={styles.words}>
-        {order.needsMe && onInk && (
+      <Text variant={variant} color={order.needsMe || onHero ? mine : theirs} style={styles.words}>
+        {order.needsMe && onHero && (
           <Text variant={variant} color={accent}>
             Your turn:{' '}
           </Text>
@@ -33,7 +34,7 @@ export function NextStepLine({ order, onInk }: { order: Order; onInk?: boolean }
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   line: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -43,6 +44,6 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
     borderTopColor: colors.border,
   },
-  onInk: { paddingTop: space.md, borderTopColor: colors.trackOnInk },
+  onHero: { paddingTop: space.md, borderTopColor: colors.trackOnHero },
   words: { flex: 1 },
-});
+}));

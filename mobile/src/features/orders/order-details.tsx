@@ -27,11 +27,11 @@ function MoneyCard({ order }: { order: Order }): ReactElement {
       progress={progress === null ? undefined : { value: progress, label: where }}
     >
       {progress === null && (
-        <Text variant="caption" color="mutedOnInk">
+        <Text variant="caption" color="mutedOnHero">
           {where}
         </Text>
       )}
-      <NextStepLine order={order} onInk />
+      <NextStepLine order={order} onHero />
     </HeroCard>
   );
 }

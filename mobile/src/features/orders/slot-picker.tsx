@@ -5,11 +5,12 @@ import DateTimePicker, {
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { SettingsRow } from '@/ui/row';
-import { colors } from '@/ui/theme';
+import { useColors } from '@/ui/theme';
 import { formatSlot } from './campus-time';
 import type { SlotPickerProps } from './slot-picker-props';
 
 export function SlotPicker({ value, onChange, timeZone, earliest, latest }: SlotPickerProps): ReactElement {
+  const colors = useColors();
   const range = {
     timeZoneName: timeZone,
     minimumDate: earliest,

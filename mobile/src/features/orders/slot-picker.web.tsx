@@ -1,11 +1,12 @@
 import { TZDate } from '@date-fns/tz/date';
 import { format } from 'date-fns/format';
 import type { CSSProperties, ReactElement } from 'react';
-import { colors, radius } from '@/ui/theme';
+import { radius, useColors } from '@/ui/theme';
 import type { SlotPickerProps } from './slot-picker-props';
 
 /** The browser's own date and time picker. */
 export function SlotPicker({ value, onChange, timeZone, earliest, latest }: SlotPickerProps): ReactElement {
+  const colors = useColors();
   const onCampusClock = (moment: Date): string => format(new TZDate(moment, timeZone), "yyyy-MM-dd'T'HH:mm");
 
   function take(typed: string): void {
@@ -23,7 +24,7 @@ export function SlotPicker({ value, onChange, timeZone, earliest, latest }: Slot
       min={onCampusClock(earliest)}
       max={onCampusClock(latest)}
       onChange={(event) => take(event.target.value)}
-      style={INPUT}
+      style={{ ...INPUT, borderColor: colors.inputBorder, background: colors.surface, color: colors.ink }}
     />
   );
 }
@@ -32,9 +33,8 @@ const INPUT: CSSProperties = {
   boxSizing: 'border-box',
   minHeight: 50,
   padding: '0 14px',
-  border: `1px solid ${colors.inputBorder}`,
+  borderWidth: 1,
+  borderStyle: 'solid',
   borderRadius: radius.card,
-  background: colors.surface,
-  color: colors.ink,
   font: '16px -apple-system, "Segoe UI", Roboto, Helvetica, Arial, sans-serif',
 };

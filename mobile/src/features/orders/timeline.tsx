@@ -1,10 +1,10 @@
 import type { Order } from '@campus-market/core/orders';
 import { format } from 'date-fns/format';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Section } from '@/ui/section';
 import { Text } from '@/ui/text';
-import { colors, radius, space } from '@/ui/theme';
+import { radius, space, themedStyles } from '@/ui/theme';
 import { otherSide } from './next-step-words';
 
 const DOT = 12;
@@ -25,6 +25,7 @@ function stepsAhead(order: Order): string[] {
 
 /** What has happened to an order, then what is still to come. */
 export function Timeline({ order }: { order: Order }): ReactElement {
+  const styles = useStyles();
   const steps = [...order.timeline, ...stepsAhead(order).map((text) => ({ id: text, text, at: null }))];
   return (
     <Section title="Timeline">
@@ -50,7 +51,7 @@ export function Timeline({ order }: { order: Order }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   step: { flexDirection: 'row', gap: space.md },
   rail: { width: DOT, alignItems: 'center', paddingTop: 5 },
   dot: {
@@ -65,4 +66,4 @@ const styles = StyleSheet.create({
   passedLine: { backgroundColor: colors.accent },
   words: { flex: 1 },
   spaced: { paddingBottom: space.md },
-});
+}));

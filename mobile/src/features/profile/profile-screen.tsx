@@ -21,12 +21,12 @@ export function ProfileScreen(): ReactElement {
   return (
     <Screen title="Profile" subtitle="Others see only your username" actions={<InboxButton />}>
       <HeroCard label="Username">
-        <Text variant="title" color="onInk" selectable>
+        <Text variant="title" color="onHero" selectable>
           {me.username}
         </Text>
         <View style={styles.campus}>
-          <Icon name="school" size={18} color="accentOnInk" />
-          <Text variant="strong" color="accentOnInk" style={styles.campusName}>
+          <Icon name="school" size={18} color="accentOnHero" />
+          <Text variant="strong" color="accentOnHero" style={styles.campusName}>
             {me.campus.name}
           </Text>
         </View>

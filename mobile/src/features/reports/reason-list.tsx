@@ -1,10 +1,10 @@
 import { REPORT_REASON_LABELS, type ReportReason } from '@campus-market/core/reports';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Field } from '@/ui/field';
 import { Icon } from '@/ui/icon';
 import { Text } from '@/ui/text';
-import { colors, radius, space } from '@/ui/theme';
+import { radius, space, themedStyles } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
 
 const LABEL = 'What went wrong?';
@@ -17,6 +17,7 @@ interface ReasonListProps {
 }
 
 export function ReasonList({ reasons, value, onChange, error }: ReasonListProps): ReactElement {
+  const styles = useStyles();
   return (
     <Field label={LABEL} error={error}>
       <View role="radiogroup" aria-label={LABEL} style={styles.list}>
@@ -43,7 +44,7 @@ export function ReasonList({ reasons, value, onChange, error }: ReasonListProps)
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   list: { gap: space.sm },
   reason: {
     flexDirection: 'row',
@@ -57,4 +58,4 @@ const styles = StyleSheet.create({
   },
   chosen: { borderColor: colors.ink, backgroundColor: colors.ink },
   label: { flex: 1 },
-});
+}));

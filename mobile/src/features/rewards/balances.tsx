@@ -2,14 +2,14 @@ import { formatCents } from '@campus-market/core/money';
 import { CENTS_PER_REWARD, formatPoints, POINTS_PER_TRADE, progressOf } from '@campus-market/core/points';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { useMe } from '@/platform/me';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { HeroCard } from '@/ui/hero-card';
 import { Icon } from '@/ui/icon';
 import { Text } from '@/ui/text';
-import { type ColorName, colors, radius, space, TOUCH_TARGET } from '@/ui/theme';
+import { type ColorName, radius, space, themedStyles, TOUCH_TARGET } from '@/ui/theme';
 import { counted, nextRewardLine, signedPoints } from './wording';
 
 interface TileProps {
@@ -21,6 +21,7 @@ interface TileProps {
 }
 
 function Tile({ name, figure, detail, color, onPress }: TileProps): ReactElement {
+  const styles = useStyles();
   return (
     <Card label={`${name} ${figure}. ${detail}`} onPress={onPress} style={styles.tile}>
       <View style={styles.tileTop}>
@@ -42,6 +43,7 @@ interface BalancesProps {
 }
 
 export function Balances({ pendingPoints, onRedeem }: BalancesProps): ReactElement {
+  const styles = useStyles();
   const { pointsBalance, creditCents } = useMe();
   const { rewardsReady, pointsToNext, fraction } = progressOf(pointsBalance);
   return (
@@ -52,7 +54,7 @@ export function Balances({ pendingPoints, onRedeem }: BalancesProps): ReactEleme
         progress={{ value: fraction, label: nextRewardLine(pointsBalance) }}
       >
         {pointsBalance < 0 && (
-          <Text variant="caption" color="onInk">
+          <Text variant="caption" color="onHero">
             A refund took back points that you had already redeemed. Your credit is still yours.
           </Text>
         )}
@@ -69,8 +71,8 @@ export function Balances({ pendingPoints, onRedeem }: BalancesProps): ReactEleme
         ) : (
           // Not a dimmed Button: these words must stay readable on black.
           <Pressable role="button" disabled style={[styles.redeem, styles.locked]}>
-            <Icon name="lock-closed" size={16} color="mutedOnInk" />
-            <Text variant="control" color="mutedOnInk" style={styles.lockedWords}>
+            <Icon name="lock-closed" size={16} color="mutedOnHero" />
+            <Text variant="control" color="mutedOnHero" style={styles.lockedWords}>
               Redeem with {counted(pointsToNext, 'more point')}
             </Text>
           </Pressable>
@@ -100,7 +102,7 @@ export function Balances({ pendingPoints, onRedeem }: BalancesProps): ReactEleme
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   redeem: { marginTop: space.sm },
   locked: {
     flexDirection: 'row',
@@ -110,10 +112,10 @@ const styles = StyleSheet.create({
     minHeight: TOUCH_TARGET,
     padding: space.sm,
     borderRadius: radius.card,
-    backgroundColor: colors.trackOnInk,
+    backgroundColor: colors.trackOnHero,
   },
   lockedWords: { flexShrink: 1 },
   tiles: { flexDirection: 'row', gap: space.md },
   tile: { flex: 1, gap: 2 },
   tileTop: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
-});
+}));

@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '@/ui/card';
 import { Text } from '@/ui/text';
-import { colors, radius, space } from '@/ui/theme';
+import { radius, space, useColors } from '@/ui/theme';
 import { counted } from './wording';
 
 const TALLEST_BAR = 64;
@@ -15,6 +15,7 @@ const SHORTEST_BAR = 4;
 const monthName = (month: string, pattern: string): string => format(`${month}-01T00:00:00`, pattern);
 
 export function EarningsChart({ months }: Earnings): ReactElement {
+  const colors = useColors();
   const best = Math.max(1, ...months.map(({ points }) => points));
   const total = months.reduce((sum, { points }) => sum + points, 0);
   const spoken = months.map(({ month, points }) => `${monthName(month, 'MMMM')} ${formatPoints(points)}`);

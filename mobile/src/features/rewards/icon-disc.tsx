@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from '@/ui/icon';
-import { radius, type Tone, tones } from '@/ui/theme';
+import { radius, type Tone, useTone } from '@/ui/theme';
 
 export function IconDisc({ icon, tone }: { icon: IconName; tone: Tone }): ReactElement {
-  const { text, tint, border } = tones[tone];
+  const { text, ground } = useTone(tone);
   return (
-    <View style={[styles.disc, { backgroundColor: tint, borderColor: border }]}>
+    <View style={[styles.disc, ground]}>
       <Icon name={icon} color={text} />
     </View>
   );

@@ -2,13 +2,13 @@ import { formatCents } from '@campus-market/core/money';
 import { CENTS_PER_REWARD, POINTS_PER_TRADE, rewardsIn } from '@campus-market/core/points';
 import { router } from 'expo-router';
 import { type ReactElement, useEffect, useState } from 'react';
-import { AccessibilityInfo, Animated, Platform, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Animated, Platform, View } from 'react-native';
 import { accountStorage } from '@/platform/account-storage';
 import { haptics } from '@/platform/haptics';
 import { useMe } from '@/platform/me';
 import { Icon } from '@/ui/icon';
 import { Text } from '@/ui/text';
-import { colors, radius, space } from '@/ui/theme';
+import { radius, space, themedStyles } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
 import { refreshRewards } from './queries';
 import { nextRewardLine, signedPoints } from './wording';
@@ -28,6 +28,7 @@ async function celebrateOnce(orderId: string, scale: Animated.Value): Promise<vo
 
 /** The points of a completed order. The coin springs in the first time that the order is seen. */
 export function PointsEarned({ orderId }: { orderId: string }): ReactElement {
+  const styles = useStyles();
   const { pointsBalance } = useMe();
   const [scale] = useState(() => new Animated.Value(1));
   const rewards = rewardsIn(pointsBalance);
@@ -37,31 +38,31 @@ export function PointsEarned({ orderId }: { orderId: string }): ReactElement {
   return (
     <Touchable onPress={() => router.dismissTo('/rewards')} style={styles.card}>
       <Animated.View aria-hidden style={[styles.coin, { transform: [{ scale }] }]}>
-        <Text variant="heading">{signedPoints(POINTS_PER_TRADE)}</Text>
+        <Text variant="heading" color="onAccent">{signedPoints(POINTS_PER_TRADE)}</Text>
       </Animated.View>
       <View style={styles.words}>
-        <Text variant="heading" color="onInk">
+        <Text variant="heading" color="onHero">
           You earned {POINTS_PER_TRADE} points
         </Text>
-        <Text variant="caption" color="mutedOnInk">
+        <Text variant="caption" color="mutedOnHero">
           {rewards > 0
             ? `${formatCents(rewards * CENTS_PER_REWARD)} is ready to redeem`
             : nextRewardLine(pointsBalance)}
         </Text>
       </View>
-      <Icon name="chevron-forward" color="mutedOnInk" />
+      <Icon name="chevron-forward" color="mutedOnHero" />
     </Touchable>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   card: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.md,
     padding: space.lg,
     borderRadius: radius.hero,
-    backgroundColor: colors.ink,
+    backgroundColor: colors.hero,
   },
   coin: {
     minWidth: COIN_SIZE,
@@ -69,7 +70,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.round,
-    backgroundColor: colors.accentOnInk,
+    backgroundColor: colors.accentOnHero,
   },
   words: { flex: 1, gap: 2 },
-});
+}));

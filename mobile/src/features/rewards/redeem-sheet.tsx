@@ -2,7 +2,7 @@ import { formatCents } from '@campus-market/core/money';
 import { creditFor, formatPoints, POINTS_PER_REWARD, rewardsIn } from '@campus-market/core/points';
 import { randomUUID } from 'expo-crypto';
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { haptics } from '@/platform/haptics';
 import { useMe } from '@/platform/me';
 import { Button } from '@/ui/button';
@@ -12,11 +12,12 @@ import { Icon } from '@/ui/icon';
 import { IconButton } from '@/ui/icon-button';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
-import { colors, radius, space } from '@/ui/theme';
+import { radius, space, themedStyles } from '@/ui/theme';
 import { toast } from '@/ui/toast';
 import { useRedeem } from './queries';
 
 function Change({ name, before, after }: Record<'name' | 'before' | 'after', string>): ReactElement {
+  const styles = useStyles();
   return (
     <View accessible role="group" aria-label={`${name}: ${before} now, ${after} after`} style={styles.change}>
       <Text style={styles.grow}>{name}</Text>
@@ -30,6 +31,7 @@ function Change({ name, before, after }: Record<'name' | 'before' | 'after', str
 }
 
 export function RedeemSheet({ visible, onClose }: { visible: boolean; onClose: () => void }): ReactElement {
+  const styles = useStyles();
   const { pointsBalance, creditCents } = useMe();
   const redeem = useRedeem();
   const [chosen, setChosen] = useState(Infinity);
@@ -86,13 +88,13 @@ export function RedeemSheet({ visible, onClose }: { visible: boolean; onClose: (
           <IconButton icon="remove" label="Fewer points" disabled={rewards === 1} onPress={() => step(-1)} />
         )}
         <View aria-live="polite" style={styles.amount}>
-          <Text variant="label" color="mutedOnInk" center>
+          <Text variant="label" color="mutedOnHero" center>
             {formatPoints(points)} points become
           </Text>
-          <Text variant="figure" color="accentOnInk" center>
+          <Text variant="figure" color="accentOnHero" center>
             {credit}
           </Text>
-          <Text variant="caption" color="mutedOnInk" center>
+          <Text variant="caption" color="mutedOnHero" center>
             to spend on campus
           </Text>
         </View>
@@ -124,7 +126,7 @@ export function RedeemSheet({ visible, onClose }: { visible: boolean; onClose: (
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   picker: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -132,7 +134,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.gutter,
     paddingVertical: space.xxl,
     borderRadius: radius.hero,
-    backgroundColor: colors.ink,
+    backgroundColor: colors.hero,
   },
   amount: { flex: 1, gap: space.xs },
   changes: { gap: 14 },
@@ -140,4 +142,4 @@ const styles = StyleSheet.create({
   grow: { flexGrow: 1 },
   after: { minWidth: 56, textAlign: 'right' },
   rule: { height: 1, backgroundColor: colors.border },
-});
+}));

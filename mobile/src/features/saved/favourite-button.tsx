@@ -1,10 +1,10 @@
 import type { ListingCard } from '@campus-market/core/listings';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { haptics } from '@/platform/haptics';
 import { useOnline } from '@/platform/online';
 import { Icon } from '@/ui/icon';
-import { colors, radius, TOUCH_TARGET } from '@/ui/theme';
+import { radius, themedStyles, TOUCH_TARGET } from '@/ui/theme';
 import { toggleState } from '@/ui/toggle-state';
 import { Touchable } from '@/ui/touchable';
 import { useFavourite } from './favourites';
@@ -16,6 +16,7 @@ interface FavouriteButtonProps {
 }
 
 export function FavouriteButton({ listing, onPhoto }: FavouriteButtonProps): ReactElement {
+  const styles = useStyles();
   const { on, toggle } = useFavourite(listing.id);
   const online = useOnline();
 
@@ -39,7 +40,7 @@ export function FavouriteButton({ listing, onPhoto }: FavouriteButtonProps): Rea
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   disc: {
     width: TOUCH_TARGET,
     height: TOUCH_TARGET,
@@ -50,4 +51,4 @@ const styles = StyleSheet.create({
   inBar: { backgroundColor: colors.surface },
   corner: { position: 'absolute', top: 1, right: 1 },
   small: { width: 32, height: 32, backgroundColor: colors.page },
-});
+}));

@@ -2,13 +2,13 @@ import type { Shelf } from '@campus-market/core/search';
 import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { counted, shortPrice } from '@/features/listing/wording';
 import { http } from '@/platform/http';
 import { Icon } from '@/ui/icon';
 import { Photo } from '@/ui/photo';
 import { Text } from '@/ui/text';
-import { colors, radius, space } from '@/ui/theme';
+import { radius, space, themedStyles } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
 
 type Edition = Shelf['editions'][number];
@@ -21,10 +21,11 @@ interface OfferProps {
 }
 
 function Offer({ verb, offer, book, onOpen }: OfferProps): ReactElement {
+  const styles = useStyles();
   if (!offer) {
     return (
       <View style={[styles.offer, styles.noOffer]}>
-        <Text variant="caption" color="mutedOnInk">
+        <Text variant="caption" color="mutedOnHero">
           None to {verb.toLowerCase()}
         </Text>
       </View>
@@ -52,6 +53,7 @@ function Offer({ verb, offer, book, onOpen }: OfferProps): ReactElement {
 }
 
 function EditionRow({ edition, onOpen }: { edition: Edition; onOpen: () => void }): ReactElement {
+  const styles = useStyles();
   const book = [edition.title, edition.edition].filter(Boolean).join(', ');
   const facts = [edition.edition, edition.author, counted(edition.copies, 'copy', 'copies')];
   return (
@@ -59,10 +61,10 @@ function EditionRow({ edition, onOpen }: { edition: Edition; onOpen: () => void 
       <View style={styles.line}>
         <Photo url={edition.thumbUrl} alt="" style={styles.cover} />
         <View style={styles.words}>
-          <Text variant="strong" color="onInk" numberOfLines={2}>
+          <Text variant="strong" color="onHero" numberOfLines={2}>
             {edition.title}
           </Text>
-          <Text variant="caption" color="mutedOnInk">
+          <Text variant="caption" color="mutedOnHero">
             {facts.filter(Boolean).join(' · ')}
           </Text>
         </View>
@@ -77,6 +79,7 @@ function EditionRow({ edition, onOpen }: { edition: Edition; onOpen: () => void 
 
 /** The copies of a course's or an ISBN's books by edition, with the lowest price to buy and to rent. */
 export function CourseShelf({ q, onOpen }: { q: string; onOpen: () => void }): ReactElement | null {
+  const styles = useStyles();
   const { data: shelf } = useQuery({
     queryKey: ['search', 'shelf', q],
     queryFn: async ({ signal }) => (await http.get<Shelf>('/search/shelf', { params: { q }, signal })).data,
@@ -88,11 +91,11 @@ export function CourseShelf({ q, onOpen }: { q: string; onOpen: () => void }): R
   return (
     <View style={styles.shelf}>
       <View style={styles.line}>
-        <Icon name="library" color="accentOnInk" />
-        <Text variant="section" color="onInk" level={2} style={styles.words}>
+        <Icon name="library" color="accentOnHero" />
+        <Text variant="section" color="onHero" level={2} style={styles.words}>
           {shelf.label} shelf
         </Text>
-        <Text variant="caption" color="mutedOnInk">
+        <Text variant="caption" color="mutedOnHero">
           {counted(shelf.editions.length, 'edition')}
         </Text>
       </View>
@@ -103,15 +106,15 @@ export function CourseShelf({ q, onOpen }: { q: string; onOpen: () => void }): R
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   shelf: {
     gap: 14,
     marginVertical: space.sm,
     padding: space.lg,
     borderRadius: radius.hero,
-    backgroundColor: colors.ink,
+    backgroundColor: colors.hero,
   },
-  edition: { gap: 10, paddingTop: 14, borderTopWidth: 1, borderTopColor: colors.trackOnInk },
+  edition: { gap: 10, paddingTop: 14, borderTopWidth: 1, borderTopColor: colors.trackOnHero },
   line: { flexDirection: 'row', alignItems: 'center', gap: 10 },
   cover: { width: 52, height: 52, borderRadius: radius.badge },
   words: { flex: 1, gap: 2 },
@@ -127,5 +130,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
     backgroundColor: colors.page,
   },
-  noOffer: { borderWidth: 1, borderColor: colors.trackOnInk, backgroundColor: colors.ink },
-});
+  noOffer: { borderWidth: 1, borderColor: colors.trackOnHero, backgroundColor: colors.hero },
+}));

@@ -1,9 +1,9 @@
 import { MAX_SEARCH_LENGTH } from '@campus-market/core/listing-labels';
 import { type ReactElement, useRef } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
-import { SEARCH_HINT, searchBoxStyles } from '@/features/feed/search-box-styles';
+import { TextInput, View } from 'react-native';
+import { SEARCH_HINT, useSearchBoxStyles } from '@/features/feed/search-box-styles';
 import { IconButton } from '@/ui/icon-button';
-import { colors, space, TOUCH_TARGET } from '@/ui/theme';
+import { space, themedStyles, TOUCH_TARGET, useColors } from '@/ui/theme';
 
 interface SearchBoxProps {
   text: string;
@@ -12,6 +12,9 @@ interface SearchBoxProps {
 }
 
 export function SearchBox({ text, onType, onSubmit }: SearchBoxProps): ReactElement {
+  const colors = useColors();
+  const searchBoxStyles = useSearchBoxStyles();
+  const styles = useStyles();
   const input = useRef<TextInput>(null);
 
   function handleClear(): void {
@@ -52,8 +55,8 @@ export function SearchBox({ text, onType, onSubmit }: SearchBoxProps): ReactElem
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   frame: { flex: 1, flexDirection: 'row', alignItems: 'center' },
   input: { minWidth: 0, color: colors.ink, fontSize: 16 },
   clear: { position: 'absolute', right: 0 },
-});
+}));

@@ -1,7 +1,7 @@
 import type { Suggestions } from '@campus-market/core/search';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { ChipRow } from '@/features/feed/chip-row';
 import { ListHeading } from '@/features/feed/list-heading';
 import { http } from '@/platform/http';
@@ -9,7 +9,7 @@ import { Button } from '@/ui/button';
 import { Chip } from '@/ui/chip';
 import { Icon } from '@/ui/icon';
 import { Text } from '@/ui/text';
-import { colors, space, TOUCH_TARGET } from '@/ui/theme';
+import { space, themedStyles, TOUCH_TARGET } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
 import { clearRecentSearches, useRecentSearches } from './recent-searches';
 
@@ -21,6 +21,7 @@ interface IdeasProps {
 }
 
 export function RecentSearches({ onPick }: IdeasProps): ReactElement | null {
+  const styles = useStyles();
   const recents = useRecentSearches();
   if (recents.length === 0) return null;
   return (
@@ -44,6 +45,7 @@ export function RecentSearches({ onPick }: IdeasProps): ReactElement | null {
 }
 
 export function SearchSuggestions({ q, onPick }: IdeasProps & { q: string }): ReactElement {
+  const styles = useStyles();
   const { data } = useQuery({
     queryKey: ['search', 'suggestions', q],
     queryFn: async ({ signal }) =>
@@ -72,7 +74,7 @@ export function SearchSuggestions({ q, onPick }: IdeasProps & { q: string }): Re
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   group: { marginBottom: space.sm },
   row: {
     flexDirection: 'row',
@@ -83,4 +85,4 @@ const styles = StyleSheet.create({
     borderBottomColor: colors.surface,
   },
   text: { flex: 1 },
-});
+}));

@@ -4,7 +4,7 @@ import { FilterChips } from '@/features/feed/filter-chips';
 import { FilterButton } from '@/features/feed/filter-sheet';
 import { ListHeading } from '@/features/feed/list-heading';
 import { NoListings } from '@/features/feed/no-listings';
-import { searchBoxStyles } from '@/features/feed/search-box-styles';
+import { useSearchBoxStyles } from '@/features/feed/search-box-styles';
 import { type Browse, useBrowse, useListAtTop } from '@/features/feed/use-browse';
 import { CardListView } from '@/features/listing/card-list-view';
 import { counted } from '@/features/listing/wording';
@@ -43,6 +43,7 @@ function ResultsHeading({ browse: { criteria, list, request } }: { browse: Brows
 }
 
 export function SearchScreen(): ReactElement {
+  const searchBoxStyles = useSearchBoxStyles();
   const browse = useBrowse();
   const { criteria, change, list } = browse;
   const { q, category } = criteria;

@@ -9,7 +9,7 @@ import { Field } from '@/ui/field';
 import { Icon, type IconName } from '@/ui/icon';
 import { Photo } from '@/ui/photo';
 import { Text } from '@/ui/text';
-import { colors, radius, space, TOUCH_TARGET } from '@/ui/theme';
+import { radius, space, themedStyles, TOUCH_TARGET, useColors } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
 import type { Upload, Uploads } from './use-uploads';
 
@@ -23,6 +23,7 @@ interface PhotoFieldProps {
 }
 
 function Tile({ children }: { children: ReactNode }): ReactElement {
+  const styles = useStyles();
   return (
     <View style={styles.slot}>
       <View style={styles.tile}>{children}</View>
@@ -31,6 +32,7 @@ function Tile({ children }: { children: ReactNode }): ReactElement {
 }
 
 function RemoveButton({ label, onPress }: { label: string; onPress: () => void }): ReactElement {
+  const styles = useStyles();
   return (
     <Touchable aria-label={label} onPress={onPress} style={styles.remove}>
       <View style={styles.cross}>
@@ -47,20 +49,22 @@ function PendingTile({
   upload: Upload;
   uploads: Uploads;
 }): ReactElement {
+  const colors = useColors();
+  const styles = useStyles();
   return (
     <Tile>
       <Photo url={asset.uri} alt="" style={styles.fill} />
       {error ? (
         <>
           <Touchable aria-label="Retry upload" onPress={() => void uploads.retry(asset)} style={styles.veil}>
-            <Icon name="refresh" size={24} color="onInk" />
+            <Icon name="refresh" size={24} color="onHero" />
             <Badge label="Retry" tone="danger" style={styles.centred} />
           </Touchable>
           <RemoveButton label="Remove failed photo" onPress={() => uploads.discard(asset)} />
         </>
       ) : (
         <View style={styles.veil}>
-          <ActivityIndicator aria-label="Uploading photo" color={colors.onInk} />
+          <ActivityIndicator aria-label="Uploading photo" color={colors.onHero} />
         </View>
       )}
     </Tile>
@@ -78,6 +82,7 @@ function AddTile({
   wide: boolean;
   onPress: () => void;
 }): ReactElement {
+  const styles = useStyles();
   return (
     <View style={[styles.slot, wide && styles.wide]}>
       <Touchable disabled={!useOnline()} onPress={onPress} style={[styles.tile, styles.add]}>
@@ -91,6 +96,7 @@ function AddTile({
 }
 
 export function PhotoField({ photos, onChange, uploads, error }: PhotoFieldProps): ReactElement {
+  const styles = useStyles();
   const room = MAX_PHOTOS - photos.length - uploads.pending.length;
   const wide = room === MAX_PHOTOS;
   const without = (photo: ListingPhoto): ListingPhoto[] => photos.filter((other) => other !== photo);
@@ -139,7 +145,7 @@ export function PhotoField({ photos, onChange, uploads, error }: PhotoFieldProps
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', margin: -HALF_GAP },
   slot: { width: '33.33%', aspectRatio: 1, padding: HALF_GAP },
   wide: { width: '50%', aspectRatio: 1.5 },
@@ -173,4 +179,4 @@ const styles = StyleSheet.create({
     padding: 6,
   },
   cross: { padding: space.xs, borderRadius: radius.round, backgroundColor: colors.ink },
-});
+}));

@@ -1,4 +1,4 @@
-import { DefaultTheme, ThemeProvider } from '@react-navigation/native';
+import { DarkTheme, DefaultTheme, type Theme, ThemeProvider } from '@react-navigation/native';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { Stack } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
@@ -12,7 +12,7 @@ import { queryClient } from '@/platform/query-client';
 import { restoreSession, useSession } from '@/platform/session';
 import { Column } from '@/ui/column';
 import { ConfirmHost } from '@/ui/confirm';
-import { colors } from '@/ui/theme';
+import { useColors, useScheme } from '@/ui/theme';
 import { ToastHost } from '@/ui/toast';
 import { AccountWatchers } from './account-watchers';
 import { CrashBoundary } from './crash-boundary';
@@ -21,7 +21,13 @@ import { useRememberLink } from './return-link';
 import { SIGNED_IN_ROUTES, SIGNED_OUT_ROUTES } from './routes';
 import { Scene, STACK_PRESENTATION } from './scene';
 
-const NAVIGATION_THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.page } };
+function useNavigationTheme(): Theme {
+  const { accent, page, ink, border, danger } = useColors();
+  return {
+    ...(useScheme() === 'dark' ? DarkTheme : DefaultTheme),
+    colors: { primary: accent, background: page, card: page, text: ink, border, notification: danger },
+  };
+}
 
 startCrashReports();
 void SplashScreen.preventAutoHideAsync();
@@ -53,6 +59,7 @@ function Routes({ signedIn }: { signedIn: boolean }): ReactElement {
 
 export function RootLayout(): ReactElement {
   const session = useSession();
+  const navigationTheme = useNavigationTheme();
   useEffect(() => {
     void restoreSession();
     installOfflineShell();
@@ -61,8 +68,8 @@ export function RootLayout(): ReactElement {
   useEffect(() => watchAppFocus(), []);
   return (
     <QueryClientProvider client={queryClient}>
-      <ThemeProvider value={NAVIGATION_THEME}>
-        <StatusBar style="dark" />
+      <ThemeProvider value={navigationTheme}>
+        <StatusBar style="auto" />
         <GestureRoot>
           <Column>
             <CrashBoundary>{session !== undefined && <Routes signedIn={session !== null} />}</CrashBoundary>

@@ -1,12 +1,11 @@
 import type { BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
 import { Tabs } from 'expo-router';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useUnreadMessages } from '@/features/chat/unread';
 import { useOrdersBadge } from '@/features/orders/use-orders-badge';
 import { Icon } from '@/ui/icon';
-import { colors } from '@/ui/theme';
+import { themedStyles, useColors } from '@/ui/theme';
 import { Scene } from './scene';
 
 const BAR_HEIGHT = 60;
@@ -25,6 +24,8 @@ function tab(title: string, icon: TabIcon, waiting = 0): BottomTabNavigationOpti
 }
 
 export function TabsLayout(): ReactElement {
+  const colors = useColors();
+  const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const waiting = useOrdersBadge() + useUnreadMessages().total;
   return (
@@ -49,7 +50,7 @@ export function TabsLayout(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   bar: { paddingTop: 3, borderTopColor: colors.border },
   label: { fontFamily: 'System', fontSize: 11, lineHeight: 15, fontWeight: '700' },
   badge: {
@@ -60,4 +61,4 @@ const styles = StyleSheet.create({
     fontSize: 11,
     fontWeight: '700',
   },
-});
+}));

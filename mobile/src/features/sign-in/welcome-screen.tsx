@@ -1,13 +1,13 @@
 import { router, useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
-import { Image, StyleSheet, View } from 'react-native';
+import { Image, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '@/ui/button';
 import { Icon, type IconName } from '@/ui/icon';
 import { Page } from '@/ui/page';
 import { Text } from '@/ui/text';
-import { colors, radius, space } from '@/ui/theme';
+import { radius, space, themedStyles } from '@/ui/theme';
 import mark from '../../../assets/mark.png';
 
 const PROMISES: { icon: IconName; title: string; detail: string }[] = [
@@ -29,6 +29,7 @@ const PROMISES: { icon: IconName; title: string; detail: string }[] = [
 ];
 
 export function WelcomeScreen(): ReactElement {
+  const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   const focused = useIsFocused();
   return (
@@ -40,13 +41,13 @@ export function WelcomeScreen(): ReactElement {
       {focused && <StatusBar style="light" />}
       <View style={styles.hero}>
         <Image aria-hidden source={mark} style={styles.mark} />
-        <Text level={1} aria-label="Campus Market" color="onInk" center style={styles.wordmark}>
-          <Text color="onInk" style={styles.lightWord}>
+        <Text level={1} aria-label="Campus Market" color="onHero" center style={styles.wordmark}>
+          <Text color="onHero" style={styles.lightWord}>
             CAMPUS
           </Text>
           {'\nMARKET'}
         </Text>
-        <Text variant="label" color="accentOnInk" center style={styles.tagline}>
+        <Text variant="label" color="accentOnHero" center style={styles.tagline}>
           Buy · Sell · Rent books
         </Text>
       </View>
@@ -67,8 +68,8 @@ export function WelcomeScreen(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
-  statusBar: { backgroundColor: colors.ink },
+const useStyles = themedStyles((colors) => ({
+  statusBar: { backgroundColor: colors.hero },
   hero: {
     flexGrow: 1,
     alignItems: 'center',
@@ -78,7 +79,7 @@ const styles = StyleSheet.create({
     paddingBottom: 40,
     borderBottomLeftRadius: 32,
     borderBottomRightRadius: 32,
-    backgroundColor: colors.ink,
+    backgroundColor: colors.hero,
   },
   mark: { width: 170, height: 170, marginBottom: -space.xl },
   wordmark: { fontSize: 44, lineHeight: 46, fontWeight: '800', letterSpacing: 1 },
@@ -88,4 +89,4 @@ const styles = StyleSheet.create({
   promise: { flexDirection: 'row', alignItems: 'center', gap: 14 },
   disc: { padding: 13, borderRadius: radius.round, backgroundColor: colors.surface },
   words: { flex: 1, gap: 2 },
-});
+}));
