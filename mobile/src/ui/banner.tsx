@@ -28,10 +28,7 @@ export function Banner({ tone = 'info', icon, title, message, children, style }:
   const { text, ground } = useTone(tone);
   useAnnouncement(tone === 'danger' && [title, message].filter(Boolean).join('. '));
   return (
-    <View
-      role={tone === 'danger' ? 'alert' : 'status'}
-      style={[styles.banner, ground, style]}
-    >
+    <View role={tone === 'danger' ? 'alert' : 'status'} style={[styles.banner, ground, style]}>
       <Icon name={icon ?? ICONS[tone]} color={text} />
       <View style={styles.words}>
         {title ? (

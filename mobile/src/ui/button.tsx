@@ -40,7 +40,12 @@ export function Button(props: ButtonProps): ReactElement {
       aria-busy={loading}
       disabled={Boolean(props.disabled || loading || (props.needsNetwork && !online))}
       onPress={() => onPress()}
-      style={[styles.button, small && styles.small, fill && { backgroundColor: colors[fill], borderColor: colors[border] }, style]}
+      style={[
+        styles.button,
+        small && styles.small,
+        fill && { backgroundColor: colors[fill], borderColor: colors[border] },
+        style,
+      ]}
     >
       {loading && <ActivityIndicator aria-hidden color={colors[text]} />}
       {icon && !loading && <Icon name={icon} size={small ? 18 : 20} color={text} />}

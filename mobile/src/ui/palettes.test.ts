@@ -20,7 +20,10 @@ const on = (grounds: ColorName[], marks: ColorName[], least = AA_TEXT) =>
   grounds.flatMap((ground) => marks.map((mark) => ({ ground, mark, least })));
 
 const PAIRS = [
-  ...on(['page', 'surface'], ['ink', 'secondary', 'chipText', 'accent', 'success', 'warning', 'info', 'danger']),
+  ...on(
+    ['page', 'surface'],
+    ['ink', 'secondary', 'chipText', 'accent', 'success', 'warning', 'info', 'danger'],
+  ),
   ...on(['hero', 'ownBubble', 'photoGround', 'trackOnHero'], ['onHero', 'mutedOnHero', 'accentOnHero']),
   ...on(['ink', 'danger', 'accent'], ['onInk']),
   ...on(['accentOnHero'], ['onAccent']),
@@ -35,5 +38,7 @@ test('contrast is measured as WCAG does', () => {
 });
 
 test.each(Object.entries(palettes))('every text and ground pair of the %s theme passes AA', (_, colors) => {
-  expect(PAIRS.filter(({ ground, mark, least }) => !(contrast(colors[ground], colors[mark]) >= least))).toEqual([]);
+  expect(
+    PAIRS.filter(({ ground, mark, least }) => !(contrast(colors[ground], colors[mark]) >= least)),
+  ).toEqual([]);
 });

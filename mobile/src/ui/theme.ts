@@ -18,7 +18,8 @@ export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   define: (colors: Palette) => Styles & StyleSheet.NamedStyles<Record<string, unknown>>,
 ): () => Styles {
   const sheets: Partial<Record<Scheme, Styles>> = {};
-  const sheetOf = (scheme: Scheme): Styles => (sheets[scheme] ??= StyleSheet.create(define(palettes[scheme])));
+  const sheetOf = (scheme: Scheme): Styles =>
+    (sheets[scheme] ??= StyleSheet.create(define(palettes[scheme])));
   return function useStyles() {
     return sheetOf(useScheme());
   };

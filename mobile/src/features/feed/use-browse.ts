@@ -5,8 +5,8 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { keepPreviousData } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { type RefObject, useEffect, useRef } from 'react';
-import { type CardList, useCardList } from '@/features/listing/card-pages';
 import { useMe } from '@/platform/me';
+import { type CardList, useCardList } from '@/queries/cards';
 import { type Criteria, readCriteria, toFeedQuery, writeCriteria } from './criteria';
 
 /** After a shorter time away, the list stays as it was left and the pill tells of what is new. */

@@ -3,11 +3,11 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { messageOf } from '@/platform/api-error';
+import type { CardList } from '@/queries/cards';
 import { Button } from '@/ui/button';
 import { ErrorState, LoadingState } from '@/ui/states';
 import { Text } from '@/ui/text';
 import { space, useColors } from '@/ui/theme';
-import type { CardList } from './card-pages';
 import { CardSkeleton, ListingCard } from './listing-card';
 
 const HALF_GAP = space.md / 2;

@@ -1,8 +1,8 @@
 import { act, waitFor } from '@testing-library/react-native';
 import { useEffect } from 'react';
+import { type CardList, useCardList } from '@/queries/cards';
 import { type Call, fakeApi } from '@/testing/fake-api';
 import { renderSignedIn } from '@/testing/render';
-import { type CardList, useCardList } from './card-pages';
 import { refreshListing } from './queries';
 import { idOf, pageOfCards, sampleCard, sampleListing } from './testing';
 

@@ -2,7 +2,7 @@ import { CONDITION_LABELS } from '@campus-market/core/listing-labels';
 import type { ListingCard as Card } from '@campus-market/core/listings';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { FavouriteButton } from '@/features/saved/favourite-button';
+import { FavouriteButton } from '@/parts/favourite-button';
 import { Badge } from '@/ui/badge';
 import { Photo } from '@/ui/photo';
 import { Skeleton } from '@/ui/skeleton';

@@ -2,7 +2,7 @@ import { CATEGORY_LABELS } from '@campus-market/core/listing-labels';
 import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useCallback } from 'react';
 import { StyleSheet } from 'react-native';
-import { FavouriteButton } from '@/features/saved/favourite-button';
+import { FavouriteButton } from '@/parts/favourite-button';
 import { apiUrl } from '@/platform/api-url';
 import { Button } from '@/ui/button';
 import { ErrorBanner } from '@/ui/error-banner';

@@ -5,11 +5,11 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { messageOf } from '@/platform/api-error';
 import { http } from '@/platform/http';
+import { replaceCard } from '@/queries/cards';
 import { Button } from '@/ui/button';
 import { confirm } from '@/ui/confirm';
 import { space } from '@/ui/theme';
 import { toast } from '@/ui/toast';
-import { replaceCard } from './card-pages';
 import { refreshListing } from './queries';
 
 interface OwnerActionsProps {

@@ -3,7 +3,7 @@ import { type QueryKey, useQuery, type UseQueryResult } from '@tanstack/react-qu
 import { router } from 'expo-router';
 import { http } from '@/platform/http';
 import { queryClient } from '@/platform/query-client';
-import { replaceCard } from './card-pages';
+import { replaceCard } from '@/queries/cards';
 
 function listingKey(id: string): QueryKey {
   return ['listings', 'detail', id];

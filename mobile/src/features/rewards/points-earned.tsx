@@ -38,7 +38,9 @@ export function PointsEarned({ orderId }: { orderId: string }): ReactElement {
   return (
     <Touchable onPress={() => router.dismissTo('/rewards')} style={styles.card}>
       <Animated.View aria-hidden style={[styles.coin, { transform: [{ scale }] }]}>
-        <Text variant="heading" color="onAccent">{signedPoints(POINTS_PER_TRADE)}</Text>
+        <Text variant="heading" color="onAccent">
+          {signedPoints(POINTS_PER_TRADE)}
+        </Text>
       </Animated.View>
       <View style={styles.words}>
         <Text variant="heading" color="onHero">

@@ -1,10 +1,10 @@
 import type { FavouriteIds } from '@campus-market/core/listings';
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { cardListKey } from '@/features/listing/card-pages';
 import { messageOf } from '@/platform/api-error';
 import { http } from '@/platform/http';
 import { queryClient } from '@/platform/query-client';
 import { toast } from '@/ui/toast';
+import { cardListKey } from './cards';
 
 const IDS_KEY = ['favourite-ids'];
 /** Every card reads the ids, and one that scrolls into view should not ask for them again. */

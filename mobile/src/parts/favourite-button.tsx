@@ -3,11 +3,11 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { haptics } from '@/platform/haptics';
 import { useOnline } from '@/platform/online';
+import { useFavourite } from '@/queries/favourites';
 import { Icon } from '@/ui/icon';
 import { radius, themedStyles, TOUCH_TARGET } from '@/ui/theme';
 import { toggleState } from '@/ui/toggle-state';
 import { Touchable } from '@/ui/touchable';
-import { useFavourite } from './favourites';
 
 interface FavouriteButtonProps {
   listing: Pick<ListingCard, 'id' | 'title'>;
