@@ -13,6 +13,7 @@ import { openBooks } from './paypal/books';
 import { cardPageRoutes } from './paypal/card-page';
 import { sendRefusal } from './paypal/refusals';
 import { ACCOUNT, type StandIn } from './paypal/stand-in';
+import { upgradeBooks } from './paypal/upgrade-books';
 import { createWebhooks } from './paypal/webhooks';
 
 const LOOPBACK = '127.0.0.1';
@@ -27,6 +28,8 @@ export interface SandboxOptions {
   webhookUrl?: string;
   /** A second listener with the card page alone, for a phone on the same network. */
   cardPage?: { host: string; port: number; publicUrl: string };
+  /** The time on PayPal's records, for a server whose clock is moved. */
+  now?(): Date;
 }
 
 export interface Sandbox {
@@ -60,15 +63,17 @@ export async function startSandbox({
   dataDir,
   webhookUrl,
   cardPage,
+  now = () => new Date(),
 }: SandboxOptions): Promise<Sandbox> {
   const server = createServer({ keepAliveTimeout: KEEP_ALIVE_MS });
   const url = `http://${LOOPBACK}:${await listen(server, port, LOOPBACK)}`;
 
   const journal = openJournal(dataDir);
   const conditions: Conditions = { faults: {} };
-  const webhooks = createWebhooks(ACCOUNT.webhookId, url);
+  const webhooks = createWebhooks(ACCOUNT.webhookId, url, conditions);
   const cardPageUrl = cardPage?.publicUrl ?? url;
-  const standIn: StandIn = { books: openBooks(journal), conditions, webhooks, apiUrl: url, cardPageUrl };
+  const standIn: StandIn = { books: openBooks(journal), conditions, webhooks, apiUrl: url, cardPageUrl, now };
+  upgradeBooks(standIn);
   const inbox = openInbox(journal);
   const smtp = createSmtpServer(inbox, conditions);
   const home = express.Router().get('/', (_request, response) => response.redirect('/inbox'));

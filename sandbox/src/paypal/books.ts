@@ -24,14 +24,28 @@ export interface Capture {
   cents: number;
   customId?: string;
   refundedCents: number;
-  disputed: boolean;
+  createdAt: string;
 }
 
 export interface Refund {
   id: string;
   captureId: string;
-  status: 'COMPLETED' | 'PENDING';
+  status: 'COMPLETED' | 'PENDING' | 'FAILED';
   cents: number;
+  invoiceId?: string;
+  createdAt: string;
+}
+
+export interface Dispute {
+  id: string;
+  captureId: string;
+  cents: number;
+  /** Absent while the case is open. */
+  winner?: 'buyer' | 'seller';
+  /** The transaction that gave a winning buyer their money. */
+  reversalId?: string;
+  createdAt: string;
+  updatedAt: string;
 }
 
 export interface Payout {
@@ -42,6 +56,7 @@ export interface Payout {
   status: 'PENDING' | 'SUCCESS' | 'FAILED' | 'UNCLAIMED' | 'RETURNED';
   receiver: string;
   cents: number;
+  createdAt: string;
 }
 
 /** All that the stand-in remembers. The tables of strings lead from a caller's own id to a record. */
@@ -50,6 +65,10 @@ export interface Books {
   captures: Table<Capture>;
   refunds: Table<Refund>;
   payouts: Table<Payout>;
+  disputes: Table<Dispute>;
+  refundsOfCapture: Table<string[]>;
+  disputesOfCapture: Table<string[]>;
+  refundOfInvoice: Table<string>;
   orderOfRequest: Table<string>;
   refundOfRequest: Table<string>;
   captureOfInvoice: Table<string>;
@@ -63,6 +82,10 @@ export function openBooks(journal: Journal): Books {
     captures: journal.table('captures'),
     refunds: journal.table('refunds'),
     payouts: journal.table('payouts'),
+    disputes: journal.table('disputes'),
+    refundsOfCapture: journal.table('refundsOfCapture'),
+    disputesOfCapture: journal.table('disputesOfCapture'),
+    refundOfInvoice: journal.table('refundOfInvoice'),
     orderOfRequest: journal.table('orderOfRequest'),
     refundOfRequest: journal.table('refundOfRequest'),
     captureOfInvoice: journal.table('captureOfInvoice'),
@@ -78,6 +101,14 @@ export function follow<Row>(
 ): Row | undefined {
   const id = key && index.get(key);
   return id ? rows.get(id) : undefined;
+}
+
+export function followAll<Row>(index: Table<string[]>, key: string, rows: Table<Row>): Row[] {
+  return (index.get(key) ?? []).flatMap((id) => rows.get(id) ?? []);
+}
+
+export function addTo(index: Table<string[]>, key: string, id: string): void {
+  index.set(key, [...(index.get(key) ?? []), id]);
 }
 
 /** Seventeen capitals and digits, like PayPal's. */

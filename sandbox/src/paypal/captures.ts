@@ -1,5 +1,5 @@
 import { Router } from 'express';
-import { newId, type Capture, type Order } from './books';
+import { newId, type Books, type Capture, type Order } from './books';
 import { money } from './money';
 import { found } from './refusals';
 import type { StandIn } from './stand-in';
@@ -49,7 +49,7 @@ export function takePayment(standIn: StandIn, order: Order, requestId: string | 
     cents: order.cents,
     customId: order.customId,
     refundedCents: 0,
-    disputed: false,
+    createdAt: standIn.now().toISOString(),
   };
   const captured: Order = { ...order, status: 'COMPLETED', captureId: capture.id };
   webhooks.announce(saveCapture(standIn, capture));
@@ -71,22 +71,13 @@ export function settleCaptures(standIn: StandIn): WebhookEvent[] {
     );
 }
 
-/** The buyer's bank contests a payment. No money moves, but it can no longer be refunded. */
-export function openChargeback({ books }: StandIn, captureId: string): WebhookEvent {
+/** Counts cents as gone back to the card, or, when negative, as come back from it. */
+export function takeBack(books: Books, captureId: string, cents: number): void {
   const capture = found(books.captures.get(captureId));
-  books.captures.set(captureId, { ...capture, disputed: true });
-  return {
-    event_type: 'CUSTOMER.DISPUTE.CREATED',
-    resource_type: 'dispute',
-    resource: {
-      dispute_id: `PP-D-${newId()}`,
-      status: 'OPEN',
-      reason: 'UNAUTHORISED',
-      dispute_life_cycle_stage: 'CHARGEBACK',
-      dispute_amount: money(capture.cents),
-      disputed_transactions: [{ seller_transaction_id: captureId }],
-    },
-  };
+  const refundedCents = capture.refundedCents + cents;
+  const partly = refundedCents === 0 ? 'COMPLETED' : 'PARTIALLY_REFUNDED';
+  const status = refundedCents === capture.cents ? 'REFUNDED' : partly;
+  books.captures.set(captureId, { ...capture, status, refundedCents });
 }
 
 export function captureRoutes(standIn: StandIn): Router {

@@ -1,9 +1,10 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { Router } from 'express';
 import * as z from 'zod';
-import { follow, newId, type Books, type Order } from './books';
+import { follow, newId, type Books, type Capture, type Order } from './books';
 import { captureView, takePayment } from './captures';
 import { centsOf, money, moneySchema } from './money';
+import { refundsOf, refundView } from './refunds';
 import { found, invalid, sendCreated, unprocessable } from './refusals';
 import type { StandIn } from './stand-in';
 
@@ -31,6 +32,11 @@ export function liveOrder(books: Books, id: string): Order | undefined {
     : undefined;
 }
 
+function paymentsView(standIn: StandIn, capture: Capture): object {
+  const refunds = refundsOf(standIn.books, capture.id).map((refund) => refundView(standIn, refund));
+  return { captures: [captureView(standIn, capture)], refunds: refunds.length > 0 ? refunds : undefined };
+}
+
 export function orderView(standIn: StandIn, order: Order): object {
   const capture = order.captureId && standIn.books.captures.get(order.captureId);
   const cardPage = `${standIn.cardPageUrl}${CARD_PAGE_PATH}?token=${order.id}`;
@@ -46,7 +52,7 @@ export function orderView(standIn: StandIn, order: Order): object {
         custom_id: order.customId,
         invoice_id: order.invoiceId,
         description: order.description,
-        payments: capture ? { captures: [captureView(standIn, capture)] } : undefined,
+        payments: capture ? paymentsView(standIn, capture) : undefined,
       },
     ],
     links: [

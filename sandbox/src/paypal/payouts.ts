@@ -14,6 +14,8 @@ const STATUS_UNDER: Record<NonNullable<Faults['payout']>, Payout['status']> = {
   pending: 'PENDING',
   unclaimed: 'UNCLAIMED',
   lost_reply: 'SUCCESS',
+  // A payout that was already queued has its funds.
+  no_funds: 'SUCCESS',
 };
 
 const ERROR_OF: Partial<Record<Payout['status'], string>> = {
@@ -100,6 +102,7 @@ function queuePayout(standIn: StandIn, body: unknown): Payout {
       { field: 'SENDER_BATCH_ID', issue: 'This id was used before.', link },
     ]);
   }
+  if (standIn.conditions.faults.payout === 'no_funds') throw new Refusal(422, 'INSUFFICIENT_FUNDS');
   const payout: Payout = {
     batchId: newId(),
     itemId: newId(),
@@ -108,6 +111,7 @@ function queuePayout(standIn: StandIn, body: unknown): Payout {
     status: statusNow(standIn),
     receiver: item.receiver,
     cents: centsOf(item.amount.value),
+    createdAt: standIn.now().toISOString(),
   };
   const event = savePayout(standIn, payout);
   books.batchOfSenderId.set(payout.senderBatchId, payout.batchId);

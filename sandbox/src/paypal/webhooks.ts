@@ -2,6 +2,7 @@ import { createHmac, randomBytes, randomUUID } from 'node:crypto';
 import pLimit from 'p-limit';
 import { request } from 'undici';
 import * as z from 'zod';
+import type { Conditions } from '../faults';
 import { newId } from './books';
 
 /** PayPal's events trail the call that caused them, so a buyer who returns at once gets there first. */
@@ -18,6 +19,7 @@ export interface WebhookEvent {
 
 export interface Webhooks {
   setUrl(url: string | null): void;
+  registration(id: string): object | undefined;
   /** Sends the event shortly. */
   announce(event: WebhookEvent): void;
   /** Sends the events now, and waits for the first try of each. */
@@ -51,17 +53,18 @@ function deliveryOf(event: WebhookEvent): Delivery {
   return { body: serialise({ ...envelope, ...event }), failures: 0 };
 }
 
-export function createWebhooks(webhookId: string, apiUrl: string): Webhooks {
+export function createWebhooks(webhookId: string, apiUrl: string, conditions: Conditions): Webhooks {
   const key = randomBytes(32);
   const limit = pLimit(AT_ONCE);
   const waiting = new Map<Delivery, NodeJS.Timeout>();
   let url: string | null = null;
 
+  const dropped = (): boolean => conditions.faults.webhooks === 'drop';
   const sign = (...parts: string[]): string =>
     createHmac('sha256', key).update(parts.join('|')).digest('hex');
 
   async function post(body: string): Promise<boolean> {
-    if (!url) return true;
+    if (!url || dropped()) return true;
     const id = randomUUID();
     const time = new Date().toISOString();
     const response = await request(url, {
@@ -82,7 +85,7 @@ export function createWebhooks(webhookId: string, apiUrl: string): Webhooks {
   }
 
   function schedule(delivery: Delivery, delayMs: number | undefined): void {
-    if (!url || delayMs === undefined) return;
+    if (!url || dropped() || delayMs === undefined) return;
     waiting.set(delivery, setTimeout(() => void attempt(delivery), delayMs).unref());
   }
 
@@ -97,6 +100,8 @@ export function createWebhooks(webhookId: string, apiUrl: string): Webhooks {
     setUrl(next) {
       url = next;
     },
+
+    registration: (id) => (url && id === webhookId ? { id, url, event_types: [{ name: '*' }] } : undefined),
 
     announce: (event) => schedule(deliveryOf(event), TRAIL_MS),
 

@@ -129,6 +129,30 @@ describe('refunds', () => {
     expect((await account.ledger()).refunds).toEqual([{ captureId: id, cents: 5000 }]);
   });
 
+  it('refunds each part of a capture once, by its invoice id, and lists them with any made outside', async () => {
+    const order = await account.approvedOrder();
+    const { id } = valueOf(await paypal.captureOrder(order.id, 'capture'));
+    const lamp = { cents: 1200, invoiceId: 'lamp' };
+    await account.faults({ refund: 'lost_reply' });
+    expect((await paypal.refundCapture(id, 'one', lamp)).kind).toBe('unknown');
+    await account.faults({});
+    expect(await paypal.refundCapture(id, 'two', lamp)).toEqual(refusal('DUPLICATE_INVOICE_ID'));
+    expect(await paypal.refundCapture(id, 'three', { cents: 3801, invoiceId: 'desk' })).toEqual(
+      refusal('REFUND_AMOUNT_EXCEEDED'),
+    );
+    expect(valueOf(await paypal.getCapture(id)).status).toBe('PARTIALLY_REFUNDED');
+
+    await account.control('POST', '/outside-refunds', { captureId: id });
+    expect(valueOf(await paypal.getOrder(order.id))).toMatchObject({
+      capture: { status: 'REFUNDED' },
+      refunds: [lamp, { cents: 3800, invoiceId: null }],
+    });
+
+    await account.control('POST', '/failed-refunds', { captureId: id });
+    expect(valueOf(await paypal.refundCapture(id, 'one', lamp)).status).toBe('FAILED');
+    expect((await account.ledger()).refunds).toEqual([]);
+  });
+
   it('cannot refund a payment under chargeback', async () => {
     const { id } = await account.capture();
     await account.control('POST', '/chargebacks', { captureId: id });

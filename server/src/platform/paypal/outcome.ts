@@ -23,3 +23,9 @@ export type Outcome<Value> = Accepted<Value> | Refused | Unknown;
 export const accepted = <Value>(value: Value): Accepted<Value> => ({ kind: 'ok', value });
 
 export const unknown = (reason: string): Unknown => ({ kind: 'unknown', reason });
+
+export function whyNot(outcome: Refused | Unknown): string {
+  return outcome.kind === 'unknown'
+    ? outcome.reason
+    : `PayPal answered HTTP ${outcome.status} ${outcome.issue}`;
+}

@@ -16,6 +16,15 @@ export interface Capture {
 export interface PayPalRefund {
   id: string;
   status: 'COMPLETED' | 'PENDING' | 'FAILED' | 'CANCELLED';
+  /** Null when PayPal's reply leaves it out. */
+  cents: number | null;
+  invoiceId: string | null;
+}
+
+/** PayPal refuses a second refund with the same `invoiceId`, which is all that stops a repeat from paying twice. */
+export interface RefundPart {
+  cents: number;
+  invoiceId: string;
 }
 
 export interface PayPalOrder {
@@ -23,6 +32,8 @@ export interface PayPalOrder {
   status: 'CREATED' | 'PAYER_ACTION_REQUIRED' | 'SAVED' | 'APPROVED' | 'COMPLETED' | 'VOIDED';
   /** The order can say COMPLETED while its capture was declined, so the capture decides. */
   capture: Capture | null;
+  /** The only list of a capture's refunds that PayPal gives, whoever made them. */
+  refunds: PayPalRefund[];
 }
 
 export interface NewOrder {
@@ -41,8 +52,8 @@ export interface Payments {
   /** An order that was captured before gives that capture. */
   captureOrder(orderId: string, requestId: string): Promise<Outcome<Capture>>;
   getCapture(captureId: string): Promise<Outcome<Capture>>;
-  /** Refunds all that is left of the capture, so no repeat can pay more than was taken. */
-  refundCapture(captureId: string, requestId: string): Promise<Outcome<PayPalRefund>>;
+  /** Without `part`, refunds all that is left of the capture. */
+  refundCapture(captureId: string, requestId: string, part?: RefundPart): Promise<Outcome<PayPalRefund>>;
   getRefund(refundId: string): Promise<Outcome<PayPalRefund>>;
 }
 
@@ -67,9 +78,25 @@ const captureReply = z
     feeCents: capture.seller_receivable_breakdown?.paypal_fee?.value ?? null,
   }));
 
+const refundReply = z
+  .object({
+    id: z.string(),
+    status: z.enum(['COMPLETED', 'PENDING', 'FAILED', 'CANCELLED']),
+    amount: z.object({ value: amountInCents }).optional(),
+    invoice_id: z.string().optional(),
+  })
+  .transform(({ id, status, amount, invoice_id: invoiceId }): PayPalRefund => ({
+    id,
+    status,
+    cents: amount ? Math.abs(amount.value) : null,
+    invoiceId: invoiceId ?? null,
+  }));
+
 const purchaseUnit = z.object({
   custom_id: z.string().optional(),
-  payments: z.object({ captures: z.array(captureReply).optional() }).optional(),
+  payments: z
+    .object({ captures: z.array(captureReply).optional(), refunds: z.array(refundReply).optional() })
+    .optional(),
 });
 
 const orderReply = z
@@ -81,17 +108,13 @@ const orderReply = z
   .transform(({ id, status, purchase_units: units }): PayPalOrder => {
     const capture = units?.[0]?.payments?.captures?.[0];
     const customId = capture?.customId ?? units?.[0]?.custom_id ?? null;
-    return { id, status, capture: capture ? { ...capture, customId } : null };
+    const refunds = units?.[0]?.payments?.refunds ?? [];
+    return { id, status, capture: capture ? { ...capture, customId } : null, refunds };
   });
 
 const createdReply = z.object({
   id: z.string(),
   links: z.array(z.object({ rel: z.string(), href: z.string() })),
-});
-
-const refundReply = z.object({
-  id: z.string(),
-  status: z.enum(['COMPLETED', 'PENDING', 'FAILED', 'CANCELLED']),
 });
 
 function orderRequest(order: NewOrder): object {
@@ -170,9 +193,11 @@ export function createPayments(send: Send): Payments {
       return judge(await send({ method: 'GET', path: capturePath(captureId) }), captureReply);
     },
 
-    async refundCapture(captureId, requestId) {
+    async refundCapture(captureId, requestId, part) {
       const path = `${capturePath(captureId)}/refund`;
-      return judge(await send({ method: 'POST', path, json: '{}', requestId }), refundReply);
+      const amount = part && { currency_code: CURRENCY, value: amountText(part.cents) };
+      const json = JSON.stringify({ amount, invoice_id: part?.invoiceId });
+      return judge(await send({ method: 'POST', path, json, requestId }), refundReply);
     },
 
     async getRefund(refundId) {

@@ -1,6 +1,6 @@
 import type { IncomingHttpHeaders } from 'node:http';
 import * as z from 'zod';
-import { accepted, type Accepted, type Unknown, unknown } from './outcome';
+import { accepted, type Accepted, type Outcome, type Unknown, unknown } from './outcome';
 import { judge, type Send } from './transport';
 
 /** What an event is about. It is only a cue: read the current state from PayPal before acting. */
@@ -17,7 +17,22 @@ export interface WebhookEvent {
   subject: WebhookSubject;
 }
 
+/** What the server acts on. Without one of them, that news waits for the next poll. */
+const WANTED_EVENTS = [
+  'CHECKOUT.ORDER.APPROVED',
+  ...['COMPLETED', 'DECLINED', 'REFUNDED', 'REVERSED'].map((end) => `PAYMENT.CAPTURE.${end}`),
+  ...['SUCCEEDED', 'UNCLAIMED', 'FAILED', 'RETURNED', 'REFUNDED'].map((end) => `PAYMENT.PAYOUTS-ITEM.${end}`),
+  ...['CREATED', 'UPDATED', 'RESOLVED'].map((end) => `CUSTOMER.DISPUTE.${end}`),
+];
+
+export interface RegisteredWebhook {
+  url: string;
+  missingEvents: string[];
+}
+
 export interface Webhooks {
+  /** What PayPal has under PAYPAL_WEBHOOK_ID. */
+  getWebhook(): Promise<Outcome<RegisteredWebhook>>;
   /** Gives the event, or null for a request that PayPal did not sign. */
   verifyWebhook(headers: IncomingHttpHeaders, body: Buffer): Promise<Accepted<WebhookEvent | null> | Unknown>;
 }
@@ -55,6 +70,15 @@ const resourceSchema = z
 
 const eventSchema = z.object({ id: z.string(), event_type: z.string(), resource: resourceSchema.catch({}) });
 const verdictReply = z.object({ verification_status: z.string() });
+
+const registrationReply = z
+  .object({ url: z.string(), event_types: z.array(z.object({ name: z.string() })) })
+  .transform(({ url, event_types: types }): RegisteredWebhook => ({
+    url,
+    missingEvents: WANTED_EVENTS.filter(
+      (wanted) => !types.some(({ name }) => name === '*' || name === wanted),
+    ),
+  }));
 
 function subjectOf({ event_type: type, resource }: z.infer<typeof eventSchema>): WebhookSubject {
   const upLink = resource.links?.find(({ rel }) => rel === 'up');
@@ -95,6 +119,11 @@ function readEvent(text: string): WebhookEvent | null {
 
 export function createWebhooks(send: Send, webhookId: string): Webhooks {
   return {
+    async getWebhook() {
+      const path = `/v1/notifications/webhooks/${encodeURIComponent(webhookId)}`;
+      return judge(await send({ method: 'GET', path }), registrationReply);
+    },
+
     async verifyWebhook(headers, body) {
       const text = body.toString('utf8');
       const signature = signatureHeaders.safeParse(headers).data;
