@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { findContactDetails } from './contact-filter';
+import { contactRefusal, findContactDetails } from './contact-filter';
 import fresh from './contact-filter/fresh-messages.json';
 
 const digits = (length: number) =>
@@ -20,8 +20,49 @@ describe('the contact filter', () => {
     ['my hand-off code is 482913', null],
     ['same one is 89.99 at target.com', null],
     ['', null],
+    ['if you have questions 415-555-0134', 'phone'],
+    ['any problems 415-555-0134', 'phone'],
+    ['any questions 415 555 0134', 'phone'],
+    ['to order 4155550134', 'phone'],
+    ['4155550134 pm me', 'phone'],
+    ['"415 555 2134"', 'phone'],
+    ['its 415 555 0100', 'phone'],
+    ['its 305 775 1200', 'phone'],
+    ['wa.me/14155550134', 'phone'],
+    ['dana at example.com', 'email'],
+    ['you can find james at gmail.com', 'email'],
+    ['I will contact you Jan 12, 13, 14, 15', null],
+    ['text me which works: 12, 14, 19, 21', null],
+    ['Purchased at patagonia.com, worn twice', null],
+    ['Access code works at mheducation.com', null],
+    ['Same jacket at rei.com for more', null],
+    ['Calculus text. Notes on 112-118, 240-255', null],
+    ['Notes on 112-118, 240-255', null],
+    ['Loose-leaf 3-ring, 2021, 1152 pgs', null],
+    ['Cell Biology 2019 1464', null],
+    ['813 457 1524 mm', null],
+    [
+      'https://www.walmart.com/ip/Mainstays-Parsons-Writing-Desk-with-Drawer-Black/5512349876?from=search',
+      null,
+    ],
+    ['Model number 2203456789', null],
+    ['Fridge, model: DCR-4412345678', null],
+    ['Whirlpool WH4561002345 mini fridge', null],
+    ['S/N 48293017561', null],
   ])('reads %j as %s', (text, kind) => {
-    expect(findContactDetails(text)).toBe(kind);
+    expect(findContactDetails(text)?.kind ?? null).toBe(kind);
+  });
+
+  test.each([
+    ['See you in room 12. If I am late, (415) 555-0134. Thanks!', 'phone number: “(415) 555-0134”'],
+    [
+      'ok so Four one five 555 oh one two three after 5',
+      'phone number: “Four one five 555 oh one two three”',
+    ],
+    ['Sturdy desk.\nRobin [at] Example [dot] EDU for more', 'email address: “Robin [at] Example [dot] EDU”'],
+    ['我的电话是4155550134谢谢', 'phone number: “4155550134”'],
+  ])('quotes what it refuses in %j', (text, quoted) => {
+    expect(contactRefusal(text)).toBe(`Take out the ${quoted}.`);
   });
 
   test('blocks every North American number in its usual forms, wherever it stands', () => {
@@ -36,7 +77,10 @@ describe('the contact filter', () => {
         tail,
         (before, shape, area, exchange, line, after) => {
           const number = shape.replace('A', String(area)).replace('B', exchange).replace('C', line);
-          expect(findContactDetails(before + number + after)).toBe('phone');
+          expect(findContactDetails(before + number + after)).toEqual({
+            kind: 'phone',
+            words: expect.stringContaining(line),
+          });
         },
       ),
       { seed: 9, numRuns: 500 },
@@ -49,7 +93,7 @@ describe('the contact filter', () => {
     );
     fc.assert(
       fc.property(lead, address, tail, (before, email, after) => {
-        expect(findContactDetails(before + email + after)).toBe('email');
+        expect(findContactDetails(before + email + after)).toEqual({ kind: 'email', words: email });
       }),
       { seed: 9, numRuns: 300 },
     );

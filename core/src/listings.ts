@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { id, pageOf, typedText } from './common';
-import { findContactDetails } from './contact-filter';
+import { contactRefusal } from './contact-filter';
 import { formatCourseCode } from './courses';
 import { compactIsbn, toIsbn13 } from './isbn';
 import {
@@ -18,17 +18,10 @@ import {
 } from './listing-labels';
 import { MAX_PRICE_CENTS, MIN_PRICE_CENTS, PRICE_RANGE_MESSAGE } from './money';
 
-const CONTACT_NAMES = { phone: 'phone number', email: 'email address' } as const;
-
 /** Listings are public on campus, so they hold no more contact details than the chat does. */
 function refuseContactDetails(text: string, context: z.RefinementCtx): void {
-  const kind = findContactDetails(text);
-  if (kind) {
-    context.addIssue({
-      code: 'custom',
-      message: `Take out the ${CONTACT_NAMES[kind]}. A chat opens once someone buys.`,
-    });
-  }
+  const refusal = contactRefusal(text);
+  if (refusal) context.addIssue({ code: 'custom', message: `${refusal} A chat opens once someone buys.` });
 }
 
 function publicText(label: string, min: number, max: number): z.ZodType<string, string> {

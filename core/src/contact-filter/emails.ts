@@ -28,11 +28,24 @@ const ADDRESSES = [
 
 /** "dana at example.com" is an address, but "look at example.com" is a website: the word before decides. */
 const WORD_AT_DOMAIN = new RegExp(
-  `([a-z0-9_.'+-]{1,64}) at (?!${SHOP}\\b)(?:${DOMAIN}(?:com|edu|org)|${PROVIDER})\\b(?!/)`,
+  `([a-z0-9_.'+-]{1,64}) at (?!${SHOP}\\b)(${DOMAIN}(?:com|edu|org)|${PROVIDER})\\b(?!/)`,
   'g',
 );
 const BEFORE_A_WEBSITE =
-  /^(?:[\d.]+|it|it's|its|is|are|them|one|this|that|up|out|new|online|look|looking|looked|available|listed|sold|sells|retail|retails|bought|found|cheaper|more|sale|posted|specs|details|info|map|hours|reviews|photos|pics|manual|instructions|dimensions|chart|price|code|register|redeem|free|here|i'm|im|be|meet|you)$/;
+  /^(?:[\d.]+|it|it's|its|is|are|them|one|this|that|up|out|new|online|look|looking|looked|available|listed|sold|sells|retail|retails|bought|purchased|ordered|works|valid|activate|found|cheaper|more|sale|posted|specs|details|info|map|hours|reviews|photos|pics|manual|instructions|dimensions|chart|price|code|register|redeem|free|here|i'm|im|be|meet|you)$/;
+const MAIL_DOMAIN = new RegExp(`^(?:${PROVIDER}|outlook|live|me|qq|163|mail)\\b|edu$`);
+const INTRODUCES_ADDRESS =
+  /\b(?:e-?mail|mail|reach|write|contact|message|send|paypal|zelle|address|hmu)\b[^.!?]{0,24}$|\b(?:i'm|im|it's|its|try|use|me|or) $/;
+const OPENS_CLAUSE = /(?:^|[^a-z0-9 ]) ?$/;
+const READS_AS_VERB = /(?:ed|s|ing|able|est)$/;
+
+/** Students' mailboxes are at a college or a mail provider. Any other domain is a shop unless it is introduced as an address. */
+function isAddress({ 1: word = '', 2: domain = '', index, input }: RegExpExecArray): boolean {
+  if (BEFORE_A_WEBSITE.test(word)) return false;
+  const before = input.slice(Math.max(0, index - 40), index);
+  if (MAIL_DOMAIN.test(domain)) return true;
+  return INTRODUCES_ADDRESS.test(before) || (OPENS_CLAUSE.test(before) && !READS_AS_VERB.test(word));
+}
 
 /** Turns "(at)", "[dot]" and "-at-" into the signs that they stand for. */
 function undisguise(text: string): string {
@@ -43,10 +56,8 @@ function undisguise(text: string): string {
 }
 
 /** Expects text that is already folded to plain lower case. */
-export function hasEmailAddress(folded: string): boolean {
+export function emailAddressIn(folded: string): string | undefined {
   const text = undisguise(folded);
-  return (
-    ADDRESSES.some((address) => address.test(text)) ||
-    [...text.matchAll(WORD_AT_DOMAIN)].some(([, word = '']) => !BEFORE_A_WEBSITE.test(word))
-  );
+  const written = ADDRESSES.find((address) => address.test(text))?.exec(text);
+  return (written ?? [...text.matchAll(WORD_AT_DOMAIN)].find(isAddress))?.[0];
 }
