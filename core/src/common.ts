@@ -26,12 +26,3 @@ export function typedText(label: string, min: number, max: number): z.ZodString 
     .min(min, min === 1 ? required : `${label} needs at least ${min} characters.`)
     .max(max, `${label} can have at most ${max} characters.`);
 }
-
-export const errorBodySchema = z.object({
-  error: z.looseObject({
-    code: z.string(),
-    message: z.string(),
-    fields: z.record(z.string(), z.string()).optional(),
-  }),
-});
-export type ErrorBody = z.infer<typeof errorBodySchema>;

@@ -8,7 +8,7 @@ import { errorHandler } from './platform/http/error-handler';
 import { ApiError, notFound } from './platform/http/errors';
 import { mountRoutes } from './platform/http/mount-routes';
 import { requestLog } from './platform/http/request-log';
-import { type Route, publicRoute } from './platform/http/route';
+import { type Route, route } from './platform/http/route';
 import { webApp } from './platform/http/web-app';
 import type { Services } from './platform/services';
 
@@ -16,23 +16,16 @@ let openApi: object | undefined;
 
 export const routes: Route[] = [
   ...features.flatMap((feature) => feature.routes ?? []),
-  publicRoute({
-    method: 'get',
-    path: '/health',
-    summary: 'Answers 200 while the server can reach its database',
-    async handle({ services }) {
-      await services.query('SELECT 1').catch(() => {
-        throw new ApiError(503, 'database_unavailable', 'The database cannot be reached.');
-      });
-      return { status: 'ok' };
-    },
+  route('GET /health', async ({ services }) => {
+    await services.query('SELECT 1').catch(() => {
+      throw new ApiError(503, 'database_unavailable', 'The database cannot be reached.');
+    });
+    return { status: 'ok' };
   }),
-  publicRoute({
-    method: 'get',
-    path: '/openapi.json',
-    summary: 'This description of the API',
-    handle: async () => (openApi ??= (await import('./platform/http/openapi')).openApiDocument(routes)),
-  }),
+  route(
+    'GET /openapi.json',
+    async () => (openApi ??= (await import('./platform/http/openapi')).openApiDocument()),
+  ),
 ];
 
 const pageHeaders = helmet({

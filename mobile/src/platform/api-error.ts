@@ -1,9 +1,12 @@
+import type { ErrorCode, RefusalOf } from '@campus-market/core/api/types';
 import type { AxiosError } from 'axios';
 
 const UNEXPECTED = 'Something went wrong. Please try again.';
 
+type FailureCode = ErrorCode | 'offline' | 'timeout' | 'unexpected';
+
 interface Refusal {
-  code: string;
+  code: FailureCode;
   message: string;
   fields?: Record<string, string>;
   [detail: string]: unknown;
@@ -13,7 +16,7 @@ interface Refusal {
 export class ApiError extends Error {
   override readonly name = 'ApiError';
   readonly status: number;
-  readonly code: string;
+  readonly code: FailureCode;
   readonly fields: Record<string, string>;
   readonly details: Record<string, unknown>;
 
@@ -38,7 +41,12 @@ export function toApiError(
     : new ApiError(0, { code: 'offline', message: 'No connection. Check your network and try again.' });
 }
 
-export function isApiError(error: unknown, code?: string): error is ApiError {
+export function isApiError(error: unknown): error is ApiError;
+export function isApiError<Code extends FailureCode>(
+  error: unknown,
+  code: Code,
+): error is ApiError & { code: Code; details: Code extends ErrorCode ? RefusalOf<Code>['details'] : object };
+export function isApiError(error: unknown, code?: FailureCode): error is ApiError {
   return error instanceof ApiError && (code === undefined || error.code === code);
 }
 

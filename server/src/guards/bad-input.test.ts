@@ -1,5 +1,5 @@
 import { clientFrameSchema } from '@campus-market/core/chat';
-import { errorBodySchema, PAGE_SIZE } from '@campus-market/core/common';
+import { PAGE_SIZE } from '@campus-market/core/common';
 import { SORTS } from '@campus-market/core/listing-labels';
 import sharp from 'sharp';
 import { afterAll, beforeAll, expect, it } from 'vitest';
@@ -14,7 +14,7 @@ import { startWorld } from '../testing/world';
 import { postMessage } from '../trade/hand-offs/chat/post-message';
 import { joinChat } from '../trade/hand-offs/chat/testing';
 import { BAD_JSON, BAD_URL_PARTS, BAD_VALUES } from './testing/bad-values';
-import { exampleOf, nameOf, send } from './testing/examples';
+import { exampleOf, nameOf, send } from './testing/requests';
 import { setScene } from './testing/scene';
 
 const named = (some) => some.map((route) => [nameOf(route), route]);
@@ -32,7 +32,7 @@ afterAll(() => world.stop());
 
 /** A 429 counts as a miss too, since it would hide whatever the input does. */
 function isHandled({ status, body }) {
-  return status < 400 || (status < 500 && status !== 429 && errorBodySchema.safeParse(body).success);
+  return status < 400 || (status < 500 && status !== 429 && Boolean(body?.error?.code));
 }
 
 async function mishandled(requests, call) {

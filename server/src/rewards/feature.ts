@@ -1,10 +1,3 @@
-import {
-  balancesSchema,
-  earningsSchema,
-  redeemSchema,
-  walletPageSchema,
-  walletQuerySchema,
-} from '@campus-market/core/wallet';
 import type { Feature } from '../platform/feature';
 import { ApiError } from '../platform/http/errors';
 import { route } from '../platform/http/route';
@@ -16,35 +9,15 @@ const MAX_KEY_LENGTH = 255;
 
 export const rewardsFeature: Feature = {
   routes: [
-    route({
-      method: 'get',
-      path: '/points',
-      summary: 'Points, credit and their history, newest first',
-      query: walletQuerySchema,
-      reply: walletPageSchema,
-      handle: ({ services, student, query }) => walletPage(services, student.id, query),
-    }),
-    route({
-      method: 'get',
-      path: '/points/months',
-      summary: 'Points earned in each of the last six months',
-      reply: earningsSchema,
-      handle: ({ services, student }) => earningsByMonth(services, student.id),
-    }),
-    route({
-      method: 'post',
-      path: '/points/redeem',
-      summary: 'Turn points into credit. An Idempotency-Key header makes a retry safe',
-      body: redeemSchema,
-      reply: balancesSchema,
-      handle: ({ services, student, body, request }) => {
-        const requestKey = request.get('Idempotency-Key') || undefined;
-        if (requestKey && requestKey.length > MAX_KEY_LENGTH) {
-          const message = `An Idempotency-Key can have up to ${MAX_KEY_LENGTH} characters.`;
-          throw new ApiError(422, 'idempotency_key_too_long', message);
-        }
-        return redeemPoints(services, student.id, { points: body.points, requestKey });
-      },
+    route('GET /points', ({ services, student, query }) => walletPage(services, student.id, query)),
+    route('GET /points/months', ({ services, student }) => earningsByMonth(services, student.id)),
+    route('POST /points/redeem', ({ services, student, body, request }) => {
+      const requestKey = request.get('Idempotency-Key') || undefined;
+      if (requestKey && requestKey.length > MAX_KEY_LENGTH) {
+        const message = `An Idempotency-Key can have up to ${MAX_KEY_LENGTH} characters.`;
+        throw new ApiError(422, 'idempotency_key_too_long', message);
+      }
+      return redeemPoints(services, student.id, { points: body.points, requestKey });
     }),
   ],
 };

@@ -1,3 +1,5 @@
+import { assertInContract } from './contract';
+
 /** Calls the API as the holder of `token`. Each call gives `{status, body, headers}`. */
 export function apiClient(url, token?) {
   const call =
@@ -15,11 +17,13 @@ export function apiClient(url, token?) {
         body: isJson ? JSON.stringify(body) : body,
       });
       const repliesJson = response.headers.get('content-type')?.includes('json');
-      return {
+      const reply = {
         status: response.status,
         headers: response.headers,
         body: await (repliesJson ? response.json() : response.text()),
       };
+      assertInContract(method, path, reply);
+      return reply;
     };
   return {
     get: call('GET'),

@@ -1,4 +1,3 @@
-import { filedReportSchema, reportSchema } from '@campus-market/core/reports';
 import type { Feature } from '../../platform/feature';
 import { route } from '../../platform/http/route';
 import { enforceSharedLimit, type Limit } from '../../platform/limits';
@@ -13,17 +12,9 @@ const REPORTS: Limit = {
 
 export const reportsFeature: Feature = {
   routes: [
-    route({
-      method: 'post',
-      path: '/reports',
-      summary: 'Report a listing or an order; some reasons open a dispute',
-      body: reportSchema,
-      reply: filedReportSchema,
-      status: 201,
-      async handle({ services, student, body }) {
-        await enforceSharedLimit(services, REPORTS, student.id);
-        return fileReport(services, student, body);
-      },
+    route('POST /reports', async ({ services, student, body }) => {
+      await enforceSharedLimit(services, REPORTS, student.id);
+      return fileReport(services, student, body);
     }),
   ],
 };

@@ -1,8 +1,6 @@
-import { photoSchema } from '@campus-market/core/listings';
-import * as z from 'zod';
 import type { Feature } from '../../platform/feature';
 import { notFound } from '../../platform/http/errors';
-import { publicRoute, route } from '../../platform/http/route';
+import { route } from '../../platform/http/route';
 import { enforceSharedLimit } from '../../platform/limits';
 import { cleanUpPhotos, deletePhotoFiles } from './clean-up';
 import { withUpload } from './receive-upload';
@@ -16,30 +14,17 @@ const UPLOAD_LIMIT = {
 };
 const FILE_NAME = /^[0-9a-f-]{36}\.(jpg|webp)$/;
 
-const upload = route({
-  method: 'post',
-  path: '/photos',
-  summary: 'Upload a JPEG, PNG, WebP or HEIC photo in the multipart field "photo"',
-  reply: photoSchema,
-  status: 201,
-  handle: async ({ services, student, request, response }) => {
-    await enforceSharedLimit(services, UPLOAD_LIMIT, student.id);
-    return withUpload(request, response, (path) => storePhoto(services, student.id, path));
-  },
+const upload = route('POST /photos', async ({ services, student, request, response }) => {
+  await enforceSharedLimit(services, UPLOAD_LIMIT, student.id);
+  return withUpload(request, response, (path) => storePhoto(services, student.id, path));
 });
 
 // An image tag cannot send a token, so a photo's random id is its key.
-const download = publicRoute({
-  method: 'get',
-  path: '/photos/:file',
-  summary: 'A photo or its thumbnail',
-  params: z.object({ file: z.string() }),
-  handle: async ({ services, params, response }) => {
-    const type = FILE_NAME.exec(params.file)?.[1];
-    const bytes = type && (await services.photoStore.get(params.file));
-    if (!bytes) throw notFound('photo');
-    response.type(type).set('Cache-Control', 'public, max-age=31536000, immutable').end(bytes);
-  },
+const download = route('GET /photos/:file', async ({ services, params, response }) => {
+  const type = FILE_NAME.exec(params.file)?.[1];
+  const bytes = type && (await services.photoStore.get(params.file));
+  if (!bytes) throw notFound('photo');
+  response.type(type).set('Cache-Control', 'public, max-age=31536000, immutable').end(bytes);
 });
 
 export const photosFeature: Feature = {

@@ -17,7 +17,7 @@ interface RenderedPhoto {
 }
 
 interface Refused {
-  refusal: [status: number, code: string, message: string];
+  refusal: [status: 413 | 422, code: 'photo_too_large' | 'photo_unreadable', message: string];
 }
 
 export type Rendering = RenderedPhoto | Refused;

@@ -11,7 +11,11 @@ function asRefusal(error: unknown): ApiError | undefined {
   if (status === 413) return bodyTooLarge();
   if (type === 'entity.parse.failed')
     return new ApiError(400, 'invalid_json', 'The body is not a JSON object.');
-  return new ApiError(status, 'bad_request', 'The address or the encoding of this request cannot be read.');
+  return new ApiError(
+    status === 415 ? 415 : 400,
+    'bad_request',
+    'The address or the encoding of this request cannot be read.',
+  );
 }
 
 export function errorHandler(log: Logger): ErrorRequestHandler {

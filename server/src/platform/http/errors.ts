@@ -1,12 +1,24 @@
-/** A refusal that the caller is meant to read. `extra` joins the code and message in the reply. */
-export class ApiError extends Error {
+import type { CodeWithStatus, ErrorCode, RefusalOf } from '@campus-market/core/api/types';
+
+type Extra<Details> = Details & { fields?: Record<string, string> };
+type ExtraArgument<Details> = object extends Details ? [extra?: Extra<Details>] : [extra: Extra<Details>];
+
+/** A refusal of the endpoint table. `extra` joins the code and message in the reply. */
+export class ApiError<Code extends ErrorCode = ErrorCode> extends Error {
+  readonly status: number;
+  readonly code: ErrorCode;
+  readonly extra: Extra<Record<string, unknown>>;
+
   constructor(
-    readonly status: number,
-    readonly code: string,
+    status: RefusalOf<Code>['status'],
+    code: Code,
     message: string,
-    readonly extra: { fields?: Record<string, string>; [detail: string]: unknown } = {},
+    ...[extra]: ExtraArgument<RefusalOf<Code>['details']>
   ) {
     super(message);
+    this.status = status;
+    this.code = code;
+    this.extra = { ...extra };
   }
 }
 
@@ -14,6 +26,10 @@ export function notFound(thing: string): ApiError {
   return new ApiError(404, 'not_found', `This ${thing} was not found.`);
 }
 
-export function invalidField(field: string, message: string, code = 'invalid_input'): ApiError {
+export function invalidField(
+  field: string,
+  message: string,
+  code: CodeWithStatus<422> = 'invalid_input',
+): ApiError {
   return new ApiError(422, code, message, { fields: { [field]: message } });
 }

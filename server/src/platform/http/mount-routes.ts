@@ -1,6 +1,7 @@
 import type { Express, Request } from 'express';
 import { localLimit } from '../limits';
 import type { Services } from '../services';
+import { endpoints } from './endpoints';
 import { ApiError, notFound } from './errors';
 import { parseInput } from './input';
 import { readBody } from './read-body';
@@ -14,12 +15,20 @@ function parseParams({ params }: Route, request: Request): unknown {
   return result?.data;
 }
 
+function assertEachServedOnce(routes: Route[]): void {
+  for (const { key } of endpoints) {
+    const { length } = routes.filter((route) => route.key === key);
+    if (length !== 1) throw new Error(`${key} has ${length} handlers, and needs one.`);
+  }
+}
+
 export function mountRoutes(
   app: Express,
   services: Services,
   routes: Route[],
   authenticate: Authenticate,
 ): void {
+  assertEachServedOnce(routes);
   const writes = localLimit({
     name: 'writes',
     points: 600,
@@ -36,15 +45,15 @@ export function mountRoutes(
   }
 
   for (const route of routes) {
+    const statuses = Object.keys(route.replies).map(Number);
     app[route.method](route.path, async (request, response) => {
       response.setHeader('Cache-Control', 'no-store');
-      const student = route.access === 'student' ? await admit(request) : undefined;
+      const student = route.public ? undefined : await admit(request);
       if (route.body || route.rawBody) await readBody(request, response, route.rawBody ? 'bytes' : 'json');
 
-      response.status(route.status ?? 200);
       const reply = await route.handle({
         services,
-        student: student as Student,
+        student,
         request,
         response,
         params: parseParams(route, request),
@@ -52,8 +61,13 @@ export function mountRoutes(
         body: route.body && parseInput(route.body, (request.body ?? {}) as object),
       });
       if (response.headersSent) return;
-      if (reply === undefined) response.status(204).end();
-      else response.setHeader('Content-Type', 'application/json; charset=utf-8').end(JSON.stringify(reply));
+      const { status, body } =
+        statuses.length > 1
+          ? (reply as { status: number; body: unknown })
+          : { status: statuses[0]!, body: reply };
+      response.status(status);
+      if (route.replies[status] === null) response.end();
+      else response.setHeader('Content-Type', 'application/json; charset=utf-8').end(JSON.stringify(body));
     });
   }
 }

@@ -1,35 +1,45 @@
-import { OpenAPIRegistry, OpenApiGeneratorV31, type RouteConfig } from '@asteasolutions/zod-to-openapi';
-import { errorBodySchema } from '@campus-market/core/common';
-import type { ZodObject, ZodType } from 'zod';
-import type { Route } from './route';
+import { STATUS_CODES } from 'node:http';
+import {
+  OpenAPIRegistry,
+  OpenApiGeneratorV31,
+  type RouteConfig,
+  type ZodContentObject,
+} from '@asteasolutions/zod-to-openapi';
+import type { ZodType } from 'zod';
+import { endpoints, type KeyedEndpoint, repliesOf } from './endpoints';
 
-const json = (schema: ZodType): { 'application/json': { schema: ZodType } } => ({
-  'application/json': { schema },
-});
+const FILE = { type: 'string', format: 'binary' } as const;
 
-function describe(route: Route): RouteConfig {
-  const status = route.status ?? (route.reply || route.method === 'get' ? 200 : 204);
+function contentOf(body: ZodType | string): ZodContentObject {
+  return typeof body === 'string' ? { [body]: { schema: FILE } } : { 'application/json': { schema: body } };
+}
+
+function requestBody({ body, upload }: KeyedEndpoint): { content: ZodContentObject } | undefined {
+  if (!upload) return body && { content: contentOf(body) };
   return {
-    method: route.method,
-    path: route.path.replace(/:(\w+)/g, '{$1}'),
-    summary: route.summary,
-    security: route.access === 'student' ? [{ bearer: [] }] : [],
-    request: {
-      params: route.params as ZodObject | undefined,
-      query: route.query as ZodObject | undefined,
-      body: route.body && { content: json(route.body) },
-    },
-    responses: {
-      [status]: { description: 'Success', content: route.reply && json(route.reply) },
-      default: { description: 'A refusal', content: json(errorBodySchema) },
-    },
+    content: { 'multipart/form-data': { schema: { type: 'object', properties: { [upload]: FILE } } } },
   };
 }
 
-export function openApiDocument(routes: Route[]): object {
+function describe(endpoint: KeyedEndpoint): RouteConfig {
+  const responses = Object.entries(repliesOf(endpoint)).map(
+    ([status, body]) =>
+      [status, { description: STATUS_CODES[status]!, content: body ? contentOf(body) : undefined }] as const,
+  );
+  return {
+    method: endpoint.method,
+    path: endpoint.path.replace(/:(\w+)/g, '{$1}'),
+    summary: endpoint.summary,
+    security: endpoint.public ? [] : [{ bearer: [] }],
+    request: { params: endpoint.params, query: endpoint.query, body: requestBody(endpoint) },
+    responses: Object.fromEntries(responses),
+  };
+}
+
+export function openApiDocument(): object {
   const registry = new OpenAPIRegistry();
   registry.registerComponent('securitySchemes', 'bearer', { type: 'http', scheme: 'bearer' });
-  for (const route of routes) registry.registerPath(describe(route));
+  for (const endpoint of endpoints) registry.registerPath(describe(endpoint));
   return new OpenApiGeneratorV31(registry.definitions).generateDocument({
     openapi: '3.1.0',
     info: { title: 'Campus Market', version: '1' },

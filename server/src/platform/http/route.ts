@@ -1,6 +1,7 @@
+import type { EndpointKey, IsPublic, ParamsOf, Received, Reply } from '@campus-market/core/api/types';
 import type { Request, Response } from 'express';
-import type * as z from 'zod';
 import type { Services } from '../services';
+import { endpointAt, type KeyedEndpoint } from './endpoints';
 
 /** The caller, as their token and account stand at this moment. */
 export interface Student {
@@ -14,47 +15,24 @@ export interface Student {
   blockedIds: string[];
 }
 
-interface Call<Params, Query, Body> {
+export interface Call<Key extends EndpointKey> {
   services: Services;
-  params: Params;
-  query: Query;
-  body: Body;
+  student: IsPublic<Key> extends true ? undefined : Student;
+  params: ParamsOf<Key>;
+  query: Received<Key, 'query'>;
+  body: Received<Key, 'body'>;
   request: Request;
   response: Response;
 }
 
-interface RouteShape<Params, Query, Body> {
-  method: 'get' | 'post' | 'put' | 'patch' | 'delete';
-  path: string;
-  summary: string;
-  params?: z.ZodType<Params>;
-  query?: z.ZodType<Query>;
-  body?: z.ZodType<Body>;
-  reply?: z.ZodType;
-  status?: number;
-  /** Leaves the bytes as sent in `request.body`. */
-  rawBody?: boolean;
+export interface Route extends KeyedEndpoint {
+  handle(call: Record<keyof Call<EndpointKey>, unknown>): unknown;
 }
 
-/** A handler returns the reply, nothing for a 204, or sends by itself. */
-type Handler<Input> = (call: Input) => unknown;
-
-export type Route = RouteShape<unknown, unknown, unknown> &
-  (
-    | { access: 'public'; handle: Handler<Call<unknown, unknown, unknown>> }
-    | { access: 'student'; handle: Handler<Call<unknown, unknown, unknown> & { student: Student }> }
-  );
-
-export function route<Params, Query, Body>(
-  definition: RouteShape<Params, Query, Body> & {
-    handle: Handler<Call<Params, Query, Body> & { student: Student }>;
-  },
+/** Serves an endpoint of the table. A handler sends a file or a redirect by itself, and returns any other reply. */
+export function route<Key extends EndpointKey>(
+  key: Key,
+  handle: NoInfer<(call: Call<Key>) => Reply<Key, void> | Promise<Reply<Key, void>>>,
 ): Route {
-  return { ...definition, access: 'student' } as Route;
-}
-
-export function publicRoute<Params, Query, Body>(
-  definition: RouteShape<Params, Query, Body> & { handle: Handler<Call<Params, Query, Body>> },
-): Route {
-  return { ...definition, access: 'public' } as Route;
+  return { ...endpointAt(key), handle };
 }

@@ -1,23 +1,34 @@
-import { idParams } from '@campus-market/core/common';
-import { orderSchema } from '@campus-market/core/orders';
-import type * as z from 'zod';
-import { route, type Route, type Student } from '../../platform/http/route';
+import type { EndpointKey, Received, Reply } from '@campus-market/core/api/types';
+import type { Order } from '@campus-market/core/orders';
+import { endpointAt } from '../../platform/http/endpoints';
+import type { Route, Student } from '../../platform/http/route';
 import type { Services } from '../../platform/services';
 import type { OrderRecord } from './order-record';
 import { orderView } from './order-view';
 
-interface OrderRoute<Body> extends Pick<Route, 'method' | 'path' | 'summary'> {
-  body?: z.ZodType<Body>;
-  act(call: { services: Services; student: Student; orderId: string; body: Body }): Promise<OrderRecord>;
+type OrderKey = { [Key in EndpointKey]: Reply<Key> extends Order ? Key : never }[EndpointKey] &
+  `${string} /orders/:id${string}`;
+
+interface OrderCall<Key extends OrderKey> {
+  services: Services;
+  student: Student;
+  body: Received<Key, 'body'>;
 }
 
 /** A route under /orders/:id that answers with the order as the caller sees it. */
-export function orderRoute<Body>({ act, ...shape }: OrderRoute<Body>): Route {
-  return route({
-    ...shape,
-    params: idParams,
-    reply: orderSchema,
-    handle: async ({ services, student, params, body }) =>
-      orderView(await act({ services, student, orderId: params.id, body }), student.id, services.clock.now()),
-  });
+export function orderRoute<Key extends OrderKey>(
+  key: Key,
+  act: (call: OrderCall<Key> & { orderId: string }) => Promise<OrderRecord>,
+): Route {
+  return {
+    ...endpointAt(key),
+    async handle(call) {
+      const { services, student, params, body } = call as OrderCall<Key> & { params: { id: string } };
+      return orderView(
+        await act({ services, student, orderId: params.id, body }),
+        student.id,
+        services.clock.now(),
+      );
+    },
+  };
 }

@@ -1,7 +1,7 @@
 import { daysAfter } from '../../platform/dates';
 import type { Feature } from '../../platform/feature';
 import { ApiError } from '../../platform/http/errors';
-import { publicRoute } from '../../platform/http/route';
+import { route } from '../../platform/http/route';
 import { defineJob, onJob } from '../../platform/jobs';
 import { localLimit } from '../../platform/limits';
 import type { WebhookEvent } from '../../platform/paypal/webhooks';
@@ -43,21 +43,15 @@ function queueOnce(services: Services, event: WebhookEvent): Promise<void> {
 
 export const webhooksFeature: Feature = {
   routes: [
-    publicRoute({
-      method: 'post',
-      path: '/paypal/webhook',
-      summary: 'Receive an event that PayPal has signed',
-      rawBody: true,
-      handle: async ({ services, request }) => {
-        const bytes = Buffer.isBuffer(request.body) ? request.body : Buffer.alloc(0);
-        const sender = request.ip ?? '';
-        await forgeries.enforce(sender);
-        const verified = await services.paypal.verifyWebhook(request.headers, bytes);
-        if (verified.kind === 'unknown' || verified.value) await forgeries.refund(sender);
-        if (verified.kind === 'unknown') throw paypalUnavailable();
-        if (!verified.value) throw new ApiError(400, 'invalid_signature', 'PayPal did not sign this event.');
-        if (await isNews(services, verified.value)) await queueOnce(services, verified.value);
-      },
+    route('POST /paypal/webhook', async ({ services, request }) => {
+      const bytes = Buffer.isBuffer(request.body) ? request.body : Buffer.alloc(0);
+      const sender = request.ip ?? '';
+      await forgeries.enforce(sender);
+      const verified = await services.paypal.verifyWebhook(request.headers, bytes);
+      if (verified.kind === 'unknown' || verified.value) await forgeries.refund(sender);
+      if (verified.kind === 'unknown') throw paypalUnavailable();
+      if (!verified.value) throw new ApiError(400, 'invalid_signature', 'PayPal did not sign this event.');
+      if (await isNews(services, verified.value)) await queueOnce(services, verified.value);
     }),
   ],
   jobs: [onJob(eventJob, handleEvent)],

@@ -1,0 +1,56 @@
+import * as z from 'zod';
+import { checkoutSchema, placeOrderSchema, startCheckoutSchema } from '../checkout';
+import { cursorQuery, id, pageOf } from '../common';
+import { feesSchema, orderSchema } from '../orders';
+import type { Endpoints } from './endpoint';
+import { MAY_NOT_TRADE } from './refusals';
+
+const withCheckout = z.object({ checkout: checkoutSchema });
+
+export const CHECKOUT_ENDPOINTS = {
+  'GET /fees': {
+    summary: "Read the fees taken from a seller's payout",
+    replies: { 200: feesSchema },
+  },
+  'POST /checkouts': {
+    summary: 'Start paying for a listing',
+    body: startCheckoutSchema,
+    replies: { 201: checkoutSchema },
+    refusals: {
+      ...MAY_NOT_TRADE,
+      own_listing: 422,
+      seller_unavailable: 422,
+      term_ended: 422,
+      item_just_sold: { status: 409, details: z.object({ orderId: id.optional() }) },
+      checkout_changed: { status: 412, details: z.object({ itemCents: z.int(), chargedCents: z.int() }) },
+      card_checkouts_paused: { status: 429, details: z.object({ until: z.iso.datetime() }) },
+      paypal_unavailable: 502,
+    },
+  },
+  'GET /checkouts': {
+    summary: 'List my unfinished checkouts',
+    query: cursorQuery,
+    replies: { 200: pageOf(checkoutSchema) },
+  },
+  'GET /checkouts/:id': {
+    summary: 'Read a checkout',
+    replies: { 200: checkoutSchema },
+  },
+  'DELETE /checkouts/:id': {
+    summary: 'Give up a checkout that has not been charged',
+    replies: { 200: checkoutSchema },
+  },
+  'POST /orders': {
+    summary: 'Finish a checkout: 201 with the new order, 200 if it exists, 202 while the payment is pending',
+    body: placeOrderSchema,
+    replies: { 200: orderSchema, 201: orderSchema, 202: checkoutSchema },
+    refusals: {
+      payment_declined: { status: 402, details: withCheckout },
+      item_just_sold: { status: 409, details: withCheckout },
+      checkout_changed: { status: 412, details: withCheckout },
+      payment_not_approved: { status: 422, details: withCheckout },
+      checkout_expired: { status: 422, details: withCheckout },
+      paypal_unavailable: 502,
+    },
+  },
+} as const satisfies Endpoints;

@@ -1,0 +1,28 @@
+import { ACCOUNT_ENDPOINTS } from './accounts';
+import { CHECKOUT_ENDPOINTS } from './checkout';
+import { HAND_OFF_ENDPOINTS } from './hand-offs';
+import { LISTING_ENDPOINTS } from './listings';
+import { NOTICE_ENDPOINTS } from './notices';
+import { ORDER_ENDPOINTS } from './orders';
+import { PAYPAL_ENDPOINTS } from './paypal';
+import { REPORT_ENDPOINTS } from './reports';
+import { REWARD_ENDPOINTS } from './rewards';
+import { SAVED_ENDPOINTS } from './saved';
+import { SEARCH_ENDPOINTS } from './search';
+import { SERVICE_ENDPOINTS } from './service';
+
+/** The whole API. The handlers, OpenAPI and the app's client derive from it; the app imports only its types. */
+export const ENDPOINTS = {
+  ...ACCOUNT_ENDPOINTS,
+  ...CHECKOUT_ENDPOINTS,
+  ...HAND_OFF_ENDPOINTS,
+  ...LISTING_ENDPOINTS,
+  ...NOTICE_ENDPOINTS,
+  ...ORDER_ENDPOINTS,
+  ...PAYPAL_ENDPOINTS,
+  ...REPORT_ENDPOINTS,
+  ...REWARD_ENDPOINTS,
+  ...SAVED_ENDPOINTS,
+  ...SEARCH_ENDPOINTS,
+  ...SERVICE_ENDPOINTS,
+};

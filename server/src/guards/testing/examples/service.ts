@@ -1,0 +1,6 @@
+import { plain } from '../reach';
+
+export const examples = {
+  'GET /health': plain,
+  'GET /openapi.json': plain,
+};
