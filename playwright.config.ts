@@ -1,20 +1,21 @@
 import { defineConfig } from '@playwright/test';
 import { findChromium } from './scripts/chromium';
 
-export default defineConfig({
+export default defineConfig<object, { demo: boolean }>({
   testDir: 'e2e',
   projects: [
     { name: 'journeys', testMatch: '**/*.spec.ts' },
     { name: 'screenshots', testMatch: 'screenshots.ts' },
   ],
-  globalSetup: './e2e/support/demo-server.ts',
-  // The sandbox's faults apply to the whole server, so journeys take turns.
-  workers: 1,
+  // Each worker has a server of its own, so one journey's faults and clock never reach another.
+  workers: 2,
   forbidOnly: true,
   timeout: 120_000,
   expect: { timeout: 20_000 },
   reporter: 'list',
   use: {
+    // An installed package has only its own commands.
+    demo: Boolean(process.env.E2E_COMMAND),
     viewport: { width: 390, height: 844 },
     hasTouch: true,
     locale: 'en-US',

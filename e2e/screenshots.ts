@@ -14,6 +14,8 @@ async function capture(page: Page, name: string): Promise<void> {
     .toFile(`docs/screenshots/${name}.png`);
 }
 
+test.use({ demo: true });
+
 test("the README's pictures, from the demo", async ({ open }) => {
   const page = await open(await signedInStudent('demo@state.edu'), '/rewards', { deviceScaleFactor: 2 });
   await expect(shown(page, '520')).not.toHaveCount(0);

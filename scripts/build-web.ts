@@ -1,14 +1,12 @@
 import { execFile } from 'node:child_process';
-import { readdir, readFile, writeFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
-import { brotliCompress, gzip } from 'node:zlib';
 import { generateSW } from 'workbox-build';
+import { writeCompressedCopies } from './compress';
 
 const MOBILE_DIR = fileURLToPath(new URL('../mobile', import.meta.url));
-const COMPRESSIBLE = /\.(js|css|html|ttf)$/;
 const PHOTOS_KEPT = 400;
 
 async function exportApp(outDir: string): Promise<void> {
@@ -50,19 +48,12 @@ async function writeServiceWorker(outDir: string): Promise<void> {
   });
 }
 
-async function writeCompressedSiblings(file: string): Promise<void> {
-  const bytes = await readFile(file);
-  await writeFile(`${file}.br`, await promisify(brotliCompress)(bytes));
-  await writeFile(`${file}.gz`, await promisify(gzip)(bytes, { level: 9 }));
-}
-
 /** Builds the app for browsers, ready to be served under /app. Replaces whatever is in `outDir`. */
 export async function buildWeb(outDir: string): Promise<void> {
   const folder = path.resolve(outDir);
   await exportApp(folder);
   await writeServiceWorker(folder);
-  const names = (await readdir(folder, { recursive: true })).filter((name) => COMPRESSIBLE.test(name));
-  await Promise.all(names.map((name) => writeCompressedSiblings(path.join(folder, name))));
+  await writeCompressedCopies(folder);
 }
 
 if (process.argv[1] === fileURLToPath(import.meta.url)) {

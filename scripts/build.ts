@@ -61,7 +61,8 @@ const steps: Step[] = [
 function filesUnder(path: string): string[] {
   if (!statSync(path).isDirectory()) return [path];
   const names = readdirSync(path).filter(
-    (name) => !/^(node_modules|\.expo|expo-env\.d\.ts)$|\.test\.tsx?$/.test(name),
+    (name) =>
+      !/^(node_modules|\.expo|expo-env\.d\.ts|testing(\.ts)?|jest\..*|ios|android)$|\.test\.tsx?$/.test(name),
   );
   return names.sort().flatMap((name) => filesUnder(join(path, name)));
 }

@@ -5,8 +5,10 @@ import {
   type Page,
   test as base,
 } from '@playwright/test';
+import type { Duration } from 'date-fns';
 import { serverUrl } from './addresses';
 import { setFaults } from './sandbox';
+import { backstage, startServer } from './server';
 import type { Student } from './students';
 
 /** Chromium itself logs every refusal and every call made offline. Those are answers, not faults. */
@@ -19,7 +21,16 @@ interface Fixtures {
   allowConsoleError: (pattern: RegExp) => void;
   /** Opens the app at `path` on a phone of its own, signed in as `student`. */
   open: (student: Student, path?: string, options?: BrowserContextOptions) => Promise<Page>;
+  /** Moves the clocks of the server and of every phone on, and runs the work that falls due. */
+  later: (duration: Duration) => Promise<void>;
   watchdog: { watch: (context: BrowserContext) => Promise<void>; allowed: RegExp[] };
+  clock: { aheadMs: number };
+}
+
+interface WorkerFixtures {
+  /** The real `campus-market demo` with its sample campus, which is slow to start and has no backstage. */
+  demo: boolean;
+  server: void;
 }
 
 function signedInAs({ token, call, ...user }: Student): BrowserContextOptions['storageState'] {
@@ -31,8 +42,33 @@ function signedInAs({ token, call, ...user }: Student): BrowserContextOptions['s
 }
 
 /** Fails on a console error, an uncaught exception, a missing file or a request to an outside host. */
-export const test = base.extend<Fixtures>({
+export const test = base.extend<Fixtures, WorkerFixtures>({
+  demo: [false, { scope: 'worker', option: true }],
+
+  server: [
+    async ({ demo }, provide) => {
+      const stop = await startServer({ demo });
+      await provide();
+      await stop();
+    },
+    { scope: 'worker', auto: true, timeout: 300_000 },
+  ],
+
   baseURL: async ({}, provide) => provide(serverUrl()),
+
+  clock: async ({}, provide) => {
+    const clock = { aheadMs: 0 };
+    await provide(clock);
+    if (clock.aheadMs) await backstage('backToNow');
+  },
+
+  later: async ({ browser, clock }, provide) =>
+    provide(async (duration) => {
+      const now = await backstage('advanceClock', duration);
+      clock.aheadMs = now - Date.now();
+      await Promise.all(browser.contexts().map((context) => context.clock.setSystemTime(now)));
+      await backstage('runDueWork');
+    }),
 
   watchdog: [
     async ({}, provide) => {
@@ -69,12 +105,13 @@ export const test = base.extend<Fixtures>({
 
   allowConsoleError: async ({ watchdog }, provide) => provide((pattern) => watchdog.allowed.push(pattern)),
 
-  open: async ({ browser, watchdog }, provide) => {
+  open: async ({ browser, watchdog, clock }, provide) => {
     const contexts: BrowserContext[] = [];
     await provide(async (student, path = '/', options = {}) => {
       const context = await browser.newContext({ storageState: signedInAs(student), ...options });
       contexts.push(context);
       await watchdog.watch(context);
+      if (clock.aheadMs) await context.clock.setSystemTime(Date.now() + clock.aheadMs);
       const page = await context.newPage();
       await page.goto(`/app${path}`);
       return page;

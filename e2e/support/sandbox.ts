@@ -30,7 +30,7 @@ export async function codeMailedTo(address: string, earlier = 0): Promise<string
     const fresh = mails.slice(0, mails.length - earlier);
     code = /\b\d{6}\b/.exec(fresh.map(({ text }) => text).join('\n'))?.[0] ?? '';
     expect(code, `a code mailed to ${address}`).not.toBe('');
-  }).toPass({ timeout: 20_000 });
+  }).toPass({ timeout: 20_000, intervals: [50] });
   return code;
 }
 

@@ -5,26 +5,30 @@ import { join } from 'node:path';
 import { startSandbox } from '@campus-market/sandbox/sandbox';
 import { add } from 'date-fns/add';
 import sharp from 'sharp';
-import { inject } from 'vitest';
 import { startSignIn } from '../access/sign-ins';
 import { randomUsername } from '../accounts/usernames';
 import { sandboxEnvironment } from '../cli/sandbox-environment';
 import { createMovableClock } from '../platform/clock';
-import { readSettings } from '../platform/settings';
+import { type Environment, readSettings } from '../platform/settings';
 import { startService } from '../service';
 import { apiClient, bodyOf } from './client';
-import { copyOfDatabase } from './databases';
+import { migratedDatabase, type TestDatabase } from './databases';
 import { startServerProcess } from './server-process';
 
 const unique = () => randomUUID().slice(0, 8);
 
+interface WorldOptions {
+  workers?: boolean;
+  environment?: Environment;
+  /** Data that an earlier version stored, in place of a fresh database. Time carries on from `at`. */
+  stored?: { at: Date; restore(dataDir: string): Promise<TestDatabase> };
+}
+
 /** The real server on a fresh database, with the sandbox as its outside world and a clock that tests can move. */
-export async function startWorld({ workers = false, environment: overrides = {} } = {}) {
+export async function startWorld({ workers = false, environment: overrides, stored }: WorldOptions = {}) {
   const dataDir = await mkdtemp(join(tmpdir(), 'campus-market-test-'));
-  const [database, sandbox] = await Promise.all([
-    copyOfDatabase(inject('template'), dataDir),
-    startSandbox({ port: 0 }),
-  ]);
+  const database = await (stored?.restore ?? migratedDatabase)(dataDir);
+  const sandbox = await startSandbox({ port: 0, dataDir: stored && dataDir });
   const environment = {
     ...sandboxEnvironment(sandbox),
     PORT: '0',
@@ -36,6 +40,7 @@ export async function startWorld({ workers = false, environment: overrides = {} 
     ...overrides,
   };
   const clock = createMovableClock();
+  if (stored) clock.travelTo(stored.at);
   let service = await startService(readSettings(environment), { clock, workers });
   const { url } = service;
   const outside = apiClient(sandbox.url);
@@ -124,8 +129,9 @@ export async function startWorld({ workers = false, environment: overrides = {} 
       return bodyOf(await seller.post('/listings', listing));
     },
 
-    async restart() {
+    async restart(meanwhile?: () => Promise<void>) {
       await service.stop();
+      await meanwhile?.();
       service = await startService(readSettings({ ...environment, PORT: new URL(url).port }), {
         clock,
         workers,
