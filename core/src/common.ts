@@ -17,12 +17,18 @@ export function pageOf<Item extends z.ZodType>(
   return z.object({ items: z.array(item), nextCursor: z.string().nullable() });
 }
 
-/** Text that a person types: trimmed, with messages that name the field. */
+const INVISIBLE = /[\p{Default_Ignorable_Code_Point}\p{Cc}\u2800]/gu;
+
+/** Text that a person types: trimmed, with messages that name the field. What cannot be seen does not fill it. */
 export function typedText(label: string, min: number, max: number): z.ZodString {
   const required = `${label} is required.`;
   return z
     .string(required)
     .trim()
+    .overwrite((text) => {
+      const seen = text.replace(INVISIBLE, '').trim();
+      return seen.length < Math.max(min, 1) ? seen : text;
+    })
     .min(min, min === 1 ? required : `${label} needs at least ${min} characters.`)
     .max(max, `${label} can have at most ${max} characters.`);
 }

@@ -1,5 +1,6 @@
 import { SIGN_IN_ENDED, type SignInEnded } from '../access/sign-ins';
 import { removeListings } from '../catalog/listings/remove-listing';
+import { hidePhotosOf } from '../catalog/photos/photo-use';
 import { lockRow } from '../platform/database';
 import { ApiError } from '../platform/http/errors';
 import type { Services } from '../platform/services';
@@ -20,6 +21,7 @@ export async function deleteAccount(services: Services, userId: string): Promise
     }
     // An order cancelled since the first pass has put its listing back.
     await removeListings(services, tx, { sellerId: userId });
+    await hidePhotosOf(services, tx, userId);
 
     const user = await tx.user.findUniqueOrThrow({ where: { id: userId } });
     await tx.user.update({

@@ -3,6 +3,7 @@ import { id } from '@campus-market/core/common';
 import cookieParser from 'cookie-parser';
 import { doubleCsrf } from 'csrf-csrf';
 import express, { type ErrorRequestHandler, type Request, type RequestHandler, Router } from 'express';
+import { sendPhotoToAdmin } from '../../catalog/photos/send-photo';
 import { assets } from '../../platform/assets';
 import type { Feature } from '../../platform/feature';
 import { ApiError, notFound } from '../../platform/http/errors';
@@ -109,6 +110,11 @@ function pages(services: Services): Router {
       forgeryGuard(services),
       signInRoutes(services),
     );
+  router.get('/photos/:file', async (request, response, next) => {
+    if (await signedInAdmin(services, request))
+      await sendPhotoToAdmin(services, response, request.params.file);
+    else next();
+  });
   for (const { method, path, handle } of ROUTES) router[method](path, signedIn(services, handle));
   return router.use(
     signedIn(services, () => Promise.reject(notFound('page'))),

@@ -1,7 +1,9 @@
 import { subDays } from 'date-fns/subDays';
 import { defineJob, onJob } from '../../platform/jobs';
 import type { Services } from '../../platform/services';
+import { sql } from '../../platform/sql';
 import { photoFiles } from './photo-urls';
+import { IN_A_LISTING } from './photo-use';
 
 const DAYS_KEPT = 7;
 const BATCH = 200;
@@ -17,11 +19,12 @@ export const deletePhotoFiles = onJob(deleteFilesJob, async (services, { ids }) 
 /** Gives the number of photos that it looked at. One that a listing is claiming is locked, and skipped. */
 function cleanUpBatch(services: Services, cutoff: Date): Promise<number> {
   return services.db.$transaction(async (tx) => {
-    const due = await tx.$queryRaw<{ id: string; shown: boolean }[]>`
-      SELECT p.id,
-        EXISTS (SELECT FROM listings l WHERE l.seller_id = p.owner_id AND l.status <> 'removed' AND p.id = ANY (l.photos))
-        OR EXISTS (SELECT FROM orders o WHERE o.seller_id = p.owner_id AND p.id = ANY (o.photos)) AS shown
-      FROM photos p WHERE p.unused_since < ${cutoff} LIMIT ${BATCH} FOR UPDATE OF p SKIP LOCKED`;
+    const due = await services.rows<{ id: string; shown: boolean }>(
+      sql`SELECT p.id, cardinality(p.held_by) > 0 OR ${IN_A_LISTING}
+          OR EXISTS (SELECT FROM orders o WHERE o.seller_id = p.owner_id AND p.id = ANY (o.photos)) AS shown
+        FROM photos p WHERE p.unused_since < ${cutoff} LIMIT ${BATCH} FOR UPDATE OF p SKIP LOCKED`,
+      tx,
+    );
     const kept = due.filter((photo) => photo.shown).map((photo) => photo.id);
     const ids = due.filter((photo) => !photo.shown).map((photo) => photo.id);
     if (kept.length > 0)

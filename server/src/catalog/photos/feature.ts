@@ -1,9 +1,10 @@
 import type { Feature } from '../../platform/feature';
-import { notFound } from '../../platform/http/errors';
 import { route } from '../../platform/http/route';
 import { enforceSharedLimit } from '../../platform/limits';
 import { cleanUpPhotos, deletePhotoFiles } from './clean-up';
-import { withUpload } from './receive-upload';
+import { watchHiddenPhotos } from './public-photos';
+import { cleanUpUploads, withUpload } from './receive-upload';
+import { sendPhoto } from './send-photo';
 import { storePhoto } from './store-photo';
 
 const UPLOAD_LIMIT = {
@@ -12,23 +13,22 @@ const UPLOAD_LIMIT = {
   seconds: 3600,
   message: 'You can upload at most 300 photos an hour.',
 };
-const FILE_NAME = /^[0-9a-f-]{36}\.(jpg|webp)$/;
 
 const upload = route('POST /photos', async ({ services, student, request, response }) => {
   await enforceSharedLimit(services, UPLOAD_LIMIT, student.id);
   return withUpload(request, response, (path) => storePhoto(services, student.id, path));
 });
 
-// An image tag cannot send a token, so a photo's random id is its key.
-const download = route('GET /photos/:file', async ({ services, params, response }) => {
-  const type = FILE_NAME.exec(params.file)?.[1];
-  const bytes = type && (await services.photoStore.get(params.file));
-  if (!bytes) throw notFound('photo');
-  response.type(type).set('Cache-Control', 'public, max-age=31536000, immutable').end(bytes);
-});
+const download = route('GET /photos/:file', ({ services, params, query, response }) =>
+  sendPhoto(services, response, params.file, query.for),
+);
 
 export const photosFeature: Feature = {
   routes: [upload, download],
   jobs: [deletePhotoFiles],
-  sweeps: [{ name: 'unused-photos', every: 'hour', run: cleanUpPhotos }],
+  sweeps: [
+    { name: 'unused-photos', every: 'hour', run: cleanUpPhotos },
+    { name: 'abandoned-uploads', every: 'hour', run: cleanUpUploads },
+  ],
+  attach: watchHiddenPhotos,
 };

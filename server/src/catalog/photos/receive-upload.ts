@@ -1,4 +1,7 @@
-import { rm } from 'node:fs/promises';
+import { randomUUID } from 'node:crypto';
+import { readdir, rm, stat } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import type { Request, Response } from 'express';
 import multer from 'multer';
 import { ApiError } from '../../platform/http/errors';
@@ -6,9 +9,13 @@ import { ApiError } from '../../platform/http/errors';
 const MAX_MEGABYTES = 20;
 const MAX_BYTES = MAX_MEGABYTES * 1024 * 1024;
 const FORM_OVERHEAD_BYTES = 64 * 1024;
+const FILE_PREFIX = 'campus-market-upload-';
+const ABANDONED_AFTER_MS = 3_600_000;
 
 const parseForm = multer({
-  storage: multer.diskStorage({}),
+  storage: multer.diskStorage({
+    filename: (_request, _file, name) => name(null, FILE_PREFIX + randomUUID()),
+  }),
   limits: { fileSize: MAX_BYTES, files: 1, fields: 5, fieldSize: 1024 },
 }).single('photo');
 
@@ -35,4 +42,16 @@ export async function withUpload<Result>(
   } finally {
     await rm(path, { force: true });
   }
+}
+
+/** Deletes the temporary files that a killed process left behind. */
+export async function cleanUpUploads(): Promise<void> {
+  const names = (await readdir(tmpdir())).filter((name) => name.startsWith(FILE_PREFIX));
+  // One may end meanwhile, or belong to another user of the machine.
+  await Promise.allSettled(
+    names.map(async (name) => {
+      const path = join(tmpdir(), name);
+      if (Date.now() - (await stat(path)).mtimeMs > ABANDONED_AFTER_MS) await rm(path);
+    }),
+  );
 }

@@ -1,11 +1,15 @@
-import sharp, { type OutputInfo, type Sharp } from 'sharp';
+import { readFile } from 'node:fs/promises';
+import pLimit from 'p-limit';
+import sharp, { type Metadata, type OutputInfo, type Sharp } from 'sharp';
 import { rgbaToThumbHash } from 'thumbhash';
-import { decodeHeic } from './decode-heic';
+import { heicAsJpeg } from './decode-heic';
+import { refusalOf, type Refused, UNREADABLE } from './photo-limits';
 
-const MAX_MEGAPIXELS = 64;
 const FULL_SIDE = 1600;
 const THUMB_SIDE = 400;
 const HASHED_SIDE = 32;
+const TIME_LIMIT_SECONDS = 60;
+const JPEG_END = Buffer.from([0xff, 0xd9]);
 
 // Each upload is read once, so a cache would only hold memory and keep deleted files open.
 sharp.cache(false);
@@ -16,34 +20,38 @@ interface RenderedPhoto {
   thumbhash: string;
 }
 
-interface Refused {
-  refusal: [status: 413 | 422, code: 'photo_too_large' | 'photo_unreadable', message: string];
-}
-
 export type Rendering = RenderedPhoto | Refused;
 
-const UNREADABLE: Refused = {
-  refusal: [422, 'photo_unreadable', 'That file is not a whole JPEG, PNG, WebP or HEIC photo.'],
-};
-const TOO_LARGE: Refused = {
-  refusal: [413, 'photo_too_large', `A photo can have at most ${MAX_MEGAPIXELS} megapixels.`],
-};
+interface Pixels {
+  data: Buffer;
+  info: OutputInfo;
+}
 
-/** Reads only the header before deciding, so an oversized or foreign file costs no memory. */
-async function decode(path: string): Promise<{ data: Buffer; info: OutputInfo } | Refused> {
-  const image = sharp(path, { limitInputPixels: false, failOn: 'error', autoOrient: true });
-  const { format, compression, width, height } = await image.metadata();
-  const isHeic = format === 'heif' && compression === 'hevc';
-  if (!isHeic && !['jpeg', 'png', 'webp'].includes(format)) return UNREADABLE;
-  if (width * height > MAX_MEGAPIXELS * 1_000_000) return TOO_LARGE;
-
-  const heic = isHeic && (await decodeHeic(path));
-  return (heic ? sharp(heic.data, { raw: { width: heic.width, height: heic.height, channels: 4 } }) : image)
+function shrink(input: string | Uint8Array, failOn: 'error' | 'warning' = 'error'): Promise<Pixels> {
+  return sharp(input, { failOn, autoOrient: true })
+    .timeout({ seconds: TIME_LIMIT_SECONDS })
     .resize(FULL_SIDE, FULL_SIDE, { fit: 'inside', withoutEnlargement: true })
     .flatten({ background: 'white' })
     .toColourspace('srgb')
     .raw()
     .toBuffer({ resolveWithObject: true });
+}
+
+async function pixelsOf(path: string, { format, compression, icc }: Metadata): Promise<Pixels> {
+  if (compression === 'hevc') return shrink(await heicAsJpeg(path, FULL_SIDE, icc));
+  if (format !== 'jpeg') return shrink(path);
+  // Some apps leave off a JPEG's closing mark. If no pixel is missing, it reads without a warning once that is back.
+  return shrink(path).catch(async () => shrink(Buffer.concat([await readFile(path), JPEG_END]), 'warning'));
+}
+
+const oneAtATime = pLimit(1);
+
+async function decode(path: string): Promise<Pixels | Refused> {
+  const header = await sharp(path, { limitInputPixels: false, failOn: 'error' }).metadata();
+  const { format, isProgressive, width, height } = header;
+  const light =
+    (format === 'jpeg' && !isProgressive) || (format !== 'heif' && width * height <= FULL_SIDE ** 2);
+  return refusalOf(header) ?? (light ? pixelsOf(path, header) : oneAtATime(pixelsOf, path, header));
 }
 
 /** Both files are made from bare pixels, so no metadata of the upload can reach them. */

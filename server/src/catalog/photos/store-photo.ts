@@ -1,4 +1,5 @@
 import type { Photo } from '@campus-market/core/listings';
+import pLimit, { type LimitFunction } from 'p-limit';
 import { Tinypool } from 'tinypool';
 import { assets } from '../../platform/assets';
 import { ApiError } from '../../platform/http/errors';
@@ -40,8 +41,22 @@ async function render({ log }: Services, path: string): Promise<Rendering> {
   }
 }
 
+const lines = new Map<string, { inTurn: LimitFunction; waiting: number }>();
+
+/** An account has one photo with the decoder at a time, so its others wait behind everyone else's. */
+async function renderInTurn(services: Services, ownerId: string, path: string): Promise<Rendering> {
+  const line = lines.get(ownerId) ?? { inTurn: pLimit(1), waiting: 0 };
+  lines.set(ownerId, line);
+  line.waiting++;
+  try {
+    return await line.inTurn(render, services, path);
+  } finally {
+    if (--line.waiting === 0) lines.delete(ownerId);
+  }
+}
+
 export async function storePhoto(services: Services, ownerId: string, path: string): Promise<Photo> {
-  const rendering = await render(services, path);
+  const rendering = await renderInTurn(services, ownerId, path);
   if ('refusal' in rendering) throw new ApiError(...rendering.refusal);
   const { full, thumb, thumbhash } = rendering;
   const now = services.clock.now();

@@ -9,7 +9,7 @@ import {
   STUDENT_DISPUTE_REASONS,
 } from '@campus-market/core/orders-table';
 import { daysUntil, RETURN_NOTICE_DAYS } from '@campus-market/core/rentals';
-import { photoOf } from '../../catalog/photos/photo-urls';
+import { privatePhotoOf } from '../../catalog/photos/photo-urls';
 import { calendarDate } from '../../platform/dates';
 import { refundView } from '../refunds/refund-view';
 import { factsOf, type OrderRecord, otherSide, roleIn } from './order-record';
@@ -103,7 +103,11 @@ export function orderView(order: OrderRecord, userId: string, now: Date): Order 
     createdAt: order.createdAt.toISOString(),
     role,
     otherUsername: order[otherSide(role)].username,
-    listing: { ...(order.details as ItemDetails), title: order.title, photos: order.photos.map(photoOf) },
+    listing: {
+      ...(order.details as ItemDetails),
+      title: order.title,
+      photos: order.photos.map((id) => privatePhotoOf(id, order.id)),
+    },
     overdue: facts.overdue,
     actions,
     disputeReasons: allowedSteps(facts, STUDENT_DISPUTE_REASONS, role),

@@ -186,7 +186,7 @@ describe('cancelling', () => {
     expect((await read(buyer, path)).listing).toMatchObject({
       title: 'Oak desk',
       dimensions: '48 x 24 in',
-      photos: listing.photos,
+      photos: [{ id: listing.photos[0].id }],
     });
   });
 });

@@ -1,0 +1,37 @@
+import { LRUCache } from 'lru-cache';
+import { BUS_RECONNECTED } from '../../platform/bus';
+import type { Services } from '../../platform/services';
+import { sql } from '../../platform/sql';
+
+const HIDING_PHOTOS = 'hiding-photos';
+const MINUTE_MS = 60_000;
+const REMEMBERED_MS = 10 * MINUTE_MS;
+
+/** The owners of photos lately found public, so that the feed's thumbnails cost no statement. */
+const publicOwners = new LRUCache<string, string>({ max: 50_000, ttl: REMEMBERED_MS });
+/** Outlasts whatever was remembered before the hiding transaction ended. */
+const doubtedOwners = new LRUCache<string, true>({ max: 50_000, ttl: REMEMBERED_MS + MINUTE_MS });
+
+export async function isPublic(services: Services, id: string): Promise<boolean> {
+  const remembered = publicOwners.get(id);
+  if (remembered && !doubtedOwners.has(remembered)) return true;
+  const [photo] = await services.rows<{ ownerId: string }>(
+    sql`SELECT owner_id AS "ownerId" FROM photos WHERE id = ${id}::uuid AND NOT hidden`,
+  );
+  publicOwners.set(id, photo?.ownerId);
+  return photo !== undefined;
+}
+
+/** Has every process ask the database about this student's photos again. It is harmless after a rollback. */
+export function doubtPhotosOf({ bus }: Services, ownerId: string): void {
+  // Not awaited: it needs a second connection, while the caller's transaction holds one.
+  void bus.publish(HIDING_PHOTOS, ownerId);
+}
+
+export function watchHiddenPhotos({ bus }: Services): () => Promise<void> {
+  const subscriptions = [
+    bus.subscribe<string>(HIDING_PHOTOS, (ownerId) => doubtedOwners.set(ownerId, true)),
+    bus.subscribe(BUS_RECONNECTED, () => publicOwners.clear()),
+  ];
+  return async () => subscriptions.forEach((unsubscribe) => unsubscribe());
+}
