@@ -83,6 +83,11 @@ export default defineConfig([
         {
           zones: [
             ...oneWayZones,
+            {
+              target: ['features', 'parts', 'ui'].map((folder) => `mobile/src/${folder}`),
+              from: ['mobile/src/platform/api.ts', 'mobile/src/platform/http.ts'],
+              message: 'Components call queries, never HTTP.',
+            },
             { target: 'server/src/*/**', from: 'server/src/!(platform)/**/feature.ts' },
           ],
         },

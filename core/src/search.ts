@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { id } from './common';
+import type { Filters } from './filters';
 import { CATEGORIES, CONDITIONS, MAX_SEARCH_LENGTH, SORTS, TRADE_MODES } from './listing-labels';
 import { cardPageSchema } from './listings';
 
@@ -30,7 +31,7 @@ const filtersSchema = z.object({
   size: filter(z.string().trim().max(20)),
   minCents: filter(cents),
   maxCents: filter(cents),
-});
+} satisfies { [Name in keyof Filters]-?: z.ZodType<Filters[Name]> });
 
 export const feedQuerySchema = filtersSchema.extend({
   campus: filter(z.string().max(100)),
@@ -94,7 +95,7 @@ export const demandQuerySchema = z.object({
 
 export const demandSchema = z.object({ items: z.array(z.object({ label: z.string(), students: z.int() })) });
 
-export type Filters = z.infer<typeof filtersSchema>;
+export type { Filters };
 export type FeedQuery = z.infer<typeof feedQuerySchema>;
 export type FeedPage = z.infer<typeof feedPageSchema>;
 export type NewCount = z.infer<typeof newCountSchema>;

@@ -1,12 +1,14 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import type { DehydratedState, InfiniteData } from '@tanstack/react-query';
 import { type PersistedClient, persistQueryClient } from '@tanstack/react-query-persist-client';
-import Constants from 'expo-constants';
 import { accountStorage } from './account-storage';
 import { CACHE_LIFE_MS, queryClient } from './query-client';
+import { readStored } from './stored-shapes';
 
 /** Android cannot read back a large stored value, so the whole cache stays under 1 MB. */
 const MAX_BYTES = 900_000;
+/** Changing this throws every saved cache away. A new field belongs in stored-shapes.ts instead. */
+const CACHE_FORMAT = '0.1.0';
 const MAX_PAGES = 5;
 const SAVE_EVERY_MS = 500;
 
@@ -51,7 +53,7 @@ export async function openOfflineCache(userId: string): Promise<() => void> {
   const [unsubscribe, restored] = persistQueryClient({
     queryClient,
     maxAge: CACHE_LIFE_MS,
-    buster: `${userId}:${Constants.expoConfig?.version}`,
+    buster: `${userId}:${CACHE_FORMAT}`,
     dehydrateOptions: {
       shouldDehydrateQuery: (query) => query.meta?.persist !== undefined && query.state.data !== undefined,
     },
@@ -59,6 +61,7 @@ export async function openOfflineCache(userId: string): Promise<() => void> {
       key: 'queries',
       throttleTime: SAVE_EVERY_MS,
       serialize: serializeWithinLimit,
+      deserialize: readStored<PersistedClient>,
       storage: {
         ...accountStorage,
         setItem: async (key, value) => (open ? accountStorage.setItem(key, value) : undefined),

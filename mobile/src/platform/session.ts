@@ -3,6 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { eraseAccountStorage, openAccountStorage } from './account-storage';
 import { openOfflineCache } from './offline-cache';
 import { createStore, useStore } from './store';
+import { readStored } from './stored-shapes';
 import { tokenVault } from './token-vault';
 
 const USER_KEY = 'session-user';
@@ -27,7 +28,7 @@ async function enter(signedIn: SignedIn): Promise<void> {
 
 async function readStoredSession(): Promise<SignedIn | null> {
   const [token, user] = await Promise.all([tokenVault.read(), AsyncStorage.getItem(USER_KEY)]);
-  return token && user ? { token, user: JSON.parse(user) as Me } : null;
+  return token && user ? { token, user: readStored<Me>(user) } : null;
 }
 
 /** Needs no network, so the app opens offline. A session that cannot be read counts as signed out. */

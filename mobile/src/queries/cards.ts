@@ -1,4 +1,6 @@
+import type { Sent } from '@campus-market/core/api/types';
 import type { Page } from '@campus-market/core/common';
+import type { Filters } from '@campus-market/core/filters';
 import type { ListingCard } from '@campus-market/core/listings';
 import type { FeedPage } from '@campus-market/core/search';
 import {
@@ -7,17 +9,30 @@ import {
   type UndefinedInitialDataInfiniteOptions,
   useInfiniteQuery,
   type UseInfiniteQueryResult,
+  useQuery,
 } from '@tanstack/react-query';
 import { useState } from 'react';
+import { api } from '@/platform/api';
 import { messageOf } from '@/platform/api-error';
-import { http } from '@/platform/http';
 import { queryClient } from '@/platform/query-client';
 import { toast } from '@/ui/toast';
+import { BY_CURSOR } from './paging';
 
 export const CARD_LISTS_KEY = ['listings', 'cards'] as const;
+export const NEW_COUNT_KEY = ['listings', 'new-count'] as const;
 
+const SOURCES = {
+  '/listings': (request) => api('GET /listings', request),
+  '/favourites': (request) => api('GET /favourites', request),
+  '/me/listings': (request) => api('GET /me/listings', request),
+} satisfies Record<
+  string,
+  (request: { query: { cursor?: string }; signal: AbortSignal }) => Promise<FeedPage>
+>;
+
+type CardsPath = keyof typeof SOURCES;
 type Pages = InfiniteData<FeedPage>;
-type PagesOptions = UndefinedInitialDataInfiniteOptions<FeedPage, Error, Pages, QueryKey, string | null>;
+type PagesOptions = UndefinedInitialDataInfiniteOptions<FeedPage, Error, Pages, QueryKey, string | undefined>;
 
 export interface CardList {
   query: UseInfiniteQueryResult<Pages>;
@@ -28,7 +43,7 @@ export interface CardList {
   loadMore: () => void;
 }
 
-export function cardListKey(path: string): QueryKey {
+export function cardListKey(path: CardsPath): QueryKey {
   return [...CARD_LISTS_KEY, path];
 }
 
@@ -38,14 +53,16 @@ function cardsOf(pages: Page<ListingCard>[]): ListingCard[] {
 }
 
 /** Any paged list of cards: the feed, a search, favourites or one's own listings. */
-export function useCardList(path: string, params: object = {}, extra: Partial<PagesOptions> = {}): CardList {
+export function useCardList<Path extends CardsPath>(
+  path: Path,
+  params?: Sent<`GET ${Path}`, 'query'>,
+  extra: Partial<PagesOptions> = {},
+): CardList {
   const [refreshing, setRefreshing] = useState(false);
   const options: PagesOptions = {
-    queryKey: [...cardListKey(path), params],
-    queryFn: async ({ pageParam, signal }) =>
-      (await http.get<FeedPage>(path, { params: { ...params, cursor: pageParam }, signal })).data,
-    initialPageParam: null,
-    getNextPageParam: (page) => page.nextCursor,
+    queryKey: [...cardListKey(path), params ?? {}],
+    queryFn: ({ pageParam: cursor, signal }) => SOURCES[path]({ query: { ...params, cursor }, signal }),
+    ...BY_CURSOR,
     meta: { persist: 'recent' },
     ...extra,
   };
@@ -74,10 +91,22 @@ export function useCardList(path: string, params: object = {}, extra: Partial<Pa
 export function replaceCard(id: string, replacement: ListingCard | null): void {
   const replace = (card: ListingCard): ListingCard | [] => (card.id === id ? (replacement ?? []) : card);
   for (const list of queryClient.getQueryCache().findAll({ queryKey: CARD_LISTS_KEY })) {
-    const data = list.state.data as Pages | undefined;
+    const data = queryClient.getQueryData<Pages>(list.queryKey);
     if (!data?.pages.some((page) => page.items.some((card) => card.id === id))) continue;
     const pages = data.pages.map((page) => ({ ...page, items: page.items.flatMap(replace) }));
     // The list as a whole is no fresher than it was.
     queryClient.setQueryData(list.queryKey, { ...data, pages }, { updatedAt: list.state.dataUpdatedAt });
   }
+}
+
+/** How many listings that meet the filters are newer than `since`. */
+export function useNewCount(query: Filters & { since: string }, enabled: boolean): number {
+  const { data } = useQuery({
+    queryKey: [...NEW_COUNT_KEY, query],
+    queryFn: ({ signal }) => api('GET /listings/new-count', { query, signal }),
+    enabled,
+    refetchInterval: 20_000,
+    gcTime: 0,
+  });
+  return data?.count ?? 0;
 }

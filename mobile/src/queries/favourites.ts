@@ -1,7 +1,7 @@
 import type { FavouriteIds } from '@campus-market/core/listings';
 import { useMutation, useQuery } from '@tanstack/react-query';
+import { api } from '@/platform/api';
 import { messageOf } from '@/platform/api-error';
-import { http } from '@/platform/http';
 import { queryClient } from '@/platform/query-client';
 import { toast } from '@/ui/toast';
 import { cardListKey } from './cards';
@@ -26,7 +26,7 @@ function mark({ id, on }: Change): void {
 export function useFavourite(id: string): { on: boolean; toggle: () => void } {
   const { data: on = false } = useQuery({
     queryKey: IDS_KEY,
-    queryFn: async ({ signal }) => (await http.get<FavouriteIds>('/favourites/ids', { signal })).data,
+    queryFn: ({ signal }) => api('GET /favourites/ids', { signal }),
     select: ({ ids }) => ids.includes(id),
     staleTime: IDS_FRESH_MS,
     meta: { persist: 'always' },
@@ -35,7 +35,8 @@ export function useFavourite(id: string): { on: boolean; toggle: () => void } {
     mutationKey: IDS_KEY,
     // Quick taps reach the server in the order that they were made.
     scope: { id: 'favourites' },
-    mutationFn: (wanted: Change) => http[wanted.on ? 'put' : 'delete'](`/favourites/${wanted.id}`),
+    mutationFn: (wanted: Change) =>
+      api(wanted.on ? 'PUT /favourites/:id' : 'DELETE /favourites/:id', { params: { id: wanted.id } }),
     onMutate: async (wanted) => {
       await queryClient.cancelQueries({ queryKey: IDS_KEY });
       mark(wanted);

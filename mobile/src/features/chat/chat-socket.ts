@@ -1,10 +1,10 @@
 import type { ClientFrame, ServerFrame } from '@campus-market/core/chat';
 import { SIGNED_OUT_CLOSE_CODE } from '@campus-market/core/chat-rules';
 import { apiUrl } from '@/platform/api-url';
-import { ME_KEY } from '@/platform/me';
 import { openSocket } from '@/platform/open-socket';
 import { queryClient } from '@/platform/query-client';
 import { currentSession } from '@/platform/session';
+import { ME_KEY } from '@/queries/me';
 
 const FIRST_RETRY_MS = 500;
 const LONGEST_RETRY_MS = 15_000;

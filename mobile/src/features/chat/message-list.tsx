@@ -3,12 +3,12 @@ import { Fragment, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useMe } from '@/platform/me';
 import { useOnline } from '@/platform/online';
+import { type Thread, useEarlierMessages } from '@/queries/chat';
 import { Button } from '@/ui/button';
 import { ErrorBanner } from '@/ui/error-banner';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/theme';
 import { Bubble } from './bubble';
-import { type Thread, useEarlierMessages } from './thread';
 import type { OutgoingMessage } from './unsent';
 
 interface MessageListProps {

@@ -6,9 +6,8 @@ import { haptics } from '@/platform/haptics';
 import { useMe } from '@/platform/me';
 import { useOnline } from '@/platform/online';
 import { queryClient } from '@/platform/query-client';
+import { addToThread, replaceThread, UNREAD_KEY } from '@/queries/chat';
 import { type ChatSocket, openChatSocket } from './chat-socket';
-import { addToThread, replaceThread } from './thread';
-import { UNREAD_KEY } from './unread';
 import type { Unsent } from './unsent';
 
 interface LiveChat {

@@ -2,7 +2,7 @@ import { campusDate } from '@campus-market/core/rentals';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { openAuthSessionAsync } from 'expo-web-browser';
-import { showOrder } from '@/features/orders/show-order';
+import { showOrder } from '@/parts/show-order';
 import { setOnline } from '@/platform/online';
 import { createStore, useStore } from '@/platform/store';
 import { fakeApi, refusal } from '@/testing/fake-api';
@@ -20,7 +20,7 @@ jest.mock('expo-router', () => ({
   usePathname: () => '/',
   useLocalSearchParams: () => ({ listingId: 'listing-1', ...mockUseStore(mockParams) }),
 }));
-jest.mock('@/features/orders/show-order');
+jest.mock('@/parts/show-order');
 jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn() }));
 jest.mock('expo-crypto', () => ({ randomUUID: () => 'key' }));
 

@@ -1,5 +1,4 @@
-import type { Checkout, StartCheckout } from '@campus-market/core/checkout';
-import type { Order } from '@campus-market/core/orders';
+import type { StartCheckout } from '@campus-market/core/checkout';
 import {
   type QueryKey,
   skipToken,
@@ -9,30 +8,23 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { router } from 'expo-router';
-import { refreshListing } from '@/features/listing/queries';
-import { refreshOrders, storeOrder } from '@/features/orders/queries';
-import { refreshRewards } from '@/features/rewards/queries';
 import { isApiError } from '@/platform/api-error';
 import { haptics } from '@/platform/haptics';
-import { http } from '@/platform/http';
 import { queryClient } from '@/platform/query-client';
+import { PAYMENT_KEY, type PaymentOutcome, placeOrder, startCheckout } from '@/queries/checkouts';
+import { refreshListing } from '@/queries/listings';
+import { refreshOrders, storeOrder } from '@/queries/orders';
+import { refreshRewards } from '@/queries/points';
 import { RETURN_TO, visitCardPage } from './card-page';
 import { forgetCheckout, rememberCheckout } from './pending-checkout';
 
 const POLL_MS = 2_000;
 const START_KEY = ['start-payment'];
 
-type PaymentOutcome =
-  | { kind: 'ordered'; order: Order }
-  /** PayPal has the payment and has not yet decided. */
-  | { kind: 'pending' }
-  /** Not paid so far, or ended as `checkout.ending` says. A link to no checkout of this buyer's has none. */
-  | { kind: 'no_order'; checkout?: Checkout };
-
 export type Purchase = Omit<StartCheckout, 'returnTo'>;
 
 function outcomeKey(checkoutId: string | undefined): QueryKey {
-  return ['payment', checkoutId];
+  return [...PAYMENT_KEY, checkoutId];
 }
 
 function isPaying(): boolean {
@@ -41,18 +33,6 @@ function isPaying(): boolean {
 
 function refreshTrade(listingId: string): Promise<unknown> {
   return Promise.all([refreshListing(listingId), refreshRewards()]);
-}
-
-async function placeOrder(checkoutId: string): Promise<PaymentOutcome> {
-  try {
-    const { status, data } = await http.post<Order>('/orders', { checkoutId });
-    return status === 202 ? { kind: 'pending' } : { kind: 'ordered', order: data };
-  } catch (error) {
-    if (!isApiError(error)) throw error;
-    if (error.details.checkout) return { kind: 'no_order', checkout: error.details.checkout as Checkout };
-    if (error.status === 404 || error.status === 422) return { kind: 'no_order' };
-    throw error;
-  }
 }
 
 async function learnOutcome(checkoutId: string): Promise<PaymentOutcome> {
@@ -88,7 +68,7 @@ export function usePaymentOutcome(checkoutId: string | undefined): UseQueryResul
 }
 
 async function startPayment(purchase: Purchase): Promise<void> {
-  const { data: checkout } = await http.post<Checkout>('/checkouts', { ...purchase, returnTo: RETURN_TO });
+  const checkout = await startCheckout({ ...purchase, returnTo: RETURN_TO });
   await rememberCheckout(checkout);
   if (checkout.approveUrl) await visitCardPage(checkout.approveUrl);
   // Paying again may reuse a checkout, whose last answer no longer holds.

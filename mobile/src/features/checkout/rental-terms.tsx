@@ -1,10 +1,10 @@
 import { formatDueDate, type RentalTerm } from '@campus-market/core/rentals';
 import type { ReactElement } from 'react';
-import { CheckRow } from '@/features/orders/check-row';
-import { dueWords } from '@/features/orders/due-words';
-import { FactCard } from '@/features/orders/fact-card';
+import { dueWords } from '@/parts/due-words';
 import { useMe } from '@/platform/me';
 import { Banner } from '@/ui/banner';
+import { CheckRow } from '@/ui/check-row';
+import { FactCard } from '@/ui/fact-card';
 import { Text } from '@/ui/text';
 
 interface RentalTermsProps {

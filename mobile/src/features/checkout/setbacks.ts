@@ -1,6 +1,6 @@
 import type { Checkout } from '@campus-market/core/checkout';
 import { formatCents } from '@campus-market/core/money';
-import { refundSentence } from '@/features/orders/money-state';
+import { refundSentence } from '@/parts/refund-words';
 import { isApiError } from '@/platform/api-error';
 import type { Tone } from '@/ui/theme';
 import type { Purchase } from './payment';

@@ -1,25 +1,20 @@
 import type { Checkout } from '@campus-market/core/checkout';
-import type { Page } from '@campus-market/core/common';
-import { useMutation, useQuery } from '@tanstack/react-query';
-import { router, useIsFocused } from 'expo-router';
+import { useMutation } from '@tanstack/react-query';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { ButtonRow } from '@/features/orders/button-row';
-import { ItemSummary } from '@/features/orders/item-summary';
-import { refreshOrders } from '@/features/orders/queries';
-import { http } from '@/platform/http';
+import { ItemSummary } from '@/parts/item-summary';
+import { discardCheckout, useUnfinishedCheckouts } from '@/queries/checkouts';
 import { Badge } from '@/ui/badge';
 import { Button } from '@/ui/button';
+import { ButtonRow } from '@/ui/button-row';
 import { Card } from '@/ui/card';
 import { ErrorBanner } from '@/ui/error-banner';
 import { space } from '@/ui/theme';
 import { checkoutPath } from './pending-checkout';
 
 function UnfinishedCheckout({ checkout }: { checkout: Checkout }): ReactElement {
-  const discard = useMutation({
-    mutationFn: () => http.delete(`/checkouts/${checkout.id}`),
-    onSuccess: refreshOrders,
-  });
+  const discard = useMutation({ mutationFn: () => discardCheckout(checkout.id) });
   const open = checkout.status === 'open';
   return (
     <Card style={styles.card}>
@@ -55,14 +50,10 @@ function UnfinishedCheckout({ checkout }: { checkout: Checkout }): ReactElement 
 
 /** Payments that are not yet orders, whichever device began them. */
 export function UnfinishedCheckouts(): ReactElement {
-  const { data } = useQuery({
-    queryKey: ['orders', 'checkouts'],
-    queryFn: async ({ signal }) => (await http.get<Page<Checkout>>('/checkouts', { signal })).data,
-    subscribed: useIsFocused(),
-  });
+  const checkouts = useUnfinishedCheckouts();
   return (
     <>
-      {data?.items.map((checkout) => (
+      {checkouts.map((checkout) => (
         <UnfinishedCheckout key={checkout.id} checkout={checkout} />
       ))}
     </>

@@ -1,8 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { idOf, pageOfCards, sampleCard } from '@/features/listing/testing';
 import { fakeApi, refusal } from '@/testing/fake-api';
 import { renderSignedIn } from '@/testing/render';
+import { idOf, pageOfCards, sampleCard } from '@/testing/sample-listing';
 import { FeedScreen } from './feed-screen';
 
 jest.mock('expo-router', () => ({

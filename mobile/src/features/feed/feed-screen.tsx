@@ -1,28 +1,29 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { CardListView } from '@/features/listing/card-list-view';
 import { InboxButton } from '@/features/notices/inbox-button';
+import { CardListView } from '@/parts/card-list-view';
+import { CREDIT_LABEL } from '@/parts/criteria';
 import { useMe } from '@/platform/me';
 import { Chip } from '@/ui/chip';
 import { Icon } from '@/ui/icon';
 import { IconButton } from '@/ui/icon-button';
+import { ListHeading } from '@/ui/list-heading';
 import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { Touchable } from '@/ui/touchable';
-import { CREDIT_LABEL } from './criteria';
 import { FilterChips } from './filter-chips';
 import { FilterButton } from './filter-sheet';
-import { ListHeading } from './list-heading';
 import { NewListingsPill } from './new-listings-pill';
 import { NoListings } from './no-listings';
 import { SEARCH_HINT, useSearchBoxStyles } from './search-box-styles';
 import { useBrowse, useListAtTop } from './use-browse';
+import { useSteadyList } from './use-steady-list';
 
 export function FeedScreen(): ReactElement {
   const searchBoxStyles = useSearchBoxStyles();
   const { campus, creditCents } = useMe();
-  const browse = useBrowse();
+  const browse = useSteadyList(useBrowse());
   const { criteria, change, list } = browse;
   const listRef = useListAtTop(browse.request);
 

@@ -1,9 +1,9 @@
 import { CATEGORIES, CATEGORY_LABELS } from '@campus-market/core/listing-labels';
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+import { activeFilters } from '@/parts/criteria';
 import { Chip } from '@/ui/chip';
 import { space } from '@/ui/theme';
-import { activeFilters } from './criteria';
 import type { Browse } from './use-browse';
 
 function Strip({ children }: { children: ReactNode }): ReactElement {

@@ -1,5 +1,4 @@
 import {
-  type Condition,
   CONDITION_LABELS,
   CONDITIONS,
   SORT_LABELS,
@@ -9,19 +8,9 @@ import {
 import { formatCents } from '@campus-market/core/money';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useMe } from '@/platform/me';
-import { Button } from '@/ui/button';
-import { Chip } from '@/ui/chip';
-import { Field } from '@/ui/field';
-import { IconButton } from '@/ui/icon-button';
-import { Input } from '@/ui/input';
-import { AMOUNT_INPUT } from '@/ui/keyboards';
-import { SwitchRow } from '@/ui/row';
-import { Sheet } from '@/ui/sheet';
-import { space } from '@/ui/theme';
-import { ChipRow } from './chip-row';
 import {
   activeFilters,
+  conditionsOf,
   CREDIT_LABEL,
   type Criteria,
   hasRentals,
@@ -29,9 +18,21 @@ import {
   MAX_SIZE_LENGTH,
   MODE_FILTER_LABELS,
   NO_FILTERS,
+  toggledCondition,
   usualSort,
-} from './criteria';
-import { readPriceRange, typedAmount } from './price-range';
+} from '@/parts/criteria';
+import { readPriceRange, typedAmount } from '@/parts/price-range';
+import { useMe } from '@/platform/me';
+import { Button } from '@/ui/button';
+import { Chip } from '@/ui/chip';
+import { ChipRow } from '@/ui/chip-row';
+import { Field } from '@/ui/field';
+import { IconButton } from '@/ui/icon-button';
+import { Input } from '@/ui/input';
+import { AMOUNT_INPUT } from '@/ui/keyboards';
+import { SwitchRow } from '@/ui/row';
+import { Sheet } from '@/ui/sheet';
+import { space } from '@/ui/theme';
 import type { Browse } from './use-browse';
 
 const COMMON_SIZES = ['XS', 'S', 'M', 'L', 'XL'];
@@ -51,11 +52,6 @@ function FilterSheet({ criteria, onApply, onClose }: FilterSheetProps): ReactEle
   const { min, max } = readPriceRange(minText, maxText);
   const sorts = criteria.q ? SORTS : SORTS.filter((sort) => sort !== 'relevance');
   const change = (changes: Partial<Criteria>): void => setDraft({ ...draft, ...changes });
-
-  function toggleCondition(condition: Condition): void {
-    const others = draft.conditions.filter((other) => other !== condition);
-    change({ conditions: others.length < draft.conditions.length ? others : [...others, condition] });
-  }
 
   function handleReset(): void {
     change(NO_FILTERS);
@@ -127,8 +123,8 @@ function FilterSheet({ criteria, onApply, onClose }: FilterSheetProps): ReactEle
             <Chip
               key={condition}
               label={CONDITION_LABELS[condition]}
-              selected={draft.conditions.includes(condition)}
-              onPress={() => toggleCondition(condition)}
+              selected={conditionsOf(draft).includes(condition)}
+              onPress={() => change(toggledCondition(draft, condition))}
             />
           ))}
         </ChipRow>

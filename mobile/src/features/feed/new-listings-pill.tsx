@@ -1,16 +1,13 @@
-import type { NewCount } from '@campus-market/core/search';
-import { useQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { counted } from '@/features/listing/wording';
-import { http } from '@/platform/http';
+import { counted } from '@/platform/counted';
 import { useOnline } from '@/platform/online';
+import { useNewCount } from '@/queries/cards';
 import { Button } from '@/ui/button';
 import { radius, space } from '@/ui/theme';
 import type { Browse } from './use-browse';
 
-const CHECK_EVERY_MS = 20_000;
 const BEFORE_ALL = new Date(0).toISOString();
 
 interface NewListingsPillProps {
@@ -23,16 +20,9 @@ export function NewListingsPill({ browse: { request, list }, onPress }: NewListi
   const focused = useIsFocused();
   const online = useOnline();
   const params = { ...request, since: list.cards[0]?.createdAt ?? BEFORE_ALL };
-  const settled = list.query.data !== undefined && !list.query.isRefetching;
+  const settled = list.query.data !== undefined && !list.refreshing;
   const watching = focused && online && settled && !request.sort && !request.q;
-  const { data: count = 0 } = useQuery({
-    queryKey: ['listings', 'new-count', params],
-    queryFn: async ({ signal }) =>
-      (await http.get<NewCount>('/listings/new-count', { params, signal })).data.count,
-    enabled: watching,
-    refetchInterval: CHECK_EVERY_MS,
-    gcTime: 0,
-  });
+  const count = useNewCount(params, watching);
   return (
     <View aria-live="polite" style={styles.float}>
       {watching && count > 0 && (

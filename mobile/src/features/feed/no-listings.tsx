@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { SaveSearchButton } from '@/features/saved/save-search-button';
+import { isFiltered, NO_FILTERS } from '@/parts/criteria';
+import { SaveSearchButton } from '@/parts/save-search-button';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/states';
-import { isFiltered, NO_FILTERS } from './criteria';
 import type { Browse } from './use-browse';
 
 export function NoListings({ browse: { criteria, change, request } }: { browse: Browse }): ReactElement {

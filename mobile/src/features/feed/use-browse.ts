@@ -3,14 +3,15 @@ import type { FeedQuery } from '@campus-market/core/search';
 import { useRoute } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
 import { keepPreviousData } from '@tanstack/react-query';
-import { router } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
 import { type RefObject, useEffect, useRef } from 'react';
+import { type Criteria, readCriteria, toFeedQuery, writeCriteria } from '@/parts/criteria';
 import { useMe } from '@/platform/me';
 import { type CardList, useCardList } from '@/queries/cards';
-import { type Criteria, readCriteria, toFeedQuery, writeCriteria } from './criteria';
 
 /** After a shorter time away, the list stays as it was left and the pill tells of what is new. */
 const KEEP_PLACE_MS = 5 * 60_000;
+const OPENED_AT = Date.now();
 
 export interface Browse {
   criteria: Criteria;
@@ -19,8 +20,8 @@ export interface Browse {
   list: CardList;
 }
 
-function leftLongAgo(query: { state: { dataUpdatedAt: number } }): boolean {
-  return Date.now() - query.state.dataUpdatedAt > KEEP_PLACE_MS;
+function isOutdated({ state }: { state: { dataUpdatedAt: number; isInvalidated: boolean } }): boolean {
+  return state.isInvalidated || state.dataUpdatedAt < Math.max(OPENED_AT, Date.now() - KEEP_PLACE_MS);
 }
 
 /** The criteria in this screen's URL, and the listings that meet them. */
@@ -33,8 +34,10 @@ export function useBrowse(): Browse {
   const unfiltered = Object.values(request).every((value) => value === undefined);
   const list = useCardList('/listings', request, {
     meta: { persist: unfiltered ? 'always' : 'recent' },
-    refetchOnWindowFocus: leftLongAgo,
-    refetchOnReconnect: leftLongAgo,
+    subscribed: useIsFocused(),
+    refetchOnMount: isOutdated,
+    refetchOnWindowFocus: isOutdated,
+    refetchOnReconnect: isOutdated,
     // Results do not blink between one letter and the next.
     placeholderData: criteria.q ? keepPreviousData : undefined,
   });

@@ -10,6 +10,7 @@ import { setStringAsync } from 'expo-clipboard';
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import { counted } from '@/platform/counted';
 import { Card } from '@/ui/card';
 import { Icon } from '@/ui/icon';
 import { IconButton } from '@/ui/icon-button';
@@ -17,7 +18,6 @@ import { Section } from '@/ui/section';
 import { Text } from '@/ui/text';
 import { radius, space, themedStyles, TOUCH_TARGET } from '@/ui/theme';
 import { toast } from '@/ui/toast';
-import { counted } from './wording';
 
 interface FactProps {
   label: string;

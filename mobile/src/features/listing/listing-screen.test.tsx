@@ -1,15 +1,15 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { setOnline } from '@/platform/online';
+import { openListing } from '@/queries/listings';
 import { fakeApi, refusal } from '@/testing/fake-api';
 import { ME, renderSignedIn, signIn } from '@/testing/render';
+import { idOf, sampleCard, sampleListing } from '@/testing/sample-listing';
 import { ListingScreen } from './listing-screen';
-import { openListing } from './queries';
-import { idOf, sampleCard, sampleListing } from './testing';
 
 jest.mock('expo-router', () => ({
   router: { push: jest.fn() },
-  useLocalSearchParams: () => ({ id: jest.requireActual('./testing').idOf(1) }),
+  useLocalSearchParams: () => ({ id: jest.requireActual('@/testing/sample-listing').idOf(1) }),
   useFocusEffect: jest.fn(),
 }));
 

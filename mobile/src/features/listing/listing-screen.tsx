@@ -3,20 +3,20 @@ import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useCallback } from 'react';
 import { StyleSheet } from 'react-native';
 import { FavouriteButton } from '@/parts/favourite-button';
+import { isMissing, ListingUnavailable } from '@/parts/listing-unavailable';
+import { SimilarListings } from '@/parts/similar-listings';
 import { apiUrl } from '@/platform/api-url';
+import { openedCard, refreshListing, useListing } from '@/queries/listings';
 import { Button } from '@/ui/button';
 import { ErrorBanner } from '@/ui/error-banner';
 import { IconButton } from '@/ui/icon-button';
 import { Screen } from '@/ui/screen';
+import { shareLink } from '@/ui/share-link';
 import { Skeleton } from '@/ui/skeleton';
 import { Gallery } from './gallery';
 import { ListingFacts } from './listing-facts';
 import { ListingFooter } from './listing-footer';
 import { ListingSummary } from './listing-summary';
-import { isMissing, ListingUnavailable } from './listing-unavailable';
-import { openedCard, refreshListing, useListing } from './queries';
-import { shareLink } from './share-link';
-import { SimilarListings } from './similar-listings';
 
 export function ListingScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();

@@ -4,15 +4,15 @@ import { formatCents, priceOrder } from '@campus-market/core/money';
 import { formatDueDate, rentalTerm } from '@campus-market/core/rentals';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { EarnsPoints } from '@/features/rewards/earns-points';
+import { EarnsPoints } from '@/parts/earns-points';
+import { ModeBadge } from '@/parts/mode-badge';
+import { Price } from '@/parts/price';
 import { useMe } from '@/platform/me';
 import { timeAgo } from '@/platform/time-ago';
 import { Badge } from '@/ui/badge';
 import { Banner } from '@/ui/banner';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/theme';
-import { ModeBadge } from './mode-badge';
-import { Price } from './price';
 
 function RentalNote(): ReactElement {
   const { campus } = useMe();

@@ -3,8 +3,12 @@ import type { ListingCard } from '@campus-market/core/listings';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { CardListView } from '@/parts/card-list-view';
+import { spokenCard, STATUS_LABELS } from '@/parts/listing-wording';
+import { Price } from '@/parts/price';
 import { timeAgo } from '@/platform/time-ago';
 import { useCardList } from '@/queries/cards';
+import { openListing } from '@/queries/listings';
 import { Badge } from '@/ui/badge';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
@@ -13,11 +17,7 @@ import { EmptyState } from '@/ui/states';
 import { Text } from '@/ui/text';
 import { radius, space, type Tone } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
-import { CardListView } from './card-list-view';
 import { OwnerActions } from './owner-actions';
-import { Price } from './price';
-import { openListing } from './queries';
-import { spokenCard, STATUS_LABELS } from './wording';
 
 const STATUS_TONES: Record<ListingStatus, Tone> = {
   active: 'success',

@@ -4,13 +4,11 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { messageOf } from '@/platform/api-error';
-import { http } from '@/platform/http';
-import { replaceCard } from '@/queries/cards';
+import { deleteListing } from '@/queries/listings';
 import { Button } from '@/ui/button';
 import { confirm } from '@/ui/confirm';
 import { space } from '@/ui/theme';
 import { toast } from '@/ui/toast';
-import { refreshListing } from './queries';
 
 interface OwnerActionsProps {
   listing: Pick<ListingCard, 'id' | 'title'>;
@@ -21,14 +19,12 @@ interface OwnerActionsProps {
 
 export function OwnerActions({ listing: { id, title }, inRow, onDeleted }: OwnerActionsProps): ReactElement {
   const removal = useMutation({
-    mutationFn: (listingId: string) => http.delete(`/listings/${listingId}`),
-    onSuccess: (_reply, listingId) => {
-      replaceCard(listingId, null);
+    mutationFn: deleteListing,
+    onSuccess: () => {
       toast('Listing deleted');
       onDeleted?.();
     },
     onError: (error) => toast(messageOf(error)),
-    onSettled: (_reply, _error, listingId) => void refreshListing(listingId),
   });
 
   async function handleDelete(): Promise<void> {

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { useLatestNotices } from '@/queries/notices';
 import { IconButton } from '@/ui/icon-button';
-import { useLatestNotices } from './queries';
 
 export function InboxButton(): ReactElement {
   const unread = useLatestNotices()?.unread ?? 0;

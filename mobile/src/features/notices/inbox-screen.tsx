@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { messageOf } from '@/platform/api-error';
 import { useOnline } from '@/platform/online';
+import { markRead, useNotices } from '@/queries/notices';
 import { IconButton } from '@/ui/icon-button';
 import { Screen } from '@/ui/screen';
 import { EmptyState, ErrorState, LoadingState } from '@/ui/states';
@@ -13,7 +14,6 @@ import { toast } from '@/ui/toast';
 import { DeviceNotifications } from './device-notifications';
 import { noticePath } from './notice-path';
 import { NoticeRow } from './notice-row';
-import { markRead, useNotices } from './queries';
 
 export function InboxScreen(): ReactElement {
   const query = useNotices();

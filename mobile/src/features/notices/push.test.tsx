@@ -3,11 +3,11 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Notifications from 'expo-notifications';
 import { router } from 'expo-router';
 import { queryClient } from '@/platform/query-client';
+import { NOTICES_KEY } from '@/queries/notices';
 import { fakeApi } from '@/testing/fake-api';
 import { ME, renderSignedIn } from '@/testing/render';
 import { DeviceNotifications } from './device-notifications';
 import { InboxButton } from './inbox-button';
-import { NOTICES_KEY } from './queries';
 import { usePush } from './use-push';
 
 jest.mock('expo-router', () => ({ router: { navigate: jest.fn() } }));

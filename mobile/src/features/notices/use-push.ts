@@ -1,13 +1,13 @@
 import { useQuery } from '@tanstack/react-query';
 import { type Href, router } from 'expo-router';
 import { useEffect, useRef } from 'react';
-import { UNREAD_KEY } from '@/features/chat/unread';
 import { localPush } from '@/platform/local-push';
-import { ME_KEY, updateMe } from '@/platform/me';
 import { notificationCenter } from '@/platform/notification-center';
 import { queryClient } from '@/platform/query-client';
+import { UNREAD_KEY } from '@/queries/chat';
+import { ME_KEY, updateMe } from '@/queries/me';
+import { NOTICES_KEY, useLatestNotices } from '@/queries/notices';
 import { noticePath } from './notice-path';
-import { NOTICES_KEY, useLatestNotices } from './queries';
 
 export const PUSH_KEY = ['push'] as const;
 

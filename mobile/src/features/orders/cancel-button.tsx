@@ -2,11 +2,11 @@ import { formatCents } from '@campus-market/core/money';
 import type { Order } from '@campus-market/core/orders';
 import type { ReactElement } from 'react';
 import { messageOf } from '@/platform/api-error';
+import { useOrderStep } from '@/queries/order-steps';
 import { Button } from '@/ui/button';
 import { confirm } from '@/ui/confirm';
 import { toast } from '@/ui/toast';
 import { otherSide } from './next-step-words';
-import { useOrderStep } from './order-steps';
 
 function consequences(order: Order): string {
   if (order.role === 'seller')

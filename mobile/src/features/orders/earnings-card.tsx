@@ -1,8 +1,8 @@
 import { formatCents } from '@campus-market/core/money';
 import type { ReactElement } from 'react';
+import { useEarnings } from '@/queries/orders';
 import { HeroCard } from '@/ui/hero-card';
 import { Text } from '@/ui/text';
-import { useEarnings } from './queries';
 
 export function EarningsCard(): ReactElement | null {
   const { data } = useEarnings();

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { isApiError } from '@/platform/api-error';
+import { useOrderStep } from '@/queries/order-steps';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { ErrorBanner } from '@/ui/error-banner';
@@ -11,7 +12,6 @@ import { FormInput } from '@/ui/form-input';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
 import { otherSide } from './next-step-words';
-import { useOrderStep } from './order-steps';
 
 export function EnterCodeSheet({ order, onClose }: { order: Order; onClose: () => void }): ReactElement {
   const confirmation = useOrderStep(order.id, 'confirm');

@@ -1,14 +1,14 @@
 import type { Order } from '@campus-market/core/orders';
 import { type ReactElement, useState } from 'react';
+import { useOrderStep } from '@/queries/order-steps';
 import { Button } from '@/ui/button';
+import { ButtonRow } from '@/ui/button-row';
 import { confirm } from '@/ui/confirm';
 import { ErrorBanner } from '@/ui/error-banner';
-import { ButtonRow } from './button-row';
+import { FactCard } from '@/ui/fact-card';
 import { CancelButton } from './cancel-button';
 import { EnterCodeSheet } from './enter-code-sheet';
-import { FactCard } from './fact-card';
 import { otherSide } from './next-step-words';
-import { useOrderStep } from './order-steps';
 import { PickupSheet } from './pickup-sheet';
 import { reportOrder } from './report-order';
 

@@ -2,17 +2,17 @@ import type { Meetup } from '@campus-market/core/meetups';
 import type { Order } from '@campus-market/core/orders';
 import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
-import { http } from '@/platform/http';
+import { formatSlot } from '@/platform/campus-time';
 import { useMe } from '@/platform/me';
+import { useOrderStep } from '@/queries/order-steps';
+import { fetchCalendarFile } from '@/queries/orders';
 import { Badge } from '@/ui/badge';
 import { Button } from '@/ui/button';
+import { ButtonRow } from '@/ui/button-row';
 import { ErrorBanner } from '@/ui/error-banner';
-import { ButtonRow } from './button-row';
-import { formatSlot } from './campus-time';
+import { FactCard } from '@/ui/fact-card';
 import { CancelButton } from './cancel-button';
-import { FactCard } from './fact-card';
 import { MeetupSheet } from './meetup-sheet';
-import { useOrderStep } from './order-steps';
 import { saveCalendarFile } from './save-calendar-file';
 
 const BADGES = {
@@ -28,8 +28,7 @@ interface PlanProps {
 }
 
 async function addToCalendar(orderId: string): Promise<void> {
-  const { data } = await http.get<string>(`/orders/${orderId}/meetup.ics`, { responseType: 'text' });
-  await saveCalendarFile('meet-up.ics', data);
+  await saveCalendarFile('meet-up.ics', await fetchCalendarFile(orderId));
 }
 
 function Plan({ order, meetup, onChange }: PlanProps): ReactElement {

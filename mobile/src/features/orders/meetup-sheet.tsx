@@ -6,7 +6,9 @@ import { type ReactElement, useState } from 'react';
 import { useController, useForm, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { isApiError } from '@/platform/api-error';
+import { suggestedSlot } from '@/platform/campus-time';
 import { useMe } from '@/platform/me';
+import { useOrderStep } from '@/queries/order-steps';
 import { Button } from '@/ui/button';
 import { Chip } from '@/ui/chip';
 import { ErrorBanner } from '@/ui/error-banner';
@@ -14,8 +16,6 @@ import { Field } from '@/ui/field';
 import { FormInput } from '@/ui/form-input';
 import { Sheet } from '@/ui/sheet';
 import { space } from '@/ui/theme';
-import { suggestedSlot } from './campus-time';
-import { useOrderStep } from './order-steps';
 import { SlotPicker } from './slot-picker';
 
 const FIELDS = ['place', 'startsAt'] as const;

@@ -1,5 +1,6 @@
 import { formatCents } from '@campus-market/core/money';
-import type { Order, PayoutView, RefundView } from '@campus-market/core/orders';
+import type { Order, PayoutView } from '@campus-market/core/orders';
+import { refundSentence } from '@/parts/refund-words';
 import { otherSide } from './next-step-words';
 
 interface MoneyState {
@@ -13,15 +14,6 @@ interface MoneyState {
 
 const HELD = 'Held safely until you both confirm the hand-off.';
 const HELD_FOR_REVIEW = 'On hold while the campus admin reviews this order.';
-
-export function refundSentence({ status, cents }: RefundView): string {
-  const amount = formatCents(cents);
-  if (status === 'refunded')
-    return `${amount} was refunded to your card. Banks can take a few days to show it.`;
-  return status === 'pending'
-    ? `${amount} is on its way back to your card. We keep trying until PayPal confirms it.`
-    : `PayPal couldn’t refund ${amount} to your card. The campus admin has been told and will settle it.`;
-}
 
 function payoutSentence({ status, receiver }: PayoutView, disputed: boolean): string {
   const address = receiver ?? 'your PayPal account';

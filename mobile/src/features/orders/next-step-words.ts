@@ -1,7 +1,7 @@
 import type { Order } from '@campus-market/core/orders';
 import type { NextStep } from '@campus-market/core/orders-next-step';
 import { formatDueDate } from '@campus-market/core/rentals';
-import { formatSlot } from './campus-time';
+import { formatSlot } from '@/platform/campus-time';
 
 export function otherSide({ role, type }: Order): string {
   if (type === 'rent') return role === 'buyer' ? 'lender' : 'renter';

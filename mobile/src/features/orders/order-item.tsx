@@ -1,7 +1,7 @@
 import type { Order } from '@campus-market/core/orders';
 import { format } from 'date-fns/format';
 import type { ReactElement, ReactNode } from 'react';
-import { ItemSummary } from './item-summary';
+import { ItemSummary } from '@/parts/item-summary';
 import { StatusBadges } from './status-badges';
 
 export function OrderItem({ order, trailing }: { order: Order; trailing?: ReactNode }): ReactElement {

@@ -2,14 +2,14 @@ import type { Order } from '@campus-market/core/orders';
 import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useEffect, useRef } from 'react';
 import { OrderChat } from '@/features/chat/order-chat';
-import { refreshListing } from '@/features/listing/queries';
-import { refreshRewards } from '@/features/rewards/queries';
 import { isApiError } from '@/platform/api-error';
+import { refreshListing } from '@/queries/listings';
+import { refreshOrders, useOrder } from '@/queries/orders';
+import { refreshRewards } from '@/queries/points';
 import { Button } from '@/ui/button';
 import { Screen } from '@/ui/screen';
 import { EmptyState, ErrorState, LoadingState } from '@/ui/states';
 import { OrderDetails } from './order-details';
-import { refreshOrders, useOrder } from './queries';
 import { reportOrder } from './report-order';
 
 /** Whoever moved the order, the badge, the balances and the listing follow it. */

@@ -2,8 +2,9 @@ import type { Order } from '@campus-market/core/orders';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useUnreadMessages } from '@/features/chat/unread';
 import { UnfinishedCheckouts } from '@/features/checkout/unfinished-checkouts';
+import { useUnreadMessages } from '@/queries/chat';
+import { type OrderSide, refreshOrders, type useOrders } from '@/queries/orders';
 import { Button } from '@/ui/button';
 import { ErrorBanner } from '@/ui/error-banner';
 import { PagedSections } from '@/ui/paged-sections';
@@ -12,7 +13,6 @@ import { Text } from '@/ui/text';
 import { space } from '@/ui/theme';
 import { EarningsCard } from './earnings-card';
 import { OrderRow } from './order-row';
-import { type OrderSide, refreshOrders, type useOrders } from './queries';
 
 interface OrdersListProps {
   side: OrderSide;

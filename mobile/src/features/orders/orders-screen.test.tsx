@@ -1,10 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
+import { useOrder } from '@/queries/orders';
 import { type Call, fakeApi, refusal } from '@/testing/fake-api';
 import { renderSignedIn } from '@/testing/render';
 import { BOUGHT, SOLD } from '@/testing/sample-order';
 import { OrdersScreen } from './orders-screen';
-import { useOrder } from './queries';
 
 jest.mock('expo-router', () => ({
   useIsFocused: () => true,

@@ -1,13 +1,12 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useOpenShownOrder } from '@/parts/show-order';
+import { type OrderSide, useOrders, useWaitingOrders } from '@/queries/orders';
 import { Choice } from '@/ui/choice';
 import { Screen } from '@/ui/screen';
 import { space } from '@/ui/theme';
 import { OrdersList } from './orders-list';
-import { type OrderSide, useOrders } from './queries';
-import { useOpenShownOrder } from './show-order';
-import { useWaitingOrders } from './use-orders-badge';
 
 export function OrdersScreen(): ReactElement {
   const { role } = useLocalSearchParams<{ role?: string }>();

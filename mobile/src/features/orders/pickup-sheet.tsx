@@ -2,19 +2,19 @@ import { formatCents } from '@campus-market/core/money';
 import type { Order } from '@campus-market/core/orders';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { useOrderStep } from '@/queries/order-steps';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
+import { CheckRow } from '@/ui/check-row';
 import { ErrorBanner } from '@/ui/error-banner';
 import { Sheet } from '@/ui/sheet';
 
 import { space } from '@/ui/theme';
-import { CheckRow } from './check-row';
 import { checklistOf } from './checklist';
 import { HandOffCode } from './hand-off-code';
 import { otherSide } from './next-step-words';
 import { OrderItem } from './order-item';
-import { useOrderStep } from './order-steps';
 import { reportOrder } from './report-order';
 
 interface PickupSheetProps {

@@ -1,9 +1,9 @@
 import { PLATFORM_FEE_PERCENT } from '@campus-market/core/money';
 import type { Order } from '@campus-market/core/orders';
 import type { ReactElement } from 'react';
+import { Amounts } from '@/parts/amounts';
 import { Section } from '@/ui/section';
 import { Text } from '@/ui/text';
-import { Amounts } from './amounts';
 
 function Reference({ value }: { value: string }): ReactElement {
   return (

@@ -2,16 +2,16 @@ import type { Order } from '@campus-market/core/orders';
 import { daysUntil, formatDueDate } from '@campus-market/core/rentals';
 import { format } from 'date-fns/format';
 import { type ReactElement, useState } from 'react';
+import { dueWords } from '@/parts/due-words';
 import { useMe } from '@/platform/me';
+import { useOrderStep } from '@/queries/order-steps';
 import { Button } from '@/ui/button';
+import { ButtonRow } from '@/ui/button-row';
 import { ErrorBanner } from '@/ui/error-banner';
+import { FactCard } from '@/ui/fact-card';
 import { Sheet } from '@/ui/sheet';
 import { EmptyState } from '@/ui/states';
 import { toast } from '@/ui/toast';
-import { ButtonRow } from './button-row';
-import { dueWords } from './due-words';
-import { FactCard } from './fact-card';
-import { useOrderStep } from './order-steps';
 import { reportOrder } from './report-order';
 
 function ReturnSheet({ order, onClose }: { order: Order; onClose: () => void }): ReactElement {

@@ -4,9 +4,9 @@ import DateTimePicker, {
 } from '@react-native-community/datetimepicker';
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
+import { formatSlot } from '@/platform/campus-time';
 import { SettingsRow } from '@/ui/row';
 import { useColors } from '@/ui/theme';
-import { formatSlot } from './campus-time';
 import type { SlotPickerProps } from './slot-picker-props';
 
 export function SlotPicker({ value, onChange, timeZone, earliest, latest }: SlotPickerProps): ReactElement {

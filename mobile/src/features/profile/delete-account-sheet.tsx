@@ -4,9 +4,8 @@ import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { isApiError } from '@/platform/api-error';
-import { http } from '@/platform/http';
 import { useMe } from '@/platform/me';
-import { endSession } from '@/platform/session';
+import { deleteAccount } from '@/queries/me';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { ErrorBanner } from '@/ui/error-banner';
@@ -14,18 +13,6 @@ import { SettingsRow } from '@/ui/row';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
 import { toast } from '@/ui/toast';
-
-interface OpenOrder {
-  id: string;
-  title: string;
-  orderId: string | null;
-}
-
-async function deleteAccount(): Promise<void> {
-  await http.delete('/me');
-  await endSession();
-  toast('Your account is deleted');
-}
 
 export function DeleteAccountSheet({
   visible,
@@ -35,10 +22,11 @@ export function DeleteAccountSheet({
   onClose: () => void;
 }): ReactElement {
   const { pointsBalance, creditCents } = useMe();
-  const remove = useMutation({ mutationFn: deleteAccount });
-  const openOrders = isApiError(remove.error, 'open_orders')
-    ? (remove.error.details.openOrders as OpenOrder[])
-    : null;
+  const remove = useMutation({
+    mutationFn: deleteAccount,
+    onSuccess: () => toast('Your account is deleted'),
+  });
+  const openOrders = isApiError(remove.error, 'open_orders') ? remove.error.details.openOrders : null;
 
   function handleClose(): void {
     remove.reset();

@@ -1,12 +1,12 @@
-import { type Me, paypalAddressSchema } from '@campus-market/core/accounts';
+import { paypalAddressSchema } from '@campus-market/core/accounts';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { CodeEntry } from '@/features/sign-in/code-entry';
-import { http } from '@/platform/http';
-import { storeMe, useMe } from '@/platform/me';
+import { useMe } from '@/platform/me';
 import { goBack } from '@/platform/navigation';
+import { linkPaypal, mailPaypalCode } from '@/queries/me';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { ErrorBanner } from '@/ui/error-banner';
@@ -16,13 +16,8 @@ import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { toast } from '@/ui/toast';
 
-async function mailCode(email: string): Promise<void> {
-  await http.put('/me/paypal', { email });
-}
-
 async function linkWithCode(code: string): Promise<void> {
-  const { data } = await http.post<Me>('/me/paypal/verify', { code });
-  await storeMe(data);
+  await linkPaypal(code);
   toast('PayPal linked');
   goBack();
 }
@@ -30,7 +25,7 @@ async function linkWithCode(code: string): Promise<void> {
 export function PaypalScreen(): ReactElement {
   const { paypalEmail } = useMe();
   const form = useForm({ resolver: zodResolver(paypalAddressSchema), defaultValues: { email: '' } });
-  const send = useMutation({ mutationFn: mailCode });
+  const send = useMutation({ mutationFn: mailPaypalCode });
   const handleSend = form.handleSubmit(({ email }) => send.mutate(email));
   const title = paypalEmail ? 'Change PayPal' : 'Link PayPal';
 
@@ -41,7 +36,7 @@ export function PaypalScreen(): ReactElement {
         address={send.variables}
         back={send.reset}
         onVerify={linkWithCode}
-        onResend={() => mailCode(send.variables)}
+        onResend={() => mailPaypalCode(send.variables)}
       />
     );
   }

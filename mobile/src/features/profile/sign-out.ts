@@ -1,8 +1,5 @@
-import { http } from '@/platform/http';
-import { endSession } from '@/platform/session';
+import { signOut } from '@/queries/sign-in';
 import { confirm } from '@/ui/confirm';
-
-const TELL_SERVER_MS = 3_000;
 
 export async function confirmSignOut(): Promise<void> {
   const agreed = await confirm({
@@ -10,8 +7,5 @@ export async function confirmSignOut(): Promise<void> {
     message: 'Drafts and what is saved for offline use are erased from this device.',
     confirmLabel: 'Sign out',
   });
-  if (!agreed) return;
-  // Leaving a shared device has to work offline too.
-  await http.post('/auth/sign-out', undefined, { timeout: TELL_SERVER_MS }).catch(() => undefined);
-  await endSession();
+  if (agreed) await signOut();
 }

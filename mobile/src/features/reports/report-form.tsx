@@ -2,7 +2,6 @@ import {
   type FiledReport,
   opensDispute,
   reportFieldsSchema,
-  type ReportInput,
   type ReportReason,
 } from '@campus-market/core/reports';
 import { zodResolver } from '@hookform/resolvers/zod';
@@ -10,9 +9,8 @@ import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, useEffect } from 'react';
 import { useController, useForm, useWatch } from 'react-hook-form';
 import type * as z from 'zod';
-import { refreshOrders } from '@/features/orders/queries';
-import { http } from '@/platform/http';
 import { goBack } from '@/platform/navigation';
+import { fileReport } from '@/queries/reports';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { ErrorBanner } from '@/ui/error-banner';
@@ -30,10 +28,8 @@ interface ReportFormProps {
   suggested?: string;
 }
 
-async function fileReport(report: ReportInput): Promise<void> {
-  const { data } = await http.post<FiledReport>('/reports', report);
-  void refreshOrders();
-  toast(data.disputeOpened ? 'Dispute opened. An admin will review it' : 'Thanks. An admin will take a look');
+function thank({ disputeOpened }: FiledReport): void {
+  toast(disputeOpened ? 'Dispute opened. An admin will review it' : 'Thanks. An admin will take a look');
 }
 
 export function ReportForm({ title, about, reasons, suggested }: ReportFormProps): ReactElement {
@@ -43,7 +39,7 @@ export function ReportForm({ title, about, reasons, suggested }: ReportFormProps
   });
   const { field: reason, fieldState } = useController({ control: form.control, name: 'reason' });
   const text = useWatch({ control: form.control, name: 'text' });
-  const send = useMutation({ mutationFn: fileReport });
+  const send = useMutation({ mutationFn: fileReport, onSuccess: thank });
   const handleSend = form.handleSubmit((fields) => send.mutate({ ...about, ...fields }));
 
   useAskBeforeLeaving(!send.isSuccess && text.trim() !== '', {

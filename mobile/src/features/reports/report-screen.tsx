@@ -1,7 +1,7 @@
 import { LISTING_REPORT_REASONS, orderReportReasons } from '@campus-market/core/reports';
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useOrder } from '@/features/orders/queries';
+import { useOrder } from '@/queries/orders';
 import { Screen } from '@/ui/screen';
 import { ErrorState, LoadingState } from '@/ui/states';
 import { ReportForm } from './report-form';

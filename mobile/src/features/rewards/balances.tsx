@@ -3,6 +3,7 @@ import { CENTS_PER_REWARD, formatPoints, POINTS_PER_TRADE, progressOf } from '@c
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
+import { counted } from '@/platform/counted';
 import { useMe } from '@/platform/me';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
@@ -10,7 +11,7 @@ import { HeroCard } from '@/ui/hero-card';
 import { Icon } from '@/ui/icon';
 import { Text } from '@/ui/text';
 import { type ColorName, radius, space, themedStyles, TOUCH_TARGET } from '@/ui/theme';
-import { counted, nextRewardLine, signedPoints } from './wording';
+import { nextRewardLine, signedPoints } from './wording';
 
 interface TileProps {
   name: string;

@@ -3,10 +3,10 @@ import type { Earnings } from '@campus-market/core/wallet';
 import { format } from 'date-fns/format';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { counted } from '@/platform/counted';
 import { Card } from '@/ui/card';
 import { Text } from '@/ui/text';
 import { radius, space, useColors } from '@/ui/theme';
-import { counted } from './wording';
 
 const TALLEST_BAR = 64;
 const SHORTEST_BAR = 4;

@@ -2,10 +2,10 @@ import { POINTS_PER_REWARD, POINTS_PER_TRADE } from '@campus-market/core/points'
 import type { WalletLedger } from '@campus-market/core/wallet';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import type { WalletQuery } from '@/queries/points';
 import { Button } from '@/ui/button';
 import { ErrorBanner } from '@/ui/error-banner';
 import { EmptyState, ErrorState, LoadingState } from '@/ui/states';
-import type { WalletQuery } from './queries';
 
 /** What stands under the history's rows, or in their place. */
 export function HistoryEnd({

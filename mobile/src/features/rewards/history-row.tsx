@@ -7,9 +7,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '@/ui/card';
 import type { IconName } from '@/ui/icon';
+import { IconDisc } from '@/ui/icon-disc';
 import { Text } from '@/ui/text';
 import { space, type Tone } from '@/ui/theme';
-import { IconDisc } from './icon-disc';
 import { signedCents, signedPoints } from './wording';
 
 const REASONS: Record<WalletEntry['reason'], { why: string; ifRental?: string; icon: IconName; tone: Tone }> =

@@ -3,10 +3,10 @@ import { CENTS_PER_REWARD, POINTS_PER_REWARD, POINTS_PER_TRADE } from '@campus-m
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { IconName } from '@/ui/icon';
+import { IconDisc } from '@/ui/icon-disc';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/theme';
-import { IconDisc } from './icon-disc';
 
 const RULES: { icon: IconName; title: string; detail: string }[] = [
   {

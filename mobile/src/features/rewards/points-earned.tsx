@@ -6,11 +6,11 @@ import { AccessibilityInfo, Animated, Platform, View } from 'react-native';
 import { accountStorage } from '@/platform/account-storage';
 import { haptics } from '@/platform/haptics';
 import { useMe } from '@/platform/me';
+import { refreshRewards } from '@/queries/points';
 import { Icon } from '@/ui/icon';
 import { Text } from '@/ui/text';
 import { radius, space, themedStyles } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
-import { refreshRewards } from './queries';
 import { nextRewardLine, signedPoints } from './wording';
 
 const COIN_SIZE = 48;

@@ -5,6 +5,7 @@ import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { haptics } from '@/platform/haptics';
 import { useMe } from '@/platform/me';
+import { useRedeem } from '@/queries/points';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { ErrorBanner } from '@/ui/error-banner';
@@ -14,7 +15,6 @@ import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
 import { radius, space, themedStyles } from '@/ui/theme';
 import { toast } from '@/ui/toast';
-import { useRedeem } from './queries';
 
 function Change({ name, before, after }: Record<'name' | 'before' | 'after', string>): ReactElement {
   const styles = useStyles();

@@ -4,6 +4,7 @@ import { format } from 'date-fns/format';
 import { useFocusEffect } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { refreshRewards, useEarnings, useWallet } from '@/queries/points';
 import { Chip } from '@/ui/chip';
 import { IconButton } from '@/ui/icon-button';
 import { PagedSections } from '@/ui/paged-sections';
@@ -16,7 +17,6 @@ import { EarningsChart } from './earnings-chart';
 import { HistoryEnd } from './history-end';
 import { HistoryRow } from './history-row';
 import { HowPointsWork } from './how-points-work';
-import { refreshRewards, useEarnings, useWallet } from './queries';
 import { RedeemSheet } from './redeem-sheet';
 
 const FILTERS: { ledger: WalletLedger; label: string }[] = [

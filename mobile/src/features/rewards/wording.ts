@@ -1,9 +1,6 @@
 import { formatCents } from '@campus-market/core/money';
 import { CENTS_PER_REWARD, formatPoints, progressOf } from '@campus-market/core/points';
-
-export function counted(count: number, noun: string): string {
-  return `${formatPoints(count)} ${noun}${count === 1 ? '' : 's'}`;
-}
+import { counted } from '@/platform/counted';
 
 export function signedPoints(points: number): string {
   return `${points > 0 ? '+' : ''}${formatPoints(points)}`;

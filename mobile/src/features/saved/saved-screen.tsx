@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { CardListView } from '@/features/listing/card-list-view';
+import { CardListView } from '@/parts/card-list-view';
 import { useCardList } from '@/queries/cards';
 import { Button } from '@/ui/button';
 import { Choice } from '@/ui/choice';

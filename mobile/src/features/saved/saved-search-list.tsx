@@ -3,8 +3,9 @@ import type { SavedSearch } from '@campus-market/core/search';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { activeFilters, readCriteria, writeCriteria } from '@/features/feed/criteria';
+import { activeFilters, readCriteria, writeCriteria } from '@/parts/criteria';
 import { useOnline } from '@/platform/online';
+import { useForgetSearch, useSavedSearches } from '@/queries/saved-searches';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { Icon } from '@/ui/icon';
@@ -13,7 +14,6 @@ import { EmptyState, ErrorState, LoadingState } from '@/ui/states';
 import { Text } from '@/ui/text';
 import { space, TOUCH_TARGET } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
-import { useForgetSearch, useSavedSearches } from './saved-searches';
 
 function SavedSearchRow({ search }: { search: SavedSearch }): ReactElement {
   const online = useOnline();

@@ -1,10 +1,10 @@
 import type { Shelf } from '@campus-market/core/search';
-import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { counted, shortPrice } from '@/features/listing/wording';
-import { http } from '@/platform/http';
+import { shortPrice } from '@/parts/listing-wording';
+import { counted } from '@/platform/counted';
+import { useShelf } from '@/queries/search';
 import { Icon } from '@/ui/icon';
 import { Photo } from '@/ui/photo';
 import { Text } from '@/ui/text';
@@ -80,13 +80,7 @@ function EditionRow({ edition, onOpen }: { edition: Edition; onOpen: () => void 
 /** The copies of a course's or an ISBN's books by edition, with the lowest price to buy and to rent. */
 export function CourseShelf({ q, onOpen }: { q: string; onOpen: () => void }): ReactElement | null {
   const styles = useStyles();
-  const { data: shelf } = useQuery({
-    queryKey: ['search', 'shelf', q],
-    queryFn: async ({ signal }) => (await http.get<Shelf>('/search/shelf', { params: { q }, signal })).data,
-    // Every course code and ISBN has a digit.
-    enabled: /\d/.test(q),
-    meta: { persist: 'recent' },
-  });
+  const shelf = useShelf(q);
   if (!shelf?.editions.length) return null;
   return (
     <View style={styles.shelf}>

@@ -1,13 +1,11 @@
-import type { Suggestions } from '@campus-market/core/search';
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { ChipRow } from '@/features/feed/chip-row';
-import { ListHeading } from '@/features/feed/list-heading';
-import { http } from '@/platform/http';
+import { useSuggestions } from '@/queries/search';
 import { Button } from '@/ui/button';
 import { Chip } from '@/ui/chip';
+import { ChipRow } from '@/ui/chip-row';
 import { Icon } from '@/ui/icon';
+import { ListHeading } from '@/ui/list-heading';
 import { Text } from '@/ui/text';
 import { space, themedStyles, TOUCH_TARGET } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
@@ -46,14 +44,8 @@ export function RecentSearches({ onPick }: IdeasProps): ReactElement | null {
 
 export function SearchSuggestions({ q, onPick }: IdeasProps & { q: string }): ReactElement {
   const styles = useStyles();
-  const { data } = useQuery({
-    queryKey: ['search', 'suggestions', q],
-    queryFn: async ({ signal }) =>
-      (await http.get<Suggestions>('/search/suggestions', { params: { q }, signal })).data,
-    placeholderData: keepPreviousData,
-    gcTime: 0,
-  });
-  const others = data?.items.filter(({ text }) => text.toLowerCase() !== q.toLowerCase()) ?? [];
+  const suggestions = useSuggestions(q);
+  const others = suggestions?.items.filter(({ text }) => text.toLowerCase() !== q.toLowerCase()) ?? [];
   return (
     <View style={others.length > 0 && styles.group}>
       {others.slice(0, MAX_SUGGESTIONS).map(({ text, kind }) => (

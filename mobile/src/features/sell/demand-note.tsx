@@ -1,12 +1,10 @@
 import { MAX_SEARCH_LENGTH } from '@campus-market/core/listing-labels';
-import type { Demand } from '@campus-market/core/search';
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { counted } from '@/features/listing/wording';
-import { http } from '@/platform/http';
+import { counted } from '@/platform/counted';
+import { useDebounced } from '@/platform/use-debounced';
+import { useDemand } from '@/queries/search';
 import { Banner } from '@/ui/banner';
 import { type FormValues, shownValues } from './form-values';
-import { useDebounced } from './use-debounced';
 
 const TYPING_PAUSE_MS = 400;
 const MAX_SHOWN = 3;
@@ -19,14 +17,9 @@ export function DemandNote({ values }: { values: FormValues }): ReactElement | n
   const asked = useDebounced(JSON.stringify(typed.filter(([, text]) => text)), TYPING_PAUSE_MS);
   const params = Object.fromEntries(JSON.parse(asked) as [string, string][]);
   const aboutBooks = values.category === '' || values.category === 'books';
-  const { data } = useQuery({
-    queryKey: ['search', 'demand', params],
-    queryFn: async ({ signal }) => (await http.get<Demand>('/search/demand', { params, signal })).data,
-    placeholderData: keepPreviousData,
-    gcTime: 0,
-  });
-  if (!data?.items.length || (!aboutBooks && Object.keys(params).length === 0)) return null;
-  const lines = data.items
+  const demand = useDemand(params);
+  if (!demand?.items.length || (!aboutBooks && Object.keys(params).length === 0)) return null;
+  const lines = demand.items
     .slice(0, MAX_SHOWN)
     .map(({ label, students }) => `${counted(students, 'student wants', 'students want')} ${label}`);
   return <Banner tone="success" icon="trending-up" title="Wanted on campus" message={lines.join('\n')} />;

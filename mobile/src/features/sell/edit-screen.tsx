@@ -1,54 +1,39 @@
 import type { Listing, ValidListing } from '@campus-market/core/listings';
-import { usePreventRemove } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
-import { useLocalSearchParams, useNavigation } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useEffect, useState } from 'react';
-import { ListingUnavailable } from '@/features/listing/listing-unavailable';
-import { storeListing, useListing } from '@/features/listing/queries';
+import { ListingUnavailable } from '@/parts/listing-unavailable';
 import { haptics } from '@/platform/haptics';
-import { http } from '@/platform/http';
 import { goBack } from '@/platform/navigation';
+import { changeListing, useListing } from '@/queries/listings';
 import { Button } from '@/ui/button';
-import { confirm } from '@/ui/confirm';
 import { ErrorBanner } from '@/ui/error-banner';
 import { Screen } from '@/ui/screen';
 import { EmptyState } from '@/ui/states';
 import { toast } from '@/ui/toast';
+import { useAskBeforeLeaving } from '@/ui/use-ask-before-leaving';
 import { valuesOf } from './form-values';
 import { ListingFields } from './listing-fields';
 import { useListingForm } from './use-listing-form';
 
 const TITLE = 'Edit listing';
 
-function useAskBeforeLeaving(unsaved: boolean): void {
-  const navigation = useNavigation();
-  usePreventRemove(unsaved, async ({ data }) => {
-    const agreed = await confirm({
-      title: 'Discard your changes?',
-      message: 'The listing stays as it was.',
-      confirmLabel: 'Discard',
-      cancelLabel: 'Keep editing',
-      danger: true,
-    });
-    if (agreed) navigation.dispatch(data.action);
-  });
-}
-
 function EditForm({ listing }: { listing: Listing }): ReactElement {
   const initial = valuesOf(listing);
   const listingForm = useListingForm(initial);
   const { values, submit, uploading } = listingForm;
   const save = useMutation({
-    mutationFn: async (input: ValidListing) =>
-      (await http.patch<Listing>(`/listings/${listing.id}`, input)).data,
-    onSuccess: (saved) => {
-      storeListing(saved);
+    mutationFn: (input: ValidListing) => changeListing(listing.id, input),
+    onSuccess: () => {
       haptics.success();
       toast('Changes saved');
     },
     onError: listingForm.showRefusal,
   });
-  useAskBeforeLeaving(!save.isSuccess && JSON.stringify(values) !== JSON.stringify(initial));
+  useAskBeforeLeaving(!save.isSuccess && JSON.stringify(values) !== JSON.stringify(initial), {
+    title: 'Discard your changes?',
+    message: 'The listing stays as it was.',
+  });
   // Leaving waits for the render in which there is nothing left to ask about.
   useEffect(() => {
     if (save.isSuccess) goBack();

@@ -8,7 +8,7 @@ import {
 } from '@campus-market/core/listing-labels';
 import type { Listing, Photo } from '@campus-market/core/listings';
 import { randomUUID } from 'expo-crypto';
-import { typedAmount } from '@/features/feed/price-range';
+import { typedAmount } from '@/parts/price-range';
 
 /** The form as it is typed, which is also what a draft keeps. */
 export interface FormValues extends Record<CategoryField, string> {

@@ -1,10 +1,8 @@
 import { formatCents, parsePrice, PLATFORM_FEE_PERCENT, priceOrder } from '@campus-market/core/money';
-import type { Fees } from '@campus-market/core/orders';
-import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { EarnsPoints } from '@/features/rewards/earns-points';
-import { http } from '@/platform/http';
+import { EarnsPoints } from '@/parts/earns-points';
+import { useFees } from '@/queries/fees';
 import { Card } from '@/ui/card';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/theme';
@@ -20,11 +18,7 @@ function Fee({ label, cents }: { label: string; cents: number }): ReactElement {
 
 /** What the seller is paid for the price as it is typed. */
 export function PayoutPreview({ price }: { price: string }): ReactElement {
-  const { data: fees } = useQuery({
-    queryKey: ['fees'],
-    queryFn: async ({ signal }) => (await http.get<Fees>('/fees', { signal })).data,
-    meta: { persist: 'always' },
-  });
+  const fees = useFees();
   const parsed = parsePrice(price);
   const amounts = parsed.ok && priceOrder({ itemCents: parsed.cents, paypalFeeCents: fees?.paypalFeeCents });
   return (

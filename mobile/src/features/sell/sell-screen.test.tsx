@@ -3,9 +3,9 @@ import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import { router } from 'expo-router';
 import { Alert } from 'react-native';
-import { idOf, sampleListing } from '@/features/listing/testing';
 import { fakeApi, refusal } from '@/testing/fake-api';
 import { renderSignedIn } from '@/testing/render';
+import { idOf, sampleListing } from '@/testing/sample-listing';
 import { SellScreen } from './sell-screen';
 
 jest.mock('expo-router', () => ({ router: { push: jest.fn() } }));

@@ -1,14 +1,10 @@
-import type { Listing, ValidListing } from '@campus-market/core/listings';
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { type ReactElement, useEffect, useState } from 'react';
-import { storeListing } from '@/features/listing/queries';
 import { isApiError } from '@/platform/api-error';
 import { haptics } from '@/platform/haptics';
-import { http } from '@/platform/http';
 import { useMe } from '@/platform/me';
-import { queryClient } from '@/platform/query-client';
-import { CARD_LISTS_KEY } from '@/queries/cards';
+import { publishListing } from '@/queries/listings';
 import { Button } from '@/ui/button';
 import { confirm } from '@/ui/confirm';
 import { ErrorBanner } from '@/ui/error-banner';
@@ -40,10 +36,8 @@ function SellForm({ draft, onStartOver }: { draft: FormValues; onStartOver: () =
   useEffect(() => void saveDraft(values), [values]);
 
   const publish = useMutation({
-    mutationFn: async (input: ValidListing) => (await http.post<Listing>('/listings', input)).data,
+    mutationFn: publishListing,
     onSuccess: (listing) => {
-      storeListing(listing);
-      void queryClient.invalidateQueries({ queryKey: CARD_LISTS_KEY });
       haptics.success();
       toast('Your listing is live');
       router.push(`/listing/${listing.id}`);

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { PendingCheckoutWatcher } from '@/features/checkout/pending-checkout-watcher';
 import { usePush } from '@/features/notices/use-push';
-import { useKeepMeFresh } from '@/platform/me';
+import { useKeepMeFresh } from '@/queries/me';
 import { useFollowRememberedLink } from './return-link';
 
 /** What runs behind every screen while a student is signed in. */

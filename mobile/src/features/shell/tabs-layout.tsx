@@ -2,8 +2,8 @@ import type { BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
 import { Tabs } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useUnreadMessages } from '@/features/chat/unread';
-import { useOrdersBadge } from '@/features/orders/use-orders-badge';
+import { useUnreadMessages } from '@/queries/chat';
+import { useWaitingOrders } from '@/queries/orders';
 import { Icon } from '@/ui/icon';
 import { themedStyles, useColors } from '@/ui/theme';
 import { Scene } from './scene';
@@ -27,7 +27,7 @@ export function TabsLayout(): ReactElement {
   const colors = useColors();
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
-  const waiting = useOrdersBadge() + useUnreadMessages().total;
+  const waiting = useWaitingOrders().count + useUnreadMessages().total;
   return (
     <Tabs
       screenLayout={({ children }) => <Scene>{children}</Scene>}

@@ -1,7 +1,7 @@
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
+import { requestCode, signInWithCode } from '@/queries/sign-in';
 import { CodeEntry } from './code-entry';
-import { requestCode, signInWithCode } from './requests';
 
 export function CodeScreen(): ReactElement {
   const { email } = useLocalSearchParams<{ email?: string }>();

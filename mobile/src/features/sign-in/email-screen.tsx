@@ -5,6 +5,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { isApiError } from '@/platform/api-error';
+import { requestCode } from '@/queries/sign-in';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { ErrorBanner } from '@/ui/error-banner';
@@ -12,7 +13,6 @@ import { FormInput } from '@/ui/form-input';
 import { EMAIL_INPUT } from '@/ui/keyboards';
 import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
-import { requestCode } from './requests';
 
 function askForCode(email: string): void {
   router.push({ pathname: '/code', params: { email } });

@@ -1,6 +1,6 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { space } from '@/ui/theme';
+import { space } from './theme';
 
 /** Buttons side by side, which stack when large text leaves no room. */
 export function ButtonRow({ children }: { children: ReactNode }): ReactElement | null {

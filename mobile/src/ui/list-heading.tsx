@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Text } from '@/ui/text';
-import { space, TOUCH_TARGET } from '@/ui/theme';
+import { Text } from './text';
+import { space, TOUCH_TARGET } from './theme';
 
 /** A title above a run of cards, with room for an action at its right. */
 export function ListHeading({ title, children }: { title: string; children?: ReactNode }): ReactElement {

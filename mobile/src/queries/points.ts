@@ -9,10 +9,14 @@ import {
   useQuery,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { http } from '@/platform/http';
-import { ME_KEY, useMe } from '@/platform/me';
+import { api } from '@/platform/api';
+import { useMe } from '@/platform/me';
 import { queryClient } from '@/platform/query-client';
 import { setMe } from '@/platform/session';
+import { ME_KEY } from './me';
+import { BY_CURSOR } from './paging';
+
+export const POINTS_KEY = ['points'] as const;
 
 export type WalletQuery = UseInfiniteQueryResult<InfiniteData<WalletPage>>;
 
@@ -23,7 +27,7 @@ interface Redemption {
 
 export async function refreshRewards(): Promise<void> {
   await Promise.all(
-    [['points'], ME_KEY].map((queryKey) =>
+    [POINTS_KEY, ME_KEY].map((queryKey) =>
       queryClient.invalidateQueries({ queryKey }, { cancelRefetch: false }),
     ),
   );
@@ -31,11 +35,9 @@ export async function refreshRewards(): Promise<void> {
 
 export function useWallet(ledger: WalletLedger): WalletQuery {
   return useInfiniteQuery({
-    queryKey: ['points', 'history', ledger],
-    queryFn: async ({ pageParam: cursor, signal }) =>
-      (await http.get<WalletPage>('/points', { params: { ledger, cursor }, signal })).data,
-    initialPageParam: null as string | null,
-    getNextPageParam: (page) => page.nextCursor,
+    queryKey: [...POINTS_KEY, 'history', ledger],
+    queryFn: ({ pageParam: cursor, signal }) => api('GET /points', { query: { ledger, cursor }, signal }),
+    ...BY_CURSOR,
     placeholderData: keepPreviousData,
     meta: { persist: ledger === 'all' ? 'always' : 'recent' },
   });
@@ -43,8 +45,8 @@ export function useWallet(ledger: WalletLedger): WalletQuery {
 
 export function useEarnings(): UseQueryResult<Earnings> {
   return useQuery({
-    queryKey: ['points', 'months'],
-    queryFn: async ({ signal }) => (await http.get<Earnings>('/points/months', { signal })).data,
+    queryKey: [...POINTS_KEY, 'months'],
+    queryFn: ({ signal }) => api('GET /points/months', { signal }),
     meta: { persist: 'always' },
   });
 }
@@ -52,13 +54,11 @@ export function useEarnings(): UseQueryResult<Earnings> {
 export function useRedeem(): UseMutationResult<Balances, Error, Redemption> {
   const me = useMe();
   return useMutation({
-    mutationFn: async ({ points, idempotencyKey }) => {
-      const headers = { 'Idempotency-Key': idempotencyKey };
-      return (await http.post<Balances>('/points/redeem', { points }, { headers })).data;
-    },
+    mutationFn: ({ points, idempotencyKey }) =>
+      api('POST /points/redeem', { body: { points }, headers: { 'Idempotency-Key': idempotencyKey } }),
     // A read that began before the redemption would bring the old balances back.
     onSuccess: async (balances) => {
-      await Promise.all([['points'], ME_KEY].map((queryKey) => queryClient.cancelQueries({ queryKey })));
+      await Promise.all([POINTS_KEY, ME_KEY].map((queryKey) => queryClient.cancelQueries({ queryKey })));
       await setMe({ ...me, ...balances });
     },
     onSettled: () => void refreshRewards(),

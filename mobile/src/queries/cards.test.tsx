@@ -1,16 +1,16 @@
 import { act, waitFor } from '@testing-library/react-native';
 import { useEffect } from 'react';
-import { type CardList, useCardList } from '@/queries/cards';
 import { type Call, fakeApi } from '@/testing/fake-api';
 import { renderSignedIn } from '@/testing/render';
-import { refreshListing } from './queries';
-import { idOf, pageOfCards, sampleCard, sampleListing } from './testing';
+import { idOf, pageOfCards, sampleCard, sampleListing } from '@/testing/sample-listing';
+import { type CardList, useCardList } from './cards';
+import { refreshListing } from './listings';
 
 jest.mock('expo-router', () => ({ router: {} }));
 
 const cards = (from: number, to: number) =>
   Array.from({ length: to - from + 1 }, (_, index) => sampleCard(from + index));
-const cursorOf = ({ params }: Call) => (params as { cursor: string | null }).cursor;
+const cursorOf = ({ params }: Call) => (params as { cursor?: string }).cursor ?? null;
 const twentyFive = (call: Call) =>
   cursorOf(call) ? pageOfCards(cards(21, 25)) : pageOfCards(cards(1, 20), 'next');
 

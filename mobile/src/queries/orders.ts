@@ -1,5 +1,5 @@
 import type { Page } from '@campus-market/core/common';
-import type { Earnings, Order, OrdersQuery } from '@campus-market/core/orders';
+import type { Earnings, Order, OrdersBadge, OrdersQuery } from '@campus-market/core/orders';
 import {
   type InfiniteData,
   type QueryKey,
@@ -10,27 +10,28 @@ import {
 } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { useState } from 'react';
-import { http } from '@/platform/http';
+import { api } from '@/platform/api';
 import { queryClient } from '@/platform/query-client';
+import { BY_CURSOR } from './paging';
 
 export type OrderSide = NonNullable<OrdersQuery['role']>;
 type OrderPages = InfiniteData<Page<Order>>;
 
-const LISTS_KEY = ['orders', 'list'] as const;
+export const ORDERS_KEY = ['orders'] as const;
+const NONE_WAITING: OrdersBadge = { count: 0, buying: 0, selling: 0 };
+const LISTS_KEY = [...ORDERS_KEY, 'list'] as const;
 const LIVE_POLL_MS = 2_500;
 const SLOW_POLL_MS = 20_000;
 
 function orderKey(id: string): QueryKey {
-  return ['orders', 'detail', id];
+  return [...ORDERS_KEY, 'detail', id];
 }
 
 export function useOrders(side: OrderSide): UseInfiniteQueryResult<OrderPages> {
   return useInfiniteQuery({
     queryKey: [...LISTS_KEY, side],
-    queryFn: async ({ pageParam: cursor, signal }) =>
-      (await http.get<Page<Order>>('/orders', { params: { role: side, cursor }, signal })).data,
-    initialPageParam: null as string | null,
-    getNextPageParam: (page) => page.nextCursor,
+    queryFn: ({ pageParam: cursor, signal }) => api('GET /orders', { query: { role: side, cursor }, signal }),
+    ...BY_CURSOR,
     subscribed: useIsFocused(),
     refetchInterval: SLOW_POLL_MS,
     meta: { persist: 'always' },
@@ -39,8 +40,8 @@ export function useOrders(side: OrderSide): UseInfiniteQueryResult<OrderPages> {
 
 export function useEarnings(): UseQueryResult<Earnings> {
   return useQuery({
-    queryKey: ['orders', 'earnings'],
-    queryFn: async ({ signal }) => (await http.get<Earnings>('/orders/earnings', { signal })).data,
+    queryKey: [...ORDERS_KEY, 'earnings'],
+    queryFn: ({ signal }) => api('GET /orders/earnings', { signal }),
     subscribed: useIsFocused(),
     meta: { persist: 'always' },
   });
@@ -55,9 +56,10 @@ function listedOrder(id: string): KnownOrder | undefined {
   return queryClient
     .getQueryCache()
     .findAll({ queryKey: LISTS_KEY })
-    .map(({ state }) => ({
-      order: (state.data as OrderPages | undefined)?.pages
-        .flatMap((page) => page.items)
+    .map(({ queryKey, state }) => ({
+      order: queryClient
+        .getQueryData<OrderPages>(queryKey)
+        ?.pages.flatMap((page) => page.items)
         .find((order) => order.id === id),
       updatedAt: state.dataUpdatedAt,
     }))
@@ -69,8 +71,7 @@ export function useOrder(id: string): KnownOrder & { query: UseQueryResult<Order
   const [listed] = useState(() => listedOrder(id));
   const query = useQuery({
     queryKey: orderKey(id),
-    queryFn: async ({ signal }) =>
-      (await http.get<Order>(`/orders/${encodeURIComponent(id)}`, { signal })).data,
+    queryFn: ({ signal }) => api('GET /orders/:id', { params: { id }, signal }),
     subscribed: useIsFocused(),
     refetchInterval: ({ state: { data } }) =>
       !data || data.nextStep === 'none' ? SLOW_POLL_MS : LIVE_POLL_MS,
@@ -87,5 +88,20 @@ export async function storeOrder(order: Order): Promise<void> {
 }
 
 export function refreshOrders(): Promise<void> {
-  return queryClient.invalidateQueries({ queryKey: ['orders'] });
+  return queryClient.invalidateQueries({ queryKey: ORDERS_KEY });
+}
+
+/** How many orders wait for this student, in all and on each side. */
+export function useWaitingOrders(): OrdersBadge {
+  const { data } = useQuery({
+    queryKey: [...ORDERS_KEY, 'badge'],
+    queryFn: ({ signal }) => api('GET /orders/badge', { signal }),
+    refetchInterval: 15_000,
+    meta: { persist: 'always' },
+  });
+  return data ?? NONE_WAITING;
+}
+
+export function fetchCalendarFile(id: string): Promise<string> {
+  return api('GET /orders/:id/meetup.ics', { params: { id } });
 }

@@ -1,12 +1,15 @@
-import type { Listing, ListingCard, SimilarListings } from '@campus-market/core/listings';
+import type { Listing, ListingCard, SimilarListings, ValidListing } from '@campus-market/core/listings';
 import { type QueryKey, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { router } from 'expo-router';
-import { http } from '@/platform/http';
+import { api } from '@/platform/api';
 import { queryClient } from '@/platform/query-client';
-import { replaceCard } from '@/queries/cards';
+import { CARD_LISTS_KEY, replaceCard } from './cards';
+
+export const LISTING_KEY = ['listings', 'detail'] as const;
+export const SIMILAR_KEY = ['listings', 'similar'] as const;
 
 function listingKey(id: string): QueryKey {
-  return ['listings', 'detail', id];
+  return [...LISTING_KEY, id];
 }
 
 function openedCardKey(id: string): QueryKey {
@@ -35,9 +38,9 @@ function updateCards(listing: Listing): void {
 
 /** What a listing's own page learns, its cards show too. */
 async function fetchListing(id: string, signal: AbortSignal): Promise<Listing> {
-  const { data } = await http.get<Listing>(`/listings/${encodeURIComponent(id)}`, { signal });
-  updateCards(data);
-  return data;
+  const listing = await api('GET /listings/:id', { params: { id }, signal });
+  updateCards(listing);
+  return listing;
 }
 
 function listingQuery(id: string): {
@@ -62,9 +65,26 @@ export function refreshListing(id: string): Promise<void> {
 }
 
 /** Takes the server's copy of a listing that was just saved. */
-export function storeListing(listing: Listing): void {
+function storeListing(listing: Listing): void {
   queryClient.setQueryData(listingKey(listing.id), listing);
   updateCards(listing);
+  // It may now belong in other lists, and no longer in these.
+  void queryClient.invalidateQueries({ queryKey: CARD_LISTS_KEY });
+}
+
+export async function publishListing(input: ValidListing): Promise<Listing> {
+  const listing = await api('POST /listings', { body: input });
+  storeListing(listing);
+  return listing;
+}
+
+export async function changeListing(id: string, input: ValidListing): Promise<void> {
+  storeListing(await api('PATCH /listings/:id', { params: { id }, body: input }));
+}
+
+export async function deleteListing(id: string): Promise<void> {
+  await api('DELETE /listings/:id', { params: { id } }).finally(() => void refreshListing(id));
+  replaceCard(id, null);
 }
 
 /** The card is handed over so that the page has something to show at once. */
@@ -79,8 +99,7 @@ export function openedCard(id: string): ListingCard | undefined {
 
 export function useSimilarListings(id: string): UseQueryResult<SimilarListings> {
   return useQuery({
-    queryKey: ['listings', 'similar', id],
-    queryFn: async ({ signal }) =>
-      (await http.get<SimilarListings>(`/listings/${id}/similar`, { signal })).data,
+    queryKey: [...SIMILAR_KEY, id],
+    queryFn: ({ signal }) => api('GET /listings/:id/similar', { params: { id }, signal }),
   });
 }

@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { Card } from '@/ui/card';
-import { Icon, type IconName } from '@/ui/icon';
-import { Text } from '@/ui/text';
-import { radius, space, themedStyles } from '@/ui/theme';
+import { Card } from './card';
+import { Icon, type IconName } from './icon';
+import { Text } from './text';
+import { radius, space, themedStyles } from './theme';
 
 interface FactCardProps {
   icon: IconName;

@@ -14,11 +14,6 @@ export function shortPrice(cents: number): string {
   return formatCents(cents, { compact: true });
 }
 
-/** "1 copy", "3 copies". */
-export function counted(count: number, one: string, many = `${one}s`): string {
-  return `${count} ${count === 1 ? one : many}`;
-}
-
 /** All that a card shows, as one phrase for a screen reader. */
 export function spokenCard(card: ListingCard): string {
   return [

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { haptics } from '@/platform/haptics';
-import { Icon } from '@/ui/icon';
-import { Text } from '@/ui/text';
-import { space, TOUCH_TARGET } from '@/ui/theme';
-import { Touchable } from '@/ui/touchable';
+import { Icon } from './icon';
+import { Text } from './text';
+import { space, TOUCH_TARGET } from './theme';
+import { Touchable } from './touchable';
 
 interface CheckRowProps {
   label: string;

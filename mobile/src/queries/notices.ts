@@ -5,22 +5,19 @@ import {
   type UseInfiniteQueryResult,
   useQuery,
 } from '@tanstack/react-query';
-import { http } from '@/platform/http';
+import { api } from '@/platform/api';
 import { queryClient } from '@/platform/query-client';
+import { BY_CURSOR } from './paging';
 
 const POLL_MS = 15_000;
 
 export const NOTICES_KEY = ['notices'] as const;
 
-async function fetchNotices(cursor: string | undefined, signal: AbortSignal): Promise<NoticePage> {
-  return (await http.get<NoticePage>('/notices', { params: { cursor }, signal })).data;
-}
-
 /** The newest page and the unread count. One caller polls for all the others. */
 export function useLatestNotices({ poll = false } = {}): NoticePage | undefined {
   return useQuery({
     queryKey: [...NOTICES_KEY, 'latest'],
-    queryFn: ({ signal }) => fetchNotices(undefined, signal),
+    queryFn: ({ signal }) => api('GET /notices', { signal }),
     refetchInterval: poll && POLL_MS,
     // A hidden browser tab is where a notification helps most.
     refetchIntervalInBackground: true,
@@ -30,15 +27,14 @@ export function useLatestNotices({ poll = false } = {}): NoticePage | undefined 
 export function useNotices(): UseInfiniteQueryResult<InfiniteData<NoticePage>> {
   return useInfiniteQuery({
     queryKey: [...NOTICES_KEY, 'all'],
-    queryFn: ({ pageParam, signal }) => fetchNotices(pageParam, signal),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.nextCursor,
+    queryFn: ({ pageParam: cursor, signal }) => api('GET /notices', { query: { cursor }, signal }),
+    ...BY_CURSOR,
     meta: { persist: 'recent' },
   });
 }
 
 /** Marks these notices read, or all of them. */
 export async function markRead(ids?: string[]): Promise<void> {
-  await http.post('/notices/read', { ids });
+  await api('POST /notices/read', { body: { ids } });
   await queryClient.invalidateQueries({ queryKey: NOTICES_KEY });
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Icon, type IconName } from '@/ui/icon';
-import { radius, type Tone, useTone } from '@/ui/theme';
+import { Icon, type IconName } from './icon';
+import { radius, type Tone, useTone } from './theme';
 
 export function IconDisc({ icon, tone }: { icon: IconName; tone: Tone }): ReactElement {
   const { text, ground } = useTone(tone);

@@ -1,3 +1,4 @@
+import { FILTER_NAMES, type Filters, UNFILTERED } from '@campus-market/core/filters';
 import {
   CATEGORIES,
   type Category,
@@ -15,21 +16,15 @@ import {
 } from '@campus-market/core/listing-labels';
 import { MAX_PRICE_CENTS } from '@campus-market/core/money';
 import type { FeedQuery } from '@campus-market/core/search';
-import { shortPrice } from '@/features/listing/wording';
+import { shortPrice } from './listing-wording';
 
 export const MAX_SIZE_LENGTH = 20;
 export const CREDIT_LABEL = 'Covered by my credit';
 export const MODE_FILTER_LABELS: Record<TradeMode, string> = { sale: 'For sale', rent: 'For rent' };
 
 /** What the student is looking for. It lives in the URL. */
-export interface Criteria {
+export interface Criteria extends Filters {
   q: string;
-  category?: Category;
-  mode?: TradeMode;
-  conditions: Condition[];
-  size?: string;
-  minCents?: number;
-  maxCents?: number;
   /** Only what the student's credit pays for in full. */
   credit: boolean;
   /** Unset for the usual order. */
@@ -42,15 +37,21 @@ export interface ActiveFilter {
   removal: Partial<Criteria>;
 }
 
-export const NO_FILTERS = {
-  mode: undefined,
-  conditions: [],
-  size: undefined,
-  minCents: undefined,
-  maxCents: undefined,
-  credit: false,
-  sort: undefined,
-} satisfies Partial<Criteria>;
+const { category: _category, ...ALL_BUT_CATEGORY } = UNFILTERED;
+export const NO_FILTERS: Partial<Criteria> = { ...ALL_BUT_CATEGORY, credit: false, sort: undefined };
+
+export function conditionsOf({ condition = '' }: Filters): Condition[] {
+  return CONDITIONS.filter((known) => condition.split(',').includes(known));
+}
+
+/** The change that turns one condition on, or off. */
+export function toggledCondition(filters: Filters, toggled: Condition): Filters {
+  const chosen = conditionsOf(filters);
+  return {
+    condition:
+      CONDITIONS.filter((known) => chosen.includes(known) !== (known === toggled)).join(',') || undefined,
+  };
+}
 
 export function usualSort(q: string): Sort {
   return q ? 'relevance' : 'newest';
@@ -83,7 +84,7 @@ export function readCriteria(params: Record<string, unknown>): Criteria {
     q,
     category,
     mode: hasRentals(category) ? oneOf('mode', TRADE_MODES) : undefined,
-    conditions: CONDITIONS.filter((condition) => text('condition').split(',').includes(condition)),
+    condition: conditionsOf({ condition: text('condition') }).join(',') || undefined,
     size: (hasSizes(category) && text('size', MAX_SIZE_LENGTH)) || undefined,
     minCents: cents('minCents'),
     maxCents: cents('maxCents'),
@@ -96,22 +97,16 @@ export function readCriteria(params: Record<string, unknown>): Criteria {
 export function writeCriteria(criteria: Criteria): Record<string, string | undefined> {
   return {
     q: criteria.q || undefined,
-    category: criteria.category,
-    mode: criteria.mode,
-    condition: criteria.conditions.join(',') || undefined,
-    size: criteria.size,
-    minCents: criteria.minCents?.toString(),
-    maxCents: criteria.maxCents?.toString(),
+    ...Object.fromEntries(FILTER_NAMES.map((name) => [name, criteria[name]?.toString()])),
     credit: criteria.credit ? '1' : undefined,
     sort: criteria.sort,
   };
 }
 
-export function toFeedQuery({ q, conditions, credit, ...same }: Criteria, creditCents: number): FeedQuery {
+export function toFeedQuery({ q, credit, ...same }: Criteria, creditCents: number): FeedQuery {
   return {
     ...same,
     q: q || undefined,
-    condition: conditions.join(',') || undefined,
     maxCents: credit ? Math.min(creditCents, same.maxCents ?? creditCents) : same.maxCents,
   };
 }
@@ -125,15 +120,15 @@ function priceRange({ minCents, maxCents }: Criteria): string | undefined {
 
 /** What the filter sheet has set, in the order that its chips are shown. */
 export function activeFilters(criteria: Criteria): ActiveFilter[] {
-  const { sort, mode, conditions, size, credit } = criteria;
+  const { sort, mode, size, credit } = criteria;
   const all: [string | undefined, Partial<Criteria>][] = [
     [credit ? CREDIT_LABEL : undefined, { credit: false }],
     [sort && SORT_LABELS[sort], { sort: undefined }],
     [priceRange(criteria), { minCents: undefined, maxCents: undefined }],
     [mode && MODE_FILTER_LABELS[mode], { mode: undefined }],
-    ...conditions.map((condition): [string, Partial<Criteria>] => [
+    ...conditionsOf(criteria).map((condition): [string, Partial<Criteria>] => [
       CONDITION_LABELS[condition],
-      { conditions: conditions.filter((other) => other !== condition) },
+      toggledCondition(criteria, condition),
     ]),
     [size && `Size ${size}`, { size: undefined }],
   ];

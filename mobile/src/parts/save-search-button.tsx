@@ -1,8 +1,8 @@
 import type { FeedQuery } from '@campus-market/core/search';
 import type { ReactElement } from 'react';
+import { isSameSearch, useForgetSearch, useSavedSearches, useSaveSearch } from '@/queries/saved-searches';
 import { Button } from '@/ui/button';
 import { toast } from '@/ui/toast';
-import { isSameSearch, useForgetSearch, useSavedSearches, useSaveSearch } from './saved-searches';
 
 interface SaveSearchButtonProps {
   request: FeedQuery;

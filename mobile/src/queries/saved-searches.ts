@@ -1,12 +1,13 @@
-import type { FeedQuery, SavedSearch, SavedSearches } from '@campus-market/core/search';
+import { FILTER_NAMES } from '@campus-market/core/filters';
+import type { FeedQuery, SavedSearch } from '@campus-market/core/search';
 import { useMutation, type UseMutationResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { api } from '@/platform/api';
 import { messageOf } from '@/platform/api-error';
-import { http } from '@/platform/http';
 import { queryClient } from '@/platform/query-client';
 import { toast } from '@/ui/toast';
 
 const KEY = ['saved-searches'];
-const TERMS = ['q', 'category', 'mode', 'condition', 'size', 'minCents', 'maxCents'] as const;
+const TERMS = ['q', ...FILTER_NAMES] as const;
 
 function update(change: (searches: SavedSearch[]) => SavedSearch[]): void {
   queryClient.setQueryData<SavedSearch[]>(KEY, (known = []) => change(known));
@@ -24,15 +25,14 @@ export function isSameSearch(saved: SavedSearch, request: FeedQuery): boolean {
 export function useSavedSearches(): UseQueryResult<SavedSearch[]> {
   return useQuery({
     queryKey: KEY,
-    queryFn: async ({ signal }) => (await http.get<SavedSearches>('/saved-searches', { signal })).data.items,
+    queryFn: async ({ signal }) => (await api('GET /saved-searches', { signal })).items,
     meta: { persist: 'recent' },
   });
 }
 
 export function useSaveSearch(): UseMutationResult<SavedSearch, Error, FeedQuery> {
   return useMutation({
-    mutationFn: async (request) =>
-      (await http.post<SavedSearch>('/saved-searches', { ...request, sort: undefined })).data,
+    mutationFn: ({ sort, ...body }) => api('POST /saved-searches', { body }),
     onSuccess: (saved) => update((known) => [saved, ...known.filter(({ id }) => id !== saved.id)]),
     onError: (error) => toast(messageOf(error)),
   });
@@ -40,7 +40,7 @@ export function useSaveSearch(): UseMutationResult<SavedSearch, Error, FeedQuery
 
 export function useForgetSearch(): UseMutationResult<unknown, Error, string> {
   return useMutation({
-    mutationFn: (id) => http.delete(`/saved-searches/${id}`),
+    mutationFn: (id) => api('DELETE /saved-searches/:id', { params: { id } }),
     onSuccess: (_reply, forgotten) => update((known) => known.filter(({ id }) => id !== forgotten)),
     onError: (error) => toast(messageOf(error)),
   });

@@ -1,10 +1,10 @@
 import type { ListingCard as Card } from '@campus-market/core/listings';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSimilarListings } from '@/queries/listings';
 import { Section } from '@/ui/section';
 import { space } from '@/ui/theme';
 import { ListingCard } from './listing-card';
-import { useSimilarListings } from './queries';
 
 function CardRail({ title, cards }: { title: string; cards: Card[] }): ReactElement | null {
   if (cards.length === 0) return null;

@@ -1,7 +1,6 @@
-import type { ChatMessage } from '@campus-market/core/chat';
-import type { Page } from '@campus-market/core/common';
+import type { ChatMessage, UnreadMessages } from '@campus-market/core/chat';
 import { skipToken, useMutation, type UseMutationResult, useQuery } from '@tanstack/react-query';
-import { http } from '@/platform/http';
+import { api } from '@/platform/api';
 import { queryClient } from '@/platform/query-client';
 
 export interface Thread {
@@ -10,6 +9,10 @@ export interface Thread {
   nextCursor: string | null;
   readOnly: boolean;
 }
+
+export const UNREAD_KEY = ['chat', 'unread'] as const;
+
+const NONE_UNREAD: UnreadMessages = { total: 0, byOrder: {} };
 
 const threadKey = (orderId: string): string[] => ['chat', 'thread', orderId];
 
@@ -38,8 +41,21 @@ export function addToThread(orderId: string, arrived: ChatMessage[], change?: Pa
 export function useEarlierMessages(orderId: string): UseMutationResult<void, Error, string> {
   return useMutation({
     mutationFn: async (cursor) => {
-      const { data } = await http.get<Page<ChatMessage>>(`/chat/${orderId}/messages`, { params: { cursor } });
-      addToThread(orderId, data.items, { nextCursor: data.nextCursor });
+      const { items, nextCursor } = await api('GET /chat/:id/messages', {
+        params: { id: orderId },
+        query: { cursor },
+      });
+      addToThread(orderId, items, { nextCursor });
     },
   });
+}
+
+export function useUnreadMessages(): UnreadMessages {
+  const { data } = useQuery({
+    queryKey: UNREAD_KEY,
+    queryFn: ({ signal }) => api('GET /chat/unread', { signal }),
+    refetchInterval: 15_000,
+    meta: { persist: 'always' },
+  });
+  return data ?? NONE_UNREAD;
 }

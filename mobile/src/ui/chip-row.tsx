@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { space } from '@/ui/theme';
+import { space } from './theme';
 
 /** Chips that wrap onto further lines. */
 export function ChipRow({ children }: { children: ReactNode }): ReactElement {

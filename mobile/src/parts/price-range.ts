@@ -1,5 +1,5 @@
 import { parseAmount } from '@campus-market/core/money';
-import { shortPrice } from '@/features/listing/wording';
+import { shortPrice } from './listing-wording';
 
 interface Bound {
   cents?: number;

@@ -2,17 +2,17 @@ import { CONDITION_LABELS } from '@campus-market/core/listing-labels';
 import type { ListingCard as Card } from '@campus-market/core/listings';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { FavouriteButton } from '@/parts/favourite-button';
+import { openListing } from '@/queries/listings';
 import { Badge } from '@/ui/badge';
 import { Photo } from '@/ui/photo';
 import { Skeleton } from '@/ui/skeleton';
 import { Text } from '@/ui/text';
 import { radius, space, themedStyles } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
+import { FavouriteButton } from './favourite-button';
+import { spokenCard, STATUS_LABELS } from './listing-wording';
 import { ModeBadge } from './mode-badge';
 import { Price } from './price';
-import { openListing } from './queries';
-import { spokenCard, STATUS_LABELS } from './wording';
 
 interface ListingCardProps {
   card: Card;

@@ -2,7 +2,7 @@ import type { ListingCard } from '@campus-market/core/listings';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Text } from '@/ui/text';
-import { shortPrice } from './wording';
+import { shortPrice } from './listing-wording';
 
 interface PriceProps {
   listing: Pick<ListingCard, 'priceCents' | 'mode'>;

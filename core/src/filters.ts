@@ -1,0 +1,23 @@
+import type { Category, TradeMode } from './listing-labels';
+
+/** What narrows a list of listings: in the app's links, in the feed's query and in a saved search. */
+export interface Filters {
+  category?: Category;
+  mode?: TradeMode;
+  /** One or more conditions, separated by commas. */
+  condition?: string;
+  size?: string;
+  minCents?: number;
+  maxCents?: number;
+}
+
+export const UNFILTERED: Record<keyof Filters, undefined> = {
+  category: undefined,
+  mode: undefined,
+  condition: undefined,
+  size: undefined,
+  minCents: undefined,
+  maxCents: undefined,
+};
+
+export const FILTER_NAMES = Object.keys(UNFILTERED) as (keyof Filters)[];

@@ -1,0 +1,38 @@
+import type { Me } from '@campus-market/core/accounts';
+import type { Listing, ListingCard } from '@campus-market/core/listings';
+import type { Notice } from '@campus-market/core/notices';
+import type { Order } from '@campus-market/core/orders';
+
+type Upgrade = (record: object) => object;
+
+/** A record is known by a field that only its kind has. It gains those of `added` that it lacks. */
+function shape<Record extends object>(
+  mark: keyof Record,
+  added: (stored: Record) => Partial<Record>,
+): Upgrade {
+  return (record) => (mark in record ? { ...added(record as Record), ...record } : record);
+}
+
+/** The fields that an earlier release did not store, with values that do until the next fetch. */
+const UPGRADES = [
+  shape<Me>('notifyOrders', () => ({})),
+
+  shape<Me['campus']>('meetupSpots', () => ({})),
+
+  shape<ListingCard>('mine', () => ({})),
+
+  shape<Listing>('sellerTrades', () => ({})),
+
+  shape<Notice>('readAt', () => ({})),
+
+  shape<Order>('handoffCode', () => ({})),
+];
+
+/** Reads what this or an earlier release saved of the server's replies. */
+export function readStored<Value>(json: string): Value {
+  return JSON.parse(json, (_name, value: unknown) =>
+    typeof value === 'object' && value !== null
+      ? UPGRADES.reduce((record, upgrade) => upgrade(record), value)
+      : value,
+  );
+}
