@@ -24,6 +24,8 @@ const localSchema = z.object({
   DATA_DIR: z.string().default('data'),
   DATABASE_URL: address(/^postgres(ql)?$/, 'postgres://user:password@host/database').optional(),
   DATABASE_POOL_SIZE: wholeNumber(2, 200).default(10),
+  DATABASE_TIMEOUT_SECONDS: wholeNumber(1, 3600).default(30),
+  OUTSIDE_TIMEOUT_SECONDS: wholeNumber(1, 30).default(10),
   TRUST_PROXY: wholeNumber(0, 10).default(0),
   LOG_LEVEL: z
     .enum(['debug', 'info', 'warn', 'error', 'silent'], 'must be debug, info, warn, error or silent')
@@ -34,7 +36,9 @@ const localSchema = z.object({
     .transform((list) => list.split(/[\s,;]+/).filter(Boolean))
     .pipe(z.array(emailSchema))
     .default([]),
-  S3_ENDPOINT: webAddress.optional(),
+  S3_ENDPOINT: webAddress
+    .refine((url) => new URL(url).pathname === '/', "must have no path: the bucket's name goes in S3_BUCKET")
+    .optional(),
 });
 
 const serviceSchema = localSchema.extend({
@@ -64,6 +68,7 @@ export interface DatabaseSettings {
   /** Unset: the embedded database in `dataDir`. */
   databaseUrl: string | undefined;
   databasePoolSize: number;
+  databaseTimeoutMs: number;
 }
 
 export interface Settings extends DatabaseSettings {
@@ -74,6 +79,8 @@ export interface Settings extends DatabaseSettings {
   trustedProxies: number;
   logLevel: string;
   secret: string;
+  /** How long the mail server and the photo store have to answer. */
+  outsideTimeoutMs: number;
   smtpUrl: string;
   mailFrom: string;
   paypal: { apiUrl: string; clientId: string; clientSecret: string; webhookId: string };
@@ -102,6 +109,7 @@ export function readLocalSettings(
     dataDir: resolve(values.DATA_DIR),
     databaseUrl: values.DATABASE_URL,
     databasePoolSize: values.DATABASE_POOL_SIZE,
+    databaseTimeoutMs: values.DATABASE_TIMEOUT_SECONDS * 1000,
   };
 }
 
@@ -115,6 +123,7 @@ export function readSettings(environment: Environment, { live = false } = {}): S
     trustedProxies: values.TRUST_PROXY,
     logLevel: values.LOG_LEVEL,
     secret: values.JWT_SECRET,
+    outsideTimeoutMs: values.OUTSIDE_TIMEOUT_SECONDS * 1000,
     smtpUrl: values.SMTP_URL,
     mailFrom: values.MAIL_FROM,
     paypal: {
