@@ -34,7 +34,8 @@ const FOLDER_ORDER = {
   ],
   'server/src/trade/hand-offs': ['meetups', 'chat'],
   'server/src/catalog': ['listings', 'courses', 'saved', 'search', 'feed', 'photos'],
-  'server/src/platform': ['http', 'paypal', 'generated'],
+  'server/src/notices': ['live', 'mail'],
+  'server/src/platform': ['sockets', 'http', 'paypal', 'generated'],
   'mobile/src': ['app', 'features', 'parts', 'queries', 'ui', 'platform'],
   'mobile/src/features': [
     'shell',

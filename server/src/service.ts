@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { type Server, createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
+import { authenticate, SIGN_IN_ENDED } from './access/sign-ins';
 import { createApp } from './app';
 import { features } from './features';
 import { type Clock, systemClock } from './platform/clock';
@@ -8,6 +9,7 @@ import { createClosers } from './platform/closers';
 import { openServices } from './platform/open-services';
 import type { Services } from './platform/services';
 import type { Settings } from './platform/settings';
+import { serveSockets } from './platform/sockets/serve-sockets';
 import { type Workers, createWorkers } from './platform/workers';
 
 export interface Service {
@@ -57,7 +59,9 @@ export async function startService(
     closers.add(() => finishRequests(server));
     const url = localUrl(server);
     services.settings.publicUrl ||= url;
-    for (const { attach } of features) if (attach) closers.add(attach(services, server));
+    for (const { watch } of features) if (watch) closers.add(watch(services));
+    const sockets = features.flatMap(({ socket }) => socket?.(services) ?? []);
+    closers.add(serveSockets(services, server, sockets, { authenticate, endedChannel: SIGN_IN_ENDED }));
 
     if (runsWorkers) {
       // pg-boss does not await the saving of a job's outcome, so a database restart would end the process.

@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import sharp from 'sharp';
 import { afterAll, beforeAll, expect, it } from 'vitest';
 import { auditBooks } from '../admin/audit/audit';
+import { watchEvents } from '../notices/testing';
 import { apiClient, bodyOf } from '../testing/client';
 import { startSeaweed } from '../testing/seaweed';
 import { approve } from '../testing/trade';
@@ -56,10 +57,12 @@ it('carries one sale across two processes that share only PostgreSQL and the pho
   await sellersChat.say('See you there.');
   expect(await buyersChat.next()).toMatchObject({ text: 'See you there.' });
 
+  const buyersApp = await watchEvents(here, buyer);
   // Only the other process runs jobs, so it pays out a hand-off that this one records.
   bodyOf(await seller.on(there).post(`/orders/${order.id}/confirm`, {}));
   bodyOf(await buyer.on(here).post(`/orders/${order.id}/confirm`, {}));
   await expect.poll(async () => bodyOf(await buyer.get(`/orders/${order.id}`)).status).toBe('completed');
+  await expect.poll(() => buyersApp.frames).toContainEqual({ type: 'wallet' });
   expect((await world.ledger()).payouts).toEqual([{ receiver: email, cents: 4575 }]);
   expect(await auditBooks(world.services)).toEqual([]);
 

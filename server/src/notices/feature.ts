@@ -4,7 +4,10 @@ import type { Feature } from '../platform/feature';
 import type { Notice as StoredNotice } from '../platform/generated/client';
 import { route } from '../platform/http/route';
 import { newestFirst, olderThan, toPage } from '../platform/paging';
+import { eventsSocket } from './live/events-socket';
+import { sendPunctualMail, sendWaitingMail } from './mail/waiting-mail';
 import { sendQueuedMail } from './mail-job';
+import { markNoticesRead } from './mark-read';
 
 function noticeView({ id, kind, title, body, orderId, listingId, readAt, createdAt }: StoredNotice): Notice {
   const dates = { readAt: readAt?.toISOString() ?? null, createdAt: createdAt.toISOString() };
@@ -21,12 +24,11 @@ export const noticesFeature: Feature = {
       ]);
       return { ...toPage(notices, noticeView), unread };
     }),
-    route('POST /notices/read', async ({ services, student, body }) => {
-      await services.db.notice.updateMany({
-        where: { userId: student.id, readAt: null, id: body.ids && { in: body.ids } },
-        data: { readAt: services.clock.now() },
-      });
-    }),
+    route('POST /notices/read', ({ services, student, body }) =>
+      markNoticesRead(services, services.db, student.id, body),
+    ),
   ],
-  jobs: [sendQueuedMail],
+  socket: eventsSocket,
+  jobs: [sendQueuedMail, sendPunctualMail],
+  sweeps: [{ name: 'send-waiting-mail', every: 'minute', run: sendWaitingMail }],
 };

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { EventEmitter } from 'node:events';
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import type { Query } from './database';
@@ -23,6 +24,8 @@ export async function openBus(databaseUrl: string | undefined, query: Query, log
   let listener: pg.Client | undefined;
   let retry: NodeJS.Timeout | undefined;
   let closed = false;
+  const unsent: string[] = [];
+  let sending = Promise.resolve();
 
   async function listen(): Promise<void> {
     const client = new pg.Client({ connectionString: databaseUrl, keepAlive: true });
@@ -46,17 +49,26 @@ export async function openBus(databaseUrl: string | undefined, query: Query, log
     );
   }
 
+  /** One statement at a time, which takes all that was published meanwhile. */
+  function tellOthers(message: string): Promise<void> {
+    if (unsent.push(message) > 1) return sending;
+    sending = sending.then(async () => {
+      await nextTurn();
+      await query('SELECT pg_notify($1, message) FROM unnest($2::text[]) message', [
+        POSTGRES_CHANNEL,
+        unsent.splice(0),
+      ]).catch((err: unknown) => log.warn({ err }, 'could not tell the other processes'));
+    });
+    return sending;
+  }
+
   // The embedded database has one process, and so nobody to tell.
   if (databaseUrl) await listen();
 
   return {
     async publish(channel, payload) {
       local.emit(channel, payload);
-      if (!databaseUrl) return;
-      await query('SELECT pg_notify($1, $2)', [
-        POSTGRES_CHANNEL,
-        JSON.stringify({ origin, channel, payload }),
-      ]).catch((error: unknown) => log.warn({ err: error, channel }, 'could not tell the other processes'));
+      if (databaseUrl) await tellOthers(JSON.stringify({ origin, channel, payload }));
     },
     subscribe(channel, handler) {
       local.on(channel, handler);
@@ -65,6 +77,7 @@ export async function openBus(databaseUrl: string | undefined, query: Query, log
     async close() {
       closed = true;
       clearTimeout(retry);
+      await sending;
       await listener?.end();
     },
   };

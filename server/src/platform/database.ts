@@ -3,6 +3,7 @@ import { runner } from 'node-pg-migrate';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import { assets } from './assets';
+import { withBatches } from './at-commit';
 import { type Prisma, PrismaClient } from './generated/client';
 import type { DatabaseSettings } from './settings';
 import { raw, type Sql } from './sql';
@@ -35,6 +36,14 @@ interface Connection {
 }
 
 const WAIT_MS = 30_000;
+
+/** Gives each interactive transaction the batches of `atCommit`. */
+class BatchingClient extends PrismaClient {
+  override $transaction(work: unknown, options?: object): Promise<never> {
+    if (typeof work !== 'function') return super.$transaction(work as [], options) as Promise<never>;
+    return withBatches((inner) => super.$transaction(inner, options), work as (tx: Tx) => Promise<never>);
+  }
+}
 
 async function connectionFor(settings: DatabaseSettings): Promise<Connection> {
   if (settings.databaseUrl) {
@@ -73,7 +82,7 @@ export async function openDatabase(settings: DatabaseSettings, log: Logger): Pro
   });
   // Prepared statements do not survive an SQL error on the embedded database.
   const nameOf = settings.databaseUrl ? statementName : () => '';
-  const db = new PrismaClient({
+  const db = new BatchingClient({
     adapter: new PrismaPg(sql, { statementNameGenerator: (statement) => nameOf(statement.sql) }),
     // The longer formats take a stack trace on every call.
     errorFormat: 'minimal',

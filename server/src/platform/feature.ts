@@ -1,8 +1,8 @@
-import type { Server } from 'node:http';
 import type { Router } from 'express';
 import type { Route } from './http/route';
 import type { JobHandler, Sweep } from './jobs';
 import type { Services } from './services';
+import type { SocketEndpoint } from './sockets/serve-sockets';
 
 /** What one feature folder adds to the service. */
 export interface Feature {
@@ -11,6 +11,7 @@ export interface Feature {
   sweeps?: Sweep[];
   /** Pages outside the JSON API. */
   router?(services: Services): Router;
-  /** Starts listening for sockets, and returns how to stop. */
-  attach?(services: Services, server: Server): () => Promise<void>;
+  /** Subscribes to the bus, and returns how to stop. */
+  watch?(services: Services): () => unknown;
+  socket?(services: Services): SocketEndpoint;
 }

@@ -1,6 +1,7 @@
 import type pg from 'pg';
 import PgBoss from 'pg-boss';
 import type { Logger } from 'pino';
+import { atCommit, type Batch } from './at-commit';
 import type { Tx } from './database';
 
 /** One pg-boss queue each, so that slow mail never holds up money, nor work for thousands of students a trade's. */
@@ -65,17 +66,23 @@ export async function openQueue(
   await boss.start();
   for (const lane of lanes) await boss.createQueue(lane);
 
+  const insertion: Batch<PgBoss.JobInsert> = {
+    stage: 'jobs',
+    flush: (jobs, tx) => boss.insert(jobs, { db: through(tx) }),
+  };
+
   return {
     boss,
-    async send(tx, job, data, { delaySeconds, retryLimit = RETRY.retryLimit } = {}) {
-      const queued: QueuedJob = { name: job.name, data };
-      await boss.send(job.lane, queued, {
+    async send(tx, job, data, { delaySeconds = 0, retryLimit = RETRY.retryLimit } = {}) {
+      const row: PgBoss.JobInsert = {
         ...RETRY,
+        name: job.lane,
+        data: { name: job.name, data } satisfies QueuedJob,
         retryLimit,
         expireInSeconds: EXPIRE_SECONDS,
-        startAfter: delaySeconds,
-        db: tx ? through(tx) : undefined,
-      });
+        startAfter: `${delaySeconds} seconds`,
+      };
+      await (tx ? atCommit(tx, 'jobs', insertion, [row]) : boss.insert([row]));
     },
   };
 }

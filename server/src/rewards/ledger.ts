@@ -1,15 +1,9 @@
-import { formatCents } from '@campus-market/core/money';
-import {
-  creditFor,
-  formatPoints,
-  POINTS_PER_REWARD,
-  POINTS_PER_TRADE,
-  rewardsIn,
-} from '@campus-market/core/points';
-import { notify } from '../notices/notify';
+import { POINTS_PER_REWARD, POINTS_PER_TRADE, rewardsIn } from '@campus-market/core/points';
+import { emit } from '../notices/emit';
 import type { Tx } from '../platform/database';
 import type { Order } from '../platform/generated/client';
 import type { Services } from '../platform/services';
+import { rewardReady } from './events';
 import { lockWallet, record } from './wallet';
 
 type Trade = Pick<Order, 'id' | 'buyerId' | 'sellerId'>;
@@ -29,15 +23,7 @@ async function announceReward(
     _sum: { delta: true },
   });
   const ready = rewardsIn(pointsBalance) * POINTS_PER_REWARD;
-  await notify(services, tx, {
-    userId,
-    kind: 'reward_ready',
-    topic: 'orders',
-    title: `You reached ${formatPoints(ready)} points`,
-    body: `Redeem them in Rewards for ${formatCents(creditFor(ready))} of credit.`,
-    // Counted over the account's life, so that a reward lost to a reversal is not announced twice.
-    dedupeKey: `reward:${rewardsIn(pointsBalance - (redeemed._sum.delta ?? 0))}`,
-  });
+  await emit(services, tx, rewardReady(userId, ready, rewardsIn(pointsBalance - (redeemed._sum.delta ?? 0))));
 }
 
 /** Gives both sides of a completed order their points, once. */

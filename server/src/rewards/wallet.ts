@@ -1,7 +1,9 @@
 import type { Balances } from '@campus-market/core/wallet';
+import { emit } from '../notices/emit';
 import type { Tx } from '../platform/database';
 import type { CreditEntry, PointsEntry } from '../platform/generated/client';
 import type { Services } from '../platform/services';
+import { walletChanged } from './events';
 
 /** A student's balances, held under the lock of the user row until the transaction ends. */
 export interface LockedWallet extends Balances {
@@ -53,5 +55,6 @@ export async function record(
     });
   }
   await tx.user.update({ where: { id: userId }, data: after, select: { id: true } });
+  await emit(services, tx, walletChanged(userId));
   return after;
 }

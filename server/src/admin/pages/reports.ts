@@ -3,7 +3,7 @@ import * as z from 'zod';
 import { isParty } from '../../access/admin-call';
 import { answeringAccount } from '../../accounts/kept-standing';
 import { removeListings } from '../../catalog/listings/remove-listing';
-import { notify } from '../../notices/notify';
+import { emit } from '../../notices/emit';
 import type { Tx } from '../../platform/database';
 import type { Report } from '../../platform/generated/client';
 import { ApiError, notFound } from '../../platform/http/errors';
@@ -11,6 +11,7 @@ import { newestFirst, olderThan, toPage } from '../../platform/paging';
 import type { Services } from '../../platform/services';
 import { logAction } from './action-log';
 import { chatEvidence } from './chat-evidence';
+import { listingTakenDown } from './events';
 import { formOf, idOf, listQueryOf, noteForm } from './forms';
 import { refuseOwnCase } from './impartiality';
 import type { AdminRoute, Outcome, Screen, Visit } from './page';
@@ -30,14 +31,7 @@ async function removeListing(
   if (!listingId || !(await removeListings(services, tx, { id: listingId }))) {
     throw new ApiError(422, 'listing_not_active', 'Only a listing that is still on offer can be removed.');
   }
-  await notify(services, tx, {
-    userId: reportedId,
-    kind: 'listing_removed',
-    topic: 'orders',
-    title: 'Your listing was removed',
-    body: `"${title}" was reported, and an admin took it down.`,
-    mail: true,
-  });
+  await emit(services, tx, listingTakenDown(reportedId, title));
   await tx.report.updateMany({ where: { reportedId, listingId }, data: { status: 'closed' } });
   return `Removed the listing "${title}"`;
 }

@@ -1,30 +1,23 @@
 import { PAGE_SIZE } from '@campus-market/core/common';
 import { answeringAccount } from '../../accounts/kept-standing';
 import { removeListings } from '../../catalog/listings/remove-listing';
-import { notify } from '../../notices/notify';
+import { emit } from '../../notices/emit';
 import type { Tx } from '../../platform/database';
 import { ApiError } from '../../platform/http/errors';
 import { newestFirst, olderThan, toPage } from '../../platform/paging';
 import type { Services } from '../../platform/services';
 import { logAction } from './action-log';
+import * as news from './events';
 import { idOf, listQueryOf } from './forms';
 import { refuseOwnCase } from './impartiality';
 import type { AdminRoute, Outcome, Screen, Visit } from './page';
-
-const NOTICES = {
-  suspended: {
-    title: 'Your account is suspended',
-    body: 'Your listings were taken down, and you cannot list or buy. You can still finish your open orders.',
-  },
-  reinstated: { title: 'Your account is active again', body: 'You can list and buy as before.' },
-};
 
 /** Gives the student's username. */
 async function changeStanding(
   services: Services,
   tx: Tx,
   userId: string,
-  kind: keyof typeof NOTICES,
+  kind: 'suspended' | 'reinstated',
 ): Promise<string> {
   const account = await answeringAccount(tx, userId);
   if (!account) throw new ApiError(422, 'not_allowed', 'This account has been deleted.');
@@ -37,7 +30,7 @@ async function changeStanding(
   if (!student) {
     throw new ApiError(422, 'not_allowed', `This account is already ${suspended ? 'suspended' : 'active'}.`);
   }
-  await notify(services, tx, { userId: account.id, kind, topic: 'orders', mail: true, ...NOTICES[kind] });
+  await emit(services, tx, news[kind](account.id));
   return student.username;
 }
 

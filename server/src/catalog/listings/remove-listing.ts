@@ -1,6 +1,8 @@
+import { emit } from '../../notices/emit';
 import type { Tx } from '../../platform/database';
 import type { Services } from '../../platform/services';
 import { releasePhotos } from '../photos/photo-use';
+import { listingChanged } from './events';
 
 /** Removes one listing or all of a seller's, if active, and gives how many. One with an order under way stays. */
 export async function removeListings(
@@ -11,12 +13,13 @@ export async function removeListings(
   const removed = await tx.listing.updateManyAndReturn({
     where: { ...which, status: 'active' },
     data: { status: 'removed', revision: { increment: 1 }, updatedAt: services.clock.now() },
-    select: { photos: true },
+    select: { id: true, sellerId: true, campusId: true, photos: true },
   });
   await releasePhotos(
     services,
     tx,
     removed.flatMap((listing) => listing.photos),
   );
+  await emit(services, tx, ...removed.map(listingChanged));
   return removed.length;
 }

@@ -30,5 +30,5 @@ export const photosFeature: Feature = {
     { name: 'unused-photos', every: 'hour', run: cleanUpPhotos },
     { name: 'abandoned-uploads', every: 'hour', run: cleanUpUploads },
   ],
-  attach: watchHiddenPhotos,
+  watch: watchHiddenPhotos,
 };

@@ -1,9 +1,9 @@
-import { formatCents } from '@campus-market/core/money';
-import { notify } from '../../notices/notify';
+import { emit } from '../../notices/emit';
 import { ApiError, notFound } from '../../platform/http/errors';
 import { onJob } from '../../platform/jobs';
 import type { Services } from '../../platform/services';
 import type { Viewer } from '../feed/cards';
+import { priceDropped } from './events';
 import { priceDroppedJob } from './jobs';
 
 const MAX_FAVOURITES = 500;
@@ -40,17 +40,6 @@ export const announcePriceDrop = onJob(priceDroppedJob, async (services, { listi
     include: { favourites: { where: { user: { deleted: false } } } },
   });
   if (!listing) return;
-  for (const { userId } of listing.favourites.filter((favourite) => favourite.userId !== listing.sellerId)) {
-    await services.db.$transaction((tx) =>
-      notify(services, tx, {
-        userId,
-        kind: 'price_drop',
-        topic: 'alerts',
-        title: 'Price drop',
-        body: `${listing.title} is now ${formatCents(listing.priceCents)}, down from ${formatCents(fromCents)}.`,
-        listingId,
-        dedupeKey: `price-drop:${listingId}:${listing.priceCents}`,
-      }),
-    );
-  }
+  const watcherIds = listing.favourites.map(({ userId }) => userId).filter((id) => id !== listing.sellerId);
+  await services.db.$transaction((tx) => emit(services, tx, priceDropped(listing, fromCents, watcherIds)));
 });

@@ -1,7 +1,6 @@
 import { courseSearchedFor } from '@campus-market/core/courses';
-import { formatCents } from '@campus-market/core/money';
 import type { SavedSearch, SavedSearchInput } from '@campus-market/core/search';
-import { notify } from '../../notices/notify';
+import { emit } from '../../notices/emit';
 import { lockRow } from '../../platform/database';
 import type { SavedSearch as SavedSearchRow } from '../../platform/generated/client';
 import { ApiError, invalidField } from '../../platform/http/errors';
@@ -12,6 +11,7 @@ import { sizeKeyOf } from '../feed/sizes';
 import { termsOf } from '../search/listing-terms';
 import { offeredAnchors, wantedTerms } from '../search/wanted-terms';
 import { wordsOf } from '../search/words';
+import { searchMatched } from './events';
 import { listingSavedJob } from './jobs';
 
 const MAX_SAVED = 50;
@@ -106,17 +106,6 @@ export const announceMatches = onJob(listingSavedJob, async (services, { listing
     listingId,
     offeredAnchors(listing.campusId, termsOf(listing)),
   ]);
-  for (const { userId, q } of waiting) {
-    await services.db.$transaction((tx) =>
-      notify(services, tx, {
-        userId,
-        kind: 'search_match',
-        topic: 'alerts',
-        title: q ? `Just listed: ${q}` : 'Just listed for you',
-        body: `${listing.title}, ${formatCents(listing.priceCents)}${listing.mode === 'rent' ? ' to rent' : ''}.`,
-        listingId,
-        dedupeKey: `search-match:${listingId}`,
-      }),
-    );
-  }
+  if (waiting.length > 0)
+    await services.db.$transaction((tx) => emit(services, tx, searchMatched(listing, waiting)));
 });

@@ -1,30 +1,24 @@
 import { allowedSteps, type Resolution, RESOLUTIONS } from '@campus-market/core/orders-table';
 import { max } from 'date-fns';
 import { type AdminCall, assertImpartial } from '../../access/admin-call';
+import { emit } from '../../notices/emit';
 import type { Tx } from '../../platform/database';
 import { daysAfter } from '../../platform/dates';
 import { ApiError, notFound } from '../../platform/http/errors';
 import type { Services } from '../../platform/services';
 import { handOff } from '../hand-offs/hand-off';
-import { moneyBack, undoOrder } from '../orders/cancel';
+import { undoOrder } from '../orders/cancel';
 import { factsOf, lockOrder, type OrderRecord } from '../orders/order-record';
 import { endLoan } from '../orders/rental-return';
 import { takeStep } from '../orders/take-step';
-import { tell } from '../orders/tell';
 import { advancePayout, unsettledPayout } from '../payouts/advance-payout';
 import { payoutJob } from '../payouts/payout-job';
+import { disputeDecided } from './events';
 
 type Decision = AdminCall & { disputeId: string; resolution: Resolution };
 
 /** A resumed order gets at least this long before it is sent for review again. */
 const RESUMED_DAYS = 7;
-
-const OUTCOMES: Record<Resolution, string> = {
-  refund: 'An admin decided to refund the buyer.',
-  release: 'An admin decided that the seller gets the payment.',
-  resume: 'An admin closed the review, and the order carries on.',
-  close_lost: 'An admin closed the rental and recorded the book as lost.',
-};
 
 export function resolutionsFor(order: OrderRecord, now: Date): Resolution[] {
   return allowedSteps(factsOf(order, now), RESOLUTIONS, 'admin');
@@ -77,10 +71,7 @@ export async function resolveDispute(services: Services, decision: Decision): Pr
     if (disputed.handedOffAt)
       await services.queue.send(tx, payoutJob, { orderId, retryNow: resolution === 'release' });
 
-    const news = { kind: 'resolved', title: `Review closed: ${order.title}`, body: OUTCOMES[resolution] };
-    const toBuyer = resolution === 'refund' ? `${news.body} ${moneyBack(order)}` : news.body;
-    await tell(services, tx, order, { ...news, to: 'buyer', body: toBuyer });
-    await tell(services, tx, order, { ...news, to: 'seller' });
+    await emit(services, tx, disputeDecided(order, resolution));
     await decision.record?.(tx);
   });
 }

@@ -8,27 +8,19 @@ import {
 } from '@campus-market/core/orders-table';
 import { LOAN_REVIEW_DAYS } from '@campus-market/core/rentals';
 import { alertAdmins } from '../../notices/alert-admins';
+import { emit } from '../../notices/emit';
 import type { Tx } from '../../platform/database';
 import { workThrough } from '../../platform/due-work';
 import type { Services } from '../../platform/services';
 import { factsOf, lockOrder, type OrderRecord, roleIn } from '../orders/order-record';
 import { takeStep } from '../orders/take-step';
-import { tell } from '../orders/tell';
+import { orderHeld } from './events';
 
 interface Complaint {
   reason: DisputeReason;
   actor: Actor;
   openedById?: string;
   text: string;
-}
-
-function advice(order: OrderRecord, reason: DisputeReason, reader: 'buyer' | 'seller'): string {
-  if (reason === 'no_handoff' || reason === 'buyer_wont_confirm') {
-    return 'If you both confirm the hand-off, the review closes itself.';
-  }
-  if (reason === 'not_returned') return 'The review closes once the lender confirms the return.';
-  if (reader === 'seller' && !order.handedOffAt) return "If you still have the item, don't hand it over.";
-  return order.completedAt ? 'You will hear the decision here.' : 'Any payout not yet sent is on hold.';
 }
 
 export async function holdOrder(
@@ -41,14 +33,7 @@ export async function holdOrder(
   const label = DISPUTE_REASON_LABELS[dispute.reason];
   await takeStep(services, tx, order, { step: dispute.reason, actor });
   await tx.dispute.create({ data: { ...dispute, orderId: order.id, createdAt: services.clock.now() } });
-  for (const to of ['buyer', 'seller'] as const) {
-    await tell(services, tx, order, {
-      to,
-      kind: 'disputed',
-      title: `Under review: ${order.title}`,
-      body: `${label}. An admin will look into it. ${advice(order, dispute.reason, to)}`,
-    });
-  }
+  await emit(services, tx, orderHeld(order, dispute.reason));
   await alertAdmins(
     services,
     tx,

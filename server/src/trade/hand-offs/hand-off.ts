@@ -1,16 +1,17 @@
-import { formatCents } from '@campus-market/core/money';
 import type { ConfirmOrder } from '@campus-market/core/orders';
 import { type OrderRole, statusAfter } from '@campus-market/core/orders-table';
 import { LOAN_REVIEW_DAYS } from '@campus-market/core/rentals';
+import { setListingStatus } from '../../catalog/listings/listing-status';
+import { emit } from '../../notices/emit';
 import type { Tx } from '../../platform/database';
 import { daysAfter } from '../../platform/dates';
 import { ApiError } from '../../platform/http/errors';
 import type { Services } from '../../platform/services';
 import { nextLoanReminder } from '../orders/loan-reminders';
-import { factsOf, lockOrder, type OrderRecord, otherSide, roleIn } from '../orders/order-record';
+import { factsOf, lockOrder, type OrderRecord, roleIn } from '../orders/order-record';
 import { assertAllowed, type Move, takeStep } from '../orders/take-step';
-import { tell } from '../orders/tell';
 import { payoutJob } from '../payouts/payout-job';
+import { handedOff, sideConfirmed } from './events';
 
 /** The item has changed hands: the listing is done with, and the seller's payout starts. */
 export async function handOff(
@@ -21,10 +22,7 @@ export async function handOff(
 ): Promise<OrderRecord> {
   const now = services.clock.now();
   await tx.meetup.deleteMany({ where: { orderId: order.id } });
-  await tx.listing.update({
-    where: { id: order.listingId },
-    data: { status: order.type === 'rent' ? 'rented' : 'sold' },
-  });
+  await setListingStatus(services, tx, order.listingId, order.type === 'rent' ? 'rented' : 'sold');
   await services.queue.send(tx, payoutJob, { orderId: order.id });
   const reviewAt = order.rentalDueDate ? daysAfter(order.rentalDueDate, LOAN_REVIEW_DAYS) : undefined;
   return takeStep(services, tx, order, {
@@ -39,26 +37,11 @@ async function afterConfirming(
   order: OrderRecord,
   role: OrderRole,
 ): Promise<OrderRecord> {
-  const news = { to: otherSide(role), kind: 'confirmed', mail: false };
   if (!statusAfter(factsOf(order, services.clock.now()), 'hand_off', 'system')) {
-    await tell(services, tx, order, {
-      ...news,
-      title: `${order[role].username} confirmed ${role === 'buyer' ? 'pick-up' : 'drop-off'}`,
-      body:
-        role === 'buyer'
-          ? `Confirm your drop-off of ${order.title} to get paid.`
-          : `Confirm pick-up once you have ${order.title}. If you don't have it, report it in the order.`,
-    });
+    await emit(services, tx, sideConfirmed(order, role));
     return order;
   }
-  await tell(services, tx, order, {
-    ...news,
-    title: `Handed off: ${order.title}`,
-    body:
-      role === 'buyer'
-        ? `You have both confirmed. ${formatCents(order.payoutCents)} is on its way to your PayPal.`
-        : 'You have both confirmed, so the seller gets paid.',
-  });
+  await emit(services, tx, handedOff(order, role));
   return handOff(services, tx, order, { step: 'hand_off', actor: 'system' });
 }
 

@@ -1,12 +1,13 @@
 import { randomInt, randomUUID } from 'node:crypto';
-import { formatCents } from '@campus-market/core/money';
 import type { ItemDetails } from '@campus-market/core/orders';
 import { HANDOFF_REMINDER_DAYS, HANDOFF_REVIEW_DAYS } from '@campus-market/core/orders-table';
+import { setListingStatus } from '../../catalog/listings/listing-status';
+import { emit } from '../../notices/emit';
 import type { Tx } from '../../platform/database';
 import { daysAfter } from '../../platform/dates';
 import type { Checkout, Listing } from '../../platform/generated/client';
 import type { Services } from '../../platform/services';
-import { tell } from './tell';
+import { orderPaid } from './events';
 
 /** Turns a paid checkout into an order. The caller holds the locks of the checkout and of the listing. */
 export async function createOrder(
@@ -21,7 +22,7 @@ export async function createOrder(
     checkout;
   const order = { id: randomUUID(), buyerId, sellerId: listing.sellerId };
 
-  await tx.listing.updateMany({ where: { id: listingId }, data: { status: 'reserved' } });
+  await setListingStatus(services, tx, listingId, 'reserved');
   await tx.order.create({
     select: { id: true },
     data: {
@@ -45,16 +46,5 @@ export async function createOrder(
     data: { orderId: order.id, kind: 'paid', actor: 'buyer', status: 'paid', createdAt: now },
   });
 
-  await tell(services, tx, order, {
-    to: 'seller',
-    kind: 'sold',
-    title: `${type === 'rent' ? 'Rented' : 'Sold'}: ${title}`,
-    body: `The buyer has paid. Arrange a meet-up, and you get ${formatCents(payoutCents)} once you both confirm the hand-off.`,
-  });
-  await tell(services, tx, order, {
-    to: 'buyer',
-    kind: 'paid',
-    title: `You paid for ${title}`,
-    body: `We hold your ${formatCents(itemCents)} until you both confirm the hand-off. Arrange a meet-up in the order.`,
-  });
+  await emit(services, tx, orderPaid({ ...checkout, ...order }));
 }

@@ -1,15 +1,9 @@
-import { HANDOFF_REMINDER_DAYS, HANDOFF_REVIEW_DAYS } from '@campus-market/core/orders-table';
+import { emit } from '../../notices/emit';
 import { workThrough } from '../../platform/due-work';
 import type { Services } from '../../platform/services';
-import { loanReminders, nextLoanReminder } from './loan-reminders';
-import { lockOrder, type OrderRecord } from './order-record';
-import { type OrderNews, tell } from './tell';
-
-function handOffReminders(order: OrderRecord): OrderNews[] {
-  if (order.status !== 'paid') return [];
-  const body = `It was paid for ${HANDOFF_REMINDER_DAYS} days ago. Meet up and confirm the hand-off, or an admin will review the order on day ${HANDOFF_REVIEW_DAYS}.`;
-  return [{ to: 'both', kind: 'reminder', title: `Still to hand off: ${order.title}`, body }];
-}
+import { handOffOverdue, loanDue } from './events';
+import { nextLoanReminder } from './loan-reminders';
+import { lockOrder } from './order-record';
 
 function remind(services: Services, orderId: string): Promise<void> {
   return services.db.$transaction(async (tx) => {
@@ -17,8 +11,9 @@ function remind(services: Services, orderId: string): Promise<void> {
     const now = services.clock.now();
     if (!order.remindAt || order.remindAt > now) return;
 
-    const reminders = order.handedOffAt ? loanReminders(order, now) : handOffReminders(order);
-    for (const news of reminders) await tell(services, tx, order, news);
+    if (order.status === 'paid') await emit(services, tx, handOffOverdue(order));
+    if (order.handedOffAt && order.rentalDueDate)
+      await emit(services, tx, loanDue(order, order.rentalDueDate, now));
     const remindAt = order.handedOffAt && nextLoanReminder(order, now);
     await tx.order.update({ where: { id: orderId }, data: { remindAt } });
   });

@@ -1,12 +1,13 @@
 import type { ReturnOrder } from '@campus-market/core/orders';
 import { assertMayTrade } from '../../access/standing';
-import { listingSavedJob } from '../../catalog/saved/jobs';
+import { setListingStatus } from '../../catalog/listings/listing-status';
+import { emit } from '../../notices/emit';
 import type { Tx } from '../../platform/database';
 import type { Student } from '../../platform/http/route';
 import type { Services } from '../../platform/services';
+import { bookReturned } from './events';
 import { lockOrder, type OrderRecord, roleIn } from './order-record';
 import { type Move, takeStep } from './take-step';
-import { tell } from './tell';
 
 /** Ends a loan, returned or lost. A book that is listed again goes to the top of the feed. */
 export async function endLoan(
@@ -15,19 +16,12 @@ export async function endLoan(
   order: OrderRecord,
   { relist, ...move }: Move & ReturnOrder,
 ): Promise<OrderRecord> {
-  const now = services.clock.now();
   await tx.meetup.deleteMany({ where: { orderId: order.id } });
   const ended = await takeStep(services, tx, order, {
     ...move,
     changes: { ...move.changes, remindAt: null },
   });
-  await tx.listing.update({
-    where: { id: order.listingId },
-    data: relist
-      ? { status: 'active', createdAt: now, updatedAt: now, revision: { increment: 1 } }
-      : { status: 'removed', updatedAt: now },
-  });
-  if (relist) await services.queue.send(tx, listingSavedJob, { listingId: order.listingId });
+  await setListingStatus(services, tx, order.listingId, relist ? 'active' : 'removed', { afresh: relist });
   return ended;
 }
 
@@ -50,13 +44,7 @@ export function confirmReturn(
       changes,
       relist,
     });
-    await tell(services, tx, order, {
-      to: 'buyer',
-      kind: 'returned',
-      title: `Returned: ${order.title}`,
-      body: `${order.seller.username} has the book back. Your rental is over.`,
-      mail: false,
-    });
+    await emit(services, tx, bookReturned(order));
     return order;
   });
 }

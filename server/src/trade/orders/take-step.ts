@@ -8,10 +8,12 @@ import {
   statusAfter,
   type Step,
 } from '@campus-market/core/orders-table';
+import { emit } from '../../notices/emit';
 import type { Tx } from '../../platform/database';
 import type { Prisma } from '../../platform/generated/client';
 import { ApiError } from '../../platform/http/errors';
 import type { Services } from '../../platform/services';
+import { orderEvent } from './order-event';
 import { factsOf, ORDER_RECORD, type OrderRecord } from './order-record';
 
 export interface Move {
@@ -69,5 +71,6 @@ export async function takeStep(
     });
   }
   await tx.orderEvent.create({ data: { orderId: order.id, kind: step, actor, status, createdAt: now } });
+  await emit(services, tx, orderEvent(order));
   return tx.order.update({ where: { id: order.id }, data: { ...changes, status }, include: ORDER_RECORD });
 }

@@ -1,7 +1,7 @@
 import { formatCents } from '@campus-market/core/money';
-import { POINTS_PER_TRADE } from '@campus-market/core/points';
 import { addHours } from 'date-fns';
 import { alertAdmins } from '../../notices/alert-admins';
+import { emit } from '../../notices/emit';
 import type { Tx } from '../../platform/database';
 import { daysAfter } from '../../platform/dates';
 import { nextCheck, SLOW_AFTER_DAYS } from '../../platform/due-work';
@@ -10,7 +10,7 @@ import type { Services } from '../../platform/services';
 import { awardTradePoints } from '../../rewards/ledger';
 import { type OrderRecord } from '../orders/order-record';
 import { takeStep } from '../orders/take-step';
-import { tell } from '../orders/tell';
+import { paidOut, payoutFailed, payoutUnclaimed } from './events';
 import { payoutJob } from './payout-job';
 
 const RETRIES = 24;
@@ -54,20 +54,7 @@ async function complete(
     },
   });
   await awardTradePoints(services, tx, order);
-  const points = `You earned ${POINTS_PER_TRADE} points.`;
-  await tell(services, tx, order, {
-    to: 'seller',
-    kind: 'paid_out',
-    title: `You were paid ${formatCents(payout.cents)}`,
-    body: `Your payout for ${order.title} is in your PayPal account. ${points}`,
-  });
-  await tell(services, tx, order, {
-    to: 'buyer',
-    kind: 'completed',
-    title: `Completed: ${order.title}`,
-    body: points,
-    mail: false,
-  });
+  await emit(services, tx, paidOut(order, payout));
 }
 
 async function fail(
@@ -89,13 +76,7 @@ async function fail(
       payoutStuckAt: givesUp ? undefined : null,
     },
   });
-  await tell(services, tx, order, {
-    to: 'seller',
-    kind: 'payout_failed',
-    title: `Your payout for ${order.title} is delayed`,
-    body: `PayPal could not deliver ${formatCents(order.payoutCents)}. The money is safe. ${cameBack ? 'Link your PayPal address again in Profile, and we send it at once.' : 'We try again every hour. Check your PayPal address in Profile.'}`,
-    oncePer: cameBack ? payout.id : order.id,
-  });
+  await emit(services, tx, payoutFailed(order, payout, cameBack));
   const why = cameBack
     ? 'came back unclaimed'
     : `failed on all ${RETRIES} retries: ${detail ?? 'no reason given'}`;
@@ -110,15 +91,7 @@ async function wait(
 ): Promise<void> {
   const now = services.clock.now();
   await tx.order.update({ where: { id: order.id }, data: { payoutDueAt: nextCheck(payout.createdAt, now) } });
-  if (status === 'unclaimed') {
-    await tell(services, tx, order, {
-      to: 'seller',
-      kind: 'payout_unclaimed',
-      title: `${formatCents(payout.cents)} is waiting for you at PayPal`,
-      body: `PayPal has no confirmed account at your PayPal address. Open or confirm one there, or link another address in Profile, to get your payout for ${order.title}.`,
-      oncePer: payout.id,
-    });
-  }
+  if (status === 'unclaimed') await emit(services, tx, payoutUnclaimed(order, payout));
   const waitsForSeller = status === 'unclaimed' && payout.receiver === order.seller.paypalEmail;
   if (!waitsForSeller && now > daysAfter(payout.createdAt, SLOW_AFTER_DAYS)) {
     await flagStuck(services, tx, order, 'has had no result from PayPal for over a day');

@@ -1,6 +1,6 @@
 import { formatCents } from '@campus-market/core/money';
 import { alertAdmins } from '../../notices/alert-admins';
-import { notify } from '../../notices/notify';
+import { emit } from '../../notices/emit';
 import type { Tx } from '../../platform/database';
 import { daysAfter } from '../../platform/dates';
 import { nextCheck, SLOW_AFTER_DAYS, workThrough } from '../../platform/due-work';
@@ -8,6 +8,7 @@ import type { Prisma, Refund } from '../../platform/generated/client';
 import type { Outcome } from '../../platform/paypal/outcome';
 import type { PayPalRefund } from '../../platform/paypal/payments';
 import type { Services } from '../../platform/services';
+import { refundFinished } from './events';
 
 const TRY_LATER = ['PENDING_CAPTURE', 'REFUND_FAILED_INSUFFICIENT_FUNDS'];
 
@@ -26,24 +27,13 @@ export async function finishRefund(
   if (count === 0) return;
 
   const { orderId } = refund;
-  const { buyerId, title } = await tx.checkout.findUniqueOrThrow({ where: { id: refund.checkoutId } });
+  const checkout = await tx.checkout.findUniqueOrThrow({ where: { id: refund.checkoutId } });
   if (orderId) {
     await tx.orderEvent.create({
       data: { orderId, kind: 'refunded', actor: 'system', status: 'cancelled', createdAt: now },
     });
   }
-  await notify(services, tx, {
-    userId: buyerId,
-    kind: 'refunded',
-    topic: 'orders',
-    title: `${formatCents(refund.cents)} refunded`,
-    body:
-      changes.status === 'refunded'
-        ? `PayPal has refunded your payment for ${title}. It can take some days to show on your card.`
-        : `An admin has settled your refund for ${title}.`,
-    orderId: orderId ?? undefined,
-    mail: true,
-  });
+  await emit(services, tx, refundFinished(refund, checkout, changes.status));
 }
 
 /** What to store about an answer that is not yet "refunded". */

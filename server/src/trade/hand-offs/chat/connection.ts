@@ -5,24 +5,16 @@ import {
   type ClientFrame,
   type ServerFrame,
 } from '@campus-market/core/chat';
-import {
-  CHAT_ERRORS,
-  isChatReadOnly,
-  MESSAGES_PER_MINUTE,
-  SIGNED_OUT_CLOSE_CODE,
-} from '@campus-market/core/chat-rules';
-import type { RawData, WebSocket } from 'ws';
-import { authenticate } from '../../../access/sign-ins';
+import { CHAT_ERRORS, isChatReadOnly, MESSAGES_PER_MINUTE } from '@campus-market/core/chat-rules';
+import type { RawData } from 'ws';
 import { ApiError } from '../../../platform/http/errors';
-import type { Student } from '../../../platform/http/route';
 import { enforceSharedLimit } from '../../../platform/limits';
 import type { Services } from '../../../platform/services';
+import type { Peer } from '../../../platform/sockets/peer';
 import { chatOrder, markRead, messagePage } from './messages';
 import { MESSAGE_POSTED, type MessagePosted, postMessage } from './post-message';
 
 const MAX_WAITING_FRAMES = 2 * MESSAGES_PER_MINUTE;
-const MAX_UNSENT_BYTES = 4 * 1024 * 1024;
-const SERVER_ERROR_CLOSE_CODE = 1011;
 
 const MESSAGE_LIMIT = {
   name: 'chat-messages',
@@ -30,12 +22,6 @@ const MESSAGE_LIMIT = {
   seconds: 60,
   message: CHAT_ERRORS.rate_limited,
 };
-
-export interface Admission {
-  token: string;
-  student: Student;
-  orderId: string;
-}
 
 function parseFrame(data: RawData): ClientFrame | null {
   try {
@@ -49,7 +35,6 @@ function parseFrame(data: RawData): ClientFrame | null {
 export class ChatConnection {
   private work: Promise<void> = Promise.resolve();
   private waitingFrames = 0;
-  private answeredPing = true;
   /** Messages posted while the history is being read; null once it has been sent. */
   private heldBack: ChatMessage[] | null = [];
   private historyEnd = 0;
@@ -57,12 +42,10 @@ export class ChatConnection {
 
   constructor(
     private readonly services: Services,
-    private readonly socket: WebSocket,
-    readonly admission: Admission,
+    private readonly peer: Peer,
+    private readonly orderId: string,
   ) {
-    socket.on('message', (data) => this.receive(parseFrame(data)));
-    socket.on('pong', () => (this.answeredPing = true));
-    socket.on('error', (error) => services.log.debug({ err: error }, 'chat socket failed'));
+    peer.socket.on('message', (data) => this.receive(parseFrame(data)));
     this.catchUp();
   }
 
@@ -76,20 +59,8 @@ export class ChatConnection {
       this.sendMessage(message);
   }
 
-  /** Drops a socket that did not answer the last ping, as a phone that lost its signal never says goodbye. */
-  checkPulse(): void {
-    if (!this.answeredPing) return this.socket.terminate();
-    this.answeredPing = false;
-    this.socket.ping();
-  }
-
-  signOut(): void {
-    this.socket.close(SIGNED_OUT_CLOSE_CODE, 'Signed out');
-  }
-
-  /** Cuts the socket, and resolves when what it had already sent is stored. */
-  stop(): Promise<void> {
-    this.socket.terminate();
+  /** Resolves when what the student has already sent is stored. */
+  settled(): Promise<void> {
     return this.work;
   }
 
@@ -101,8 +72,7 @@ export class ChatConnection {
       else if (frame.type === 'ping') this.send({ type: 'pong' });
       else if (frame.type === 'message') await this.post(frame);
       else {
-        const { student, orderId } = this.admission;
-        await markRead(this.services, student.id, orderId, frame.position);
+        await markRead(this.services, this.peer.student.id, this.orderId, frame.position);
         this.send({ type: 'read' });
       }
     });
@@ -115,22 +85,16 @@ export class ChatConnection {
       .catch((error: unknown) => {
         this.services.log.error({ err: error }, 'chat frame failed');
         // The app connects again and repeats what was not acknowledged.
-        this.socket.close(SERVER_ERROR_CLOSE_CODE);
+        this.peer.startOver();
       })
       .finally(() => (this.waitingFrames -= 1));
   }
 
-  /** Covers a token that expires while the socket is open, and a sign-out that raced the handshake. */
-  private async stillSignedIn(): Promise<boolean> {
-    const student = await authenticate(this.services, this.admission.token);
-    if (!student) this.signOut();
-    return student !== null;
-  }
-
   private async sendHistory(): Promise<void> {
     const heldBack = (this.heldBack ??= []);
-    if (!(await this.stillSignedIn())) return;
-    const { student, orderId } = this.admission;
+    if (!(await this.peer.stillSignedIn())) return;
+    const { orderId } = this;
+    const { student } = this.peer;
     const order = await chatOrder(this.services.db, orderId, student.id);
     const { items: messages, nextCursor } = await messagePage(this.services, orderId);
     const readOnly = isChatReadOnly(order, this.services.clock.now());
@@ -142,8 +106,9 @@ export class ChatConnection {
   }
 
   private async post(draft: { text: string; clientId?: string }): Promise<void> {
-    if (!(await this.stillSignedIn())) return;
-    const { student, orderId } = this.admission;
+    if (!(await this.peer.stillSignedIn())) return;
+    const { orderId } = this;
+    const { student } = this.peer;
     try {
       await enforceSharedLimit(this.services, MESSAGE_LIMIT, student.id);
     } catch (error) {
@@ -170,7 +135,6 @@ export class ChatConnection {
   }
 
   private send(frame: ServerFrame): void {
-    if (this.socket.bufferedAmount > MAX_UNSENT_BYTES) this.socket.terminate();
-    else this.socket.send(JSON.stringify(frame));
+    this.peer.send(frame);
   }
 }

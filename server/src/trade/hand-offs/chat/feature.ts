@@ -1,12 +1,10 @@
 import type { Feature } from '../../../platform/feature';
 import { route } from '../../../platform/http/route';
 import { chatOrder, messagePage, unreadMessages } from './messages';
-import { attachChat } from './socket-server';
-import { sendUnreadNotice } from './unread-notice';
+import { chatSocket } from './socket-server';
 
 export const chatFeature: Feature = {
-  attach: attachChat,
-  jobs: [sendUnreadNotice],
+  socket: chatSocket,
   routes: [
     route('GET /chat/unread', ({ services, student }) => unreadMessages(services, student.id)),
     route('GET /chat/:id/messages', async ({ services, student, params, query }) => {

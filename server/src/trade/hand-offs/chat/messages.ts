@@ -1,5 +1,7 @@
 import type { ChatMessage, UnreadMessages } from '@campus-market/core/chat';
 import type { Page } from '@campus-market/core/common';
+import { emit } from '../../../notices/emit';
+import { markNoticesRead } from '../../../notices/mark-read';
 import type { Tx } from '../../../platform/database';
 import type { Message, Order } from '../../../platform/generated/client';
 import { notFound } from '../../../platform/http/errors';
@@ -8,15 +10,13 @@ import type { Services } from '../../../platform/services';
 
 const HISTORY_PAGE_SIZE = 200;
 
-export const MESSAGE_NOTICE = 'message';
-
-type ChatOrder = Pick<Order, 'buyerId' | 'sellerId' | 'completedAt' | 'cancelledAt'>;
+type ChatOrder = Pick<Order, 'title' | 'buyerId' | 'sellerId' | 'completedAt' | 'cancelledAt'>;
 
 /** The order behind a chat. To anyone but its two parties it does not exist. */
 export async function chatOrder(db: Tx, orderId: string, userId: string): Promise<ChatOrder> {
   const order = await db.order.findUnique({
     where: { id: orderId },
-    select: { buyerId: true, sellerId: true, completedAt: true, cancelledAt: true },
+    select: { title: true, buyerId: true, sellerId: true, completedAt: true, cancelledAt: true },
   });
   if (!order || ![order.buyerId, order.sellerId].includes(userId)) throw notFound('order');
   return order;
@@ -67,13 +67,12 @@ export async function markRead(
   orderId: string,
   position: number,
 ): Promise<void> {
-  const data = { readAt: services.clock.now() };
-  await services.db.message.updateMany({
+  const { db, clock } = services;
+  const { count } = await db.message.updateMany({
     where: { recipientId: userId, readAt: null, orderId, position: { lte: position } },
-    data,
+    data: { readAt: clock.now() },
   });
-  await services.db.notice.updateMany({
-    where: { userId, readAt: null, orderId, kind: MESSAGE_NOTICE },
-    data,
-  });
+  if (count === 0) return;
+  await markNoticesRead(services, db, userId, { thread: orderId });
+  await emit(services, db, { type: 'message', orderId, students: [userId] });
 }

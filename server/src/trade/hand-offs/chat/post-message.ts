@@ -1,9 +1,10 @@
 import type { ChatErrorCode, ChatMessage } from '@campus-market/core/chat';
 import { isChatReadOnly, messageProblem } from '@campus-market/core/chat-rules';
+import { emit } from '../../../notices/emit';
 import { lockRow } from '../../../platform/database';
 import type { Services } from '../../../platform/services';
+import { messageSent } from './events';
 import { chatOrder, messageView } from './messages';
-import { scheduleUnreadNotice } from './unread-notice';
 
 export const MESSAGE_POSTED = 'chat_message_posted';
 
@@ -41,7 +42,7 @@ export async function postMessage(
     const message = await tx.message.create({
       data: { orderId, position, senderId, recipientId, clientId, text, sentAt },
     });
-    await scheduleUnreadNotice(services, tx, { orderId, recipientId });
+    await emit(services, tx, messageSent(message, sender.username, order.title));
     return { stored: messageView(message, sender.username) };
   });
 }

@@ -7,20 +7,15 @@ import {
   type ProposeMeetup,
 } from '@campus-market/core/meetups';
 import { statusAfter } from '@campus-market/core/orders-table';
-import { TZDate } from '@date-fns/tz';
-import { format, subMinutes } from 'date-fns';
+import { subMinutes } from 'date-fns';
+import { emit } from '../../../notices/emit';
 import { daysAfter } from '../../../platform/dates';
 import { workThrough } from '../../../platform/due-work';
-import type { Meetup } from '../../../platform/generated/client';
 import { ApiError, invalidField } from '../../../platform/http/errors';
 import type { Services } from '../../../platform/services';
-import { factsOf, lockOrder, type OrderRecord, otherSide, roleIn } from '../../orders/order-record';
+import { factsOf, lockOrder, type OrderRecord, roleIn } from '../../orders/order-record';
 import { assertAllowed } from '../../orders/take-step';
-import { tell } from '../../orders/tell';
-
-function whenAndWhere({ startsAt, place }: Meetup, { campus }: OrderRecord): string {
-  return `${format(new TZDate(startsAt, campus.timeZone), "EEE, MMM d 'at' h:mm a")}, ${place}`;
-}
+import { meetupAgreed, meetupProposed, meetupSoon } from './events';
 
 function assertSensible(place: string, startsAt: Date, now: Date): void {
   if (findContactDetails(place))
@@ -57,14 +52,7 @@ export function proposeMeetup(
     const revision = (earlier?.revision ?? 0) + 1;
     const slot = { place, startsAt, proposedById: userId, agreed: false, revision, remindAt: null };
     const meetup = await tx.meetup.upsert({ where: { orderId }, create: { orderId, ...slot }, update: slot });
-    await tell(services, tx, order, {
-      to: otherSide(role),
-      kind: 'meetup_proposed',
-      title: `${order[role].username} proposed a meet-up`,
-      body: `${whenAndWhere(meetup, order)}, for ${order.title}. Accept it or suggest another.`,
-      // Only the first proposal and a change to an agreed one are worth a mail; the rest is back and forth.
-      mail: !earlier || earlier.agreed,
-    });
+    await emit(services, tx, meetupProposed(order, meetup, role));
     return { ...order, meetup };
   });
 }
@@ -97,12 +85,7 @@ export function acceptMeetup(
       where: { orderId },
       data: { agreed: true, remindAt: remindAt > now ? remindAt : null },
     });
-    await tell(services, tx, order, {
-      to: otherSide(role),
-      kind: 'meetup_agreed',
-      title: `${order[role].username} accepted your meet-up`,
-      body: `${whenAndWhere(meetup, order)}, for ${order.title}.`,
-    });
+    await emit(services, tx, meetupAgreed(order, meetup, role));
     return { ...order, meetup };
   });
 }
@@ -115,12 +98,7 @@ function remindOfMeetup(services: Services, orderId: string): Promise<void> {
     if (!meetup?.remindAt || meetup.remindAt > now) return;
     await tx.meetup.update({ where: { orderId }, data: { remindAt: null } });
     if (meetup.startsAt < now || !statusAfter(factsOf(order, now), 'arrange_meetup', 'buyer')) return;
-    await tell(services, tx, order, {
-      to: 'both',
-      kind: 'meetup_reminder',
-      title: `Meet-up soon: ${order.title}`,
-      body: `${whenAndWhere(meetup, order)}.`,
-    });
+    await emit(services, tx, meetupSoon(order, meetup));
   });
 }
 

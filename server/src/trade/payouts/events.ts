@@ -1,0 +1,47 @@
+import { formatCents } from '@campus-market/core/money';
+import { POINTS_PER_TRADE } from '@campus-market/core/points';
+import type { MarketEvent } from '../../notices/event';
+import type { Payout } from '../../platform/generated/client';
+import { orderEvent } from '../orders/order-event';
+import type { OrderRecord } from '../orders/order-record';
+
+export function paidOut(order: OrderRecord, payout: Payout): MarketEvent {
+  const points = `You earned ${POINTS_PER_TRADE} points.`;
+  return orderEvent(
+    order,
+    {
+      to: 'seller',
+      kind: 'paid_out',
+      item: undefined,
+      title: `You were paid ${formatCents(payout.cents)}`,
+      body: `Your payout for ${order.title} is in your PayPal account. ${points}`,
+      mail: 'now',
+    },
+    { to: 'buyer', kind: 'completed', title: `Completed: ${order.title}`, body: points, mail: 'never' },
+  );
+}
+
+export function payoutFailed(order: OrderRecord, payout: Payout, cameBack: boolean): MarketEvent {
+  const advice = cameBack
+    ? 'Link your PayPal address again in Profile, and we send it at once.'
+    : 'We try again every hour. Check your PayPal address in Profile.';
+  return orderEvent(order, {
+    to: 'seller',
+    kind: 'payout_failed',
+    title: `Your payout for ${order.title} is delayed`,
+    body: `PayPal could not deliver ${formatCents(order.payoutCents)}. The money is safe. ${advice}`,
+    mail: 'now',
+    dedupeKey: `payout_failed:${cameBack ? payout.id : order.id}`,
+  });
+}
+
+export function payoutUnclaimed(order: OrderRecord, payout: Payout): MarketEvent {
+  return orderEvent(order, {
+    to: 'seller',
+    kind: 'payout_unclaimed',
+    title: `${formatCents(payout.cents)} is waiting for you at PayPal`,
+    body: `PayPal has no confirmed account at your PayPal address. Open or confirm one there, or link another address in Profile, to get your payout for ${order.title}.`,
+    mail: 'now',
+    dedupeKey: `payout_unclaimed:${payout.id}`,
+  });
+}
