@@ -34,6 +34,7 @@ const pageHeaders = helmet({
       // The API and crash reports may be at other addresses, chosen when the app is built.
       'connect-src': ['*', 'blob:', 'data:', 'ws:', 'wss:'],
       'img-src': ["'self'", 'blob:', 'data:'],
+      'script-src': ["'self'", "'wasm-unsafe-eval'"],
       'upgrade-insecure-requests': null,
     },
   },

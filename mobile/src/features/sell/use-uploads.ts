@@ -1,14 +1,10 @@
 import { MAX_PHOTOS } from '@campus-market/core/listing-labels';
 import type { Photo } from '@campus-market/core/listings';
-import * as ImagePicker from 'expo-image-picker';
 import { useState } from 'react';
 import { messageOf } from '@/platform/api-error';
-import { uploadPhoto } from './upload-photo';
-
-const CAMERA_DENIED = 'Camera access is off. Choose from your library, or allow the camera in Settings.';
-const UNREADABLE = "That couldn't be opened as a photo. Choose a JPEG, PNG, WebP or HEIC.";
-
-type Asset = ImagePicker.ImagePickerAsset;
+import { PICK_REFUSALS, type PickedPhoto as Asset, pickPhotos } from '@/platform/pick-photos';
+import { shrinkPhoto } from '@/platform/shrink-photo';
+import { uploadPhoto } from '@/queries/photos';
 
 export interface Upload {
   asset: Asset;
@@ -24,20 +20,6 @@ export interface Uploads {
   pick: (source: 'camera' | 'library', room: number) => Promise<void>;
   retry: (asset: Asset) => Promise<void>;
   discard: (asset: Asset) => void;
-}
-
-async function launch(source: 'camera' | 'library', room: number): Promise<Asset[] | { refusal: string }> {
-  if (source === 'camera' && !(await ImagePicker.requestCameraPermissionsAsync()).granted) {
-    return { refusal: CAMERA_DENIED };
-  }
-  const { assets } = await (source === 'camera'
-    ? ImagePicker.launchCameraAsync()
-    : ImagePicker.launchImageLibraryAsync({
-        allowsMultipleSelection: true,
-        orderedSelection: true,
-        selectionLimit: room,
-      }));
-  return assets ?? [];
 }
 
 /** Photos upload as soon as they are picked, so that publishing is quick and a draft can keep them. */
@@ -56,7 +38,7 @@ export function useUploads(onUploaded: (photo: Photo) => void): Uploads {
   async function send(asset: Asset): Promise<void> {
     mark(asset);
     try {
-      onUploaded(await uploadPhoto(asset));
+      onUploaded(await uploadPhoto(await shrinkPhoto(asset)));
       discard(asset);
     } catch (error) {
       mark(asset, messageOf(error));
@@ -64,8 +46,8 @@ export function useUploads(onUploaded: (photo: Photo) => void): Uploads {
   }
 
   async function pick(source: 'camera' | 'library', room: number): Promise<void> {
-    const picked = await launch(source, room).catch(() => ({ refusal: UNREADABLE }));
-    if ('refusal' in picked) return setNotice(picked.refusal);
+    const picked = await pickPhotos(source, room);
+    if (typeof picked === 'string') return setNotice(PICK_REFUSALS[picked]);
     // A browser's picker takes any number.
     const kept = picked.slice(0, room);
     setNotice(
