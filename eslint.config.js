@@ -11,9 +11,18 @@ const forbid = (files, ignores, group, message) => ({
   rules: { 'no-restricted-imports': ['error', { patterns: [{ group, message }] }] },
 });
 
+/** What works on loopback and under mocks, and fails on a phone. */
+const PHONE_TRAPS = {
+  'Identifier[name="randomUUID"]': 'A browser on plain HTTP has none. Use newId from @/platform/new-id.',
+  'JSXOpeningElement[name.name="FlashList"]': 'It can crash when it shrinks. Use RecyclingList from @/ui.',
+  'JSXOpeningElement[name.name=/^(ScrollView|FlatList|SectionList)$/]:not(:has(JSXIdentifier[name="horizontal"], Identifier[name="DISMISS_KEYBOARD"]))':
+    'Give a vertical list {...DISMISS_KEYBOARD} from @/ui/keyboards.',
+};
+
 export default defineConfig([
   { ignores: ['dist', 'data', '.cache', 'test-results', '**/.expo', '**/generated', 'mobile/expo-env.d.ts'] },
-  expo,
+  // React's rules are the slowest, and only the app has React in it.
+  expo.map((part) => (part.plugins?.react ? { ...part, files: ['mobile/**/*.{js,ts,tsx}'] } : part)),
   {
     settings: {
       'import/resolver': {
@@ -48,9 +57,19 @@ export default defineConfig([
     files: ['{core,server,sandbox,scripts,bench,soak,e2e}/**', '*.{js,ts}'],
     languageOptions: { globals: { Buffer: 'readonly' } },
     rules: {
-      'react-hooks/rules-of-hooks': 'off',
       'expo/no-env-var-destructuring': 'off',
       'expo/no-dynamic-env-var': 'off',
+    },
+  },
+
+  {
+    files: ['mobile/src/**/*.{ts,tsx}'],
+    ignores: [...TESTS, 'mobile/src/platform/new-id.ts', 'mobile/src/ui/recycling-list.tsx'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        ...Object.entries(PHONE_TRAPS).map(([selector, message]) => ({ selector, message })),
+      ],
     },
   },
 

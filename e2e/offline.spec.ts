@@ -69,6 +69,7 @@ test('acceptance 12: opened offline, the app shows the cached feed under the Off
 });
 
 test('with nothing cached, a network error is neither an empty feed nor a sign-out', async ({ open }) => {
+  await newListing(await newStudent());
   const page = await open(await newStudent('state.edu', { paypal: false }), '/profile');
   await page.route('**/listings*', (route) => route.abort('internetdisconnected'));
   await page.getByRole('tab', { name: 'Feed' }).click();
@@ -81,6 +82,7 @@ test('with nothing cached, a network error is neither an empty feed nor a sign-o
 });
 
 test('the feed shows after at most 600 KB of compressed JavaScript', async ({ open }) => {
+  await newListing(await newStudent());
   const page = await open(await newStudent('state.edu', { paypal: false }));
   await expect(page.getByRole('link', { name: '$' }).first()).toBeVisible();
   const sizes = await page.evaluate<number[]>(

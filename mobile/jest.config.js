@@ -15,8 +15,11 @@ function project(platform) {
     displayName: platform,
     roots: ['<rootDir>/src'],
     setupFiles: ['react-native-gesture-handler/jestSetup'],
-    setupFilesAfterEnv: ['<rootDir>/src/testing/setup.ts'],
-    moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+    setupFilesAfterEnv: ['<rootDir>/src/testing/setup.ts', '<rootDir>/src/testing/tray.ts'],
+    moduleNameMapper: {
+      '^@/(.*)$': '<rootDir>/src/$1',
+      '^react-native-keyboard-controller$': 'react-native-keyboard-controller/jest',
+    },
     transformIgnorePatterns: [`/node_modules/(?!${NEEDS_BABEL.join('|')})`],
   };
 }

@@ -1,9 +1,9 @@
 import isbn3 from 'isbn3';
+import { plainDigits } from './digits';
 
 /** An ISBN as printed or pasted, reduced to its digits and check character. */
 export function compactIsbn(text: string): string {
-  return text
-    .normalize('NFKC')
+  return plainDigits(text)
     .toUpperCase()
     .replace(/^\s*ISBN(?:[-\s]?1[03](?=[:\s]))?:?/, '')
     .replace(/[\s.\u2010-\u2015\u2212-]/g, '');

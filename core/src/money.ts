@@ -1,3 +1,5 @@
+import { plainDigits } from './digits';
+
 export const MIN_PRICE_CENTS = 100;
 export const MAX_PRICE_CENTS = 200_000;
 export const PLATFORM_FEE_PERCENT = 8;
@@ -21,7 +23,7 @@ const AMOUNT = /^(\d*|[1-9]\d{0,2}(?:[, ]\d{3})+)(?:\.(\d{0,2}))?$/;
 
 /** Reads any typed amount of dollars, whatever its size. Digits are never put through a float. */
 export function parseAmount(text: string): ParsedPrice {
-  const bare = text.normalize('NFKC').trim().replace(CURRENCY_MARK, '');
+  const bare = plainDigits(text).trim().replace(CURRENCY_MARK, '');
   if (bare === '') return { ok: false, message: 'Enter a price.' };
   const match = /\d/.test(bare) ? AMOUNT.exec(bare) : null;
   if (match) {

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { cursorQuery, id } from './common';
+import { plainDigits } from './digits';
 import { CATEGORIES, CONDITIONS, TRADE_MODES } from './listing-labels';
 import { photoSchema } from './listings';
 import { meetupSchema } from './meetups';
@@ -119,7 +120,7 @@ export type OrdersQuery = z.infer<typeof ordersQuerySchema>;
 export const confirmOrderSchema = z.object({
   code: z
     .string()
-    .transform((typed) => typed.normalize('NFKC').replace(/[\s-]/g, ''))
+    .transform((typed) => plainDigits(typed).replace(/[\s-]/g, ''))
     .pipe(z.string().regex(/^\d{6}$/, 'The hand-off code has 6 digits.'))
     .optional(),
 });

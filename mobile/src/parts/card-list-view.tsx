@@ -1,10 +1,11 @@
 import type { ListingCard as Card } from '@campus-market/core/listings';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { messageOf } from '@/platform/api-error';
 import type { CardList } from '@/queries/cards';
 import { Button } from '@/ui/button';
+import { RecyclingList } from '@/ui/recycling-list';
 import { ErrorState, LoadingState } from '@/ui/states';
 import { Text } from '@/ui/text';
 import { space, useColors } from '@/ui/theme';
@@ -74,7 +75,7 @@ export function CardListView({
   }
 
   return (
-    <FlashList
+    <RecyclingList
       ref={ref}
       data={list.cards}
       numColumns={renderRow ? 1 : 2}
@@ -93,7 +94,6 @@ export function CardListView({
       onRefresh={() => void list.refresh()}
       // A new first card is asked for, so it must come into view.
       maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     />
   );

@@ -1,5 +1,5 @@
-import { randomUUID } from 'expo-crypto';
 import { accountStorage } from './account-storage';
+import { newId } from './new-id';
 import { notificationCenter } from './notification-center';
 import type { PushMessage, PushService } from './push-types';
 
@@ -15,7 +15,7 @@ async function isAllowed(): Promise<boolean> {
 export const localPush: PushService & { fire: (message: PushMessage) => Promise<void> } = {
   async register() {
     if (!(await isAllowed())) return null;
-    const token = (await accountStorage.getItem(REGISTRATION_KEY)) ?? `local:${randomUUID()}`;
+    const token = (await accountStorage.getItem(REGISTRATION_KEY)) ?? `local:${newId()}`;
     await accountStorage.setItem(REGISTRATION_KEY, token);
     return token;
   },

@@ -1,4 +1,5 @@
 import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
 import type { NotificationCenter, PushMessage } from './push-types';
 
 Notifications.setNotificationHandler({
@@ -11,6 +12,24 @@ Notifications.setNotificationHandler({
   }),
 });
 
+const CHANNELS: Record<NonNullable<PushMessage['topic']>, string> = {
+  orders: 'Orders and payments',
+  messages: 'Messages',
+  alerts: 'Saved searches and price drops',
+  reminders: 'Meet-ups and due dates',
+};
+
+/** Android lists these in its settings, and asks for permission only once one exists. iOS has none. */
+async function nameChannels(): Promise<void> {
+  if (Platform.OS !== 'android') return;
+  const { DEFAULT, HIGH } = Notifications.AndroidImportance;
+  for (const [id, name] of Object.entries(CHANNELS))
+    await Notifications.setNotificationChannelAsync(id, {
+      name,
+      importance: id === 'alerts' ? DEFAULT : HIGH,
+    });
+}
+
 export const notificationCenter: NotificationCenter = {
   async permission() {
     const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
@@ -18,12 +37,14 @@ export const notificationCenter: NotificationCenter = {
     return canAskAgain ? 'default' : 'denied';
   },
   async ask() {
+    await nameChannels();
     await Notifications.requestPermissionsAsync();
   },
-  async show({ title, body, path }: PushMessage) {
+  async show({ title, body, path, topic = 'orders' }: PushMessage) {
+    await nameChannels();
     await Notifications.scheduleNotificationAsync({
       content: { title, body, data: { path } },
-      trigger: null,
+      trigger: Platform.OS === 'android' ? { channelId: topic } : null,
     });
   },
   onTap(open) {

@@ -3,6 +3,8 @@ export interface PushMessage {
   body: string;
   /** The screen that a tap opens. */
   path: string;
+  /** Android lets each be silenced by itself. */
+  topic?: 'orders' | 'messages' | 'alerts' | 'reminders';
 }
 
 /** All that the app needs of a push vendor. */

@@ -2,3 +2,8 @@
 export function restartScreen(redraw: () => void): void {
   redraw();
 }
+
+/** A phone app carries all its code. */
+export async function loadNewVersion(): Promise<boolean> {
+  return false;
+}

@@ -1,18 +1,28 @@
-import type { ReactElement, Ref } from 'react';
+import { type ReactElement, type Ref, use, useEffect, useImperativeHandle, useRef } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { Field, type FieldProps, useInputStyles } from './field';
+import { SheetShown } from './sheet-shown';
 import { useColors } from './theme';
 
 export interface InputProps extends FieldProps, TextInputProps {
   ref?: Ref<TextInput>;
 }
 
-export function Input({ label, hint, error, style, ...props }: InputProps): ReactElement {
+export function Input({ label, hint, error, style, ref, autoFocus, ...props }: InputProps): ReactElement {
   const colors = useColors();
   const inputStyles = useInputStyles();
+  const input = useRef<TextInput>(null);
+  useImperativeHandle(ref, () => input.current as TextInput, []);
+  // A field that takes the focus while its sheet is still sliding in raises no keyboard.
+  const sheetShown = use(SheetShown);
+  useEffect(() => {
+    if (autoFocus && sheetShown) input.current?.focus();
+  }, [autoFocus, sheetShown]);
   return (
     <Field label={label} hint={hint} error={error}>
       <TextInput
+        ref={input}
+        autoFocus={autoFocus && sheetShown === null}
         aria-label={label}
         aria-invalid={Boolean(error)}
         placeholderTextColor={colors.secondary}

@@ -1,4 +1,4 @@
-import type { TextInputProps } from 'react-native';
+import { Platform, type ScrollViewProps, type TextInputProps } from 'react-native';
 
 /** The keyboard and autofill of an email field. */
 export const EMAIL_INPUT = {
@@ -13,3 +13,10 @@ export const EMAIL_INPUT = {
 export const AMOUNT_INPUT = {
   inputMode: (1.5).toLocaleString().includes('.') ? 'decimal' : 'text',
 } as const satisfies TextInputProps;
+
+/** For every vertical list: a drag puts the keyboard away, and a tap on a control works at once. */
+export const DISMISS_KEYBOARD = {
+  // A browser would also do it for the scroll that brings a focused field into view.
+  keyboardDismissMode: Platform.OS === 'web' ? 'none' : 'on-drag',
+  keyboardShouldPersistTaps: 'handled',
+} as const satisfies ScrollViewProps;

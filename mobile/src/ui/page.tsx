@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
-import { KeyboardAvoidingView, Platform, RefreshControl, ScrollView, View } from 'react-native';
+import { RefreshControl, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView } from './keyboard-space';
+import { DISMISS_KEYBOARD } from './keyboards';
 import { Text } from './text';
 import { space, themedStyles, TOUCH_TARGET } from './theme';
-import { useKeyboardHeight } from './use-keyboard-height';
 
 export interface PageContent {
   children: ReactNode;
@@ -26,11 +27,8 @@ interface PageProps extends PageContent {
 export function Page(props: PageProps): ReactElement {
   const styles = useStyles();
   const { header, children, footer, scroll = true, scrollRef, refresh, insets, keyboardOffset = 0 } = props;
-  const keyboardUp = useKeyboardHeight() > 0;
   return (
     <KeyboardAvoidingView
-      // Android would keep a strip of padding after the keyboard has gone.
-      enabled={Platform.OS !== 'android' || keyboardUp}
       behavior="padding"
       keyboardVerticalOffset={keyboardOffset - insets.bottom}
       style={styles.page}
@@ -41,7 +39,7 @@ export function Page(props: PageProps): ReactElement {
           <ScrollView
             ref={scrollRef}
             tabIndex={0}
-            keyboardShouldPersistTaps="handled"
+            {...DISMISS_KEYBOARD}
             refreshControl={refresh && <RefreshControl {...refresh} />}
             contentContainerStyle={styles.content}
           >

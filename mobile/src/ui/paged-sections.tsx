@@ -1,6 +1,7 @@
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 import { SectionList, type SectionListProps } from 'react-native';
+import { DISMISS_KEYBOARD } from './keyboards';
 
 interface PagedSectionsProps<Item> extends SectionListProps<Item> {
   query: UseInfiniteQueryResult;
@@ -27,6 +28,7 @@ export function PagedSections<Item extends { id: string }>({
 
   return (
     <SectionList
+      {...DISMISS_KEYBOARD}
       {...list}
       keyExtractor={(item) => item.id}
       stickySectionHeadersEnabled={false}

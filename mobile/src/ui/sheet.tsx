@@ -3,6 +3,7 @@ import { Modal, Platform, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './icon-button';
 import { Page, type PageContent, TitleBar } from './page';
+import { SheetShown } from './sheet-shown';
 import { COLUMN_WIDTH, radius, space, themedStyles } from './theme';
 import { ToastHost } from './toast';
 
@@ -21,10 +22,13 @@ export function Sheet({ visible, title, onClose, actions, ...content }: SheetPro
   const { top, bottom } = useSafeAreaInsets();
   const display = useWindowDimensions();
   const [height, setHeight] = useState(display.height);
+  const [shown, setShown] = useState(false);
+  if (shown && !visible) setShown(false);
   return (
     <Modal
       aria-label={title}
       visible={visible}
+      onShow={() => setShown(true)}
       onRequestClose={onClose}
       animationType={Platform.OS === 'web' ? 'fade' : 'slide'}
       presentationStyle={NATIVE_SHEET ? 'pageSheet' : 'overFullScreen'}
@@ -32,18 +36,20 @@ export function Sheet({ visible, title, onClose, actions, ...content }: SheetPro
     >
       <View style={[styles.backdrop, !NATIVE_SHEET && [styles.scrim, { paddingTop: top + space.xxl }]]}>
         <View style={styles.sheet} onLayout={(event) => setHeight(event.nativeEvent.layout.height)}>
-          <Page
-            {...content}
-            insets={{ top: space.sm, bottom }}
-            keyboardOffset={display.height - height}
-            header={
-              <TitleBar
-                title={title}
-                actions={actions}
-                leading={<IconButton icon="close" label="Close" onPress={onClose} />}
-              />
-            }
-          />
+          <SheetShown value={Platform.OS === 'web' ? null : shown}>
+            <Page
+              {...content}
+              insets={{ top: space.sm, bottom }}
+              keyboardOffset={display.height - height}
+              header={
+                <TitleBar
+                  title={title}
+                  actions={actions}
+                  leading={<IconButton icon="close" label="Close" onPress={onClose} />}
+                />
+              }
+            />
+          </SheetShown>
           <ToastHost />
         </View>
       </View>

@@ -2,9 +2,9 @@ import { type ReactElement, useEffect, useId } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStore, useStore } from '@/platform/store';
+import { useKeyboardHeight } from './keyboard-space';
 import { Text } from './text';
 import { radius, space, themedStyles } from './theme';
-import { useKeyboardHeight } from './use-keyboard-height';
 
 const SHOWN_MS = 4_000;
 /** Clears a tab bar or a sticky footer. */

@@ -5,6 +5,7 @@ import { notificationCenter } from '@/platform/notification-center';
 import { queryClient } from '@/platform/query-client';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
+import { OpenSettingsButton } from '@/ui/open-settings-button';
 import { PUSH_KEY } from './use-push';
 
 const TEST_MESSAGE = { title: 'Campus Market', body: 'Notifications work on this device.', path: '/inbox' };
@@ -42,6 +43,8 @@ export function DeviceNotifications({ onlyToAsk = false }: { onlyToAsk?: boolean
       icon="notifications-off-outline"
       title="Off for this device"
       message="Allow notifications in your device's settings. Your inbox and badges work either way."
-    />
+    >
+      <OpenSettingsButton />
+    </Banner>
   );
 }

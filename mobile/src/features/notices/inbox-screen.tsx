@@ -7,6 +7,7 @@ import { messageOf } from '@/platform/api-error';
 import { useOnline } from '@/platform/online';
 import { markRead, useNotices } from '@/queries/notices';
 import { IconButton } from '@/ui/icon-button';
+import { DISMISS_KEYBOARD } from '@/ui/keyboards';
 import { Screen } from '@/ui/screen';
 import { EmptyState, ErrorState, LoadingState } from '@/ui/states';
 import { space } from '@/ui/theme';
@@ -52,6 +53,7 @@ export function InboxScreen(): ReactElement {
     >
       {query.data ? (
         <FlatList
+          {...DISMISS_KEYBOARD}
           data={query.data.pages.flatMap((page) => page.items)}
           renderItem={({ item }) => <NoticeRow notice={item} onPress={() => handleOpen(item)} />}
           onEndReached={handleEndReached}

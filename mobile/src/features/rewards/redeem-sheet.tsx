@@ -1,10 +1,10 @@
 import { formatCents } from '@campus-market/core/money';
 import { creditFor, formatPoints, POINTS_PER_REWARD, rewardsIn } from '@campus-market/core/points';
-import { randomUUID } from 'expo-crypto';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { haptics } from '@/platform/haptics';
 import { useMe } from '@/platform/me';
+import { newId } from '@/platform/new-id';
 import { useRedeem } from '@/queries/points';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
@@ -36,7 +36,7 @@ export function RedeemSheet({ visible, onClose }: { visible: boolean; onClose: (
   const redeem = useRedeem();
   const [chosen, setChosen] = useState(Infinity);
   // Kept until the sheet closes, so that trying again after a lost reply cannot redeem twice.
-  const [attempt, setAttempt] = useState(randomUUID);
+  const [attempt, setAttempt] = useState(newId);
 
   const most = rewardsIn(pointsBalance);
   const rewards = Math.max(1, Math.min(chosen, most));
@@ -45,7 +45,7 @@ export function RedeemSheet({ visible, onClose }: { visible: boolean; onClose: (
 
   function close(): void {
     setChosen(Infinity);
-    setAttempt(randomUUID());
+    setAttempt(newId());
     redeem.reset();
     onClose();
   }

@@ -10,6 +10,7 @@ import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { Icon } from '@/ui/icon';
 import { IconButton } from '@/ui/icon-button';
+import { DISMISS_KEYBOARD } from '@/ui/keyboards';
 import { EmptyState, ErrorState, LoadingState } from '@/ui/states';
 import { Text } from '@/ui/text';
 import { space, TOUCH_TARGET } from '@/ui/theme';
@@ -62,7 +63,7 @@ export function SavedSearchList(): ReactElement {
     );
   }
   return (
-    <ScrollView contentContainerStyle={styles.list}>
+    <ScrollView {...DISMISS_KEYBOARD} contentContainerStyle={styles.list}>
       <Text variant="subtitle">You get a notice when one of these is listed.</Text>
       {data.map((search) => (
         <SavedSearchRow key={search.id} search={search} />

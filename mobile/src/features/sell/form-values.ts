@@ -7,8 +7,8 @@ import {
   type TradeMode,
 } from '@campus-market/core/listing-labels';
 import type { Listing, Photo } from '@campus-market/core/listings';
-import { randomUUID } from 'expo-crypto';
 import { typedAmount } from '@/parts/price-range';
+import { newId } from '@/platform/new-id';
 
 /** The form as it is typed, which is also what a draft keeps. */
 export interface FormValues extends Record<CategoryField, string> {
@@ -44,7 +44,7 @@ export function blankValues(): FormValues {
     mode: 'sale',
     price: '',
     ...categoryFields(),
-    draftId: randomUUID(),
+    draftId: newId(),
   };
 }
 

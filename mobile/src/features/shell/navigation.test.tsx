@@ -9,7 +9,7 @@ import { http } from '@/platform/http';
 import { useMe } from '@/platform/me';
 import { fakeApi, refusal } from '@/testing/fake-api';
 import { ME } from '@/testing/render';
-import { screenOf } from './return-link';
+import { screenOf } from './links';
 import { RootLayout } from './root-layout';
 import { SIGNED_IN_ROUTES } from './routes';
 

@@ -3,17 +3,10 @@ import { useLinkingURL } from 'expo-linking';
 import { type Href, router } from 'expo-router';
 import { useEffect } from 'react';
 import { currentSession } from '@/platform/session';
+import { screenOf } from './links';
 
 // Stored, because the app may be restarted while the student fetches the code.
 const KEY = 'return-link';
-
-const LINK = /^(?:https?:\/\/[^/]+\/app|campusmarket:\/?)\/+((?:listing|order|search|inbox|saved)\b[^#]*)/;
-
-/** The screen that a link asks for, if it is one worth coming back to. */
-export function screenOf(url: string): string | null {
-  const screen = LINK.exec(url)?.[1];
-  return screen ? `/${screen}` : null;
-}
 
 /** Notes a link that was opened while signed out. */
 export function useRememberLink(): void {

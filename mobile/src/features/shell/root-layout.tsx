@@ -12,6 +12,7 @@ import { queryClient } from '@/platform/query-client';
 import { restoreSession, useSession } from '@/platform/session';
 import { Column } from '@/ui/column';
 import { ConfirmHost } from '@/ui/confirm';
+import { KeyboardProvider } from '@/ui/keyboard-space';
 import { useColors, useScheme } from '@/ui/theme';
 import { ToastHost } from '@/ui/toast';
 import { AccountWatchers } from './account-watchers';
@@ -71,11 +72,13 @@ export function RootLayout(): ReactElement {
       <ThemeProvider value={navigationTheme}>
         <StatusBar style="auto" />
         <GestureRoot>
-          <Column>
-            <CrashBoundary>{session !== undefined && <Routes signedIn={session !== null} />}</CrashBoundary>
-            <ToastHost />
-            <ConfirmHost />
-          </Column>
+          <KeyboardProvider>
+            <Column>
+              <CrashBoundary>{session !== undefined && <Routes signedIn={session !== null} />}</CrashBoundary>
+              <ToastHost />
+              <ConfirmHost />
+            </Column>
+          </KeyboardProvider>
         </GestureRoot>
       </ThemeProvider>
     </QueryClientProvider>

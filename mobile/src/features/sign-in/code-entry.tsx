@@ -1,3 +1,4 @@
+import { typedCode } from '@campus-market/core/digits';
 import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
@@ -35,7 +36,7 @@ export function CodeEntry({ title, address, back, onVerify, onResend }: CodeEntr
   const refusal = isApiError(verify.error) && verify.error.status === 422 ? verify.error.message : undefined;
 
   function handleType(text: string): void {
-    const digits = text.replace(/\D/g, '').slice(0, CODE_LENGTH);
+    const digits = typedCode(text, CODE_LENGTH);
     if (digits === code || verify.isPending) return;
     setCode(digits);
     if (digits.length === CODE_LENGTH) verify.mutate(digits);
