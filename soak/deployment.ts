@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import { startSandbox, type Sandbox } from '@campus-market/sandbox/sandbox';
 import pg from 'pg';
 import { startPostgres, type Postgres } from '../scripts/postgres';
-import { sandboxEnvironment } from '../server/src/cli/sandbox-environment';
+import { LIMITS_OUT_OF_REACH, sandboxEnvironment } from '../server/src/cli/sandbox-environment';
 import type { Closers } from '../server/src/platform/closers';
 import type { Environment } from '../server/src/platform/settings';
 import { superviseServer, type Supervised } from './supervisor';
@@ -31,6 +31,7 @@ export async function deploy(closers: Closers): Promise<Deployment> {
 
   const environment = {
     ...sandboxEnvironment(sandbox),
+    ...LIMITS_OUT_OF_REACH,
     DATA_DIR: dataDir,
     DATABASE_URL: postgres.url,
     JWT_SECRET: randomUUID(),

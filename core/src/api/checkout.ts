@@ -24,6 +24,8 @@ export const CHECKOUT_ENDPOINTS = {
       item_just_sold: { status: 409, details: z.object({ orderId: id.optional() }) },
       checkout_changed: { status: 412, details: z.object({ itemCents: z.int(), chargedCents: z.int() }) },
       card_checkouts_paused: { status: 429, details: z.object({ until: z.iso.datetime() }) },
+      over_card_limit: 429,
+      chargeback_open: 422,
       paypal_unavailable: 502,
     },
   },

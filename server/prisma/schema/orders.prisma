@@ -56,6 +56,9 @@ model Order {
   payoutDueAt        DateTime?     @map("payout_due_at") @db.Timestamptz(3)
   payoutFailures     Int           @default(0) @map("payout_failures")
   payoutStuckAt      DateTime?     @map("payout_stuck_at") @db.Timestamptz(3)
+  payoutWait         PayoutWait?   @map("payout_wait")
+  /// The waits, cases and outside refunds that an admin has chosen to pay in spite of.
+  payoutOverrides    String[]      @default([]) @map("payout_overrides")
   status             OrderStatus
   createdAt          DateTime      @map("created_at") @db.Timestamptz(3)
   checkout           Checkout      @relation(fields: [checkoutId], references: [id])

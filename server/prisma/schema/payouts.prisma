@@ -12,10 +12,21 @@ enum PayoutStatus {
   @@map("payout_status")
 }
 
+/// Why a payout that is due is not being sent.
+enum PayoutWait {
+  checking
+  platform
+  suspended
+  limit
+
+  @@map("payout_wait")
+}
+
 /// One attempt to pay a seller, written before PayPal is called.
 model Payout {
   id              String       @id @default(uuid(7)) @db.Uuid
   orderId         String       @map("order_id") @db.Uuid
+  sellerId        String       @map("seller_id") @db.Uuid
   attempt         Int
   senderBatchId   String       @map("sender_batch_id")
   receiver        String
@@ -33,5 +44,7 @@ model Payout {
   @@unique([orderId, attempt])
   @@index([batchId])
   @@index([senderBatchId])
+  @@index([sellerId, createdAt])
+  @@index([receiver, createdAt])
   @@map("payouts")
 }

@@ -16,3 +16,11 @@ export function sandboxEnvironment({ smtpUrl, paypal }: OutsideWorld): Environme
     PAYPAL_WEBHOOK_ID: paypal.webhookId,
   };
 }
+
+/** For runs that fit months of trading into minutes. The limits are still checked. */
+export const LIMITS_OUT_OF_REACH: Environment = {
+  WEEKLY_CARD_CENTS: '1000000000',
+  WEEKLY_CARD_PAYMENTS: '1000000',
+  WEEKLY_CANCELS: '1000000',
+  WEEKLY_PAYOUT_CENTS: '1000000000',
+};

@@ -31,6 +31,10 @@ const localSchema = z.object({
     .enum(['debug', 'info', 'warn', 'error', 'silent'], 'must be debug, info, warn, error or silent')
     .default('info'),
   PAYPAL_PAYOUT_FEE_CENTS: wholeNumber(0, 90).default(25),
+  WEEKLY_CARD_CENTS: wholeNumber(100, 1_000_000_000).default(400_000),
+  WEEKLY_CARD_PAYMENTS: wholeNumber(1, 1_000_000).default(60),
+  WEEKLY_CANCELS: wholeNumber(1, 1_000_000).default(5),
+  WEEKLY_PAYOUT_CENTS: wholeNumber(0, 1_000_000_000).default(200_000),
   ADMIN_EMAILS: z
     .string()
     .transform((list) => list.split(/[\s,;]+/).filter(Boolean))
@@ -85,6 +89,8 @@ export interface Settings extends DatabaseSettings {
   mailFrom: string;
   paypal: { apiUrl: string; clientId: string; clientSecret: string; webhookId: string };
   paypalPayoutFeeCents: number;
+  /** For one student in seven days. */
+  limits: { cardCents: number; cardPayments: number; cancels: number; payoutCents: number };
   adminEmails: string[];
   s3?: { endpoint: string; bucket: string; accessKey: string; secretKey: string; region: string };
 }
@@ -133,6 +139,12 @@ export function readSettings(environment: Environment, { live = false } = {}): S
       webhookId: values.PAYPAL_WEBHOOK_ID,
     },
     paypalPayoutFeeCents: values.PAYPAL_PAYOUT_FEE_CENTS,
+    limits: {
+      cardCents: values.WEEKLY_CARD_CENTS,
+      cardPayments: values.WEEKLY_CARD_PAYMENTS,
+      cancels: values.WEEKLY_CANCELS,
+      payoutCents: values.WEEKLY_PAYOUT_CENTS,
+    },
     adminEmails: values.ADMIN_EMAILS,
     s3: values.S3_ENDPOINT ? readS3Settings(values.S3_ENDPOINT, environment) : undefined,
   };

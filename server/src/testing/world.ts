@@ -28,7 +28,9 @@ interface WorldOptions {
 export async function startWorld({ workers = false, environment: overrides, stored }: WorldOptions = {}) {
   const dataDir = await mkdtemp(join(tmpdir(), 'campus-market-test-'));
   const database = await (stored?.restore ?? migratedDatabase)(dataDir);
-  const sandbox = await startSandbox({ port: 0, dataDir: stored && dataDir });
+  const clock = createMovableClock();
+  if (stored) clock.travelTo(stored.at);
+  const sandbox = await startSandbox({ port: 0, dataDir: stored && dataDir, now: clock.now });
   const environment = {
     ...sandboxEnvironment(sandbox),
     PORT: '0',
@@ -39,8 +41,6 @@ export async function startWorld({ workers = false, environment: overrides, stor
     LOG_LEVEL: process.env.LOG_LEVEL ?? 'error',
     ...overrides,
   };
-  const clock = createMovableClock();
-  if (stored) clock.travelTo(stored.at);
   let service = await startService(readSettings(environment), { clock, workers });
   const { url } = service;
   const outside = apiClient(sandbox.url);

@@ -66,8 +66,8 @@ test.each([
     'one successful payout',
     'completed',
     `DROP INDEX payouts_one_paying_per_order;
-     INSERT INTO payouts (id, order_id, attempt, sender_batch_id, receiver, cents, status, unanswered_sends, created_at)
-     VALUES (gen_random_uuid(), $order, 2, 'again', 'a@paypal.example', 4575, 'succeeded', 1, now())`,
+     INSERT INTO payouts (id, order_id, seller_id, attempt, sender_batch_id, receiver, cents, status, unanswered_sends, created_at)
+     VALUES (gen_random_uuid(), $order, gen_random_uuid(), 2, 'again', 'a@paypal.example', 4575, 'succeeded', 1, now())`,
   ],
   [
     'payout',

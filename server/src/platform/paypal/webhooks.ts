@@ -20,6 +20,7 @@ export interface WebhookEvent {
 /** What the server acts on. Without one of them, that news waits for the next poll. */
 const WANTED_EVENTS = [
   'CHECKOUT.ORDER.APPROVED',
+  'PAYMENT.REFUND.FAILED',
   ...['COMPLETED', 'DECLINED', 'REFUNDED', 'REVERSED'].map((end) => `PAYMENT.CAPTURE.${end}`),
   ...['SUCCEEDED', 'UNCLAIMED', 'FAILED', 'RETURNED', 'REFUNDED'].map((end) => `PAYMENT.PAYOUTS-ITEM.${end}`),
   ...['CREATED', 'UPDATED', 'RESOLVED'].map((end) => `CUSTOMER.DISPUTE.${end}`),

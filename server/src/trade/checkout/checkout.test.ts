@@ -91,9 +91,11 @@ describe('starting', () => {
   });
 
   test("five of a buyer's own cancels pause card checkouts for a week, but not credit", async () => {
-    const { buyer, seller, listing } = await market.stall({ priceCents: 400 });
-    for (const canceller of [buyer, buyer, seller, buyer, buyer, buyer]) {
-      await canceller.post(`/orders/${(await buy(buyer, listing)).id}/cancel`);
+    const { campus, buyer, seller, listing } = await market.stall({ priceCents: 400 });
+    const elsewhere = await market.world.listing(await market.world.student(campus));
+    await seller.post(`/orders/${(await buy(buyer, listing)).id}/cancel`);
+    for (const item of [listing, listing, elsewhere, elsewhere, elsewhere]) {
+      await buyer.post(`/orders/${(await buy(buyer, item)).id}/cancel`);
     }
     const byCard = () => buyer.post('/checkouts', { listingId: listing.id });
     expect(refusal(await byCard())).toEqual([429, 'card_checkouts_paused']);

@@ -1,4 +1,5 @@
 import { beforeAll, expect, test } from 'vitest';
+import { setLimitLifted } from '../../access/limit-lifts';
 import { approvedCheckout, place, read, useMarket } from '../../testing/market';
 import { buy } from '../../testing/trade';
 
@@ -47,6 +48,7 @@ test('50 buyers on one item over two processes, 20 rounds: one order, and 49 wit
 
 test('cancel against confirm over two processes always has one winner', async () => {
   const { buyer, seller, moved } = await market.stall();
+  await setLimitLifted(market.world.services.db, { userId: buyer.id, kind: 'cancels' }, true);
   const outcomes = { cancelled: 0, completed: 0 };
   for (let round = 0; round < 20; round++) {
     const order = await buy(buyer, await market.world.listing(seller));

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { CHECKOUT_MINUTES, type startCheckoutSchema } from '@campus-market/core/checkout';
 import { formatCents, type OrderAmounts, priceOrder } from '@campus-market/core/money';
 import { itemDetailsSchema } from '@campus-market/core/orders';
-import { campusDate, formatDueDate, isOverdue } from '@campus-market/core/rentals';
+import { isOverdue } from '@campus-market/core/rentals';
 import { addMinutes, addSeconds } from 'date-fns';
 import type * as z from 'zod';
 import { assertMayTrade } from '../../access/standing';
@@ -11,7 +11,7 @@ import { type Checkout, type Listing, Prisma } from '../../platform/generated/cl
 import { ApiError, notFound } from '../../platform/http/errors';
 import type { Student } from '../../platform/http/route';
 import type { Services } from '../../platform/services';
-import { CANCEL_LIMIT, cardPausedUntil } from '../orders/cancel-limit';
+import { paymentRefusal } from './card-limits';
 import { type CheckoutRecord, endIfOpen, UNFINISHED_CHECKOUT } from './checkout-record';
 import { ITEM_JUST_SOLD, paypalUnavailable, priceChanged } from './checkout-view';
 
@@ -85,14 +85,6 @@ async function termsFor(
   };
 }
 
-async function assertCardAllowed({ db, clock }: Services, student: Student): Promise<void> {
-  const until = await cardPausedUntil(db, student.id, clock.now());
-  if (!until) return;
-  const { timeZone } = await db.campus.findUniqueOrThrow({ where: { id: student.campusId } });
-  const message = `You cancelled ${CANCEL_LIMIT.cancels} orders in ${CANCEL_LIMIT.days} days, so paying by card is paused until ${formatDueDate(campusDate(timeZone, until))}.`;
-  throw new ApiError(429, 'card_checkouts_paused', message, { until: until.toISOString() });
-}
-
 async function openCardPage(
   { paypal, settings, log }: Services,
   checkoutId: string,
@@ -141,7 +133,9 @@ export async function startCheckout(
   const earlier = await services.db.checkout.findFirst({ where: { ...pair, ...UNFINISHED_CHECKOUT } });
   if (earlier?.status === 'capturing') return asRecord(earlier);
   assertAsShown(request, terms);
-  if (terms.chargedCents > 0) await assertCardAllowed(services, student);
+  const purchase = { buyerId: student.id, sellerIds: [listing.sellerId], chargedCents: terms.chargedCents };
+  const refusal = await paymentRefusal(services, purchase);
+  if (refusal) throw refusal;
   if (earlier && standsIn(earlier, terms, now)) return asRecord(earlier);
 
   // PayPal comes first, so that its failure stores nothing. A card page that nobody is sent to charges nobody.

@@ -33,6 +33,7 @@ function newAttempt(tx: Tx, order: OrderRecord, now: Date): Promise<Payout> {
   return tx.payout.create({
     data: {
       orderId: order.id,
+      sellerId: order.sellerId,
       attempt,
       senderBatchId: previous?.status === 'refused' ? previous.senderBatchId : `${order.id}-${attempt}`,
       receiver,
