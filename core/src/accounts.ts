@@ -1,6 +1,8 @@
 import * as z from 'zod';
 import { campusSchema } from './campuses';
-import { id } from './common';
+import { id, typedText } from './common';
+import { plainDigits } from './digits';
+import { pickupFormSchema, pickupSchema } from './pickup';
 
 // Pasting from mail or a contact card brings along invisible characters and full-width forms.
 function withoutPasteDebris(text: string): string {
@@ -18,7 +20,7 @@ export const emailSchema = z
 
 export const codeSchema = z
   .string('Enter the 6-digit code.')
-  .overwrite((text) => withoutPasteDebris(text).replace(/[\s-]/g, ''))
+  .overwrite((text) => plainDigits(text).replace(/[\s-]/g, ''))
   .regex(/^\d{6}$/, 'Enter the 6-digit code.');
 
 /** `name+tag@school.edu` and `name@school.edu` are one account. */
@@ -27,9 +29,28 @@ export function accountAddress(email: string): string {
 }
 
 export const startSignInSchema = z.object({ email: emailSchema });
-export const verifySignInSchema = z.object({ email: emailSchema, code: codeSchema });
+export const signInCodeSchema = z.object({ email: emailSchema, code: codeSchema });
+export const signInLinkSchema = z.object({ linkToken: typedText('The link', 1, 100) });
+
+/** One form or the other. A plain union would not say which field is wrong. */
+export const verifySignInSchema = signInCodeSchema
+  .extend(signInLinkSchema.shape)
+  .partial()
+  .transform((given, context) => {
+    const { data, error } = (given.linkToken ? signInLinkSchema : signInCodeSchema).safeParse(given);
+    for (const { path, message } of error?.issues ?? []) context.addIssue({ code: 'custom', path, message });
+    return data ?? z.NEVER;
+  });
+export type VerifySignIn = z.output<typeof verifySignInSchema>;
+
+export const signOutSchema = z.object({ others: z.boolean().optional() });
+
 export const paypalAddressSchema = z.object({ email: emailSchema });
-export const paypalCodeSchema = z.object({ code: codeSchema });
+export const paypalCodeSchema = z.object({ code: codeSchema, campusCode: codeSchema.optional() });
+export type PaypalCodes = z.output<typeof paypalCodeSchema>;
+
+/** PayPal's dispute window: how long a deleted account's standing follows its addresses. */
+export const STANDING_KEPT_DAYS = 180;
 
 const notificationSettings = z.object({
   notifyOrders: z.boolean(),
@@ -39,7 +60,7 @@ const notificationSettings = z.object({
 });
 
 export const updateMeSchema = notificationSettings
-  .extend({ pushToken: z.string().max(500).nullable() })
+  .extend({ pushToken: z.string().max(500).nullable(), pickup: pickupFormSchema.nullable() })
   .partial();
 export type UpdateMe = z.infer<typeof updateMeSchema>;
 
@@ -50,7 +71,10 @@ export const meSchema = notificationSettings.extend({
   campusId: id,
   paypalEmail: z.string().nullable(),
   pointsBalance: z.int(),
+  lifetimePoints: z.int(),
   creditCents: z.int(),
+  pickup: pickupSchema.nullable(),
+  pickupAsked: z.boolean().describe('Whether pick-up details were ever given or skipped'),
   suspended: z.boolean(),
   createdAt: z.iso.datetime(),
   campus: campusSchema,

@@ -11,6 +11,7 @@ export const campusSchema = z.object({
   termName: z.string(),
   timeZone: z.string(),
   meetupSpots: z.array(z.string()),
+  areas: z.array(z.string()),
 });
 export type Campus = z.infer<typeof campusSchema>;
 
@@ -53,6 +54,9 @@ export const campusFormSchema = z.object({
   meetupSpots: pastedList(/\n/, (spot) => spot.trim()).pipe(
     z.array(typedText('A meet-up spot', 2, 80)).max(20, 'A campus can have at most 20 meet-up spots.'),
   ),
+  areas: pastedList(/\n/, (area) => area.trim())
+    .pipe(z.array(typedText('An area', 2, 80)).max(20, 'A campus can have at most 20 areas.'))
+    .optional(),
 });
 export type CampusForm = z.output<typeof campusFormSchema>;
 

@@ -10,6 +10,7 @@ import { REWARD_ENDPOINTS } from './rewards';
 import { SAVED_ENDPOINTS } from './saved';
 import { SEARCH_ENDPOINTS } from './search';
 import { SERVICE_ENDPOINTS } from './service';
+import { STUDENT_ENDPOINTS } from './students';
 
 /** The whole API. The handlers, OpenAPI and the app's client derive from it; the app imports only its types. */
 export const ENDPOINTS = {
@@ -25,4 +26,5 @@ export const ENDPOINTS = {
   ...SAVED_ENDPOINTS,
   ...SEARCH_ENDPOINTS,
   ...SERVICE_ENDPOINTS,
+  ...STUDENT_ENDPOINTS,
 };

@@ -15,9 +15,13 @@ function shape<Record extends object>(
 
 /** The fields that an earlier release did not store, with values that do until the next fetch. */
 const UPGRADES = [
-  shape<Me>('notifyOrders', () => ({})),
+  shape<Me>('notifyOrders', (me) => ({
+    lifetimePoints: Math.max(0, me.pointsBalance),
+    pickup: null,
+    pickupAsked: false,
+  })),
 
-  shape<Me['campus']>('meetupSpots', () => ({})),
+  shape<Me['campus']>('meetupSpots', () => ({ areas: [] })),
 
   shape<ListingCard>('mine', () => ({})),
 

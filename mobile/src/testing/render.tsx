@@ -15,6 +15,9 @@ export const ME: Me = {
   campusId: '0b9c5c0e-52a1-4a55-9d52-6d1f3f1c7a02',
   paypalEmail: 'ann@pay.example.com',
   pointsBalance: 0,
+  lifetimePoints: 0,
+  pickup: null,
+  pickupAsked: true,
   creditCents: 0,
   suspended: false,
   notifyOrders: true,
@@ -29,6 +32,7 @@ export const ME: Me = {
     semesterEndDate: '2099-05-14',
     termName: 'Spring',
     timeZone: 'America/Los_Angeles',
+    areas: [],
     meetupSpots: ['Library steps'],
   },
 };

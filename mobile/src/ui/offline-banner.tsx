@@ -1,20 +1,15 @@
-import { type ReactElement, useEffect, useState } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { timeAgo } from '@/platform/time-ago';
+import { useNow } from '@/platform/use-now';
 import { Icon } from './icon';
 import { Text } from './text';
 import { radius, space, themedStyles } from './theme';
 
-const TICK_MS = 30_000;
-
 /** `updatedAt` is when the data on screen was fetched. */
 export function OfflineBanner({ updatedAt }: { updatedAt?: number }): ReactElement {
   const styles = useStyles();
-  const [now, setNow] = useState(Date.now);
-  useEffect(() => {
-    const timer = setInterval(() => setNow(Date.now()), TICK_MS);
-    return () => clearInterval(timer);
-  }, []);
+  const now = useNow().getTime();
   return (
     <View role="status" style={styles.banner}>
       <Icon name="cloud-offline-outline" size={18} color="warning" />

@@ -87,3 +87,15 @@ export const tones = {
 } as const satisfies Record<string, Record<'text' | 'tint' | 'border', ColorName>>;
 
 export type Tone = keyof typeof tones;
+
+/** A ground and two inks each, for both themes. */
+export const avatarColors = [
+  ['#17756C', '#FFFFFF', '#8FE6DB'],
+  ['#2C55B8', '#FFFFFF', '#A9C7FF'],
+  ['#6B44B5', '#FFFFFF', '#D8BFFF'],
+  ['#B23A6B', '#FFFFFF', '#FFC0D7'],
+  ['#C6501F', '#FFFFFF', '#FFD19E'],
+  ['#3F7A2E', '#FFFFFF', '#CBEE9C'],
+  ['#F2BD3C', '#0F3D4C', '#FFFFFF'],
+  ['#8FD3F0', '#0F3D4C', '#FFFFFF'],
+];

@@ -14,8 +14,12 @@ model User {
   notifyByEmail  Boolean       @default(true) @map("notify_by_email")
   suspended      Boolean       @default(false)
   deleted        Boolean       @default(false)
-  /// Deleted accounts with this address, whose reports and cancels count against this one.
+  /// Deleted accounts that used one of this one's addresses, and whose record counts as its own.
   earlierIds     String[]      @default([]) @map("earlier_ids") @db.Uuid
+  /// Keyed hashes of a deleted account's addresses, kept until `forgetAt`.
+  addressMarks   String[]      @default([]) @map("address_marks")
+  forgetAt       DateTime?     @map("forget_at") @db.Timestamptz(3)
+  pickupAsked    Boolean       @default(false) @map("pickup_asked")
   pickupArea     String?       @map("pickup_area")
   pickupTimes    Json          @default("[]") @map("pickup_times")
   lastDay        DateTime?     @map("last_day") @db.Date
@@ -35,6 +39,8 @@ model User {
   pointsEntries  PointsEntry[]
   creditEntries  CreditEntry[]
   messages       Message[]
+  ratingsGiven   Rating[]      @relation("rater")
+  ratingsGot     Rating[]      @relation("rated")
   blocksMade     Block[]       @relation("blocker")
   blocksReceived Block[]       @relation("blocked")
   reports        Report[]
@@ -42,5 +48,7 @@ model User {
   @@index([campusId])
   @@index([paypalEmail])
   @@index([earlierIds], type: Gin)
+  @@index([addressMarks], type: Gin)
+  @@index([forgetAt])
   @@map("users")
 }

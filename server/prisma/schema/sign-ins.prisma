@@ -13,19 +13,22 @@ enum CodePurpose {
   sign_in
   paypal
   admin
+  paypal_change
 
   @@map("code_purpose")
 }
 
 model EmailCode {
-  purpose   CodePurpose
-  owner     String
-  address   String
-  codeHash  String      @map("code_hash")
-  attempts  Int         @default(0)
-  expiresAt DateTime    @map("expires_at") @db.Timestamptz(3)
+  id       String      @id @default(uuid(7)) @db.Uuid
+  purpose  CodePurpose
+  owner    String
+  address  String
+  codeHash String      @map("code_hash")
+  linkHash String?     @unique @map("link_hash")
+  attempts Int         @default(0)
+  sentAt   DateTime    @map("sent_at") @db.Timestamptz(3)
 
-  @@id([purpose, owner])
+  @@index([owner, purpose])
   @@map("email_codes")
 }
 

@@ -13,6 +13,7 @@ export function campusView({
   termName,
   timeZone,
   meetupSpots,
+  areas,
 }: Campus): CampusView {
   return {
     id,
@@ -22,6 +23,7 @@ export function campusView({
     termName,
     timeZone,
     meetupSpots,
+    areas,
   };
 }
 

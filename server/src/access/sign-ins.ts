@@ -1,6 +1,7 @@
 import { type KeyObject, createSecretKey } from 'node:crypto';
 import DataLoader from 'dataloader';
 import { addDays } from 'date-fns/addDays';
+import { subMinutes } from 'date-fns/subMinutes';
 import jwt from 'jsonwebtoken';
 import { LRUCache } from 'lru-cache';
 import type { Student } from '../platform/http/route';
@@ -15,14 +16,24 @@ export interface SignInEnded {
 }
 
 const LIFE_DAYS = 365;
+/** How far `last_seen_at` may lag, so that few requests write it. */
+const SEEN_MINUTES = 15;
 
 const studentsBySignIn = (ids: readonly string[], now: Date): Sql => sql`
   SELECT u.id, u.username, u.campus_id AS "campusId", s.id AS "signInId", u.suspended,
          c.status = 'active' AS "campusActive",
+         coalesce(u.last_seen_at > ${subMinutes(now, SEEN_MINUTES)}, false) AS "seenLately",
          ARRAY(SELECT blocked_id FROM blocks WHERE blocker_id = u.id
                UNION ALL SELECT blocker_id FROM blocks WHERE blocked_id = u.id) AS "blockedIds"
   FROM sign_ins s JOIN users u ON u.id = s.user_id JOIN campuses c ON c.id = u.campus_id
   WHERE s.id = ANY(${ids}::uuid[]) AND s.expires_at > ${now} AND NOT u.deleted`;
+
+/** Skips a row that a payment has locked: the next request will mark it. */
+async function markSeen(services: Services, userIds: string[]): Promise<void> {
+  await services.rows(sql`
+    UPDATE users SET last_seen_at = ${services.clock.now()}
+    WHERE id IN (SELECT id FROM users WHERE id = ANY(${userIds}::uuid[]) FOR NO KEY UPDATE SKIP LOCKED)`);
+}
 
 interface Gate {
   key: KeyObject;
@@ -37,7 +48,11 @@ function gateOf(services: Services): Gate {
   let gate = gates.get(services);
   if (!gate) {
     const loadStudents = async (ids: readonly string[]): Promise<(Student | null)[]> => {
-      const rows = await services.rows<Student>(studentsBySignIn(ids, services.clock.now()));
+      const rows = await services.rows<Student & { seenLately: boolean }>(
+        studentsBySignIn(ids, services.clock.now()),
+      );
+      const returning = rows.filter(({ seenLately }) => !seenLately).map(({ id }) => id);
+      if (returning.length > 0) await markSeen(services, returning);
       return ids.map((id) => rows.find(({ signInId }) => signInId === id) ?? null);
     };
     gate = {
@@ -79,14 +94,22 @@ export async function startSignIn(services: Services, user: { id: string; authId
   const signIn = await services.db.signIn.create({
     data: { userId: user.id, createdAt: now, expiresAt: addDays(now, LIFE_DAYS) },
   });
+  await markSeen(services, [user.id]);
   return jwt.sign({}, gateOf(services).key, { audience: 'student', subject: user.authId, jwtid: signIn.id });
 }
 
-export async function endSignIn(services: Services, { id: userId, signInId }: Student): Promise<void> {
-  await services.db.$transaction([
-    services.db.signIn.deleteMany({ where: { id: signInId } }),
+/** Ends a student's sign-ins, or those of them that `id` picks, and closes their sockets. */
+export async function endSignIns(
+  services: Services,
+  userId: string,
+  id?: string | { not: string },
+): Promise<void> {
+  const { db, bus } = services;
+  const ended = (await db.signIn.findMany({ where: { userId, id } })).map((signIn) => signIn.id);
+  await db.$transaction([
+    db.signIn.deleteMany({ where: { id: { in: ended } } }),
     // The phone may pass to someone else.
-    services.db.user.update({ where: { id: userId }, data: { pushToken: null } }),
+    db.user.update({ where: { id: userId }, data: { pushToken: null } }),
   ]);
-  await services.bus.publish(SIGN_IN_ENDED, { userId, signInId } satisfies SignInEnded);
+  for (const signInId of ended) await bus.publish(SIGN_IN_ENDED, { userId, signInId } satisfies SignInEnded);
 }

@@ -1,10 +1,11 @@
 import { campusFormSchema } from '@campus-market/core/campuses';
 import { afterAll, describe, expect, test } from 'vitest';
 import { saveCampus } from '../access/campuses';
+import { ADMIN, adminBrowser } from '../admin/pages/testing';
 import { apiClient } from '../testing/client';
 import { buy } from '../testing/trade';
 import { startWorld } from '../testing/world';
-import { signUp } from './testing';
+import { paypalCodes, signUp } from './testing';
 
 const world = await startWorld();
 afterAll(world.stop);
@@ -13,6 +14,8 @@ const campus = await world.campus({ emailDomains: ['live.edu'] });
 
 const start = (email) => world.anonymous.post('/auth/start', { email });
 const verify = (email, code) => world.anonymous.post('/auth/verify', { email, code });
+const linkMailedTo = async (email) => (await world.mail(email))[0].text.match(/\/code\?link=(\w+)/)[1];
+const tap = (linkToken) => world.anonymous.post('/auth/verify', { linkToken });
 const otherThan = (code) => (code === '000000' ? '111111' : '000000');
 
 describe('signing in', () => {
@@ -75,14 +78,74 @@ describe('signing in', () => {
     expect((await verify(email, code)).status).toBe(expected);
   });
 
-  test('a code ends after 10 minutes, or when a new one is sent', async () => {
-    await start('ed@live.edu');
-    const first = await world.codeMailedTo('ed@live.edu');
-    await start('ed@live.edu');
-    const second = await world.codeMailedTo('ed@live.edu');
-    expect((await verify('ed@live.edu', first)).body.error.code).toBe('wrong_code');
-    world.clock.advance({ minutes: 10 });
-    expect((await verify('ed@live.edu', second)).body.error.code).toBe('code_expired');
+  test('a late code works for its own 10 minutes, and a wrong guess counts against each', async () => {
+    const email = 'ed@live.edu';
+    const mailed = async () => (await start(email)) && world.codeMailedTo(email);
+    const [late, expiring] = [await mailed(), await mailed()];
+    world.clock.advance({ minutes: 6 });
+    const [third, fourth] = [await mailed(), await mailed()];
+    expect((await verify(email, late)).status).toBe(200);
+    world.clock.advance({ minutes: 4 });
+    for (let guess = 0; guess < 5; guess++)
+      expect((await verify(email, expiring)).body.error.code).toBe('wrong_code');
+    for (const code of [third, fourth])
+      expect((await verify(email, code)).body.error.code).toBe('code_expired');
+  });
+
+  test('a stranger who spends the codes and guesses locks nobody out: the link works once, for the hour', async () => {
+    const email = 'jo@live.edu';
+    const links = [];
+    for (let sent = 0; sent < 5; sent++) links.push((await start(email)) && (await linkMailedTo(email)));
+    const [{ text }] = await world.mail(email);
+    expect(text.match(/\d{6}/g)).toHaveLength(1);
+    for (let guess = 0; guess < 5; guess++) await verify(email, otherThan(await world.codeMailedTo(email)));
+    expect((await start(email)).body.error.message).toContain('Tap the link');
+
+    await (await fetch(text.match(/http\S+/)[0])).text();
+    world.clock.advance({ minutes: 59 });
+    await world.runDueWork();
+    const taps = await Promise.all([tap(links[4]), tap(links[4])]);
+    expect(taps.map(({ body }) => body.user?.email ?? body.error.code).sort()).toEqual([
+      'code_expired',
+      email,
+    ]);
+    world.clock.advance({ minutes: 1 });
+    expect((await tap(links[3])).body.error.code).toBe('code_expired');
+  });
+
+  test('the admin has a link and a limit of their own, and only the button spends it', async () => {
+    const student = await signUp(world, 'kit@live.edu');
+    for (let sent = 0; sent < 5; sent++) await student.put('/me/paypal', { email: ADMIN });
+    const [stranger, admin] = [adminBrowser(world), adminBrowser(world)];
+    await stranger.get('/sign-in');
+    for (let sent = 0; sent < 6; sent++)
+      expect((await stranger.post('/sign-in', { email: ADMIN })).status).toBe(200);
+    const code = await world.codeMailedTo(ADMIN);
+    for (let guess = 0; guess < 5; guess++)
+      await stranger.post('/code', { email: ADMIN, code: otherThan(code) });
+
+    const linkToken = await linkMailedTo(ADMIN);
+    await start('kit@live.edu');
+    expect((await stranger.post('/link', { linkToken: await linkMailedTo('kit@live.edu') })).status).toBe(
+      422,
+    );
+    expect((await tap(linkToken)).status).toBe(422);
+    await admin.get(`/code?link=${linkToken}`);
+    expect(admin.cookies.has('admin_session')).toBe(false);
+    expect((await admin.post('/link', { linkToken })).path).toBe('/admin');
+    expect((await stranger.post('/link', { linkToken })).text).toContain('already used');
+  });
+
+  test('once a network has spent its codes, its students still sign in, and the admin is told once', async () => {
+    const { email } = await signUp(world, 'lee@live.edu');
+    const network = { key: { startsWith: 'codes-network' } };
+    await db.rateLimit.updateMany({ where: network, data: { points: 5000 } });
+    for (const newcomer of ['max@live.edu', 'ned@live.edu'])
+      expect((await start(newcomer)).body.error.message).toContain('5,000');
+    expect((await signUp(world, email)).email).toBe(email);
+    await world.drainJobs();
+    expect((await world.mail(ADMIN)).filter(({ subject }) => subject.includes('5,000'))).toHaveLength(1);
+    await db.rateLimit.deleteMany({ where: network });
   });
 
   test('the sixth code in an hour is refused, and the fifth still works', async () => {
@@ -130,7 +193,7 @@ describe('signing in', () => {
     await db.campus.update({ where: { id: closing.id }, data: { status: 'inactive' } });
 
     expect((await start(idle.email)).body).toEqual((await start(buyer.email)).body);
-    await expect.poll(async () => (await world.mail(buyer.email))[0]?.text).toContain('/app/code?email=');
+    await expect.poll(async () => (await world.mail(buyer.email))[0]?.text).toContain('/app/code?link=');
     expect(await world.mail(idle.email)).toEqual([]);
     const code = await world.codeMailedTo(buyer.email);
     expect((await verify(buyer.email, otherThan(code))).body).toEqual((await verify(idle.email, code)).body);
@@ -140,18 +203,37 @@ describe('signing in', () => {
   });
 });
 
-describe('the PayPal address', () => {
-  test('changes only with the code mailed to it, and the campus address is told', async () => {
+describe('with a stolen phone', () => {
+  test('the PayPal address changes only with the codes mailed to it and to campus, which is then told', async () => {
     const seller = await world.student(campus);
-    await seller.put('/me/paypal', { email: ' New@PayPal.example ' });
-    const code = await world.codeMailedTo('new@paypal.example');
-    expect((await seller.post('/me/paypal/verify', { code: otherThan(code) })).status).toBe(422);
-    expect((await (await world.student(campus)).post('/me/paypal/verify', { code })).status).toBe(422);
+    const refusalOf = async (codes, who = seller) => (await who.post('/me/paypal/verify', codes)).body.error;
+    const thief = await paypalCodes(world, seller, 'thief@paypal.example');
+    const { code, campusCode } = await paypalCodes(world, seller, 'new@paypal.example');
+
+    expect((await refusalOf({ code: thief.code })).code).toBe('campus_code_required');
+    expect((await refusalOf({ code: thief.code, campusCode })).fields).toHaveProperty('campusCode');
+    expect((await refusalOf({ code: otherThan(code), campusCode })).fields).toHaveProperty('code');
+    expect((await refusalOf({ code, campusCode }, await world.student(campus))).code).toBe('code_expired');
     expect((await seller.get('/me')).body.paypalEmail).toBe(seller.paypalEmail);
 
-    expect((await seller.post('/me/paypal/verify', { code })).body.paypalEmail).toBe('new@paypal.example');
+    expect((await seller.post('/me/paypal/verify', { code, campusCode })).body.paypalEmail).toBe(
+      'new@paypal.example',
+    );
+    expect((await refusalOf(thief)).code).toBe('code_expired');
     await world.drainJobs();
     expect((await world.mail(seller.email))[0].text).toContain('new@paypal.example');
+  });
+
+  test('the owner signs out every other device', async () => {
+    const devices = [
+      await signUp(world, 'pat@live.edu'),
+      await signUp(world, 'pat@live.edu'),
+      await signUp(world, 'pat@live.edu'),
+      await world.student(campus),
+    ];
+    expect((await devices[1].post('/auth/sign-out', { others: true })).status).toBe(204);
+    const replies = await Promise.all(devices.map((device) => device.get('/me')));
+    expect(replies.map(({ status }) => status)).toEqual([401, 200, 401, 200]);
   });
 });
 
@@ -181,9 +263,8 @@ test('campus domains are read as pasted, and a taken one is refused by name', as
 
 test('the API describes itself', async () => {
   const { body } = await world.anonymous.get('/openapi.json');
-  expect(body.paths['/auth/verify'].post.requestBody.content['application/json'].schema.required).toEqual([
+  expect(body.paths['/auth/start'].post.requestBody.content['application/json'].schema.required).toEqual([
     'email',
-    'code',
   ]);
   expect(body.paths['/orders/{id}/confirm'].post.security).toEqual([{ bearer: [] }]);
 });

@@ -1,11 +1,15 @@
+import { randomUUID } from 'node:crypto';
+import { STANDING_KEPT_DAYS } from '@campus-market/core/accounts';
 import { SIGN_IN_ENDED, type SignInEnded } from '../access/sign-ins';
 import { removeListings } from '../catalog/listings/remove-listing';
 import { hidePhotosOf } from '../catalog/photos/photo-use';
 import { lockRow } from '../platform/database';
+import { daysAfter } from '../platform/dates';
 import { ApiError } from '../platform/http/errors';
 import type { Services } from '../platform/services';
 import { openOrdersOf } from '../trade/orders/open-orders';
-import { authIdOnceDeleted } from './kept-standing';
+import { eraseName } from './erase-name';
+import { marksLeftBy } from './kept-standing';
 
 /** Orders, ledgers and chats stay, under a name that says nothing: they are the other side's records too. */
 export async function deleteAccount(services: Services, userId: string): Promise<void> {
@@ -24,15 +28,25 @@ export async function deleteAccount(services: Services, userId: string): Promise
     await hidePhotosOf(services, tx, userId);
 
     const user = await tx.user.findUniqueOrThrow({ where: { id: userId } });
+    const username = `deleted-${userId.slice(-12)}`;
+    await eraseName(services, tx, user, username);
     await tx.user.update({
       where: { id: userId },
       data: {
         deleted: true,
-        authId: await authIdOnceDeleted(services, tx, user),
+        authId: randomUUID(),
+        addressMarks: await marksLeftBy(services, tx, user),
+        forgetAt: daysAfter(services.clock.now(), STANDING_KEPT_DAYS),
         email: `${userId}@deleted.invalid`,
-        username: `deleted-${userId.slice(-12)}`,
+        username,
         paypalEmail: null,
         pushToken: null,
+        pickupArea: null,
+        pickupTimes: [],
+        lastDay: null,
+        awayUntil: null,
+        lastSeenAt: null,
+        blocksMade: { deleteMany: {} },
         signIns: { deleteMany: {} },
         notices: { deleteMany: {} },
         favourites: { deleteMany: {} },
@@ -40,12 +54,7 @@ export async function deleteAccount(services: Services, userId: string): Promise
       },
     });
     await tx.emailCode.deleteMany({
-      where: {
-        OR: [
-          { purpose: 'sign_in', owner: user.email },
-          { purpose: 'paypal', owner: userId },
-        ],
-      },
+      where: { owner: { in: [user.email, userId] }, purpose: { not: 'admin' } },
     });
   });
   await services.bus.publish(SIGN_IN_ENDED, { userId } satisfies SignInEnded);

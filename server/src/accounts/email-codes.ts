@@ -1,73 +1,57 @@
-import { randomInt } from 'node:crypto';
-import { addMinutes } from 'date-fns/addMinutes';
+import { randomBytes, randomInt } from 'node:crypto';
+import { subMinutes } from 'date-fns/subMinutes';
 import { fingerprint } from '../access/fingerprint';
-import type { CodePurpose } from '../platform/generated/client';
+import type { CodePurpose, EmailCode } from '../platform/generated/client';
 import { ApiError, invalidField } from '../platform/http/errors';
 import { type Limit, enforceSharedLimit, refundSharedLimit } from '../platform/limits';
 import type { Services } from '../platform/services';
+import { sql } from '../platform/sql';
+import { CODE_MINUTES, codeMail } from './code-mail';
 
-const LIFE_MINUTES = 10;
+/** As long as the limit below, so that whoever is refused a code holds a link that works. */
+const LINK_MINUTES = 60;
 const ATTEMPTS = 5;
 
-const perAddress: Limit = {
+const perAddress = (instead: string): Limit => ({
   name: 'codes-address',
   points: 5,
-  seconds: 3600,
-  message: 'An address can be sent 5 codes an hour. Use the last one, or try again later.',
-};
-// A whole campus can share one IP address.
-const perNetwork: Limit = {
-  name: 'codes-network',
-  points: 5000,
-  seconds: 3600,
-  message: 'This network has asked for 5,000 codes this hour. Try again later.',
-};
+  seconds: LINK_MINUTES * 60,
+  message: `An address can be sent 5 codes an hour. ${instead}, or try again later.`,
+});
 
-const use: Record<CodePurpose, string> = {
-  sign_in: 'sign in to Campus Market',
-  paypal: 'have your Campus Market sales paid to this PayPal address',
-  admin: 'sign in to the Campus Market admin pages',
-};
-
-export interface CodeRequest {
+interface CodeRequest {
   purpose: CodePurpose;
-  /** Whose code it is. A new code for the same purpose and owner voids the last. */
+  /** Whose code it is. */
   owner: string;
+  /** The address that the code vouches for. */
   address: string;
-  ip: string | undefined;
-  link?: string;
+  /** Where it is mailed, if not to `address`. */
+  to?: string;
+  /** The page that signs in with a link's token. */
+  link?(token: string): string;
 }
 
-/** Mails at once and not through the queue, so that the code itself is never stored. */
+/** Letters only, so that the code stays the only number for a phone to offer. */
+function randomLinkToken(): string {
+  return String.fromCharCode(...randomBytes(40).map((byte) => 'a'.charCodeAt(0) + (byte % 16)));
+}
+
+/** Mails at once and not through the queue, so that neither the code nor the link is ever stored. */
 export async function mailCode(
   services: Services,
-  { purpose, owner, address, ip, link }: CodeRequest,
+  { purpose, owner, address, to = address, link }: CodeRequest,
 ): Promise<void> {
-  const network = fingerprint(services, ip ?? '');
-  await enforceSharedLimit(services, perNetwork, network);
-  await enforceSharedLimit(services, perAddress, fingerprint(services, address)).catch(
-    async (refusal: unknown) => {
-      // One phone that keeps asking must not use up its whole campus's codes.
-      await refundSharedLimit(services, perNetwork, network);
-      throw refusal;
-    },
-  );
+  const limit = perAddress(link ? 'Tap the link in the last email to sign in' : 'Use the last one');
+  const limitKey = fingerprint(services, purpose, owner, to);
+  await enforceSharedLimit(services, limit, limitKey);
 
   const code = String(randomInt(1_000_000)).padStart(6, '0');
-  const paragraphs = [
-    `Your code is ${code}`,
-    `Enter it within ${LIFE_MINUTES} minutes to ${use[purpose]}.${link ? `\n${link}` : ''}`,
-    "If you didn't ask for it, ignore this message. Nobody from Campus Market will ever ask you for a code.",
-  ];
+  const token = randomLinkToken();
   try {
-    await services.mailer.send({
-      to: address,
-      subject: 'Your Campus Market code',
-      text: paragraphs.join('\n\n'),
-    });
+    await services.mailer.send({ to, ...codeMail(purpose, code, link?.(token)) }, 'code');
   } catch (error) {
     services.log.error({ err: error }, 'could not mail a code');
-    await refundSharedLimit(services, perAddress, fingerprint(services, address));
+    await refundSharedLimit(services, limit, limitKey);
     throw new ApiError(
       503,
       'mail_unavailable',
@@ -75,50 +59,78 @@ export async function mailCode(
     );
   }
 
-  // Stored only once it is sent: a failed mail must neither void the last code nor buy fresh guesses.
-  const stored = {
-    address,
-    codeHash: fingerprint(services, purpose, owner, code),
-    attempts: 0,
-    expiresAt: addMinutes(services.clock.now(), LIFE_MINUTES),
-  };
-  await services.db.emailCode.upsert({
-    where: { purpose_owner: { purpose, owner } },
-    create: { purpose, owner, ...stored },
-    update: stored,
+  // Stored only once it is sent: a failed mail must not buy fresh guesses.
+  await services.db.emailCode.create({
+    data: {
+      purpose,
+      owner,
+      address,
+      codeHash: fingerprint(services, purpose, owner, code),
+      linkHash: link && fingerprint(services, purpose, token),
+      sentAt: services.clock.now(),
+    },
   });
 }
 
-export function spentCode(): ApiError {
-  return invalidField(
-    'code',
-    'This code has expired or was already used. Ask for a new one.',
-    'code_expired',
-  );
+export function spentCode(field = 'code'): ApiError {
+  return invalidField(field, 'This code has expired or was already used. Ask for a new one.', 'code_expired');
 }
 
-/** Spends a code and returns the address it was mailed to. */
-export async function redeemCode(
+type Whose = Pick<EmailCode, 'purpose' | 'owner'> & { address?: string };
+
+/** Finds the typed code among those that still work, without spending it. A wrong guess counts against each. */
+export async function checkCode(
   services: Services,
-  purpose: CodePurpose,
-  owner: string,
+  whose: Whose,
   code: string,
-): Promise<string> {
+  field = 'code',
+): Promise<EmailCode> {
   const { db, clock } = services;
-  // The attempt is counted before the comparison, so that parallel guesses cannot share one.
-  const [stored] = await db.emailCode.updateManyAndReturn({
-    where: { purpose, owner, attempts: { lt: ATTEMPTS }, expiresAt: { gt: clock.now() } },
-    data: { attempts: { increment: 1 } },
+  const codeHash = fingerprint(services, whose.purpose, whose.owner, code);
+  const live = await db.$transaction(async (tx) => {
+    // Guesses take turns, so that parallel ones cannot share an attempt.
+    await services.rows(sql`SELECT FROM pg_advisory_xact_lock(hashtext(${`code ${whose.owner}`}))`, tx);
+    const where = {
+      ...whose,
+      attempts: { lt: ATTEMPTS },
+      sentAt: { gt: subMinutes(clock.now(), CODE_MINUTES) },
+    };
+    const right = await tx.emailCode.findMany({ where: { ...where, codeHash } });
+    return right.length > 0
+      ? right
+      : tx.emailCode.updateManyAndReturn({ where, data: { attempts: { increment: 1 } } });
   });
-  if (!stored) throw spentCode();
+  const [first] = live;
+  if (!first) throw spentCode(field);
+  if (first.codeHash === codeHash) return first;
 
-  const codeHash = fingerprint(services, purpose, owner, code);
-  if (stored.codeHash !== codeHash) {
-    const left = ATTEMPTS - stored.attempts;
-    const next = left === 0 ? 'Ask for a new one.' : `${left} ${left === 1 ? 'try' : 'tries'} left.`;
-    throw invalidField('code', `That code is not right. ${next}`, 'wrong_code');
-  }
-  const { count } = await db.emailCode.deleteMany({ where: { purpose, owner, codeHash } });
+  const left = ATTEMPTS - Math.min(...live.map(({ attempts }) => attempts));
+  const whenNoneLeft = first.linkHash
+    ? 'Tap the link in the email, or ask for a new code.'
+    : 'Ask for a new one.';
+  const next = left === 0 ? whenNoneLeft : `${left} ${left === 1 ? 'try' : 'tries'} left.`;
+  throw invalidField(field, `That code is not right. ${next}`, 'wrong_code');
+}
+
+/** Spends a code, and the link that came with it. */
+export async function redeemCode(services: Services, whose: Whose, code: string): Promise<void> {
+  const { id } = await checkCode(services, whose, code);
+  const { count } = await services.db.emailCode.deleteMany({ where: { id } });
   if (count === 0) throw spentCode();
-  return stored.address;
+}
+
+/** Spends a link, whatever was guessed at its code, and returns the address it was mailed to. */
+export async function redeemLink(services: Services, purpose: CodePurpose, token: string): Promise<string> {
+  const [spent] = await services.rows<{ address: string }>(
+    sql`DELETE FROM email_codes
+        WHERE link_hash = ${fingerprint(services, purpose, token)}
+          AND sent_at > ${subMinutes(services.clock.now(), LINK_MINUTES)}
+        RETURNING address`,
+  );
+  if (spent) return spent.address;
+  throw new ApiError(422, 'code_expired', 'This link has expired or was already used. Ask for a new code.');
+}
+
+export async function forgetExpiredCodes({ db, clock }: Services): Promise<void> {
+  await db.emailCode.deleteMany({ where: { sentAt: { lt: subMinutes(clock.now(), LINK_MINUTES) } } });
 }

@@ -1,16 +1,18 @@
-import { endSignIn } from '../access/sign-ins';
+import { endSignIns } from '../access/sign-ins';
 import type { Feature } from '../platform/feature';
 import { route } from '../platform/http/route';
 import type { Services } from '../platform/services';
 import { deleteAccount } from './delete-account';
-import { sendSignInCode, signInWithCode } from './email-sign-in';
+import { forgetExpiredCodes } from './email-codes';
+import { sendSignInCode, signIn } from './email-sign-in';
+import { forgetAddresses } from './kept-standing';
 import { readMe } from './me';
-import { linkPaypalAddress, sendPaypalCode } from './paypal-address';
+import { linkPaypalAddress, sendPaypalCodes } from './paypal-address';
+import { studentRoutes } from './student-routes';
+import { updateMe } from './update-me';
 
 async function forgetExpired({ db, clock }: Services): Promise<void> {
-  const expired = { expiresAt: { lt: clock.now() } };
-  await db.emailCode.deleteMany({ where: expired });
-  await db.signIn.deleteMany({ where: expired });
+  await db.signIn.deleteMany({ where: { expiresAt: { lt: clock.now() } } });
   // The limiter keeps the system's time.
   await db.rateLimit.deleteMany({ where: { expire: { lt: new Date() } } });
 }
@@ -20,21 +22,28 @@ export const accountsFeature: Feature = {
     route('POST /auth/start', ({ services, body, request }) =>
       sendSignInCode(services, body.email, request.ip),
     ),
-    route('POST /auth/verify', ({ services, body }) => signInWithCode(services, body.email, body.code)),
-    route('POST /auth/sign-out', ({ services, student }) => endSignIn(services, student)),
+    route('POST /auth/verify', ({ services, body }) => signIn(services, body)),
+    route('POST /auth/sign-out', ({ services, student: { id, signInId }, body }) =>
+      endSignIns(services, id, body.others ? { not: signInId } : signInId),
+    ),
     route('GET /me', ({ services, student }) => readMe(services, student.id)),
     route('PATCH /me', async ({ services, student, body }) => {
-      await services.db.user.updateMany({ where: { id: student.id, deleted: false }, data: body });
+      await updateMe(services, student.id, body);
       return readMe(services, student.id);
     }),
     route('DELETE /me', ({ services, student }) => deleteAccount(services, student.id)),
-    route('PUT /me/paypal', ({ services, student, body, request }) =>
-      sendPaypalCode(services, student.id, body.email, request.ip),
+    route('PUT /me/paypal', ({ services, student, body }) =>
+      sendPaypalCodes(services, student.id, body.email),
     ),
     route('POST /me/paypal/verify', async ({ services, student, body }) => {
-      await linkPaypalAddress(services, student.id, body.code);
+      await linkPaypalAddress(services, student.id, body);
       return readMe(services, student.id);
     }),
+    ...studentRoutes,
   ],
-  sweeps: [{ name: 'forget-expired-sign-ins', every: 'hour', run: forgetExpired }],
+  sweeps: [
+    { name: 'forget-expired-sign-ins', every: 'hour', run: forgetExpired },
+    { name: 'forget-expired-codes', every: 'hour', run: forgetExpiredCodes },
+    { name: 'forget-addresses', every: 'hour', run: forgetAddresses },
+  ],
 };

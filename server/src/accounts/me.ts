@@ -1,26 +1,20 @@
-import type { Me } from '@campus-market/core/accounts';
+import { type Me, meSchema } from '@campus-market/core/accounts';
 import { campusView } from '../access/campuses';
+import { pickupOf } from '../access/pickup';
 import type { Services } from '../platform/services';
+import { lifetimePoints } from '../rewards/lifetime-points';
 
-export async function readMe(services: Services, id: string): Promise<Me> {
-  const { campus, createdAt, ...user } = await services.db.user.findUniqueOrThrow({
-    where: { id },
-    select: {
-      id: true,
-      email: true,
-      username: true,
-      campusId: true,
-      paypalEmail: true,
-      pointsBalance: true,
-      creditCents: true,
-      suspended: true,
-      notifyOrders: true,
-      notifyMessages: true,
-      notifyAlerts: true,
-      notifyByEmail: true,
-      createdAt: true,
-      campus: true,
-    },
-  });
-  return { ...user, createdAt: createdAt.toISOString(), campus: campusView(campus) };
+export async function readMe({ db }: Services, id: string): Promise<Me> {
+  const [user, earned] = await Promise.all([
+    db.user.findUniqueOrThrow({ where: { id }, include: { campus: true } }),
+    lifetimePoints(db, id),
+  ]);
+  // Parsing drops the columns that are not the student's to see.
+  return meSchema.parse({
+    ...user,
+    lifetimePoints: earned,
+    pickup: pickupOf(user),
+    createdAt: user.createdAt.toISOString(),
+    campus: campusView(user.campus),
+  } satisfies Me);
 }

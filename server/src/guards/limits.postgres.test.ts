@@ -120,8 +120,9 @@ it('refuses the sixth code for an address, and the 5,001st for a network, across
 
   await setCount('codes-network', 4999);
   bodyOf(await ask(server.url, scene.people.classmate));
-  expectRefusal(await ask(server.url, scene.people.outsider), 429, '5,000');
-  expect(await world.mail(scene.people.outsider.email)).toEqual([]);
+  const newcomer = { email: `new-${student.email}` };
+  expectRefusal(await ask(server.url, newcomer), 429, '5,000');
+  expect(await world.mail(newcomer.email)).toEqual([]);
 });
 
 it('pauses card checkouts after five cancels', async () => {

@@ -18,6 +18,7 @@ function formScreen({ services }: Visit, campus?: Campus): Screen {
         ...campus,
         emailDomains: campus.emailDomains.join('\n'),
         meetupSpots: campus.meetupSpots.join('\n'),
+        areas: campus.areas.join('\n'),
         semesterEndDate: calendarDate(campus.semesterEndDate),
       }
     : { status: 'active' };

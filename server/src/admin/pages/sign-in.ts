@@ -1,6 +1,6 @@
-import { startSignInSchema, verifySignInSchema } from '@campus-market/core/accounts';
+import { signInCodeSchema, signInLinkSchema, startSignInSchema } from '@campus-market/core/accounts';
 import { Router } from 'express';
-import { mailCode, redeemCode } from '../../accounts/email-codes';
+import { mailCode, redeemCode, redeemLink } from '../../accounts/email-codes';
 import { ApiError, invalidField } from '../../platform/http/errors';
 import type { Services } from '../../platform/services';
 import { formOf, refused } from './forms';
@@ -15,6 +15,16 @@ function destination(next: unknown): string {
   return typeof next === 'string' && /^(\/[\w-]+)+$/.test(next) ? ADMIN_ROOT + next : ADMIN_ROOT;
 }
 
+async function mailAdminCode(services: Services, email: string): Promise<void> {
+  const link = (token: string): string => `${services.settings.publicUrl}${ADMIN_ROOT}/code?link=${token}`;
+  await mailCode(services, { purpose: 'admin', owner: email, address: email, link }).catch(
+    (error: unknown) => {
+      // Naming the limit would show that this address is an admin's. The next page says what to do at it.
+      if (!(error instanceof ApiError && error.code === 'rate_limited')) throw error;
+    },
+  );
+}
+
 export function signInRoutes(services: Services): Router {
   return Router()
     .get('/sign-in', (request, response) => {
@@ -23,9 +33,7 @@ export function signInRoutes(services: Services): Router {
     .post('/sign-in', async (request, response) => {
       try {
         const { email } = formOf(startSignInSchema, request);
-        if (services.settings.adminEmails.includes(email)) {
-          await mailCode(services, { purpose: 'admin', owner: email, address: email, ip: request.ip });
-        }
+        if (services.settings.adminEmails.includes(email)) await mailAdminCode(services, email);
         show(response, { ...CODE_SCREEN, data: { values: { ...(request.body as object), email } } });
       } catch (error) {
         show(response, refused(EMAIL_SCREEN, request, error));
@@ -33,8 +41,8 @@ export function signInRoutes(services: Services): Router {
     })
     .post('/code', async (request, response) => {
       try {
-        const { email, code } = formOf(verifySignInSchema, request);
-        await redeemCode(services, 'admin', email, code).catch((error: unknown) => {
+        const { email, code } = formOf(signInCodeSchema, request);
+        await redeemCode(services, { purpose: 'admin', owner: email }, code).catch((error: unknown) => {
           // "Tries left" would show that this address is an admin's.
           throw error instanceof ApiError
             ? invalidField('code', 'That code is not right, or has expired.')
@@ -44,6 +52,19 @@ export function signInRoutes(services: Services): Router {
         response.redirect(303, destination((request.body as { next?: unknown }).next));
       } catch (error) {
         show(response, refused(CODE_SCREEN, request, error));
+      }
+    })
+    .get('/code', (request, response) => {
+      // Only the button spends the link, as mail scanners open every address in a mail.
+      show(response, { view: 'link', title: 'Sign in', data: { values: { linkToken: request.query.link } } });
+    })
+    .post('/link', async (request, response) => {
+      try {
+        const { linkToken } = formOf(signInLinkSchema, request);
+        await startSession(services, response, await redeemLink(services, 'admin', linkToken));
+        response.redirect(303, ADMIN_ROOT);
+      } catch (error) {
+        show(response, refused(EMAIL_SCREEN, request, error));
       }
     })
     .post('/sign-out', async (_request, response) => {

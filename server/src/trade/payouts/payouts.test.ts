@@ -1,4 +1,5 @@
 import { describe, expect, test, vi } from 'vitest';
+import { paypalCodes } from '../../accounts/testing';
 import { givePoints } from '../../rewards/testing';
 import { ADMIN, noticesOf, read, refusal, report, useMarket, walletOf } from '../../testing/market';
 import { buy, giveCredit, handOff } from '../../testing/trade';
@@ -22,9 +23,9 @@ async function handedOff(faults = {}) {
 
 async function changeAddress(seller) {
   const email = `new-${seller.paypalEmail}`;
-  await seller.put('/me/paypal', { email });
+  const codes = await paypalCodes(market.world, seller, email);
   await market.world.drainJobs();
-  await seller.post('/me/paypal/verify', { code: await market.world.codeMailedTo(email) });
+  await seller.post('/me/paypal/verify', codes);
   await market.world.drainJobs();
   return email;
 }

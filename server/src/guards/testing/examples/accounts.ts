@@ -1,3 +1,4 @@
+import { paypalCodes } from '../../../accounts/testing';
 import { bodyOf } from '../../../testing/client';
 import { plain } from '../reach';
 
@@ -12,9 +13,7 @@ export const examples = {
   'PATCH /me': () => ({ body: { notifyAlerts: false } }),
   'DELETE /me': () => ({ as: 'classmate' }),
   'PUT /me/paypal': ({ people }) => ({ body: { email: people.buyer.paypalEmail } }),
-  'POST /me/paypal/verify': async ({ world, people: { buyer } }) => {
-    const email = `new-${buyer.paypalEmail}`;
-    bodyOf(await buyer.put('/me/paypal', { email }));
-    return { body: { code: await world.codeMailedTo(email) } };
-  },
+  'POST /me/paypal/verify': async ({ world, people: { buyer } }) => ({
+    body: await paypalCodes(world, buyer, `new-${buyer.paypalEmail}`),
+  }),
 };

@@ -1,0 +1,45 @@
+import { levelOf } from '@campus-market/core/levels';
+import type { StudentPage } from '@campus-market/core/students';
+import { classmateNamed } from '../access/classmate';
+import { daysAfter } from '../platform/dates';
+import type { Student } from '../platform/http/route';
+import type { Services } from '../platform/services';
+import { sql } from '../platform/sql';
+import { lifetimePoints } from '../rewards/lifetime-points';
+import { publicRatings } from '../trade/ratings/public-ratings';
+
+type TradeCounts = Pick<StudentPage, 'trades' | 'partners'>;
+
+async function tradeCounts(services: Services, userId: string): Promise<TradeCounts> {
+  const [counts] = await services.rows<TradeCounts>(sql`
+    SELECT count(*)::int AS trades, count(DISTINCT coalesce(u.earlier_ids[1], u.id))::int AS partners
+    FROM (SELECT buyer_id AS id FROM orders WHERE seller_id = ${userId}::uuid AND status = 'completed'
+          UNION ALL SELECT seller_id FROM orders WHERE buyer_id = ${userId}::uuid AND status = 'completed') partner
+    JOIN users u USING (id)`);
+  return counts as TradeCounts;
+}
+
+/** Counts only: no id, date or place that could say who the student is. */
+export async function studentPage(
+  services: Services,
+  viewer: Student,
+  username: string,
+): Promise<StudentPage> {
+  const { db, clock } = services;
+  const { id, earlierIds, lastSeenAt } = await classmateNamed(db, viewer, username);
+  const [points, trades, ratings] = await Promise.all([
+    lifetimePoints(db, id),
+    tradeCounts(services, id),
+    publicRatings(services, [id, ...earlierIds]),
+  ]);
+  return {
+    username,
+    level: levelOf(points),
+    ...trades,
+    ...ratings,
+    activeThisWeek: lastSeenAt !== null && lastSeenAt > daysAfter(clock.now(), -7),
+    blocked:
+      viewer.blockedIds.includes(id) &&
+      (await db.block.count({ where: { blockerId: viewer.id, blockedId: id } })) > 0,
+  };
+}
