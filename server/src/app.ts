@@ -3,9 +3,10 @@ import express, { type Express } from 'express';
 import helmet from 'helmet';
 import { authenticate } from './access/sign-ins';
 import { features } from './features';
+import { healthRoute } from './health';
 import { assets } from './platform/assets';
 import { errorHandler } from './platform/http/error-handler';
-import { ApiError, notFound } from './platform/http/errors';
+import { notFound } from './platform/http/errors';
 import { mountRoutes } from './platform/http/mount-routes';
 import { requestLog } from './platform/http/request-log';
 import { type Route, route } from './platform/http/route';
@@ -16,12 +17,7 @@ let openApi: object | undefined;
 
 export const routes: Route[] = [
   ...features.flatMap((feature) => feature.routes ?? []),
-  route('GET /health', async ({ services }) => {
-    await services.query('SELECT 1').catch(() => {
-      throw new ApiError(503, 'database_unavailable', 'The database cannot be reached.');
-    });
-    return { status: 'ok' };
-  }),
+  healthRoute,
   route(
     'GET /openapi.json',
     async () => (openApi ??= (await import('./platform/http/openapi')).openApiDocument()),
@@ -68,6 +64,6 @@ export function createApp(services: Services): Express {
   app.use(() => {
     throw notFound('address');
   });
-  app.use(errorHandler(services.log));
+  app.use(errorHandler(services));
   return app;
 }

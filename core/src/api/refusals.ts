@@ -9,6 +9,7 @@ export const GENERAL_REFUSALS = {
     rate_limited: { status: 429, details: z.object({ retryAfterSeconds: z.int().optional() }) },
     server_error: 500,
     database_unavailable: 503,
+    storage_unavailable: 503,
   },
   withToken: { unauthorized: 401 },
   withQuery: { invalid_input: 422, invalid_cursor: 422 },

@@ -1,7 +1,11 @@
 import { parseArgs } from 'node:util';
 import { config as loadEnvFile } from 'dotenv';
 import { type Closers, createClosers } from '../platform/closers';
+import { withDeadline } from '../platform/deadline';
+import { outageBehind } from '../platform/outages';
 import { StartupError } from '../platform/startup-error';
+
+const LONGEST_STOP_MS = 28_000;
 
 const HELP = `Usage: campus-market <command>
 
@@ -51,6 +55,7 @@ function explain(error: unknown): unknown {
   };
   if (code === 'EADDRINUSE') return `Port ${port} is taken. Stop what uses it, or set PORT and SANDBOX_PORT.`;
   if (code === 'EADDRNOTAVAIL') return `${address} is not an address of this machine.`;
+  if (outageBehind(error) === 'disk') return `The disk is full or read-only: ${message}`;
   return error instanceof StartupError || code === 'EACCES' || code?.startsWith('ERR_PARSE_ARGS')
     ? message
     : error;
@@ -63,7 +68,8 @@ async function exit(code: number): Promise<void> {
   // A terminal and npm both pass Ctrl-C on.
   if (exiting) return;
   exiting = true;
-  await closers.closeAll();
+  // Whatever is cut off here is safe to repeat, and the next start does so.
+  await withDeadline(closers.closeAll(), LONGEST_STOP_MS, 'Stopping').catch(console.error);
   process.exit(code);
 }
 

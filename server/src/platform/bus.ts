@@ -3,7 +3,10 @@ import { EventEmitter } from 'node:events';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import pg from 'pg';
 import type { Logger } from 'pino';
-import type { Query } from './database';
+import type { Rows } from './database';
+import { connectionConfig } from './pool';
+import type { DatabaseSettings } from './settings';
+import { sql } from './sql';
 
 /** Tells every server process of an event. Delivery to the others is best effort: the database is the record. */
 export interface Bus {
@@ -18,7 +21,12 @@ export const BUS_RECONNECTED = 'bus-reconnected';
 const POSTGRES_CHANNEL = 'campus_market';
 const RECONNECT_MS = 500;
 
-export async function openBus(databaseUrl: string | undefined, query: Query, log: Logger): Promise<Bus> {
+function drop(client: pg.Client | undefined): void {
+  client?.connection.stream.destroy();
+}
+
+export async function openBus(settings: DatabaseSettings, rows: Rows, log: Logger): Promise<Bus> {
+  const { databaseUrl, databaseTimeoutMs } = settings;
   const local = new EventEmitter().setMaxListeners(0);
   const origin = randomUUID();
   let listener: pg.Client | undefined;
@@ -28,10 +36,21 @@ export async function openBus(databaseUrl: string | undefined, query: Query, log
   let sending = Promise.resolve();
 
   async function listen(): Promise<void> {
-    const client = new pg.Client({ connectionString: databaseUrl, keepAlive: true });
+    // The embedded database has one process, and so nobody to hear from.
+    if (!databaseUrl) return;
+    const client = new pg.Client({
+      ...connectionConfig(databaseUrl, settings),
+      query_timeout: databaseTimeoutMs / 2,
+    });
     listener = client;
-    client.on('error', (error) => log.warn({ err: error }, 'event listener lost its connection'));
+    // A connection that only listens would never notice going silent.
+    const heartbeat = setInterval(
+      () => client.query('SELECT 1').catch(() => drop(client)),
+      databaseTimeoutMs / 2,
+    );
+    client.on('error', (err) => closed || log.warn({ err }, 'event listener lost its connection'));
     client.once('end', () => {
+      clearInterval(heartbeat);
       if (!closed) retry = setTimeout(reconnect, RECONNECT_MS);
     });
     client.on('notification', ({ payload }) => {
@@ -44,8 +63,11 @@ export async function openBus(databaseUrl: string | undefined, query: Query, log
 
   function reconnect(): void {
     listen().then(
-      () => local.emit(BUS_RECONNECTED),
-      () => listener?.end(),
+      () => {
+        log.info('event listener is back');
+        local.emit(BUS_RECONNECTED);
+      },
+      () => drop(listener),
     );
   }
 
@@ -54,16 +76,14 @@ export async function openBus(databaseUrl: string | undefined, query: Query, log
     if (unsent.push(message) > 1) return sending;
     sending = sending.then(async () => {
       await nextTurn();
-      await query('SELECT pg_notify($1, message) FROM unnest($2::text[]) message', [
-        POSTGRES_CHANNEL,
-        unsent.splice(0),
-      ]).catch((err: unknown) => log.warn({ err }, 'could not tell the other processes'));
+      await rows(
+        sql`SELECT pg_notify(${POSTGRES_CHANNEL}, message) FROM unnest(${unsent.splice(0)}::text[]) message`,
+      ).catch((err: unknown) => log.warn({ err }, 'could not tell the other processes'));
     });
     return sending;
   }
 
-  // The embedded database has one process, and so nobody to tell.
-  if (databaseUrl) await listen();
+  await listen();
 
   return {
     async publish(channel, payload) {
@@ -78,7 +98,7 @@ export async function openBus(databaseUrl: string | undefined, query: Query, log
       closed = true;
       clearTimeout(retry);
       await sending;
-      await listener?.end();
+      drop(listener);
     },
   };
 }

@@ -4,7 +4,9 @@ import pg from 'pg';
 import type { Logger } from 'pino';
 import { assets } from './assets';
 import { withBatches } from './at-commit';
+import { withDeadline } from './deadline';
 import { type Prisma, PrismaClient } from './generated/client';
+import { closeSilentConnections, connectionConfig } from './pool';
 import type { DatabaseSettings } from './settings';
 import { raw, type Sql } from './sql';
 import { StartupError } from './startup-error';
@@ -35,7 +37,7 @@ interface Connection {
   close?(): Promise<void>;
 }
 
-const WAIT_MS = 30_000;
+const CLOSING_MS = 2000;
 
 /** Gives each interactive transaction the batches of `atCommit`. */
 class BatchingClient extends PrismaClient {
@@ -46,16 +48,13 @@ class BatchingClient extends PrismaClient {
 }
 
 async function connectionFor(settings: DatabaseSettings): Promise<Connection> {
-  if (settings.databaseUrl) {
-    // Prisma's adapter writes and reads times as if the session were in UTC.
-    const options = '-c TimeZone=UTC';
-    return { pool: { connectionString: settings.databaseUrl, max: settings.databasePoolSize, options } };
-  }
+  if (settings.databaseUrl)
+    return { pool: { ...connectionConfig(settings.databaseUrl, settings), max: settings.databasePoolSize } };
   const { startEmbeddedDatabase } = await import('./embedded-database');
   return startEmbeddedDatabase(settings.dataDir);
 }
 
-export async function migrate(sql: pg.Pool): Promise<void> {
+async function migrate(sql: pg.Pool): Promise<void> {
   const client = await sql.connect();
   try {
     await runner({
@@ -71,22 +70,30 @@ export async function migrate(sql: pg.Pool): Promise<void> {
   }
 }
 
-export async function openDatabase(settings: DatabaseSettings, log: Logger): Promise<Database> {
+export async function openDatabase(
+  settings: DatabaseSettings,
+  log: Logger,
+  { upgrade = false } = {},
+): Promise<Database> {
+  const waitMs = settings.databaseTimeoutMs;
   const connection = await connectionFor(settings);
-  const sql = new pg.Pool({ connectionTimeoutMillis: WAIT_MS, ...connection.pool });
+  const sql = new pg.Pool({ connectionTimeoutMillis: waitMs, ...connection.pool });
   sql.on('error', (error) => log.warn({ err: error }, 'idle database connection lost'));
   // A connection that dies while checked out fails its query; without a listener it would end the process too.
   sql.on('connect', (client) => client.on('error', () => {}));
   await sql.query('SELECT 1').catch((error: NodeJS.ErrnoException) => {
     throw new StartupError(`Cannot reach the database: ${error.message || error.code}`);
   });
+  // Before the time limit, as a migration may take long.
+  if (upgrade) await migrate(sql);
+  if (settings.databaseUrl) closeSilentConnections(sql, waitMs, log);
   // Prepared statements do not survive an SQL error on the embedded database.
   const nameOf = settings.databaseUrl ? statementName : () => '';
   const db = new BatchingClient({
     adapter: new PrismaPg(sql, { statementNameGenerator: (statement) => nameOf(statement.sql) }),
     // The longer formats take a stack trace on every call.
     errorFormat: 'minimal',
-    transactionOptions: { maxWait: WAIT_MS, timeout: WAIT_MS },
+    transactionOptions: { maxWait: waitMs, timeout: waitMs },
   });
 
   const query: Query = async <Row>(text: string, values?: unknown[]) =>
@@ -96,8 +103,9 @@ export async function openDatabase(settings: DatabaseSettings, log: Logger): Pro
     tx ? tx.$queryRaw<Row[]>(statement) : query<Row>(statement.text, statement.values);
 
   async function close(): Promise<void> {
-    await db.$disconnect();
-    await sql.end();
+    const ended = db.$disconnect().then(() => sql.end());
+    // A silent connection never confirms its end.
+    await (connection.close ? ended : withDeadline(ended, CLOSING_MS, 'The database').catch(() => {}));
     await connection.close?.();
   }
 

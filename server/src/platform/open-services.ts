@@ -1,19 +1,14 @@
-import { join } from 'node:path';
+import { type Alarms, createAlarms } from './alarms';
 import { openBus } from './bus';
 import type { Clock } from './clock';
-import { migrate, openDatabase } from './database';
+import { openDatabase } from './database';
 import { createLog } from './log';
 import { createMailer } from './mailer';
+import { guardPhotoStore, openPhotoStore } from './open-photo-store';
 import { createPayPal } from './paypal/client';
-import { type PhotoStore, createFolderPhotoStore } from './photo-store';
 import { openQueue } from './queue';
 import type { Services } from './services';
 import type { Settings } from './settings';
-
-async function openPhotoStore({ s3, dataDir }: Settings): Promise<PhotoStore> {
-  if (!s3) return createFolderPhotoStore(join(dataDir, 'photos'));
-  return (await import('./photo-store-s3')).createS3PhotoStore(s3);
-}
 
 /** Connects to everything and migrates the database. Each thing opened adds its undoing to `onClose`. */
 export async function openServices(
@@ -22,24 +17,26 @@ export async function openServices(
   onClose: (close: () => unknown) => void,
 ): Promise<Services> {
   const log = createLog(settings.logLevel);
-  const { close, ...database } = await openDatabase(settings, log);
+  const { close, ...database } = await openDatabase(settings, log, { upgrade: true });
   onClose(close);
-  await migrate(database.sql);
 
-  const bus = await openBus(settings.databaseUrl, database.query, log);
+  const bus = await openBus(settings, database.rows, log);
   onClose(bus.close);
-  const mailer = createMailer(settings.smtpUrl, settings.mailFrom);
+  const mailer = createMailer(settings, (error) => alarms.raise('mail', error));
   onClose(mailer.close);
-  const queue = await openQueue(database.sql, log, { workers });
-  onClose(() => queue.boss.stop({ close: false, timeout: 10_000 }));
+  const alarms: Alarms = createAlarms(settings, mailer, log);
+  onClose(alarms.close);
+  const queue = await openQueue(database.sql, log, { workers, stallMs: settings.databaseTimeoutMs / 2 });
+  onClose(queue.close);
 
-  const photoStore = await openPhotoStore(settings);
+  const photoStore = guardPhotoStore(await openPhotoStore(settings), settings.outsideTimeoutMs, alarms);
   return {
     ...database,
     settings,
     clock,
     log,
     bus,
+    alarms,
     mailer,
     queue,
     photoStore,

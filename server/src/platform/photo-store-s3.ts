@@ -1,3 +1,5 @@
+import http from 'node:http';
+import https from 'node:https';
 import { buffer } from 'node:stream/consumers';
 import { Client, S3Error } from 'minio';
 import type { PhotoStore } from './photo-store';
@@ -11,14 +13,14 @@ export interface S3Settings {
 }
 
 /** Photos in an existing bucket of an S3-compatible store, which every API process can reach. */
-export function createS3PhotoStore({
-  endpoint,
-  bucket,
-  accessKey,
-  secretKey,
-  region,
-}: S3Settings): PhotoStore {
+export function createS3PhotoStore(
+  { endpoint, bucket, accessKey, secretKey, region }: S3Settings,
+  timeoutMs: number,
+): PhotoStore {
   const { hostname, port, protocol } = new URL(endpoint);
+  const { request } = protocol === 'https:' ? https : http;
+  const requestInTime = (options: http.RequestOptions, onReply: () => void): http.ClientRequest =>
+    request({ ...options, signal: AbortSignal.timeout(timeoutMs) }, onReply);
   const client = new Client({
     endPoint: hostname,
     port: port ? Number(port) : undefined,
@@ -26,6 +28,7 @@ export function createS3PhotoStore({
     accessKey,
     secretKey,
     region,
+    transport: { request: requestInTime as typeof http.request },
   });
 
   return {

@@ -3,6 +3,7 @@ import PgBoss from 'pg-boss';
 import type { Logger } from 'pino';
 import { atCommit, type Batch } from './at-commit';
 import type { Tx } from './database';
+import { withDeadline } from './deadline';
 
 /** One pg-boss queue each, so that slow mail never holds up money, nor work for thousands of students a trade's. */
 export const lanes = ['money', 'mail', 'background', 'bulk', 'bulk-mail'] as const;
@@ -29,10 +30,15 @@ export interface Queue {
     data: Data,
     options?: { delaySeconds?: number; retryLimit?: number },
   ): Promise<void>;
+  take(lane: Lane, batchSize: number): Promise<PgBoss.JobWithMetadata<QueuedJob>[]>;
+  /** The lanes in which this process has long been unable to take jobs. */
+  stalledLanes(): Lane[];
+  close(): Promise<void>;
 }
 
 // A job whose process died is handed out again after this long.
-const EXPIRE_SECONDS = 120;
+export const EXPIRE_SECONDS = 120;
+const CLOSING_MS = 10_000;
 // With backoff from 2 seconds, about a day of tries.
 const RETRY = { retryLimit: 15, retryDelay: 2, retryBackoff: true };
 
@@ -45,17 +51,17 @@ function through(tx: Tx): PgBoss.Db {
 export async function openQueue(
   sql: pg.Pool,
   log: Logger,
-  { workers }: { workers: boolean },
+  { workers, stallMs }: { workers: boolean; stallMs: number },
 ): Promise<Queue> {
+  // Logged here because pg-boss takes a failed fetch for an empty queue.
+  const executeSql: PgBoss.Db['executeSql'] = (text, values) =>
+    sql.query(text, values).catch((err: unknown) => {
+      log.warn({ err }, 'job queue query failed');
+      throw err;
+    });
+  const askingSince = new Map<Lane, number>();
   const boss = new PgBoss({
-    db: {
-      // Logged here because pg-boss takes a failed fetch for an empty queue.
-      executeSql: (text, values) =>
-        sql.query(text, values).catch((err: unknown) => {
-          log.warn({ err }, 'job queue query failed');
-          throw err;
-        }),
-    },
+    db: { executeSql },
     schedule: workers,
     supervise: workers,
     maintenanceIntervalSeconds: 30,
@@ -73,6 +79,24 @@ export async function openQueue(
 
   return {
     boss,
+    take(lane, batchSize) {
+      if (!askingSince.has(lane)) askingSince.set(lane, Date.now());
+      const db: PgBoss.Db = {
+        async executeSql(text, values) {
+          const result = await executeSql(text, values);
+          askingSince.delete(lane);
+          return result;
+        },
+      };
+      return boss.fetch<QueuedJob>(lane, { batchSize, includeMetadata: true, db });
+    },
+    stalledLanes: () => [...askingSince].filter(([, at]) => Date.now() - at > stallMs).map(([lane]) => lane),
+    close: () =>
+      withDeadline(
+        boss.stop({ close: false, timeout: CLOSING_MS }),
+        CLOSING_MS + 1000,
+        'The job queue',
+      ).catch((err: unknown) => log.warn({ err }, 'job queue did not stop cleanly')),
     async send(tx, job, data, { delaySeconds = 0, retryLimit = RETRY.retryLimit } = {}) {
       const row: PgBoss.JobInsert = {
         ...RETRY,

@@ -1,4 +1,5 @@
 import type { Logger } from 'pino';
+import type { Alarms } from './alarms';
 import type { Bus } from './bus';
 import type { Clock } from './clock';
 import type { Database } from './database';
@@ -17,5 +18,6 @@ export interface Services extends Omit<Database, 'close'> {
   paypal: PayPal;
   photoStore: PhotoStore;
   bus: Bus;
+  alarms: Alarms;
   log: Logger;
 }

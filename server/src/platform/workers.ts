@@ -1,8 +1,10 @@
 import { setTimeout as pause } from 'node:timers/promises';
 import type PgBoss from 'pg-boss';
+import { withDeadline } from './deadline';
 import type { JobHandler, Sweep } from './jobs';
-import { type Lane, type QueuedJob, lanes } from './queue';
+import { EXPIRE_SECONDS, type Lane, type QueuedJob, lanes } from './queue';
 import type { Services } from './services';
+import { sql } from './sql';
 
 export interface Workers {
   /** Takes jobs and keeps the sweeps' timetable, until `stop`. */
@@ -14,14 +16,24 @@ export interface Workers {
   stop(): Promise<void>;
 }
 
-const IDLE_MS = 250;
-const JOBS_AT_ONCE = 8;
+const PROMPT = { atOnce: 8, idleMs: 250 };
+// Bulk work leaves the database's connections to trades.
+const PATIENT = { atOnce: 2, idleMs: 1000 };
+const PACE: Record<Lane, typeof PROMPT> = {
+  money: PROMPT,
+  mail: PROMPT,
+  background: PROMPT,
+  bulk: PATIENT,
+  'bulk-mail': PATIENT,
+};
+// A job that hangs gives up its lane shortly before it would be handed out again.
+const JOB_DEADLINE_MS = (EXPIRE_SECONDS - 10) * 1000;
 // A job that polls PayPal queues itself again, so draining has to stop somewhere.
 const DRAIN_ROUNDS = 4;
 const TIMETABLE: Record<Sweep['every'], string> = { minute: '* * * * *', hour: '7 * * * *' };
 
 export function createWorkers(services: Services, handlers: JobHandler[], sweeps: Sweep[]): Workers {
-  const { log, queue, query } = services;
+  const { log, queue, rows, alarms } = services;
   const { boss } = queue;
   const handlerByName = new Map(handlers.map((handler) => [handler.name, handler]));
   const stopping = new AbortController();
@@ -35,7 +47,7 @@ export function createWorkers(services: Services, handlers: JobHandler[], sweeps
     try {
       const handler = handlerByName.get(job.name);
       if (!handler) throw new Error(`No handler for the job ${job.name}`);
-      await handler.run(services, job.data);
+      await withDeadline(handler.run(services, job.data), JOB_DEADLINE_MS, `The job ${job.name}`);
       return true;
     } catch (error) {
       if (retryCount < retryLimit) log.warn({ err: error, job: job.name }, 'job failed');
@@ -45,7 +57,7 @@ export function createWorkers(services: Services, handlers: JobHandler[], sweeps
   }
 
   async function runBatch(lane: Lane): Promise<number> {
-    const jobs = await boss.fetch<QueuedJob>(lane, { batchSize: JOBS_AT_ONCE, includeMetadata: true });
+    const jobs = await queue.take(lane, PACE[lane].atOnce);
     const outcomes = await Promise.all(jobs.map(succeeds));
     const idsOf = (outcome: boolean): string[] =>
       jobs.filter((_, at) => outcomes[at] === outcome).map(({ id }) => id);
@@ -58,7 +70,8 @@ export function createWorkers(services: Services, handlers: JobHandler[], sweeps
   async function work(lane: Lane): Promise<void> {
     while (!stopping.signal.aborted) {
       const taken = await runBatch(lane).catch(() => 0);
-      if (taken === 0) await pause(IDLE_MS, undefined, { signal: stopping.signal }).catch(() => {});
+      if (queue.stalledLanes().includes(lane)) alarms.raise('database', `No ${lane} jobs can be taken.`);
+      if (taken === 0) await pause(PACE[lane].idleMs, undefined, { signal: stopping.signal }).catch(() => {});
     }
   }
 
@@ -74,10 +87,9 @@ export function createWorkers(services: Services, handlers: JobHandler[], sweeps
 
   async function drain(): Promise<void> {
     for (let round = 0; round < DRAIN_ROUNDS; round++) {
-      const due = await query<{ name: Lane }>(
-        `UPDATE pgboss.job SET start_after = now() - interval '1 second'
-         WHERE name = ANY($1) AND state < 'active' RETURNING name`,
-        [lanes],
+      const due = await rows<{ name: Lane }>(
+        sql`UPDATE pgboss.job SET start_after = now() - interval '1 second'
+         WHERE name = ANY(${lanes}) AND state < 'active' RETURNING name`,
       );
       if (due.length === 0) return;
       for (const lane of new Set(due.map(({ name }) => name))) while ((await runBatch(lane)) > 0);

@@ -4,7 +4,7 @@ import { cp, mkdir, mkdtemp, rename, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import pg from 'pg';
 import { assets } from '../platform/assets';
-import { migrate, openDatabase } from '../platform/database';
+import { openDatabase } from '../platform/database';
 import { createLog } from '../platform/log';
 import { openQueue } from '../platform/queue';
 
@@ -40,10 +40,13 @@ export async function postgresDatabase(template = 'template1'): Promise<TestData
 
 export async function createTables(databaseUrl: string | undefined, dataDir = ''): Promise<void> {
   const log = createLog('error');
-  const database = await openDatabase({ databaseUrl, dataDir, databasePoolSize: 2 }, log);
+  const database = await openDatabase(
+    { databaseUrl, dataDir, databasePoolSize: 2, databaseTimeoutMs: 60_000 },
+    log,
+    { upgrade: true },
+  );
   try {
-    await migrate(database.sql);
-    await (await openQueue(database.sql, log, { workers: false })).boss.stop({ close: false });
+    await (await openQueue(database.sql, log, { workers: false, stallMs: Infinity })).close();
   } finally {
     await database.close();
   }

@@ -1,5 +1,6 @@
 import type { ErrorRequestHandler } from 'express';
-import type { Logger } from 'pino';
+import { outageBehind } from '../outages';
+import type { Services } from '../services';
 import { ApiError } from './errors';
 import { bodyTooLarge } from './read-body';
 
@@ -18,13 +19,29 @@ function asRefusal(error: unknown): ApiError | undefined {
   );
 }
 
-export function errorHandler(log: Logger): ErrorRequestHandler {
+/** What to answer for an error that nobody expected. */
+function failureOf({ log, alarms }: Services, err: unknown, requestId: unknown): ApiError {
+  const part = outageBehind(err);
+  log[part ? 'warn' : 'error']({ err, requestId }, 'request failed');
+  if (!part)
+    return new ApiError(500, 'server_error', 'Something went wrong on our side. Try again in a moment.');
+  alarms.raise(part, err);
+  return part === 'disk'
+    ? new ApiError(
+        503,
+        'storage_unavailable',
+        'Our storage is full or cannot be written to. Try again later.',
+      )
+    : new ApiError(
+        503,
+        'database_unavailable',
+        'Our database is unavailable just now. Try again in a moment.',
+      );
+}
+
+export function errorHandler(services: Services): ErrorRequestHandler {
   return (error: unknown, _request, response, next) => {
-    let refusal = asRefusal(error);
-    if (!refusal) {
-      log.error({ err: error, requestId: response.getHeader('X-Request-Id') }, 'request failed');
-      refusal = new ApiError(500, 'server_error', 'Something went wrong on our side. Try again in a moment.');
-    }
+    const refusal = asRefusal(error) ?? failureOf(services, error, response.getHeader('X-Request-Id'));
     if (response.headersSent) return next(error);
     const { status, code, message, extra } = refusal;
     if (typeof extra.retryAfterSeconds === 'number')
