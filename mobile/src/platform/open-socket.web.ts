@@ -1,4 +1,6 @@
+import ReconnectingSocket, { type Options } from 'partysocket/ws';
+
 /** A browser cannot set a header on a socket. */
-export function openSocket(url: string, token: string): WebSocket {
-  return new WebSocket(url, ['bearer', token]);
+export function openSocket(url: string, token: string, options: Options): ReconnectingSocket {
+  return new ReconnectingSocket(url, ['bearer', token], options);
 }

@@ -105,7 +105,6 @@ export function useNewCount(query: Filters & { since: string }, enabled: boolean
     queryKey: [...NEW_COUNT_KEY, query],
     queryFn: ({ signal }) => api('GET /listings/new-count', { query, signal }),
     enabled,
-    refetchInterval: 20_000,
     gcTime: 0,
   });
   return data?.count ?? 0;

@@ -54,7 +54,6 @@ export function useUnreadMessages(): UnreadMessages {
   const { data } = useQuery({
     queryKey: UNREAD_KEY,
     queryFn: ({ signal }) => api('GET /chat/unread', { signal }),
-    refetchInterval: 15_000,
     meta: { persist: 'always' },
   });
   return data ?? NONE_UNREAD;

@@ -9,18 +9,13 @@ import { api } from '@/platform/api';
 import { queryClient } from '@/platform/query-client';
 import { BY_CURSOR } from './paging';
 
-const POLL_MS = 15_000;
-
 export const NOTICES_KEY = ['notices'] as const;
 
-/** The newest page and the unread count. One caller polls for all the others. */
-export function useLatestNotices({ poll = false } = {}): NoticePage | undefined {
+/** The newest page and the unread count. */
+export function useLatestNotices(): NoticePage | undefined {
   return useQuery({
     queryKey: [...NOTICES_KEY, 'latest'],
     queryFn: ({ signal }) => api('GET /notices', { signal }),
-    refetchInterval: poll && POLL_MS,
-    // A hidden browser tab is where a notification helps most.
-    refetchIntervalInBackground: true,
   }).data;
 }
 

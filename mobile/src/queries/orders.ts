@@ -20,8 +20,6 @@ type OrderPages = InfiniteData<Page<Order>>;
 export const ORDERS_KEY = ['orders'] as const;
 const NONE_WAITING: OrdersBadge = { count: 0, buying: 0, selling: 0 };
 const LISTS_KEY = [...ORDERS_KEY, 'list'] as const;
-const LIVE_POLL_MS = 2_500;
-const SLOW_POLL_MS = 20_000;
 
 function orderKey(id: string): QueryKey {
   return [...ORDERS_KEY, 'detail', id];
@@ -33,7 +31,6 @@ export function useOrders(side: OrderSide): UseInfiniteQueryResult<OrderPages> {
     queryFn: ({ pageParam: cursor, signal }) => api('GET /orders', { query: { role: side, cursor }, signal }),
     ...BY_CURSOR,
     subscribed: useIsFocused(),
-    refetchInterval: SLOW_POLL_MS,
     meta: { persist: 'always' },
   });
 }
@@ -73,15 +70,13 @@ export function useOrder(id: string): KnownOrder & { query: UseQueryResult<Order
     queryKey: orderKey(id),
     queryFn: ({ signal }) => api('GET /orders/:id', { params: { id }, signal }),
     subscribed: useIsFocused(),
-    refetchInterval: ({ state: { data } }) =>
-      !data || data.nextStep === 'none' ? SLOW_POLL_MS : LIVE_POLL_MS,
     meta: { persist: 'recent' },
   });
   const fetched = { order: query.data, updatedAt: query.dataUpdatedAt };
   return { query, ...(listed && listed.updatedAt > fetched.updatedAt ? listed : fetched) };
 }
 
-/** Takes the server's reply to a change. A poll that began earlier would bring the old state back. */
+/** Takes the server's reply to a change. A read that began earlier would bring the old state back. */
 export async function storeOrder(order: Order): Promise<void> {
   await queryClient.cancelQueries({ queryKey: orderKey(order.id) });
   queryClient.setQueryData(orderKey(order.id), order);
@@ -96,7 +91,6 @@ export function useWaitingOrders(): OrdersBadge {
   const { data } = useQuery({
     queryKey: [...ORDERS_KEY, 'badge'],
     queryFn: ({ signal }) => api('GET /orders/badge', { signal }),
-    refetchInterval: 15_000,
     meta: { persist: 'always' },
   });
   return data ?? NONE_WAITING;

@@ -14,8 +14,7 @@ class FakeSocket {
   static OPEN = 1;
   readyState = FakeSocket.OPEN;
   sent: Record<string, unknown>[] = [];
-  onmessage?: (event: { data: string }) => void;
-  onclose?: (event: { code: number }) => void;
+  listeners: Record<string, ((event: object) => void) | undefined> = {};
 
   constructor(
     readonly url: string,
@@ -23,6 +22,14 @@ class FakeSocket {
     readonly options: object,
   ) {
     sockets.push(this);
+  }
+
+  addEventListener(type: string, listener: (event: object) => void) {
+    this.listeners[type] = listener;
+  }
+
+  removeEventListener(type: string) {
+    this.listeners[type] = undefined;
   }
 
   send(data: string) {
@@ -39,13 +46,13 @@ const socket = () => sockets.at(-1) as FakeSocket;
 const wait = (ms: number) => act(() => jest.advanceTimersByTimeAsync(ms));
 
 async function receive(frame: ServerFrame) {
-  await act(async () => socket().onmessage?.({ data: JSON.stringify(frame) }));
+  await act(async () => socket().listeners.message?.({ type: 'message', data: JSON.stringify(frame) }));
   await wait(1);
 }
 
 const history = (messages: ChatMessage[] = [], readOnly = false) =>
   receive({ type: 'history', messages, nextCursor: null, readOnly });
-const drop = (code = 1006) => act(async () => socket().onclose?.({ code }));
+const drop = (code = 1006) => act(async () => socket().listeners.close?.({ type: 'close', code }));
 
 function message(position: number, text: string, fields = {}): ChatMessage {
   const sentAt = '2027-01-10T12:00:00.000Z';
@@ -130,14 +137,14 @@ test('after a drop it repeats only what the server did not get', async () => {
   const [arrived, lost] = socket().sent;
   await drop();
   expect(screen.getByText('Reconnecting…')).toBeOnTheScreen();
-  await wait(500);
+  await wait(1000);
   await history([message(1, 'Arrived', { senderUsername: ME.username, clientId: arrived?.clientId })]);
   expect(socket().sent).toEqual([lost]);
   expect(screen.getAllByText('Arrived')).toHaveLength(1);
 });
 
 test('it backs off between attempts, notices a silent socket, and stops once signed out', async () => {
-  for (const longest of [500, 1000, 2000]) {
+  for (const longest of [1000, 2000, 4000]) {
     const attempts = sockets.length;
     await drop();
     await wait(longest / 2 - 1);
@@ -146,7 +153,7 @@ test('it backs off between attempts, notices a silent socket, and stops once sig
     expect(sockets).toHaveLength(attempts + 1);
   }
   await history();
-  await wait(35_000);
+  await wait(55_000);
   expect(sockets).toHaveLength(5);
   await drop(4401);
   await wait(60_000);

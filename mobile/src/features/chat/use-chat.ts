@@ -1,13 +1,14 @@
-import type { ChatMessage, ServerFrame } from '@campus-market/core/chat';
+import type { ChatMessage, ClientFrame, ServerFrame } from '@campus-market/core/chat';
 import { focusManager } from '@tanstack/react-query';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useRef, useState, useSyncExternalStore } from 'react';
 import { haptics } from '@/platform/haptics';
+import { type LastingSocket, openLastingSocket } from '@/platform/lasting-socket';
 import { useMe } from '@/platform/me';
 import { useOnline } from '@/platform/online';
 import { queryClient } from '@/platform/query-client';
 import { addToThread, replaceThread, UNREAD_KEY } from '@/queries/chat';
-import { type ChatSocket, openChatSocket } from './chat-socket';
+import { NOTICES_KEY } from '@/queries/notices';
 import type { Unsent } from './unsent';
 
 interface LiveChat {
@@ -24,7 +25,7 @@ export function useChat(orderId: string, unsent: Unsent): LiveChat {
   const inForeground = useSyncExternalStore(focusManager.subscribe, isInForeground);
   const [dropped, setDropped] = useState(false);
   /** Set only once the outbox has gone out, so that a new message cannot overtake an older one. */
-  const caughtUp = useRef<ChatSocket | null>(null);
+  const caughtUp = useRef<LastingSocket<ClientFrame> | null>(null);
 
   useFocusEffect(
     useCallback(() => {
@@ -55,7 +56,7 @@ export function useChat(orderId: string, unsent: Unsent): LiveChat {
           unsent.takeBack(frame.clientId, frame.code);
           if (frame.code === 'read_only') addToThread(orderId, [], { readOnly: true });
         } else if (frame.type === 'read') {
-          for (const queryKey of [UNREAD_KEY, ['notices']]) void queryClient.invalidateQueries({ queryKey });
+          for (const queryKey of [UNREAD_KEY, NOTICES_KEY]) void queryClient.invalidateQueries({ queryKey });
         }
       }
 
@@ -64,7 +65,7 @@ export function useChat(orderId: string, unsent: Unsent): LiveChat {
         setDropped(true);
       }
 
-      const socket = openChatSocket(orderId, { onFrame, onDrop });
+      const socket = openLastingSocket<ServerFrame, ClientFrame>(`/chat/${orderId}`, { onFrame, onDrop });
       return () => {
         caughtUp.current = null;
         socket.close();

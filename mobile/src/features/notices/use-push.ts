@@ -4,14 +4,11 @@ import { useEffect, useRef } from 'react';
 import { localPush } from '@/platform/local-push';
 import { notificationCenter } from '@/platform/notification-center';
 import { queryClient } from '@/platform/query-client';
-import { UNREAD_KEY } from '@/queries/chat';
-import { ME_KEY, updateMe } from '@/queries/me';
+import { updateMe } from '@/queries/me';
 import { NOTICES_KEY, useLatestNotices } from '@/queries/notices';
 import { noticePath } from './notice-path';
 
 export const PUSH_KEY = ['push'] as const;
-
-const CHANGED_BY_A_NOTICE = [NOTICES_KEY, ME_KEY, ['orders'], ['points'], UNREAD_KEY];
 
 async function registerDevice(): Promise<string | null> {
   const pushToken = await localPush.register();
@@ -19,17 +16,17 @@ async function registerDevice(): Promise<string | null> {
   return pushToken;
 }
 
-function refreshScreens(): void {
-  for (const queryKey of CHANGED_BY_A_NOTICE) void queryClient.invalidateQueries({ queryKey });
+function refreshInbox(): void {
+  void queryClient.invalidateQueries({ queryKey: NOTICES_KEY });
 }
 
 /** Registers the device, and turns each notice that arrives while the app runs into a notification. */
 export function usePush(): void {
   useQuery({ queryKey: [...PUSH_KEY, 'token'], queryFn: registerDevice, staleTime: Infinity });
-  useEffect(() => localPush.onReceive(refreshScreens), []);
+  useEffect(() => localPush.onReceive(refreshInbox), []);
   useEffect(() => notificationCenter.onTap((path) => router.navigate(path as Href)), []);
 
-  const notices = useLatestNotices({ poll: true })?.items;
+  const notices = useLatestNotices()?.items;
   const known = useRef<Set<string>>(null);
   useEffect(() => {
     if (!notices) return;

@@ -1,12 +1,14 @@
 import type { ReactElement } from 'react';
 import { PendingCheckoutWatcher } from '@/features/checkout/pending-checkout-watcher';
 import { usePush } from '@/features/notices/use-push';
+import { useLiveEvents } from '@/queries/live';
 import { useKeepMeFresh } from '@/queries/me';
 import { useFollowRememberedLink } from './return-link';
 
 /** What runs behind every screen while a student is signed in. */
 export function AccountWatchers(): ReactElement {
   useKeepMeFresh();
+  useLiveEvents();
   useFollowRememberedLink();
   usePush();
   return <PendingCheckoutWatcher />;
