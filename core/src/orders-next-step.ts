@@ -14,6 +14,9 @@ const NEEDS_ME = {
   /** The payout is unclaimed or has failed, which another PayPal address may mend. */
   check_paypal: true,
   await_review: false,
+  /** The admin refunds the buyer once the seller confirms having the item back. */
+  give_back: true,
+  take_back: true,
   await_refund: false,
   /** A book is on loan and not yet due. */
   on_loan: false,
@@ -56,6 +59,7 @@ function loanStep(order: OrderFacts, role: OrderRole, { meetup, dueSoon }: Order
 /** What one side of an order should do, or wait for, next. */
 export function nextStep(order: OrderFacts, role: OrderRole, outlook: OrderOutlook): NextStep {
   if (order.status === 'cancelled') return role === 'buyer' && outlook.refundOwed ? 'await_refund' : 'none';
+  if (order.awaitsReturn) return role === 'buyer' ? 'give_back' : 'take_back';
   if (!order.handedOff) return handOffStep(order, role, outlook);
   if (order.status === 'disputed') {
     return order.dispute === 'not_returned' && role === 'buyer' ? 'return_book' : 'await_review';

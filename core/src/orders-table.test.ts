@@ -1,11 +1,20 @@
 import { expect, test } from 'vitest';
 import { nextStep } from './orders-next-step';
-import { allowedSteps, DISPUTE_REASONS, ORDER_ACTIONS, RESOLUTIONS, statusAfter } from './orders-table';
+import {
+  allowedSteps,
+  DISPUTE_REASONS,
+  ORDER_ACTIONS,
+  RESOLUTIONS,
+  statusAfter,
+  supersedes,
+} from './orders-table';
 
 const STEPS = [
   ...ORDER_ACTIONS,
   ...DISPUTE_REASONS,
   ...RESOLUTIONS,
+  'ask_return',
+  'take_back',
   'hand_off',
   'payout_succeeded',
   'payout_failed',
@@ -24,9 +33,12 @@ const paid = {
   disputeWindowClosed: false,
   codeAttemptsLeft: 5,
   dispute: null,
+  complainants: [],
+  awaitsReturn: false,
 };
 
 const EFFECTS = {
+  ask_return: { awaitsReturn: true },
   confirm_dropoff: { sellerConfirmed: true },
   confirm_pickup: { buyerConfirmed: true },
   enter_code: { sellerConfirmed: true, buyerConfirmed: true },
@@ -50,7 +62,9 @@ function allMoves(rental) {
           ...EFFECTS[step],
           ...(handsOff && { handedOff: true, onLoan: rental, overdue: rental }),
           status,
-          dispute: status !== 'disputed' ? null : DISPUTE_REASONS.includes(step) ? step : from.dispute,
+          ...(DISPUTE_REASONS.includes(step) &&
+            supersedes(step, from.dispute) && { dispute: step, awaitsReturn: false }),
+          ...(status !== 'disputed' && { dispute: null, awaitsReturn: false }),
         };
         moves.push({ from, step, actor, to });
         states.set(JSON.stringify(to), to);
@@ -75,10 +89,11 @@ test.each([
       from.handedOff || !to.handedOff || actor === 'admin' || (from.sellerConfirmed && from.buyerConfirmed),
   ],
   [
-    'students cancel only before any confirmation',
+    'students cancel only before any confirmation, or as the admin has decided',
     ({ from, to, actor }) =>
       to.status !== 'cancelled' ||
       actor === 'admin' ||
+      (from.awaitsReturn && actor === 'seller') ||
       !(from.sellerConfirmed || from.buyerConfirmed || from.handedOff),
   ],
   ['only a payout completes an order', ({ to }) => to.status !== 'completed' || (to.paidOut && to.handedOff)],
@@ -86,6 +101,14 @@ test.each([
   [
     'an order never goes back to before its hand-off',
     ({ from, to }) => !from.handedOff || to.status !== 'paid',
+  ],
+  [
+    "neither side can end the other's grave complaint, or an admin's hold",
+    ({ from, to, actor }) =>
+      !['not_received', 'not_as_described', 'scam', 'admin_hold'].includes(from.dispute) ||
+      to.status === 'disputed' ||
+      actor === 'admin' ||
+      from.awaitsReturn,
   ],
   [
     'only the admin ends a chargeback',

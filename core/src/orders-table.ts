@@ -21,7 +21,13 @@ export const STUDENT_DISPUTE_REASONS = [
 export type StudentDisputeReason = (typeof STUDENT_DISPUTE_REASONS)[number];
 
 /** `no_handoff` is the review of an order that is still not handed off at day 21. */
-export const DISPUTE_REASONS = [...STUDENT_DISPUTE_REASONS, 'chargeback', 'no_handoff'] as const;
+export const DISPUTE_REASONS = [
+  ...STUDENT_DISPUTE_REASONS,
+  'chargeback',
+  'no_handoff',
+  'scam',
+  'admin_hold',
+] as const;
 export type DisputeReason = (typeof DISPUTE_REASONS)[number];
 
 export const DISPUTE_REASON_LABELS: Record<DisputeReason, string> = {
@@ -31,7 +37,25 @@ export const DISPUTE_REASON_LABELS: Record<DisputeReason, string> = {
   not_returned: 'Not returned',
   chargeback: 'Payment disputed with PayPal',
   no_handoff: 'No hand-off in time',
+  scam: 'Reported as a scam',
+  admin_hold: 'Held by an admin',
 };
+
+const GRAVITY: Record<DisputeReason, number> = {
+  no_handoff: 0,
+  buyer_wont_confirm: 1,
+  not_returned: 1,
+  admin_hold: 2,
+  scam: 3,
+  not_received: 4,
+  not_as_described: 4,
+  chargeback: 5,
+};
+
+/** A graver reason replaces the open dispute. Any other complaint joins it. */
+export function supersedes(reason: DisputeReason, open: DisputeReason | null): boolean {
+  return open === null || GRAVITY[reason] > GRAVITY[open];
+}
 
 export const RESOLUTIONS = ['refund', 'release', 'resume', 'close_lost'] as const;
 export type Resolution = (typeof RESOLUTIONS)[number];
@@ -48,7 +72,14 @@ export const ORDER_ACTIONS = [
 export type OrderAction = (typeof ORDER_ACTIONS)[number];
 
 export type Step =
-  OrderAction | Resolution | DisputeReason | 'hand_off' | 'payout_succeeded' | 'payout_failed';
+  | OrderAction
+  | Resolution
+  | DisputeReason
+  | 'ask_return'
+  | 'take_back'
+  | 'hand_off'
+  | 'payout_succeeded'
+  | 'payout_failed';
 
 export const HANDOFF_REMINDER_DAYS = 14;
 export const HANDOFF_REVIEW_DAYS = 21;
@@ -70,6 +101,10 @@ export interface OrderFacts {
   disputeWindowClosed: boolean;
   codeAttemptsLeft: number;
   dispute: DisputeReason | null;
+  /** The sides that have complained since the order was last out of dispute. */
+  complainants: readonly Actor[];
+  /** The admin has decided to refund the buyer once the seller has the item back. */
+  awaitsReturn: boolean;
 }
 
 interface Transition {
@@ -78,14 +113,16 @@ interface Transition {
   from: readonly OrderStatus[];
   /** `same` keeps the status; `undisputed` is the one that the order has with no dispute on it. */
   to: OrderStatus | 'same' | 'undisputed';
-  guard?: (order: OrderFacts) => boolean;
+  guard?: (order: OrderFacts, actor: Actor) => boolean;
 }
 
 /** These two disputes are only about a missing confirmation, so the students can still settle them. */
-const awaitsHandOff = ({ dispute }: OrderFacts): boolean =>
-  dispute === null || dispute === 'no_handoff' || dispute === 'buyer_wont_confirm';
-/** A student's complaint says more than the day-21 review, and replaces it. */
-const takesComplaint = ({ dispute }: OrderFacts): boolean => dispute === null || dispute === 'no_handoff';
+const awaitsHandOff = ({ dispute, awaitsReturn }: OrderFacts): boolean =>
+  !awaitsReturn && (dispute === null || dispute === 'no_handoff' || dispute === 'buyer_wont_confirm');
+const takesComplaint = (o: OrderFacts, actor: Actor): boolean =>
+  !o.awaitsReturn && !o.complainants.includes(actor);
+const takesTimelyComplaint = (o: OrderFacts, actor: Actor): boolean =>
+  takesComplaint(o, actor) && !o.disputeWindowClosed;
 
 const STUDENTS = ['buyer', 'seller'] as const;
 const BEFORE_HANDOFF = ['paid', 'disputed'] as const;
@@ -110,16 +147,21 @@ const TRANSITIONS: readonly Transition[] = [
   { step: 'payout_succeeded', who: ['system'], from: ['disputed'], to: 'same', guard: (o) => o.handedOff && !o.paidOut },
   { step: 'payout_failed', who: ['system'], from: ['disputed'], to: 'same', guard: (o) => o.handedOff && !o.paidOut },
 
-  { step: 'confirm_return', who: ['seller'], from: ['disputed'], to: 'undisputed', guard: (o) => o.onLoan && o.dispute === 'not_returned' },
-  { step: 'confirm_return', who: ['seller'], from: LIVE, to: 'same', guard: (o) => o.onLoan },
+  { step: 'confirm_return', who: ['seller'], from: ['disputed'], to: 'undisputed', guard: (o) => o.onLoan && !o.awaitsReturn && o.dispute === 'not_returned' },
+  { step: 'confirm_return', who: ['seller'], from: LIVE, to: 'same', guard: (o) => o.onLoan && !o.awaitsReturn },
 
-  { step: 'not_received', who: ['buyer'], from: LIVE, to: 'disputed', guard: (o) => takesComplaint(o) && !o.disputeWindowClosed },
-  { step: 'not_as_described', who: ['buyer'], from: LIVE, to: 'disputed', guard: (o) => takesComplaint(o) && !o.disputeWindowClosed },
-  { step: 'buyer_wont_confirm', who: ['seller'], from: BEFORE_HANDOFF, to: 'disputed', guard: (o) => takesComplaint(o) && !o.buyerConfirmed && !o.handedOff },
-  { step: 'not_returned', who: ['seller', 'system'], from: AFTER_HANDOFF, to: 'disputed', guard: (o) => o.onLoan && o.overdue },
+  { step: 'not_received', who: ['buyer'], from: LIVE, to: 'disputed', guard: takesTimelyComplaint },
+  { step: 'not_as_described', who: ['buyer'], from: LIVE, to: 'disputed', guard: takesTimelyComplaint },
+  { step: 'buyer_wont_confirm', who: ['seller'], from: BEFORE_HANDOFF, to: 'disputed', guard: (o, actor) => takesComplaint(o, actor) && !o.buyerConfirmed && !o.handedOff },
+  { step: 'not_returned', who: ['seller'], from: LIVE, to: 'disputed', guard: (o, actor) => takesComplaint(o, actor) && o.onLoan && o.overdue },
+  { step: 'not_returned', who: ['system'], from: AFTER_HANDOFF, to: 'disputed', guard: (o) => o.onLoan && o.overdue },
+  { step: 'scam', who: STUDENTS, from: LIVE, to: 'disputed', guard: takesTimelyComplaint },
+  { step: 'admin_hold', who: ['admin'], from: LIVE, to: 'disputed', guard: (o) => !o.awaitsReturn && supersedes('admin_hold', o.dispute) },
   { step: 'no_handoff', who: ['system'], from: ['paid'], to: 'disputed' },
   { step: 'chargeback', who: ['system'], from: LIVE, to: 'disputed', guard: (o) => o.dispute !== 'chargeback' },
 
+  { step: 'ask_return', who: ['admin'], from: ['disputed'], to: 'same', guard: (o) => !o.awaitsReturn && o.dispute !== 'chargeback' },
+  { step: 'take_back', who: ['seller'], from: ['disputed'], to: 'cancelled', guard: (o) => o.awaitsReturn },
   { step: 'refund', who: ['admin'], from: ['disputed'], to: 'cancelled' },
   { step: 'release', who: ['admin'], from: ['disputed'], to: 'handed_off', guard: (o) => !o.handedOff },
   { step: 'release', who: ['admin'], from: ['disputed'], to: 'undisputed' },
@@ -140,7 +182,7 @@ export function statusAfter(order: OrderFacts, step: Step, actor: Actor): OrderS
       candidate.step === step &&
       candidate.who.includes(actor) &&
       candidate.from.includes(order.status) &&
-      (candidate.guard?.(order) ?? true),
+      (candidate.guard?.(order, actor) ?? true),
   );
   if (!row) return null;
   if (row.to === 'same') return order.status;

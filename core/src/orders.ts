@@ -32,9 +32,9 @@ export const itemDetailsSchema = z.object({
 });
 export type ItemDetails = z.infer<typeof itemDetailsSchema>;
 
-/** `review` means that PayPal refused it and the admin has been told. */
+/** `review` means that PayPal refused it and the admin has been told; `settled`, that they paid it another way. */
 export const refundSchema = z.object({
-  status: z.enum(['pending', 'refunded', 'review']),
+  status: z.enum(['pending', 'refunded', 'review', 'settled']),
   cents: z.int(),
 });
 export type RefundView = z.infer<typeof refundSchema>;

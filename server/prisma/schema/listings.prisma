@@ -72,6 +72,8 @@ model Listing {
   pausedFor      PauseReason[]            @default([]) @map("paused_for")
   /// What it cost before a price cut.
   previousPriceCents Int?                 @map("previous_price_cents")
+  /// Removed by an admin, and so never on offer again.
+  takenDownAt    DateTime?                @map("taken_down_at") @db.Timestamptz(3)
   revision       Int                      @default(1)
   createdAt      DateTime                 @map("created_at") @db.Timestamptz(3)
   updatedAt      DateTime                 @map("updated_at") @db.Timestamptz(3)

@@ -15,6 +15,7 @@ model Report {
   /// The item as it read when reported, since its seller can edit it afterwards.
   title       String
   description String?
+  listingCopy Json?        @map("listing_copy")
   reason      String
   text        String
   status      ReportStatus @default(open)
@@ -44,9 +45,12 @@ model AdminAction {
   note       String
   /// The admin page that shows what was acted on.
   path       String
+  /// The same for each click on one filled-in form.
+  submission String?  @unique
   createdAt  DateTime @map("created_at") @db.Timestamptz(3)
 
   @@index([createdAt(sort: Desc), id(sort: Desc)])
+  @@index([path])
   @@map("admin_actions")
 }
 

@@ -1,5 +1,6 @@
 import { subDays } from 'date-fns';
 import type { Services } from '../platform/services';
+import { type Sql, sql } from '../platform/sql';
 
 const REPEAT_TRADES = 5;
 const REPEAT_WINDOW_DAYS = 30;
@@ -16,18 +17,18 @@ export interface Flag {
 
 type Suspects = Pick<Flag, 'students' | 'orderIds'>;
 
-const STUDENTS = `json_agg(json_build_object('id', u.id, 'username', u.username) ORDER BY u.id)`;
+const STUDENTS = sql`json_agg(json_build_object('id', u.id, 'username', u.username) ORDER BY u.id)`;
 
-const REPEAT_PAIRS = `
+const repeatPairs = (since: Date): Sql => sql`
   SELECT (SELECT ${STUDENTS} FROM users u WHERE u.id IN (pair.one, pair.other)) AS students, "orderIds"
   FROM (
     SELECT least(buyer_id, seller_id) AS one, greatest(buyer_id, seller_id) AS other,
       json_agg(id ORDER BY completed_at DESC) AS "orderIds"
-    FROM orders WHERE status = 'completed' AND completed_at > $1
-    GROUP BY 1, 2 HAVING count(*) >= $2
+    FROM orders WHERE status = 'completed' AND completed_at > ${since}
+    GROUP BY 1, 2 HAVING count(*) >= ${REPEAT_TRADES}
   ) pair`;
 
-const SHARED_ADDRESSES = `
+const SHARED_ADDRESSES = sql`
   SELECT students, (
     SELECT coalesce(json_agg(o.id ORDER BY o.completed_at DESC), '[]') FROM orders o
     WHERE o.buyer_id = ANY (ids) AND o.seller_id = ANY (ids) AND o.status = 'completed'
@@ -46,8 +47,8 @@ function flag(kind: Flag['kind'], summary: string, suspects: Suspects): Flag {
 /** Patterns that may be points farming, most trades first. They are for an admin to judge, and block nothing. */
 export async function farmingFlags(services: Services): Promise<Flag[]> {
   const since = subDays(services.clock.now(), REPEAT_WINDOW_DAYS);
-  const pairs = await services.query<Suspects>(REPEAT_PAIRS, [since, REPEAT_TRADES]);
-  const sharers = await services.query<Suspects>(SHARED_ADDRESSES, []);
+  const pairs = await services.rows<Suspects>(repeatPairs(since));
+  const sharers = await services.rows<Suspects>(SHARED_ADDRESSES);
   return [
     ...pairs.map((pair) =>
       flag(

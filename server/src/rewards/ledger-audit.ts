@@ -1,5 +1,6 @@
 import { CENTS_PER_REWARD, POINTS_PER_REWARD, POINTS_PER_TRADE } from '@campus-market/core/points';
 import type { Services } from '../platform/services';
+import { raw } from '../platform/sql';
 
 const balanceMatches = (name: string, column: string, ledger: string, delta: string): string => `
   SELECT format('user %s holds %s ${name}, but the ledger sums to %s', u.id, u.${column}, coalesce(total, 0))
@@ -60,7 +61,7 @@ const CHECKS = [
 ];
 
 /** One sentence for each record that is out of step. Empty when both ledgers balance. */
-export async function auditLedgers(services: Pick<Services, 'query'>): Promise<string[]> {
-  const findings = await services.query<{ format: string }>(CHECKS.join(' UNION ALL '), []);
+export async function auditLedgers(services: Pick<Services, 'rows'>): Promise<string[]> {
+  const findings = await services.rows<{ format: string }>(raw(CHECKS.join(' UNION ALL ')));
   return findings.map((finding) => finding.format);
 }

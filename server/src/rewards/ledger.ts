@@ -29,7 +29,7 @@ async function announceReward(
 /** Gives both sides of a completed order their points, once. */
 export async function awardTradePoints(services: Services, tx: Tx, order: Trade): Promise<void> {
   for (const userId of partiesInLockOrder(order)) {
-    const wallet = await lockWallet(tx, userId);
+    const wallet = await lockWallet(services, tx, userId);
     if (await tx.pointsEntry.count({ where: { orderId: order.id, userId } })) continue;
     const reason = userId === order.buyerId ? 'buy' : 'sell';
     const { pointsBalance } = await record(services, tx, wallet, {
@@ -44,7 +44,7 @@ export async function awardTradePoints(services: Services, tx: Tx, order: Trade)
 /** Takes back what an order earned, once. A balance may go below zero. */
 export async function reverseTradePoints(services: Services, tx: Tx, order: Trade): Promise<void> {
   for (const userId of partiesInLockOrder(order)) {
-    const wallet = await lockWallet(tx, userId);
+    const wallet = await lockWallet(services, tx, userId);
     const { _sum: earned } = await tx.pointsEntry.aggregate({
       where: { orderId: order.id, userId },
       _sum: { delta: true },
@@ -63,7 +63,7 @@ export async function takeCredit(
   { userId, checkoutId, cents }: { userId: string; checkoutId: string; cents: number },
 ): Promise<boolean> {
   if (cents === 0) return true;
-  const wallet = await lockWallet(tx, userId);
+  const wallet = await lockWallet(services, tx, userId);
   const earlier = await tx.creditEntry.findMany({ where: { checkoutId } });
   if (earlier.length > 0) return earlier.every((entry) => entry.reason === 'spend');
   if (wallet.creditCents < cents) return false;
@@ -82,7 +82,7 @@ export async function returnCredit(
   const { checkoutId, orderId } = source;
   const spent = await tx.creditEntry.findFirst({ where: { checkoutId, reason: 'spend' } });
   if (!spent) return;
-  const wallet = await lockWallet(tx, spent.userId);
+  const wallet = await lockWallet(services, tx, spent.userId);
   if (await tx.creditEntry.count({ where: { checkoutId, reason: 'refund' } })) return;
   await record(services, tx, wallet, {
     credit: { checkoutId, orderId, deltaCents: -spent.deltaCents, reason: 'refund' },

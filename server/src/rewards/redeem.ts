@@ -23,7 +23,7 @@ export function redeemPoints(
   { points: asked, requestKey }: Redemption,
 ): Promise<Balances> {
   return services.db.$transaction(async (tx) => {
-    const wallet = await lockWallet(tx, userId);
+    const wallet = await lockWallet(services, tx, userId);
     const earlier = requestKey && (await tx.pointsEntry.findFirst({ where: { userId, requestKey } }));
     if (earlier) {
       if (asked !== undefined && asked !== -earlier.delta) {

@@ -3,6 +3,7 @@ import { emit } from '../notices/emit';
 import type { Tx } from '../platform/database';
 import type { CreditEntry, PointsEntry } from '../platform/generated/client';
 import type { Services } from '../platform/services';
+import { sql } from '../platform/sql';
 import { walletChanged } from './events';
 
 /** A student's balances, held under the lock of the user row until the transaction ends. */
@@ -15,21 +16,27 @@ interface Movement {
   credit?: Pick<CreditEntry, 'deltaCents' | 'reason'> & { orderId?: string; checkoutId?: string };
 }
 
-export async function lockWallet(tx: Tx, userId: string): Promise<LockedWallet> {
+export async function lockWallet({ rows }: Services, tx: Tx, userId: string): Promise<LockedWallet> {
   // NO KEY: a plain FOR UPDATE would deadlock with transactions that only reference the user.
-  const [wallet] = await tx.$queryRaw<LockedWallet[]>`
+  const [wallet] = await rows<LockedWallet>(
+    sql`
     SELECT id AS "userId", points_balance AS "pointsBalance", credit_cents AS "creditCents"
-    FROM users WHERE id = ${userId}::uuid FOR NO KEY UPDATE`;
+    FROM users WHERE id = ${userId}::uuid FOR NO KEY UPDATE`,
+    tx,
+  );
   if (!wallet) throw new Error(`No user ${userId} to hold a wallet`);
   return wallet;
 }
 
-async function nextPosition(tx: Tx, userId: string): Promise<number> {
-  const [last] = await tx.$queryRaw<{ position: number | null }[]>`
+async function nextPosition({ rows }: Services, tx: Tx, userId: string): Promise<number> {
+  const [last] = await rows<{ position: number | null }>(
+    sql`
     SELECT greatest(
       (SELECT max(position) FROM points_entries WHERE user_id = ${userId}::uuid),
       (SELECT max(position) FROM credit_entries WHERE user_id = ${userId}::uuid)
-    ) AS position`;
+    ) AS position`,
+    tx,
+  );
   return (last?.position ?? 0) + 1;
 }
 
@@ -41,7 +48,11 @@ export async function record(
   { points, credit }: Movement,
 ): Promise<Balances> {
   const { userId } = wallet;
-  const line = { userId, position: await nextPosition(tx, userId), createdAt: services.clock.now() };
+  const line = {
+    userId,
+    position: await nextPosition(services, tx, userId),
+    createdAt: services.clock.now(),
+  };
   const after: Balances = {
     pointsBalance: wallet.pointsBalance + (points?.delta ?? 0),
     creditCents: wallet.creditCents + (credit?.deltaCents ?? 0),

@@ -2,6 +2,7 @@ import type { Checkout } from '@campus-market/core/checkout';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { REFUND_BADGES } from '@/parts/refund-words';
 import { showOrder } from '@/parts/show-order';
 import { SimilarListings } from '@/parts/similar-listings';
 import { useOrders } from '@/queries/orders';
@@ -67,9 +68,15 @@ export function ItemGone({ listingId, reason, checkout }: ItemGoneProps): ReactE
         <EmptyState {...REASONS[reason]} />
       </View>
       <Banner
-        tone={refund && refund.status !== 'refunded' ? 'warning' : 'success'}
+        tone={refund ? REFUND_BADGES[refund.status].tone : 'success'}
         icon="card-outline"
-        title={refund ? (refund.status === 'refunded' ? 'Refunded in full' : 'Refund pending') : undefined}
+        title={
+          refund
+            ? refund.status === 'refunded'
+              ? 'Refunded in full'
+              : REFUND_BADGES[refund.status].label
+            : undefined
+        }
         message={moneyAfter(checkout) + (checkout?.creditAppliedCents ? ' Your credit is still yours.' : '')}
       />
       <SimilarListings listingId={listingId} />

@@ -25,6 +25,8 @@ export function nextStepWords(order: Order, timeZone: string, now: Date): string
     await_payout: 'Waiting for PayPal to pay you',
     check_paypal: 'Check your PayPal address',
     await_review: 'Waiting for the campus admin',
+    give_back: 'Give it back for your refund',
+    take_back: 'Confirm once you have it back',
     await_refund: 'Waiting for the refund',
     on_loan: `Due back ${due}`,
     return_book: order.overdue ? 'Return the book now' : `Return the book by ${due}`,

@@ -4,6 +4,7 @@ import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { REFUND_BADGES } from '@/parts/refund-words';
 import { Badge } from '@/ui/badge';
 import { space, type Tone } from '@/ui/theme';
 
@@ -38,9 +39,7 @@ function extraStatus({
 }: Order): Status | null {
   if (status === 'cancelled') {
     if (role === 'seller' || !refund) return null;
-    return refund.status === 'refunded'
-      ? { label: 'Refunded', tone: 'success' }
-      : { label: 'Refund pending', tone: 'warning' };
+    return REFUND_BADGES[refund.status];
   }
   if (!rentalDueDate) return null;
   if (dispute?.resolution === 'close_lost') return { label: 'Lost', tone: 'neutral' };

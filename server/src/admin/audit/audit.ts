@@ -1,6 +1,8 @@
 import { PLATFORM_FEE_PERCENT } from '@campus-market/core/money';
 import type { Services } from '../../platform/services';
+import { raw } from '../../platform/sql';
 import { auditLedgers } from '../../rewards/ledger-audit';
+import { HOLDING_LISTING_SQL } from '../../trade/orders/listing-claim';
 import { UNSETTLED_PAYOUT } from '../../trade/orders/order-record';
 
 interface Check {
@@ -11,7 +13,7 @@ interface Check {
 }
 
 const UNSETTLED = UNSETTLED_PAYOUT.map((status) => `'${status}'`).join(', ');
-const HOLDS_LISTING = 'o.cancelled_at IS NULL AND o.returned_at IS NULL AND o.lost_at IS NULL';
+const HOLDS_LISTING = HOLDING_LISTING_SQL.text;
 
 const CHECKS: Check[] = [
   {
@@ -99,10 +101,10 @@ const CHECKS: Check[] = [
 ];
 
 /** One line for each record that does not balance; none when the books are right. */
-export async function auditBooks(services: Pick<Services, 'query'>): Promise<string[]> {
+export async function auditBooks(services: Pick<Services, 'rows'>): Promise<string[]> {
   let findings: string[] = [];
   for (const { record, problem, sql } of CHECKS) {
-    const rows = await services.query<{ id: string }>(sql);
+    const rows = await services.rows<{ id: string }>(raw(sql));
     findings = findings.concat(rows.map(({ id }) => `${record} ${id}: ${problem}`));
   }
   return findings.concat(await auditLedgers(services));

@@ -11,6 +11,7 @@ import { type Checkout, type Listing, Prisma } from '../../platform/generated/cl
 import { ApiError, notFound } from '../../platform/http/errors';
 import type { Student } from '../../platform/http/route';
 import type { Services } from '../../platform/services';
+import { HOLDING_LISTING } from '../orders/listing-claim';
 import { paymentRefusal } from './card-limits';
 import { type CheckoutRecord, endIfOpen, UNFINISHED_CHECKOUT } from './checkout-record';
 import { ITEM_JUST_SOLD, paypalUnavailable, priceChanged } from './checkout-view';
@@ -32,7 +33,7 @@ async function buyableListing({ db }: Services, student: Student, id: string): P
   if (listing.sellerId === student.id) throw new ApiError(422, 'own_listing', 'This is your own listing.');
   if (listing.status !== 'active') {
     const mine = await db.order.findFirst({
-      where: { listingId: id, buyerId: student.id, cancelledAt: null, returnedAt: null },
+      where: { listingId: id, buyerId: student.id, ...HOLDING_LISTING },
       select: { id: true },
     });
     throw new ApiError(409, 'item_just_sold', ITEM_JUST_SOLD, { orderId: mine?.id });

@@ -12,7 +12,7 @@ import { emit } from '../../notices/emit';
 import type { Tx } from '../../platform/database';
 import { workThrough } from '../../platform/due-work';
 import type { Services } from '../../platform/services';
-import { factsOf, lockOrder, type OrderRecord, roleIn } from '../orders/order-record';
+import { factsOf, lockOrder, type OrderRecord, PAID_OUT_LOAN, roleIn } from '../orders/order-record';
 import { takeStep } from '../orders/take-step';
 import { orderHeld } from './events';
 
@@ -29,11 +29,10 @@ export async function holdOrder(
   order: OrderRecord,
   complaint: Complaint,
 ): Promise<void> {
-  const { actor, ...dispute } = complaint;
-  const label = DISPUTE_REASON_LABELS[dispute.reason];
-  await takeStep(services, tx, order, { step: dispute.reason, actor });
-  await tx.dispute.create({ data: { ...dispute, orderId: order.id, createdAt: services.clock.now() } });
-  await emit(services, tx, orderHeld(order, dispute.reason));
+  const { actor, reason, ...grounds } = complaint;
+  const label = DISPUTE_REASON_LABELS[reason];
+  await takeStep(services, tx, order, { step: reason, actor, grounds });
+  await emit(services, tx, orderHeld(order, reason));
   await alertAdmins(
     services,
     tx,
@@ -80,10 +79,9 @@ function reviewStaleOrder(services: Services, orderId: string): Promise<void> {
 
 /** Time never releases money: it only calls in the admin. */
 export async function reviewStaleOrders(services: Services): Promise<void> {
-  const stale = await services.query<{ id: string }>(
-    `SELECT id FROM orders WHERE review_at <= $1
-       AND (status = 'paid' OR (status = 'completed' AND type = 'rent' AND returned_at IS NULL AND lost_at IS NULL))`,
-    [services.clock.now()],
-  );
+  const stale = await services.db.order.findMany({
+    where: { reviewAt: { lte: services.clock.now() }, OR: [{ status: 'paid' }, PAID_OUT_LOAN] },
+    select: { id: true },
+  });
   await workThrough(services, stale, reviewStaleOrder);
 }

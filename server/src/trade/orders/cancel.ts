@@ -8,11 +8,13 @@ import { returnCredit, reverseTradePoints } from '../../rewards/ledger';
 import { startRefund } from '../refunds/start-refund';
 import { CANCEL_LIMIT, cardPausedUntil } from './cancel-limit';
 import { orderCancelled } from './events';
-import { holdsListing, lockOrder, type OrderRecord, roleIn } from './order-record';
+import { holdsListing } from './listing-claim';
+import { lockOrder, type OrderRecord, roleIn } from './order-record';
 import { assertAllowed, type Move, takeStep } from './take-step';
 
 /** An item that may have changed hands is not offered again behind its seller's back. */
-function listingAfterUndo(order: OrderRecord): ListingStatus {
+function listingAfterUndo(order: OrderRecord, { step }: Move): ListingStatus {
+  if (step === 'take_back') return 'removed';
   if (order.handedOffAt) return order.type === 'sale' ? 'sold' : 'removed';
   return order.sellerDroppedAt || order.buyerPickedAt || order.seller.suspended ? 'removed' : 'active';
 }
@@ -29,7 +31,8 @@ export async function undoOrder(
   assertAllowed(order, move, now);
 
   await tx.meetup.deleteMany({ where: { orderId: order.id } });
-  if (holdsListing(order)) await setListingStatus(services, tx, order.listingId, listingAfterUndo(order));
+  if (holdsListing(order))
+    await setListingStatus(services, tx, order.listingId, listingAfterUndo(order, move));
   if (order.completedAt) await reverseTradePoints(services, tx, order);
   await returnCredit(services, tx, source);
   if (order.chargedCents > 0) {

@@ -45,7 +45,7 @@ export function orderCancelled(order: OrderRecord, by: OrderRole): MarketEvent {
   return orderEvent(order, toBuyer, {
     ...news,
     to: 'seller',
-    body: `${order.buyer.username} cancelled, so don't hand it over.${order.seller.suspended ? '' : ' Your listing is back in the feed.'}`,
+    body: `${order.buyer.username} cancelled, so don't hand it over.`,
   });
 }
 

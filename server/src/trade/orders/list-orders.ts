@@ -4,6 +4,7 @@ import * as z from 'zod';
 import type { Prisma } from '../../platform/generated/client';
 import { decodeCursor, encodeCursor, newestFirst, olderThan } from '../../platform/paging';
 import type { Services } from '../../platform/services';
+import { sql } from '../../platform/sql';
 import { ORDER_RECORD, partyTo, UNFINISHED_ORDER } from './order-record';
 import { orderView } from './order-view';
 
@@ -76,12 +77,11 @@ export async function ordersBadge(services: Services, userId: string): Promise<O
 }
 
 export async function earningsOf(services: Services, sellerId: string): Promise<Earnings> {
-  const [earnings] = await services.query<Earnings>(
-    `SELECT coalesce(sum(payout_cents) FILTER (WHERE completed_at IS NOT NULL), 0)::int AS "paidOutCents",
+  const [earnings] = await services.rows<Earnings>(
+    sql`SELECT coalesce(sum(payout_cents) FILTER (WHERE completed_at IS NOT NULL), 0)::int AS "paidOutCents",
             coalesce(sum(payout_cents) FILTER (WHERE completed_at IS NULL AND cancelled_at IS NULL), 0)::int AS "pendingCents",
             count(completed_at)::int AS "paidOrders"
-       FROM orders WHERE seller_id = $1`,
-    [sellerId],
+       FROM orders WHERE seller_id = ${sellerId}::uuid`,
   );
   return earnings!;
 }

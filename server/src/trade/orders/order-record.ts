@@ -1,4 +1,5 @@
 import {
+  DISPUTE_REASONS,
   DISPUTE_WINDOW_DAYS,
   HANDOFF_CODE_ATTEMPTS,
   type OrderFacts,
@@ -9,6 +10,8 @@ import { lockRow, type Tx } from '../../platform/database';
 import { calendarDate, daysAfter } from '../../platform/dates';
 import type { Order, PayoutStatus, Prisma } from '../../platform/generated/client';
 import { notFound } from '../../platform/http/errors';
+import { openDisputeOf } from './dispute-rows';
+import { HOLDING_LISTING, holdsListing } from './listing-claim';
 
 /** An order with all that its rules and its screens need. Disputes and payouts come latest first. */
 export const ORDER_RECORD = {
@@ -27,26 +30,32 @@ export type OrderRecord = Prisma.OrderGetPayload<{ include: typeof ORDER_RECORD 
 /** Attempts that may yet pay. While there is one, no other attempt and no refund may start. */
 export const UNSETTLED_PAYOUT: PayoutStatus[] = ['sending', 'pending', 'unclaimed', 'review'];
 
+export const PAID_OUT_LOAN: Prisma.OrderWhereInput = {
+  status: 'completed',
+  type: 'rent',
+  ...HOLDING_LISTING,
+};
+
 /** Orders that somebody still has to act on or wait for. */
 export const UNFINISHED_ORDER: Prisma.OrderWhereInput = {
-  OR: [
-    { status: { in: ['paid', 'handed_off', 'disputed', 'payout_failed'] } },
-    { status: 'completed', type: 'rent', returnedAt: null, lostAt: null },
-  ],
+  OR: [{ status: { in: ['paid', 'handed_off', 'disputed', 'payout_failed'] } }, PAID_OUT_LOAN],
 };
 
 export function partyTo(userId: string): Prisma.OrderWhereInput {
   return { OR: [{ buyerId: userId }, { sellerId: userId }] };
 }
 
-/** Whether the order still has a claim on its listing, which a returned book's order has not. */
-export function holdsListing(order: Order): boolean {
-  return !order.cancelledAt && !order.returnedAt && !order.lostAt;
+function complainantsOf({ events }: OrderRecord): OrderFacts['complainants'] {
+  return events
+    .slice(events.findLastIndex(({ status }) => status !== 'disputed') + 1)
+    .filter(({ kind }) => DISPUTE_REASONS.some((reason) => reason === kind))
+    .map(({ actor }) => actor);
 }
 
 export function factsOf(order: OrderRecord, now: Date): OrderFacts {
   const { handedOffAt, rentalDueDate } = order;
   const onLoan = order.type === 'rent' && handedOffAt !== null && holdsListing(order);
+  const dispute = openDisputeOf(order);
   const complaintRejected = order.disputes.some(
     ({ openedById, resolution }) => openedById === order.buyerId && resolution === 'release',
   );
@@ -63,7 +72,9 @@ export function factsOf(order: OrderRecord, now: Date): OrderFacts {
     disputeWindowClosed:
       complaintRejected || (handedOffAt !== null && now > daysAfter(handedOffAt, DISPUTE_WINDOW_DAYS)),
     codeAttemptsLeft: HANDOFF_CODE_ATTEMPTS - order.wrongCodes,
-    dispute: order.disputes.find(({ closedAt }) => closedAt === null)?.reason ?? null,
+    dispute: dispute?.reason ?? null,
+    complainants: complainantsOf(order),
+    awaitsReturn: Boolean(dispute?.returnAskedAt),
   };
 }
 

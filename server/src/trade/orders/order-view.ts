@@ -71,7 +71,7 @@ export function orderView(order: OrderRecord, userId: string, now: Date): Order 
   const step = nextStep(facts, role, {
     meetup,
     payoutUnclaimed: order.payouts[0]?.status === 'unclaimed',
-    refundOwed: refund !== null && refund.status !== 'refunded',
+    refundOwed: order.refund?.finishedAt === null,
     dueSoon:
       rentalDueDate !== null && daysUntil(rentalDueDate, order.campus.timeZone, now) <= RETURN_NOTICE_DAYS,
   });

@@ -1,10 +1,8 @@
 import {
   type Actor,
-  DISPUTE_REASONS,
   DISPUTE_WINDOW_DAYS,
   type OrderFacts,
   type OrderStatus,
-  RESOLUTIONS,
   statusAfter,
   type Step,
 } from '@campus-market/core/orders-table';
@@ -13,6 +11,7 @@ import type { Tx } from '../../platform/database';
 import type { Prisma } from '../../platform/generated/client';
 import { ApiError } from '../../platform/http/errors';
 import type { Services } from '../../platform/services';
+import { type Grounds, keepDisputeInStep } from './dispute-rows';
 import { orderEvent } from './order-event';
 import { factsOf, ORDER_RECORD, type OrderRecord } from './order-record';
 
@@ -20,6 +19,8 @@ export interface Move {
   step: Step;
   actor: Actor;
   changes?: Prisma.OrderUncheckedUpdateInput;
+  /** For a step that opens a dispute. */
+  grounds?: Grounds;
 }
 
 const COMPLAINT_RULE = `Only the buyer can report this, until ${DISPUTE_WINDOW_DAYS} days after hand-off, and not once an admin has decided it.`;
@@ -34,6 +35,7 @@ const REFUSALS: Partial<Record<Step, string>> = {
   not_as_described: COMPLAINT_RULE,
   buyer_wont_confirm: 'Only the seller can report this, while the buyer has not confirmed pick-up.',
   not_returned: 'Only the lender can report this, once the book is overdue.',
+  take_back: 'Only the seller confirms this, once an admin has asked for the item back.',
   close_lost: 'Only a book that is still on loan can be closed as lost.',
 };
 
@@ -63,13 +65,7 @@ export async function takeStep(
   const now = services.clock.now();
   const status = assertAllowed(order, move, now);
 
-  const replacesDispute = DISPUTE_REASONS.some((reason) => reason === step);
-  if (order.status === 'disputed' && (status !== 'disputed' || replacesDispute)) {
-    await tx.dispute.updateMany({
-      where: { orderId: order.id, closedAt: null },
-      data: { closedAt: now, resolution: RESOLUTIONS.find((resolution) => resolution === step) },
-    });
-  }
+  await keepDisputeInStep(tx, order, { ...move, status, now });
   await tx.orderEvent.create({ data: { orderId: order.id, kind: step, actor, status, createdAt: now } });
   await emit(services, tx, orderEvent(order));
   return tx.order.update({ where: { id: order.id }, data: { ...changes, status }, include: ORDER_RECORD });

@@ -10,7 +10,7 @@ import {
 import type { OrderEvent } from '../../platform/generated/client';
 import type { OrderRecord } from './order-record';
 
-type EventKind = Exclude<Step, 'arrange_meetup'> | 'paid' | 'refunded';
+type EventKind = Exclude<Step, 'arrange_meetup'> | 'paid';
 
 /** Null hides an event: how the seller gets paid is not the buyer's concern. */
 function wording(
@@ -30,7 +30,6 @@ function wording(
     enter_code: `${who} entered the hand-off code`,
     hand_off: selling ? 'Handed off' : 'Picked up',
     cancel: `${who} cancelled the order`,
-    refunded: selling ? null : `${formatCents(order.chargedCents)} refunded to your card`,
     payout_succeeded: selling ? `${formatCents(order.payoutCents)} paid to your PayPal` : 'Order completed',
     payout_failed: selling ? 'PayPal could not deliver the payout' : null,
     confirm_return: `${who} confirmed the return`,
@@ -41,6 +40,10 @@ function wording(
       actor === 'system' ? 'Sent for review, as no return was confirmed' : reported('not_returned'),
     no_handoff: `Sent for review after ${HANDOFF_REVIEW_DAYS} days without a hand-off`,
     chargeback: 'The payment was disputed with PayPal',
+    scam: `${who} reported this order as a scam`,
+    admin_hold: 'An admin put the order on hold',
+    ask_return: 'An admin decided on a refund, once the item is returned',
+    take_back: `${who} confirmed having the item back`,
     refund: 'An admin refunded the order',
     release: 'An admin released the payment to the seller',
     resume: 'An admin closed the review',
@@ -48,11 +51,22 @@ function wording(
   };
 }
 
+function refundEntries({ refund }: OrderRecord): TimelineEntry[] {
+  if (!refund?.finishedAt) return [];
+  const amount = formatCents(refund.cents);
+  const text =
+    refund.status === 'settled'
+      ? `An admin settled your ${amount} another way`
+      : `${amount} refunded to your card`;
+  return [{ id: refund.id, kind: refund.status, text, at: refund.finishedAt.toISOString() }];
+}
+
 export function timelineOf(order: OrderRecord, reader: OrderRole): TimelineEntry[] {
   const firstFailure = order.events.find(({ kind }) => kind === 'payout_failed');
-  return order.events.flatMap((event) => {
+  const steps = order.events.flatMap((event) => {
     const isRetry = event.kind === 'payout_failed' && event !== firstFailure;
     const text = isRetry ? null : wording(order, reader, event)[event.kind as EventKind];
     return text ? { id: event.id, kind: event.kind, text, at: event.createdAt.toISOString() } : [];
   });
+  return reader === 'buyer' ? [...steps, ...refundEntries(order)] : steps;
 }

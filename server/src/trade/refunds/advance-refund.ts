@@ -26,13 +26,7 @@ export async function finishRefund(
   });
   if (count === 0) return;
 
-  const { orderId } = refund;
   const checkout = await tx.checkout.findUniqueOrThrow({ where: { id: refund.checkoutId } });
-  if (orderId) {
-    await tx.orderEvent.create({
-      data: { orderId, kind: 'refunded', actor: 'system', status: 'cancelled', createdAt: now },
-    });
-  }
   await emit(services, tx, refundFinished(refund, checkout, changes.status));
 }
 

@@ -6,6 +6,7 @@ import { defineJob, onJob } from '../../platform/jobs';
 import { localLimit } from '../../platform/limits';
 import type { WebhookEvent } from '../../platform/paypal/webhooks';
 import type { Services } from '../../platform/services';
+import { sql } from '../../platform/sql';
 import { paypalUnavailable } from '../checkout/checkout-view';
 import { handleEvent } from './handle-event';
 
@@ -23,11 +24,11 @@ const forgeries = localLimit({
 const eventJob = defineJob<WebhookEvent>('paypal-event', 'money');
 
 /** Most events trail a purchase that the buyer's own request has already finished. */
-async function isNews({ query }: Services, { subject }: WebhookEvent): Promise<boolean> {
+async function isNews({ rows }: Services, { subject }: WebhookEvent): Promise<boolean> {
   if (subject.kind !== 'order') return subject.kind !== 'other';
-  const completed = await query(`SELECT FROM checkouts WHERE paypal_order_id = $1 AND status = 'completed'`, [
-    subject.orderId,
-  ]);
+  const completed = await rows(
+    sql`SELECT FROM checkouts WHERE paypal_order_id = ${subject.orderId} AND status = 'completed'`,
+  );
   return completed.length === 0;
 }
 
