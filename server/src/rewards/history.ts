@@ -15,7 +15,7 @@ const openOrdersAs = (party: 'buyer_id' | 'seller_id', userId: string): Sql => s
 // A limit that the planner cannot see makes it walk the index. With a plain one it expects a short history, and sorts it all.
 const newestOf = (table: string, wanted: boolean, userId: string, before: number): Sql => sql`(
   SELECT position FROM ${raw(table)} WHERE ${wanted} AND user_id = ${userId} AND position < ${before}
-  ORDER BY position DESC LIMIT (SELECT ${PAGE_SIZE + 1}))`;
+  ORDER BY position DESC LIMIT (SELECT ${PAGE_SIZE + 1}::int))`;
 
 // One statement, so that the balances and the lines that explain them come from one snapshot.
 const pageOfWallet = (userId: string, ledger: WalletLedger, before: number): Sql => sql`
@@ -57,12 +57,10 @@ export async function walletPage(
     pointsBalance: wallet.pointsBalance,
     pendingPoints: wallet.openOrders * POINTS_PER_TRADE,
     creditCents: wallet.creditCents,
-    items: wallet.entries
-      .slice(0, PAGE_SIZE)
-      .map(({ position: _position, ...entry }) => ({
-        ...entry,
-        createdAt: new Date(entry.createdAt).toISOString(),
-      })),
+    items: wallet.entries.slice(0, PAGE_SIZE).map(({ position: _position, ...entry }) => ({
+      ...entry,
+      createdAt: new Date(entry.createdAt).toISOString(),
+    })),
     nextCursor: positionCursor(wallet.entries, PAGE_SIZE),
   };
 }
