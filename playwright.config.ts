@@ -23,6 +23,10 @@ export default defineConfig<object, { demo: boolean }>({
     serviceWorkers: 'block',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findChromium() },
+    // Loopback counts as secure. Under this name it does not, as when a phone opens `npm run phone`.
+    launchOptions: {
+      executablePath: findChromium(),
+      args: ['--host-resolver-rules=MAP phone.test 127.0.0.1'],
+    },
   },
 });

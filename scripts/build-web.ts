@@ -1,13 +1,16 @@
 import { execFile } from 'node:child_process';
+import { hash } from 'node:crypto';
+import { readdirSync, readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
-import { generateSW } from 'workbox-build';
+import { build } from 'esbuild';
 import { writeCompressedCopies } from './compress';
 
 const MOBILE_DIR = fileURLToPath(new URL('../mobile', import.meta.url));
-const PHOTOS_KEPT = 400;
+const KEPT_OFFLINE = /\.(js|css|html|ttf|png|ico)$/;
+const FOR_OTHER_APPS = /^(icon-|preview)/;
 
 async function exportApp(outDir: string): Promise<void> {
   const expo = createRequire(path.join(MOBILE_DIR, 'package.json')).resolve('expo/bin/cli');
@@ -25,26 +28,20 @@ async function exportApp(outDir: string): Promise<void> {
 }
 
 async function writeServiceWorker(outDir: string): Promise<void> {
-  await generateSW({
-    swDest: path.join(outDir, 'sw.js'),
-    globDirectory: outDir,
-    globPatterns: ['**/*.{js,css,html,ttf,png,ico}'],
-    // The default would skip the icon font, which is exported under assets/**/node_modules.
-    globIgnores: [],
-    maximumFileSizeToCacheInBytes: 8 * 1024 * 1024,
-    navigateFallback: '/app/index.html',
-    importScripts: ['notification-click.js'],
-    inlineWorkboxRuntime: true,
-    sourcemap: false,
-    clientsClaim: true,
-    skipWaiting: true,
-    runtimeCaching: [
-      {
-        urlPattern: /\/photos\//,
-        handler: 'CacheFirst',
-        options: { cacheName: 'photos', expiration: { maxEntries: PHOTOS_KEPT, purgeOnQuotaError: true } },
-      },
-    ],
+  const files = readdirSync(outDir, { recursive: true, encoding: 'utf8' })
+    .filter((name) => KEPT_OFFLINE.test(name) && !FOR_OTHER_APPS.test(name))
+    .map((name) => ({
+      url: name.replaceAll(path.sep, '/'),
+      // A file with a hash in its name needs no revision, and so can come from the browser's own cache.
+      revision: /[\da-f]{32}/.test(name) ? null : hash('md5', readFileSync(path.join(outDir, name))),
+    }));
+  await build({
+    entryPoints: [path.join(MOBILE_DIR, 'service-worker/worker.ts')],
+    outfile: path.join(outDir, 'sw.js'),
+    bundle: true,
+    minify: true,
+    target: 'safari15',
+    define: { APP_FILES: JSON.stringify(files) },
   });
 }
 

@@ -67,9 +67,9 @@ function filesUnder(path: string): string[] {
   return names.sort().flatMap((name) => filesUnder(join(path, name)));
 }
 
-function fingerprint({ inputs }: Step): string {
-  const appSettings = Object.entries(process.env).filter(([name]) => name.startsWith('EXPO_PUBLIC_'));
-  const hash = createHash('sha256').update(JSON.stringify(appSettings));
+function fingerprint({ inputs, name: step }: Step): string {
+  const appSettings = Object.entries(process.env).filter(([name]) => /^(EXPO_PUBLIC_|BROTLI_)/.test(name));
+  const hash = createHash('sha256').update(JSON.stringify(step === 'web' ? appSettings : []));
   for (const file of ['package-lock.json', ...inputs].flatMap(filesUnder))
     hash.update(file).update(readFileSync(file));
   return hash.digest('hex');

@@ -2,12 +2,15 @@ import { createHash } from 'node:crypto';
 import { copyFile, mkdir, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
-import { brotliCompress, gzip } from 'node:zlib';
+import { brotliCompress, constants, gzip } from 'node:zlib';
 
 const KEPT = join(import.meta.dirname, '../.cache/compressed');
 const COMPRESSIBLE = /\.(js|css|html|ttf|wasm)$/;
+// While developing, 5 is far quicker and a little larger.
+const QUALITY = process.env.BROTLI_QUALITY ?? '11';
 const ENCODERS = {
-  br: (bytes: Buffer): Promise<Buffer> => promisify(brotliCompress)(bytes),
+  br: (bytes: Buffer): Promise<Buffer> =>
+    promisify(brotliCompress)(bytes, { params: { [constants.BROTLI_PARAM_QUALITY]: Number(QUALITY) } }),
   gz: (bytes: Buffer): Promise<Buffer> => promisify(gzip)(bytes, { level: 9 }),
 };
 
@@ -25,7 +28,7 @@ export async function writeCompressedCopies(folder: string): Promise<void> {
   async function compress(file: string): Promise<void> {
     const bytes = await readFile(file);
     for (const [extension, encode] of Object.entries(ENCODERS)) {
-      const name = `${createHash('sha256').update(bytes).digest('hex')}.${extension}`;
+      const name = `${createHash('sha256').update(QUALITY).update(bytes).digest('hex')}.${extension}`;
       if (!copies.has(name))
         copies.set(name, earlier.includes(name) ? Promise.resolve() : keep(name, encode(bytes)));
       await copies.get(name);

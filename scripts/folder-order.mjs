@@ -9,6 +9,7 @@ const FOLDER_ORDER = {
     'guards',
     'cli',
     'admin',
+    'site',
     'accounts',
     'trade',
     'catalog',

@@ -32,7 +32,7 @@ for await (const line of createInterface(demo.stdout)) {
 demo.stdout.resume();
 
 if (apiUrl) {
-  await succeeds('expo start', {
+  await succeeds('expo start --dev-client', {
     cwd: 'mobile',
     env: {
       ...process.env,

@@ -1,5 +1,4 @@
 import { expect, type Page } from '@playwright/test';
-import { serverUrl } from '../support/addresses';
 import { newCampus } from '../support/campuses';
 import { test } from '../support/fixtures';
 import { codeMailedTo } from '../support/sandbox';
@@ -17,20 +16,24 @@ async function verifyAddress(page: Page, label: string, address: string) {
 }
 
 async function signUp(page: Page, domain: string) {
-  await page.goto(`${serverUrl()}/app/`);
+  await page.goto('/app/');
   await button(page, 'Sign up / Sign in').click();
   await verifyAddress(page, 'College email', freshAddress(domain));
   await expect(tab(page, 'Feed')).toBeVisible();
 }
 
-test('the first sale: two new students trade a $50 desk with nothing but the app', async ({
+test.use({ plainHttp: true });
+
+test('the first sale: two new students trade a $50 desk with nothing but the app, over plain HTTP', async ({
   page: seller,
   browser,
   watchdog,
+  demo,
 }) => {
   const { domain } = await newCampus();
   const paypal = freshAddress('pay.example.com');
   await signUp(seller, domain);
+  expect(await seller.evaluate('isSecureContext')).toBe(demo);
   await tab(seller, 'Sell').click();
   await seller.getByRole('button', { name: 'Get paid with PayPal' }).click();
   await verifyAddress(seller, 'PayPal email', paypal);

@@ -14,7 +14,7 @@ import type { Student } from './students';
 /** Chromium itself logs every refusal and every call made offline. Those are answers, not faults. */
 const ANSWERED =
   /^Failed to load resource: .*(status of 4\d\d|net::ERR_INTERNET_DISCONNECTED)|^WebSocket .*ERR_INTERNET_DISCONNECTED/;
-const LOCAL = /^(data:|blob:|about:|https?:\/\/127\.0\.0\.1[:/])/;
+const LOCAL = /^(data:|blob:|about:|https?:\/\/(127\.0\.0\.1|phone\.test)[:/])/;
 
 interface Fixtures {
   /** Lets this test log console errors that match. */
@@ -25,6 +25,8 @@ interface Fixtures {
   later: (duration: Duration) => Promise<void>;
   watchdog: { watch: (context: BrowserContext) => Promise<void>; allowed: RegExp[] };
   clock: { aheadMs: number };
+  /** Serves the app from an origin that the browser does not count as secure. */
+  plainHttp: boolean;
 }
 
 interface WorkerFixtures {
@@ -33,12 +35,12 @@ interface WorkerFixtures {
   server: void;
 }
 
-function signedInAs({ token, call, ...user }: Student): BrowserContextOptions['storageState'] {
+function signedInAs({ token, call, ...user }: Student, origin = ''): BrowserContextOptions['storageState'] {
   const localStorage = [
     { name: 'session-token', value: token },
     { name: 'session-user', value: JSON.stringify(user) },
   ];
-  return { cookies: [], origins: [{ origin: serverUrl(), localStorage }] };
+  return { cookies: [], origins: [{ origin, localStorage }] };
 }
 
 /** Fails on a console error, an uncaught exception, a missing file or a request to an outside host. */
@@ -54,7 +56,15 @@ export const test = base.extend<Fixtures, WorkerFixtures>({
     { scope: 'worker', auto: true, timeout: 300_000 },
   ],
 
-  baseURL: async ({}, provide) => provide(serverUrl()),
+  plainHttp: [false, { option: true }],
+
+  baseURL: async ({ plainHttp, demo }, provide) => {
+    if (demo || !plainHttp) return provide(serverUrl());
+    const address = serverUrl().replace('127.0.0.1', 'phone.test');
+    await backstage('setPublicUrl', address);
+    await provide(address);
+    await backstage('setPublicUrl', serverUrl());
+  },
 
   clock: async ({}, provide) => {
     const clock = { aheadMs: 0 };
@@ -105,10 +115,10 @@ export const test = base.extend<Fixtures, WorkerFixtures>({
 
   allowConsoleError: async ({ watchdog }, provide) => provide((pattern) => watchdog.allowed.push(pattern)),
 
-  open: async ({ browser, watchdog, clock }, provide) => {
+  open: async ({ browser, watchdog, clock, baseURL }, provide) => {
     const contexts: BrowserContext[] = [];
     await provide(async (student, path = '/', options = {}) => {
-      const context = await browser.newContext({ storageState: signedInAs(student), ...options });
+      const context = await browser.newContext({ storageState: signedInAs(student, baseURL), ...options });
       contexts.push(context);
       await watchdog.watch(context);
       if (clock.aheadMs) await context.clock.setSystemTime(Date.now() + clock.aheadMs);

@@ -10,6 +10,13 @@
     <meta name="theme-color" content="#ffffff" media="(prefers-color-scheme: light)" />
     <meta name="theme-color" content="#0b0f10" media="(prefers-color-scheme: dark)" />
     <meta name="description" content="Buy, sell and rent with the students of your own campus." />
+    <meta property="og:type" content="website" />
+    <meta property="og:title" content="Campus Market" />
+    <meta property="og:description" content="Buy, sell and rent with the students of your own campus." />
+    <meta property="og:image" content="/app/preview.png" />
+    <meta name="twitter:card" content="summary_large_image" />
+    <link rel="manifest" href="/app/manifest.webmanifest" />
+    <link rel="apple-touch-icon" href="/app/icon-180.png" />
     <title>%WEB_TITLE%</title>
     <style>
       :root {

@@ -58,7 +58,7 @@ export function createApp(services: Services): Express {
 
   app.use(pageHeaders);
   app.get('/', (_request, response) => response.redirect('/app'));
-  app.use('/app', webApp(assets.web));
+  app.use('/app', webApp(assets.web, services.settings));
   for (const { router } of features) if (router) app.use(router(services));
 
   app.use(() => {

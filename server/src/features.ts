@@ -8,6 +8,7 @@ import { searchFeature } from './catalog/search/feature';
 import { noticesFeature } from './notices/feature';
 import type { Feature } from './platform/feature';
 import { rewardsFeature } from './rewards/feature';
+import { siteFeature } from './site/feature';
 import { checkoutFeature } from './trade/checkout/feature';
 import { disputesFeature } from './trade/disputes/feature';
 import { chatFeature } from './trade/hand-offs/chat/feature';
@@ -37,5 +38,6 @@ export const features: Feature[] = [
   rewardsFeature,
   savedFeature,
   searchFeature,
+  siteFeature,
   webhooksFeature,
 ];

@@ -26,6 +26,8 @@ model User {
   awayUntil      DateTime?     @map("away_until") @db.Date
   lastSeenAt     DateTime?     @map("last_seen_at") @db.Timestamptz(3)
   createdAt      DateTime      @map("created_at") @db.Timestamptz(3)
+  /// Null for an account that is older than the terms.
+  termsAcceptedAt DateTime?    @map("terms_accepted_at") @db.Timestamptz(3)
   campus         Campus        @relation(fields: [campusId], references: [id])
   signIns        SignIn[]
   notices        Notice[]

@@ -52,7 +52,8 @@ async function createUser(services: Services, email: string): Promise<User> {
   const campus = await campusOfEmail(services.db, email);
   if (campus?.status !== 'active') throw notLive();
   return services.db.$transaction(async (tx) => {
-    const account = { email, campusId: campus.id, createdAt: services.clock.now() };
+    const now = services.clock.now();
+    const account = { email, campusId: campus.id, createdAt: now, termsAcceptedAt: now };
     let user: User | null = null;
     // A username that is taken inserts nothing, and another is drawn.
     while (!user) {

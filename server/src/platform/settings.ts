@@ -1,6 +1,7 @@
 import { resolve } from 'node:path';
 import { emailSchema } from '@campus-market/core/accounts';
 import * as z from 'zod';
+import { type SiteSettings, siteFields, siteSettings } from './site-settings';
 import { StartupError } from './startup-error';
 
 export type Environment = Record<string, string | undefined>;
@@ -53,6 +54,7 @@ const serviceSchema = localSchema.extend({
   PAYPAL_CLIENT_ID: required,
   PAYPAL_CLIENT_SECRET: required,
   PAYPAL_WEBHOOK_ID: required,
+  ...siteFields,
 });
 
 const liveSchema = serviceSchema.extend({
@@ -75,7 +77,7 @@ export interface DatabaseSettings {
   databaseTimeoutMs: number;
 }
 
-export interface Settings extends DatabaseSettings {
+export interface Settings extends DatabaseSettings, SiteSettings {
   port: number;
   host: string;
   /** Empty until the server listens, when PUBLIC_URL is unset. */
@@ -124,6 +126,7 @@ export function readSettings(environment: Environment, { live = false } = {}): S
   const values = parse(live ? liveSchema : serviceSchema, environment);
   return {
     ...readLocalSettings(environment),
+    ...siteSettings(values),
     host: values.HOST,
     publicUrl: values.PUBLIC_URL ?? '',
     trustedProxies: values.TRUST_PROXY,

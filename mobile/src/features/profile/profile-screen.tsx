@@ -12,6 +12,7 @@ import { Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/theme';
+import { AboutSection } from './about-section';
 import { DeleteAccountSheet } from './delete-account-sheet';
 import { confirmSignOut } from './sign-out';
 
@@ -73,6 +74,7 @@ export function ProfileScreen(): ReactElement {
           onPress={() => router.push('/notifications')}
         />
       </Section>
+      <AboutSection />
       <Section title="Account">
         <SettingsRow icon="log-out-outline" label="Sign out" detail={me.email} onPress={confirmSignOut} />
         <SettingsRow icon="trash-outline" label="Delete account" danger onPress={() => setDeleting(true)} />

@@ -6,6 +6,7 @@ import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useEffect } from 'react';
 import { watchAppFocus } from '@/platform/app-focus';
 import { startCrashReports } from '@/platform/crash-reports';
+import { watchInstallPrompt } from '@/platform/home-screen';
 import { installOfflineShell } from '@/platform/offline-shell';
 import { watchConnection } from '@/platform/online';
 import { queryClient } from '@/platform/query-client';
@@ -31,6 +32,7 @@ function useNavigationTheme(): Theme {
 }
 
 startCrashReports();
+watchInstallPrompt();
 void SplashScreen.preventAutoHideAsync();
 
 function Routes({ signedIn }: { signedIn: boolean }): ReactElement {

@@ -9,6 +9,7 @@ import { Page } from '@/ui/page';
 import { Text } from '@/ui/text';
 import { radius, space, themedStyles } from '@/ui/theme';
 import mark from '../../../assets/mark.png';
+import { SmallPrint } from './small-print';
 
 const PROMISES: { icon: IconName; title: string; detail: string }[] = [
   {
@@ -36,7 +37,12 @@ export function WelcomeScreen(): ReactElement {
     <Page
       header={<View style={[styles.statusBar, { height: top }]} />}
       insets={{ top: 0, bottom }}
-      footer={<Button label="Sign up / Sign in" onPress={() => router.push('/email')} />}
+      footer={
+        <>
+          <Button label="Sign up / Sign in" onPress={() => router.push('/email')} />
+          <SmallPrint />
+        </>
+      }
     >
       {focused && <StatusBar style="light" />}
       <View style={styles.hero}>

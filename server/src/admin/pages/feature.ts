@@ -21,6 +21,7 @@ import { signInRoutes } from './sign-in';
 import { stuckPaymentRoutes } from './stuck-payments';
 import { suspensionRoutes } from './suspensions';
 import { termWarningSweep } from './terms';
+import { textRoutes } from './texts';
 
 const ROUTES = [
   overviewRoutes,
@@ -31,6 +32,7 @@ const ROUTES = [
   paymentRoutes,
   flagRoutes,
   suspensionRoutes,
+  textRoutes,
   logRoutes,
 ].flat();
 
@@ -106,7 +108,7 @@ function pages(services: Services): Router {
     })
     .use(
       cookieParser(),
-      express.urlencoded({ limit: '64kb' }),
+      express.urlencoded({ limit: '512kb' }),
       forgeryGuard(services),
       signInRoutes(services),
     );

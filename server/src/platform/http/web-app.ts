@@ -1,7 +1,9 @@
+import { readFile } from 'node:fs/promises';
 import type { ServerResponse } from 'node:http';
-import { basename, extname, sep } from 'node:path';
+import { basename, extname, join, sep } from 'node:path';
 import { Router } from 'express';
 import expressStaticGzip from 'express-static-gzip';
+import type { Settings } from '../settings';
 
 function setCaching(response: ServerResponse, path: string): void {
   const hashedName = path.includes(`${sep}_expo${sep}`) || path.includes(`${sep}assets${sep}`);
@@ -10,11 +12,17 @@ function setCaching(response: ServerResponse, path: string): void {
 }
 
 /** The app's web build. An address without a file extension is one of its screens. */
-export function webApp(folder: string): Router {
+export function webApp(folder: string, settings: Settings): Router {
   const router = Router();
-  router.use((request, _response, next) => {
-    if (!extname(request.path)) request.url = '/index.html';
-    next();
+  router.get(/.*/, async (request, response, next) => {
+    if (extname(request.path)) return next();
+    const page = await readFile(join(folder, 'index.html'), 'utf8');
+    // Whatever previews a shared link needs its picture's full address.
+    const withAddress = page.replace(
+      'content="/app/',
+      () => `content="${new URL('/app/', settings.publicUrl)}`,
+    );
+    response.set('Cache-Control', 'no-cache').send(withAddress);
   });
   router.use(
     expressStaticGzip(folder, {

@@ -1,0 +1,56 @@
+import { expect } from '@playwright/test';
+import { expectAccessible } from './support/accessibility';
+import { serverUrl } from './support/addresses';
+import { test } from './support/fixtures';
+import { newStudent } from './support/students';
+import { newListing } from './support/trades';
+
+test('the web app can be installed, and a shared link previews the app but not the listing', async ({
+  open,
+  request,
+}) => {
+  const student = await newStudent();
+  const listing = await newListing(student, { title: 'Secret sofa' });
+  const html = await (await request.get(`/app/listing/${listing.id}`)).text();
+  expect(html).toContain('og:title" content="Campus Market"');
+  expect(html).toContain(`og:image" content="${serverUrl()}/app/preview.png"`);
+  expect(html).not.toContain('sofa');
+  await expect(await request.get('/app/preview.png')).toBeOK();
+
+  const page = await open(student, '/profile');
+  await expect(page.getByText('Add to your home screen')).toBeVisible();
+  const devtools = await page.context().newCDPSession(page);
+  const { errors, data } = await devtools.send('Page.getAppManifest');
+  const manifest = JSON.parse(data ?? '');
+  expect([errors, manifest.display]).toEqual([[], 'standalone']);
+  for (const { src } of manifest.icons) await expect(await request.get(`/app/${src}`)).toBeOK();
+  const { installabilityErrors } = await devtools.send('Page.getInstallabilityErrors');
+  expect(installabilityErrors.filter(({ errorId }) => errorId !== 'in-incognito')).toEqual([]);
+});
+
+test('the terms open from Welcome, before signing in', async ({ page, context }) => {
+  await page.goto('/app/');
+  const [terms] = await Promise.all([
+    context.waitForEvent('page'),
+    page.getByRole('button', { name: 'Terms' }).click(),
+  ]);
+  await expect(terms.getByText('These are prohibited')).toBeVisible();
+  await terms.getByRole('link', { name: 'Privacy' }).click();
+  await expect(terms.getByRole('heading', { name: 'What we keep' })).toBeVisible();
+  await expectAccessible(terms);
+});
+
+test('a script that an upgrade took away reloads the app on that screen, once', async ({
+  open,
+  allowConsoleError,
+}) => {
+  allowConsoleError(/Missing file|AsyncRequireError|Loading module/);
+  const page = await open(await newStudent('state.edu', { paypal: false }), '/profile');
+  await page.route('**/rewards-*.js', (route) => route.fulfill({ status: 404 }), { times: 1 });
+  await Promise.all([page.waitForEvent('load'), page.getByRole('tab', { name: 'Rewards' }).click()]);
+  await expect(page.getByRole('heading', { name: 'Rewards' })).toBeVisible();
+
+  await page.route('**/orders-*.js', (route) => route.fulfill({ status: 404 }));
+  await page.getByRole('tab', { name: 'Orders' }).click();
+  await expect(page.getByText("This screen couldn't load")).toBeVisible();
+});
