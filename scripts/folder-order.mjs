@@ -24,6 +24,7 @@ const FOLDER_ORDER = {
     'checkout',
     'bag',
     'offers',
+    'goods',
     'decisions',
     'ratings',
     'hand-offs',

@@ -1,44 +1,39 @@
 import * as z from 'zod';
+import { CHECKOUT_ENDINGS, type CheckoutEnding } from './checkout-endings';
 import { id } from './common';
 import { TRADE_MODES } from './listing-labels';
 import { photoSchema } from './listings';
 import { refundSchema } from './orders';
+import { MAX_LINES } from './purchase';
 
-export const CHECKOUT_MINUTES = 30;
-
-export const startCheckoutSchema = z.object({
-  listingId: id,
-  useCredit: z.boolean().default(false),
-  /** What the screen showed. If either no longer holds, nothing starts and the reply is a 412. */
-  expectedItemCents: z.int().optional(),
-  expectedChargedCents: z.int().optional(),
-  /** Where PayPal's page leads back to: the web build, or the phone app by its scheme. */
-  returnTo: z.enum(['web', 'app']).default('web'),
-});
+export const startCheckoutSchema = z
+  .object({
+    listingId: id.optional(),
+    listingIds: z
+      .array(id)
+      .min(1, 'Name at least one listing.')
+      .max(MAX_LINES, `One payment covers at most ${MAX_LINES} items.`)
+      .refine((ids) => new Set(ids).size === ids.length, 'A listing is named twice.')
+      .optional(),
+    useCredit: z.boolean().default(false),
+    /** What the screen showed. If any of these no longer holds, nothing starts and the reply is a 412. */
+    expectedItemCents: z.int().optional(),
+    expectedChargedCents: z.int().optional(),
+    expectedRevisions: z.record(id, z.int()).optional(),
+    expectedDueDate: z.iso.date().optional(),
+    /** Where PayPal's page leads back to: the web build, or the phone app by its scheme. */
+    returnTo: z.enum(['web', 'app']).default('web'),
+  })
+  .refine(({ listingId, listingIds }) => !listingId !== !listingIds, {
+    path: ['listingId'],
+    message: 'Give listingId for one item, or listingIds for several.',
+  });
 export type StartCheckout = z.input<typeof startCheckoutSchema>;
 
 export const placeOrderSchema = z.object({ checkoutId: id });
-export type PlaceOrder = z.infer<typeof placeOrderSchema>;
 
-/** Why a checkout ended without an order, and the status that each reason leaves it in. */
-export const CHECKOUT_ENDINGS = {
-  sold: 'lost',
-  removed: 'changed',
-  price_changed: 'changed',
-  details_changed: 'changed',
-  credit_spent: 'changed',
-  term_changed: 'changed',
-  card_declined: 'declined',
-  wrong_amount: 'declined',
-  timed_out: 'expired',
-  abandoned: 'expired',
-} as const;
-export type CheckoutEnding = keyof typeof CHECKOUT_ENDINGS;
-
-export const checkoutSchema = z.object({
-  id,
+const lineSchema = z.object({
   listingId: id,
-  status: z.enum(['open', 'capturing', 'completed', 'declined', 'lost', 'changed', 'expired']),
   orderId: id.nullable(),
   type: z.enum(TRADE_MODES),
   title: z.string(),
@@ -47,15 +42,26 @@ export const checkoutSchema = z.object({
   creditAppliedCents: z.int(),
   chargedCents: z.int(),
   rentalDueDate: z.iso.date().nullable(),
-  /** Null when nothing is charged, and once the checkout is no longer open. */
-  approveUrl: z.string().nullable(),
-  expiresAt: z.iso.datetime(),
   ending: z.enum(Object.keys(CHECKOUT_ENDINGS) as [CheckoutEnding, ...CheckoutEnding[]]).nullable(),
   /** The ending as a sentence for the buyer. */
   message: z.string().nullable(),
-  /** The listing's price now; null when it can no longer be bought. */
+  /** What it would cost now; null when it can no longer be bought. */
   currentItemCents: z.int().nullable(),
-  /** Set when the card was charged and the checkout still ended without an order. */
+  /** Set when the card was charged for it and no order came of that. */
   refund: refundSchema.nullable(),
+});
+export type CheckoutLine = z.infer<typeof lineSchema>;
+
+/** The amounts are totals, and the listing and order are the first. It has an ending only if no line made an order. */
+export const checkoutSchema = lineSchema.extend({
+  id,
+  status: z.enum(['open', 'capturing', 'completed', 'declined', 'lost', 'changed', 'expired']),
+  orderIds: z.array(id),
+  lines: z.array(lineSchema),
+  /** It was started with `listingIds`. */
+  fromBag: z.boolean(),
+  /** Null when nothing is charged, and once the checkout is no longer open. */
+  approveUrl: z.string().nullable(),
+  expiresAt: z.iso.datetime(),
 });
 export type Checkout = z.infer<typeof checkoutSchema>;

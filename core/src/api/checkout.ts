@@ -7,21 +7,26 @@ import { MAY_NOT_TRADE } from './refusals';
 
 const withCheckout = z.object({ checkout: checkoutSchema });
 
+export const NOT_BUYABLE = {
+  own_listing: 422,
+  seller_unavailable: 422,
+  item_just_sold: { status: 409, details: z.object({ orderId: id.optional() }) },
+} as const;
+
 export const CHECKOUT_ENDPOINTS = {
   'GET /fees': {
     summary: "Read the fees taken from a seller's payout",
     replies: { 200: feesSchema },
   },
   'POST /checkouts': {
-    summary: 'Start paying for a listing',
+    summary: 'Start paying for a listing, or for several at once',
     body: startCheckoutSchema,
     replies: { 201: checkoutSchema },
     refusals: {
       ...MAY_NOT_TRADE,
-      own_listing: 422,
-      seller_unavailable: 422,
+      ...NOT_BUYABLE,
       term_ended: 422,
-      item_just_sold: { status: 409, details: z.object({ orderId: id.optional() }) },
+      payment_under_way: { status: 409, details: z.object({ checkoutId: id }) },
       checkout_changed: { status: 412, details: z.object({ itemCents: z.int(), chargedCents: z.int() }) },
       card_checkouts_paused: { status: 429, details: z.object({ until: z.iso.datetime() }) },
       over_card_limit: 429,
@@ -43,7 +48,8 @@ export const CHECKOUT_ENDPOINTS = {
     replies: { 200: checkoutSchema },
   },
   'POST /orders': {
-    summary: 'Finish a checkout: 201 with the new order, 200 if it exists, 202 while the payment is pending',
+    summary:
+      'Finish a checkout: 201 with its first order, 200 if that exists, 202 while the payment is pending',
     body: placeOrderSchema,
     replies: { 200: orderSchema, 201: orderSchema, 202: checkoutSchema },
     refusals: {
@@ -51,6 +57,7 @@ export const CHECKOUT_ENDPOINTS = {
       item_just_sold: { status: 409, details: withCheckout },
       checkout_changed: { status: 412, details: withCheckout },
       payment_not_approved: { status: 422, details: withCheckout },
+      payment_not_allowed: { status: 422, details: withCheckout },
       checkout_expired: { status: 422, details: withCheckout },
       paypal_unavailable: 502,
     },

@@ -80,7 +80,6 @@ model Listing {
   seller         User                     @relation(fields: [sellerId], references: [id])
   campus         Campus                   @relation(fields: [campusId], references: [id])
   favourites     Favourite[]
-  checkouts      Checkout[]
   orders         Order[]
   reports        Report[]
 

@@ -20,7 +20,7 @@ enum OrderActor {
 
 model Order {
   id                 String        @id @default(uuid(7)) @db.Uuid
-  checkoutId         String        @unique @map("checkout_id") @db.Uuid
+  checkoutId         String        @map("checkout_id") @db.Uuid
   campusId           String        @map("campus_id") @db.Uuid
   listingId          String        @map("listing_id") @db.Uuid
   buyerId            String        @map("buyer_id") @db.Uuid
@@ -37,7 +37,7 @@ model Order {
   payoutCents        Int           @map("payout_cents")
   paymentRef         String        @map("payment_ref")
   payoutRef          String?       @map("payout_ref")
-  chatId             String        @unique @map("chat_id")
+  chatId             String        @map("chat_id")
   handoffCode        String        @map("handoff_code")
   wrongCodes         Int           @default(0) @map("wrong_codes")
   sellerDroppedAt    DateTime?     @map("seller_dropped_at") @db.Timestamptz(3)
@@ -80,6 +80,7 @@ model Order {
   @@index([sellerId, createdAt(sort: Desc), id(sort: Desc)])
   @@index([buyerId, status])
   @@index([sellerId, status])
+  @@index([checkoutId])
   @@index([listingId])
   @@index([status, reviewAt])
   @@index([remindAt])

@@ -42,6 +42,8 @@ model CreditEntry {
   position          Int
   orderId           String?      @map("order_id") @db.Uuid
   checkoutId        String?      @map("checkout_id") @db.Uuid
+  /// Set when credit comes back for one line of the checkout.
+  lineId            String?      @unique @map("line_id") @db.Uuid
   deltaCents        Int          @map("delta_cents")
   balanceAfterCents Int          @map("balance_after_cents")
   reason            CreditReason
@@ -50,6 +52,6 @@ model CreditEntry {
   order             Order?       @relation(fields: [orderId], references: [id])
 
   @@unique([userId, position])
-  @@unique([checkoutId, reason])
+  @@index([checkoutId])
   @@map("credit_entries")
 }

@@ -7,6 +7,7 @@ import { LRUCache } from 'lru-cache';
 import type { Student } from '../platform/http/route';
 import type { Services } from '../platform/services';
 import { type Sql, sql } from '../platform/sql';
+import { BLOCKED_IDS } from './blocked-ids';
 
 /** Bus channel. Without a `signInId`, every sign-in of the user has ended. */
 export const SIGN_IN_ENDED = 'sign-in-ended';
@@ -23,8 +24,7 @@ const studentsBySignIn = (ids: readonly string[], now: Date): Sql => sql`
   SELECT u.id, u.username, u.campus_id AS "campusId", s.id AS "signInId", u.suspended,
          c.status = 'active' AS "campusActive",
          coalesce(u.last_seen_at > ${subMinutes(now, SEEN_MINUTES)}, false) AS "seenLately",
-         ARRAY(SELECT blocked_id FROM blocks WHERE blocker_id = u.id
-               UNION ALL SELECT blocker_id FROM blocks WHERE blocked_id = u.id) AS "blockedIds"
+         ${BLOCKED_IDS} AS "blockedIds"
   FROM sign_ins s JOIN users u ON u.id = s.user_id JOIN campuses c ON c.id = u.campus_id
   WHERE s.id = ANY(${ids}::uuid[]) AND s.expires_at > ${now} AND NOT u.deleted`;
 

@@ -7,6 +7,7 @@ import { lockRow } from '../platform/database';
 import { daysAfter } from '../platform/dates';
 import { ApiError } from '../platform/http/errors';
 import type { Services } from '../platform/services';
+import { discardCheckoutsOf } from '../trade/checkout/close-checkout';
 import { openOrdersOf } from '../trade/orders/open-orders';
 import { eraseName } from './erase-name';
 import { marksLeftBy } from './kept-standing';
@@ -14,6 +15,7 @@ import { marksLeftBy } from './kept-standing';
 /** Orders, ledgers and chats stay, under a name that says nothing: they are the other side's records too. */
 export async function deleteAccount(services: Services, userId: string): Promise<void> {
   await services.db.$transaction(async (tx) => {
+    await discardCheckoutsOf(services, tx, userId);
     // Removing first takes the listings' locks, so a sale either shows below or finds its listing gone.
     await removeListings(services, tx, { sellerId: userId });
     await lockRow(tx, 'users', userId);

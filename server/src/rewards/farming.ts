@@ -2,6 +2,7 @@ import { subDays } from 'date-fns';
 import type { Services } from '../platform/services';
 import { type Sql, sql } from '../platform/sql';
 
+/** A bag of books from one seller is one trade. */
 const REPEAT_TRADES = 5;
 const REPEAT_WINDOW_DAYS = 30;
 
@@ -25,7 +26,7 @@ const repeatPairs = (since: Date): Sql => sql`
     SELECT least(buyer_id, seller_id) AS one, greatest(buyer_id, seller_id) AS other,
       json_agg(id ORDER BY completed_at DESC) AS "orderIds"
     FROM orders WHERE status = 'completed' AND completed_at > ${since}
-    GROUP BY 1, 2 HAVING count(*) >= ${REPEAT_TRADES}
+    GROUP BY 1, 2 HAVING count(DISTINCT checkout_id) >= ${REPEAT_TRADES}
   ) pair`;
 
 const SHARED_ADDRESSES = sql`

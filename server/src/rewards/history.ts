@@ -26,7 +26,7 @@ const pageOfWallet = (userId: string, ledger: WalletLedger, before: number): Sql
         coalesce(p.reason::text, c.reason::text) AS reason,
         coalesce(p.delta, 0) AS delta, p.balance_after AS "pointsAfter",
         coalesce(c.delta_cents, 0) AS "creditDeltaCents", c.balance_after_cents AS "creditAfterCents",
-        coalesce(earned.id, paid.id) AS "orderId", coalesce(earned.title, k.title) AS title,
+        coalesce(earned.id, c.order_id, paid.id) AS "orderId", coalesce(earned.title, n.title, k.title) AS title,
         coalesce(earned.type = 'rent', false) AS rental,
         coalesce(p.created_at, c.created_at) AS "createdAt"
       FROM (
@@ -42,7 +42,10 @@ const pageOfWallet = (userId: string, ledger: WalletLedger, before: number): Sql
       ) c ON true
       LEFT JOIN orders earned ON earned.id = p.order_id
       LEFT JOIN checkouts k ON k.id = c.checkout_id
-      LEFT JOIN orders paid ON paid.checkout_id = c.checkout_id
+      LEFT JOIN checkout_lines n ON n.id = c.line_id
+      LEFT JOIN LATERAL (
+        SELECT id FROM orders WHERE checkout_id = c.checkout_id AND c.reason = 'spend' ORDER BY created_at, id LIMIT 1
+      ) paid ON true
     ) line) AS entries
   FROM users WHERE id = ${userId}`;
 

@@ -40,9 +40,9 @@ const CHECKOUTS_HOLD_THEIR_CREDIT = `
   SELECT format('checkout %s holds %s cents of credit, not %s', checkout_id,
     coalesce(held, 0), coalesce(due, 0))
   FROM (
-    SELECT k.id AS checkout_id, k.credit_applied_cents AS due
-    FROM checkouts k LEFT JOIN orders o ON o.checkout_id = k.id
-    WHERE k.status = 'capturing' OR o.status <> 'cancelled'
+    SELECT n.checkout_id, sum(n.credit_applied_cents) AS due
+    FROM checkout_lines n JOIN checkouts k ON k.id = n.checkout_id LEFT JOIN orders o ON o.id = n.id
+    WHERE k.status = 'capturing' OR o.status <> 'cancelled' GROUP BY 1
   ) owed
   FULL JOIN (
     SELECT checkout_id, -sum(delta_cents) AS held FROM credit_entries

@@ -73,18 +73,22 @@ export async function takeCredit(
   return true;
 }
 
-/** Gives back exactly what a checkout took, once, and nothing if it took nothing. */
+/** Gives back, once, what a checkout took: for one line or its order, or else for all of them. */
 export async function returnCredit(
   services: Services,
   tx: Tx,
-  source: { checkoutId: string; orderId?: string },
+  { checkoutId, orderId, lineId = orderId }: { checkoutId: string; orderId?: string; lineId?: string },
 ): Promise<void> {
-  const { checkoutId, orderId } = source;
   const spent = await tx.creditEntry.findFirst({ where: { checkoutId, reason: 'spend' } });
   if (!spent) return;
+  const line = lineId ? await tx.checkoutLine.findUniqueOrThrow({ where: { id: lineId } }) : undefined;
+  const deltaCents = line?.creditAppliedCents ?? -spent.deltaCents;
+  if (deltaCents === 0) return;
+
   const wallet = await lockWallet(services, tx, spent.userId);
-  if (await tx.creditEntry.count({ where: { checkoutId, reason: 'refund' } })) return;
+  const returned = await tx.creditEntry.findMany({ where: { checkoutId, reason: 'refund' } });
+  if (returned.some((entry) => !lineId || !entry.lineId || entry.lineId === lineId)) return;
   await record(services, tx, wallet, {
-    credit: { checkoutId, orderId, deltaCents: -spent.deltaCents, reason: 'refund' },
+    credit: { checkoutId, orderId, lineId, deltaCents, reason: 'refund' },
   });
 }

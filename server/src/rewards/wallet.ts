@@ -13,7 +13,11 @@ export interface LockedWallet extends Balances {
 
 interface Movement {
   points?: Pick<PointsEntry, 'delta' | 'reason'> & { orderId?: string; requestKey?: string };
-  credit?: Pick<CreditEntry, 'deltaCents' | 'reason'> & { orderId?: string; checkoutId?: string };
+  credit?: Pick<CreditEntry, 'deltaCents' | 'reason'> & {
+    orderId?: string;
+    checkoutId?: string;
+    lineId?: string;
+  };
 }
 
 export async function lockWallet({ rows }: Services, tx: Tx, userId: string): Promise<LockedWallet> {

@@ -19,6 +19,14 @@ export async function buy(buyer, listing, { useCredit = false } = {}) {
   return bodyOf(await buyer.post('/orders', { checkoutId: checkout.id }));
 }
 
+/** A checkout of several listings, with credit, that only waits to be finished. */
+export async function approvedBag(buyer, listings) {
+  const listingIds = listings.map(({ id }) => id);
+  const checkout = bodyOf(await buyer.post('/checkouts', { listingIds, useCredit: true }));
+  if (checkout.approveUrl) await approve(checkout);
+  return checkout;
+}
+
 /** Both confirm and the payout runs. Gives the order as the seller then sees it. */
 export async function handOff(world, order, buyer, seller) {
   bodyOf(await seller.post(`/orders/${order.id}/confirm`, {}));

@@ -21,7 +21,7 @@ import { forgetCheckout, rememberCheckout } from './pending-checkout';
 const POLL_MS = 2_000;
 const START_KEY = ['start-payment'];
 
-export type Purchase = Omit<StartCheckout, 'returnTo'>;
+export type Purchase = Omit<StartCheckout, 'returnTo'> & { listingId: string };
 
 function outcomeKey(checkoutId: string | undefined): QueryKey {
   return [...PAYMENT_KEY, checkoutId];

@@ -38,6 +38,8 @@ export function setbackOf(checkout: Checkout): Setback {
       return setback('info', 'Payment not finished', 'The item isn’t held for you until you pay.');
     case 'card_declined':
       return setback('danger', 'Your card was declined', 'Try again, or use another card.');
+    case 'not_allowed':
+    case 'seller_unavailable':
     case 'wrong_amount':
       return setback('danger', 'The payment didn’t go through', 'Please try again.');
     case 'timed_out':

@@ -26,14 +26,38 @@ const CHECKS: Check[] = [
   {
     record: 'checkout',
     problem: 'its status and its order disagree',
-    sql: `SELECT c.id FROM checkouts c LEFT JOIN orders o ON o.checkout_id = c.id
-           WHERE (c.status = 'completed') <> (o.id IS NOT NULL)`,
+    sql: `SELECT c.id FROM checkouts c JOIN checkout_lines n ON n.checkout_id = c.id LEFT JOIN orders o ON o.id = n.id
+           GROUP BY c.id HAVING (c.status = 'completed') <> (count(o.id) > 0)
+              OR bool_or((c.status = 'completed' AND n.ending IS NULL) <> (o.id IS NOT NULL))`,
+  },
+  {
+    record: 'checkout',
+    problem: 'its totals are not those of its lines',
+    sql: `SELECT c.id FROM checkouts c LEFT JOIN checkout_lines n ON n.checkout_id = c.id GROUP BY c.id
+          HAVING (c.item_cents, c.credit_applied_cents, c.charged_cents)
+                 IS DISTINCT FROM (sum(n.item_cents), sum(n.credit_applied_cents), sum(n.charged_cents))`,
+  },
+  {
+    record: 'checkout',
+    problem: 'a line that was charged and made no order has no refund',
+    sql: `SELECT DISTINCT c.id FROM checkouts c JOIN checkout_lines n ON n.checkout_id = c.id
+           WHERE c.status = 'completed' AND n.ending IS NOT NULL AND n.charged_cents > 0
+             AND NOT EXISTS (SELECT FROM refunds r WHERE r.line_id = n.id)`,
+  },
+  {
+    record: 'checkout',
+    problem: 'its refunds and standing orders come to more than was captured',
+    sql: `SELECT c.id FROM checkouts c JOIN (
+            SELECT checkout_id, cents FROM refunds
+            UNION ALL SELECT checkout_id, charged_cents FROM orders WHERE status <> 'cancelled'
+          ) share ON share.checkout_id = c.id GROUP BY c.id HAVING sum(cents) > coalesce(c.captured_cents, 0)`,
   },
   {
     record: 'order',
     problem: 'its charge is not what was captured',
-    sql: `SELECT o.id FROM orders o JOIN checkouts c ON c.id = o.checkout_id
-           WHERE o.charged_cents <> coalesce(c.captured_cents, 0)
+    sql: `SELECT o.id FROM orders o JOIN checkouts c ON c.id = o.checkout_id LEFT JOIN checkout_lines n ON n.id = o.id
+           WHERE (o.item_cents, o.charged_cents) IS DISTINCT FROM (n.item_cents, n.charged_cents)
+              OR c.charged_cents <> coalesce(c.captured_cents, 0)
               OR (o.charged_cents > 0 AND o.payment_ref IS DISTINCT FROM c.capture_id)`,
   },
   {
@@ -48,14 +72,14 @@ const CHECKS: Check[] = [
   {
     record: 'order',
     problem: 'it must have a refund exactly when it was charged and then cancelled',
-    sql: `SELECT o.id FROM orders o LEFT JOIN refunds r ON r.checkout_id = o.checkout_id
+    sql: `SELECT o.id FROM orders o LEFT JOIN refunds r ON r.line_id = o.id
            WHERE (o.status = 'cancelled' AND o.charged_cents > 0) <> (r.id IS NOT NULL)`,
   },
   {
     record: 'refund',
     problem: 'it is not for the amount that was captured',
-    sql: `SELECT r.id FROM refunds r JOIN checkouts c ON c.id = r.checkout_id
-           WHERE (r.cents, r.capture_id) IS DISTINCT FROM (c.captured_cents, c.capture_id)`,
+    sql: `SELECT r.id FROM refunds r JOIN checkouts c ON c.id = r.checkout_id LEFT JOIN checkout_lines n ON n.id = r.line_id
+           WHERE (r.cents, r.capture_id) IS DISTINCT FROM (coalesce(n.charged_cents, c.captured_cents), c.capture_id)`,
   },
   {
     record: 'order',

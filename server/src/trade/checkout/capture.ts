@@ -1,10 +1,11 @@
 import { alertAdmins } from '../../notices/alert-admins';
 import { daysAfter } from '../../platform/dates';
 import { nextCheck, SLOW_AFTER_DAYS } from '../../platform/due-work';
-import type { Checkout } from '../../platform/generated/client';
 import { accepted, type Outcome, unknown } from '../../platform/paypal/outcome';
 import type { Capture } from '../../platform/paypal/payments';
 import type { Services } from '../../platform/services';
+import { type CheckoutRecord, readCheckout } from './checkout-record';
+import { asItStands, type Finish } from './finish';
 import { settleCheckout } from './settle-checkout';
 
 /** Refusals that only mean "not yet": PayPal can lag behind an approval, or be busy with our other call. */
@@ -13,7 +14,7 @@ const NOT_FINAL = ['ORDER_NOT_APPROVED', 'ORDER_COMPLETION_IN_PROGRESS', 'DUPLIC
 /** A null value is a definite no. An earlier call may have taken the money, so a refusal is checked first. */
 async function askForMoney(
   { paypal, log }: Services,
-  { id, captureId }: Checkout,
+  { id, captureId }: CheckoutRecord,
   paypalOrderId: string,
 ): Promise<Outcome<Capture | null>> {
   if (captureId) return paypal.getCapture(captureId);
@@ -28,7 +29,11 @@ async function askForMoney(
 }
 
 /** Sets the next look at PayPal. The admin is told once, when the wait is about to pass a day. */
-function keepWaiting(services: Services, checkout: Checkout, captureId: string | undefined): Promise<void> {
+function keepWaiting(
+  services: Services,
+  checkout: CheckoutRecord,
+  captureId: string | undefined,
+): Promise<CheckoutRecord> {
   const { id, createdAt, nextCheckAt: lastCheckAt } = checkout;
   const nextCheckAt = nextCheck(createdAt, services.clock.now());
   const slowAt = daysAfter(createdAt, SLOW_AFTER_DAYS);
@@ -37,14 +42,16 @@ function keepWaiting(services: Services, checkout: Checkout, captureId: string |
       where: { id, status: 'capturing', nextCheckAt: lastCheckAt },
       data: { captureId, nextCheckAt },
     });
-    if (count > 0 && lastCheckAt && lastCheckAt < slowAt && nextCheckAt >= slowAt) {
+    if (count === 0) return readCheckout(services, id, tx);
+    if (lastCheckAt && lastCheckAt < slowAt && nextCheckAt >= slowAt) {
       const text = `PayPal order ${checkout.paypalOrderId} (${checkout.title}) has had no result for about a day.`;
       await alertAdmins(services, tx, 'A payment is stuck', text);
     }
+    return checkout;
   });
 }
 
-async function captureAndSettle(services: Services, checkout: Checkout): Promise<boolean> {
+async function captureAndSettle(services: Services, checkout: CheckoutRecord): Promise<Finish> {
   const { id, paypalOrderId } = checkout;
   if (!paypalOrderId) return settleCheckout(services, checkout, 'credit');
 
@@ -56,26 +63,25 @@ async function captureAndSettle(services: Services, checkout: Checkout): Promise
   if (capture && capture.status !== 'PENDING') return settleCheckout(services, checkout, capture);
 
   if (!capture) services.log.warn({ checkoutId: id, outcome }, 'the result of a capture is not known yet');
-  await keepWaiting(services, checkout, capture?.id);
-  return false;
+  return asItStands(await keepWaiting(services, checkout, capture?.id));
 }
 
-const underWay = new Map<string, Promise<boolean>>();
+const underWay = new Map<string, Promise<Finish>>();
 
 /**
- * Takes the money for a `capturing` checkout and settles it. True for the one call that makes the order.
+ * Takes the money for a `capturing` checkout and settles it.
  * Callers in this process share one call to PayPal; between processes the request id does the same job.
  */
-export async function capture(services: Services, checkout: Checkout): Promise<boolean> {
+export async function capture(services: Services, checkout: CheckoutRecord): Promise<Finish> {
   const shared = underWay.get(checkout.id);
-  if (shared) return shared.then(() => false);
+  if (shared) return asItStands((await shared).checkout);
   const mine = captureAndSettle(services, checkout).finally(() => underWay.delete(checkout.id));
   underWay.set(checkout.id, mine);
   return mine;
 }
 
 /** A checkout can be written off as unpaid while a capture whose reply was lost still goes through. */
-export async function returnLateMoney(services: Services, checkout: Checkout): Promise<void> {
+export async function returnLateMoney(services: Services, checkout: CheckoutRecord): Promise<void> {
   if (!checkout.paypalOrderId || checkout.capturedCents !== null) return;
   const order = await services.paypal.getOrder(checkout.paypalOrderId);
   if (order.kind === 'unknown') throw new Error(`Could not read checkout ${checkout.id}: ${order.reason}`);

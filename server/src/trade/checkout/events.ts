@@ -1,15 +1,19 @@
 import { formatCents } from '@campus-market/core/money';
+import { checkoutPath, sumOf, titleOfAll } from '@campus-market/core/purchase';
 import type { MarketEvent } from '../../notices/event';
-import type { Checkout } from '../../platform/generated/client';
+import type { CheckoutRecord } from './checkout-record';
+import { checkoutView } from './checkout-view';
 
-export function checkoutEnded(
-  { buyerId, listingId, title, capturedCents }: Checkout,
-  why: string,
-): MarketEvent {
+/** A buyer who pressed Pay and closed the app believes that they have bought everything. */
+export function linesLost(checkout: CheckoutRecord): MarketEvent {
+  const { buyerId, refunds } = checkout;
+  const lost = checkoutView(checkout).lines.filter(({ ending }) => ending);
+  const { listingId, message } = lost[0]!;
+  const item = titleOfAll(lost);
   const money =
-    capturedCents === null
-      ? 'You were not charged.'
-      : `${formatCents(capturedCents)} is on its way back to your card.`;
+    refunds.length > 0
+      ? `${formatCents(sumOf(refunds, 'cents'))} is on its way back to your card.`
+      : 'You were not charged.';
   return {
     type: 'checkout',
     listingId,
@@ -19,9 +23,10 @@ export function checkoutEnded(
         to: buyerId,
         kind: 'checkout_ended',
         topic: 'orders',
-        title: why,
-        body: `Your order for ${title} did not go through. ${money}`,
-        item: title,
+        title: message!,
+        body: `Your order for ${item} did not go through. ${money}${checkout.ending ? '' : ' The rest of your bag is yours.'}`,
+        item,
+        link: checkout.fromBag ? checkoutPath({ ...checkout, listingId }) : undefined,
         mail: 'now',
       },
     ],

@@ -1,37 +1,28 @@
-import type { CheckoutEnding } from '@campus-market/core/checkout';
-import { isOverdue } from '@campus-market/core/rentals';
+import type { CheckoutEnding } from '@campus-market/core/checkout-endings';
+import { emit } from '../../notices/emit';
 import type { Tx } from '../../platform/database';
-import { calendarDate } from '../../platform/dates';
-import type { Checkout } from '../../platform/generated/client';
 import type { Services } from '../../platform/services';
+import { sql } from '../../platform/sql';
 import { takeCredit } from '../../rewards/ledger';
 import { capture } from './capture';
-import { ended, endIfOpen, listingObstacle, type Offer, OFFER_BY_ID } from './checkout-record';
-import { tellBuyerNoOrder } from './tell-buyer';
-
-/** `ordered` goes to the one call that made the order. Whatever else happened is on the checkout's row. */
-export type Progress = 'ordered' | 'paypal_unavailable' | 'done';
+import { paymentRefusal } from './card-limits';
+import { type CheckoutRecord, type Line, readCheckout } from './checkout-record';
+import { allEnded, closeCheckout, endingOfAll } from './close-checkout';
+import { linesLost } from './events';
+import { asItStands, type Finish } from './finish';
+import { checkLines } from './obstacles';
 
 type Approval = 'approved' | 'waiting' | 'gone' | 'unknown';
 
-async function obstacleTo(
-  { db, query, clock }: Services,
-  checkout: Checkout,
-): Promise<CheckoutEnding | null> {
-  const [listing] = (await query<Offer>(OFFER_BY_ID, [checkout.listingId])) as [Offer];
-  const obstacle = listingObstacle(checkout, listing);
-  if (obstacle || !checkout.rentalDueDate) return obstacle;
-
-  const { semesterEndDate, timeZone } = await db.campus.findUniqueOrThrow({
-    where: { id: listing.campusId },
-  });
-  const dueDate = calendarDate(checkout.rentalDueDate);
-  return dueDate !== calendarDate(semesterEndDate) || isOverdue(dueDate, timeZone, clock.now())
-    ? 'term_changed'
-    : null;
+interface Stop {
+  lines: Line[];
+  refusal?: string;
 }
 
-async function approvalOf({ paypal, log }: Services, { id, paypalOrderId }: Checkout): Promise<Approval> {
+async function approvalOf(
+  { paypal, log }: Services,
+  { id, paypalOrderId }: CheckoutRecord,
+): Promise<Approval> {
   if (!paypalOrderId) return 'approved';
   const order = await paypal.getOrder(paypalOrderId);
   if (order.kind === 'refused' && order.status === 404) return 'gone';
@@ -43,49 +34,58 @@ async function approvalOf({ paypal, log }: Services, { id, paypalOrderId }: Chec
   return order.value.status === 'APPROVED' || order.value.status === 'COMPLETED' ? 'approved' : 'waiting';
 }
 
-/** Takes the credit under the buyer's lock, which an account deletion that raced this checkout holds too. */
-async function claimBuyer(services: Services, tx: Tx, checkout: Checkout): Promise<CheckoutEnding | null> {
-  const { id: checkoutId, buyerId: userId, creditAppliedCents: cents } = checkout;
-  const present =
-    await tx.$executeRaw`SELECT FROM users WHERE id = ${userId}::uuid AND NOT deleted FOR NO KEY UPDATE`;
-  if (!present) return 'abandoned';
-  return (await takeCredit(services, tx, { userId, checkoutId, cents })) ? null : 'credit_spent';
+/** Under the buyer's lock, checks their standing and limits once more, and takes their credit. */
+async function claimBuyer(
+  services: Services,
+  tx: Tx,
+  checkout: CheckoutRecord,
+  deleted: boolean,
+): Promise<Stop | null> {
+  const { id: checkoutId, buyerId, chargedCents, creditAppliedCents: cents } = checkout;
+  const stop = (ending: CheckoutEnding): Stop => ({ lines: allEnded(checkout, ending) });
+  if (deleted) return stop('abandoned');
+
+  const sellerIds = checkout.lines.map(({ sellerId }) => sellerId);
+  const refusal = await paymentRefusal(services, { buyerId, sellerIds, chargedCents, checkoutId }, tx);
+  if (refusal) return { ...stop('not_allowed'), refusal: refusal.message };
+  return (await takeCredit(services, tx, { userId: buyerId, checkoutId, cents }))
+    ? null
+    : stop('credit_spent');
 }
 
 /** The point of no return, unless something is in the way: the credit is taken, and nothing expires any more. */
-function beginCapture(
-  services: Services,
-  checkout: Checkout,
-  obstacle: CheckoutEnding | null,
-): Promise<Checkout> {
-  const { id } = checkout;
+function beginCapture(services: Services, open: CheckoutRecord, lines: Line[]): Promise<CheckoutRecord> {
   return services.db.$transaction(async (tx) => {
     const now = services.clock.now();
-    const capturing = { status: 'capturing' as const, capturingAt: now, nextCheckAt: now };
-    const { count } = await tx.checkout.updateMany({ where: { id, status: 'open' }, data: capturing });
-    if (count === 0) return tx.checkout.findUniqueOrThrow({ where: { id } });
+    const [buyer] = await services.rows<{ deleted: boolean }>(
+      sql`WITH begun AS (
+            UPDATE checkouts SET status = 'capturing', capturing_at = ${now}, next_check_at = ${now}
+            WHERE id = ${open.id}::uuid AND status = 'open' RETURNING buyer_id)
+          SELECT deleted FROM users WHERE id = (SELECT buyer_id FROM begun) FOR NO KEY UPDATE`,
+      tx,
+    );
+    if (!buyer) return readCheckout(services, open.id, tx);
 
-    const ending = obstacle ?? (await claimBuyer(services, tx, checkout));
-    if (!ending) return { ...checkout, ...capturing };
-    await tellBuyerNoOrder(services, tx, checkout, ending);
-    return tx.checkout.update({ where: { id }, data: { ...ended(ending), capturingAt: null } });
+    const begun: CheckoutRecord = { ...open, status: 'capturing', capturingAt: now, nextCheckAt: now };
+    const stop = endingOfAll(lines) ? { lines } : await claimBuyer(services, tx, begun, buyer.deleted);
+    if (!stop) return begun;
+    const stopped = await closeCheckout(services, begun, { ...stop, capturingAt: null }, tx);
+    await emit(services, tx, linesLost(stopped));
+    return stopped;
   });
 }
 
+async function finishOpen(services: Services, open: CheckoutRecord): Promise<Finish> {
+  const approval = open.expiresAt <= services.clock.now() ? 'gone' : await approvalOf(services, open);
+  // The listings are read after PayPal's answer, so that the gap before the capture is as short as it can be.
+  const lines = approval === 'gone' ? allEnded(open, 'timed_out') : await checkLines(services, open);
+  if (approval === 'approved') return finishCheckout(services, await beginCapture(services, open, lines));
+  if (endingOfAll(lines)) return asItStands(await closeCheckout(services, open, { lines }));
+  return { outcome: approval === 'unknown' ? 'paypal_unavailable' : 'not_approved', checkout: open };
+}
+
 /** The one routine that finishes a checkout. It can be repeated, and raced, by any caller at any time. */
-export async function finishCheckout(services: Services, found: Checkout): Promise<Progress> {
-  const { id } = found;
-  let checkout = found;
-  if (checkout.status === 'open') {
-    const approval =
-      checkout.expiresAt <= services.clock.now() ? 'gone' : await approvalOf(services, checkout);
-    // The listing is read after PayPal's answer, so that the gap before the capture is as short as it can be.
-    const obstacle = approval === 'gone' ? 'timed_out' : await obstacleTo(services, checkout);
-    if (approval !== 'approved') {
-      if (obstacle) await endIfOpen(services.db, { id }, obstacle);
-      return approval === 'unknown' ? 'paypal_unavailable' : 'done';
-    }
-    checkout = await beginCapture(services, checkout, obstacle);
-  }
-  return checkout.status === 'capturing' && (await capture(services, checkout)) ? 'ordered' : 'done';
+export async function finishCheckout(services: Services, checkout: CheckoutRecord): Promise<Finish> {
+  if (checkout.status === 'open') return finishOpen(services, checkout);
+  return checkout.status === 'capturing' ? capture(services, checkout) : asItStands(checkout);
 }

@@ -1,4 +1,7 @@
+import { checkoutPath } from '@campus-market/core/purchase';
 import { route, type Route } from '../../platform/http/route';
+import { checkoutPaidBy } from './checkout-record';
+import { checkoutView } from './checkout-view';
 import { finishCheckout } from './finish-checkout';
 
 /** Where PayPal's page sends the buyer. The visit proves nothing: it only prompts us to ask PayPal. */
@@ -7,7 +10,7 @@ export function paypalReturnRoute(
   result: 'returned' | 'cancelled',
 ): Route {
   return route(key, async ({ services, query, response }) => {
-    const checkout = await services.db.checkout.findUnique({ where: { paypalOrderId: query.token } });
+    const checkout = await checkoutPaidBy(services, query.token);
     if (!checkout) return response.redirect(303, '/app/orders');
     if (result === 'returned') {
       // The app asks again, so a failure here must not leave the buyer on an error page.
@@ -16,9 +19,6 @@ export function paypalReturnRoute(
       );
     }
     const app = checkout.returnsToApp ? 'campusmarket:/' : '/app';
-    response.redirect(
-      303,
-      `${app}/checkout/${checkout.listingId}?checkoutId=${checkout.id}&result=${result}`,
-    );
+    response.redirect(303, `${app}${checkoutPath(checkoutView(checkout))}&result=${result}`);
   });
 }

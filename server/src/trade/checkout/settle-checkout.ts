@@ -1,89 +1,98 @@
-import type { CheckoutEnding } from '@campus-market/core/checkout';
+import type { CheckoutEnding } from '@campus-market/core/checkout-endings';
 import { alertAdmins } from '../../notices/alert-admins';
+import { emit } from '../../notices/emit';
 import type { Tx } from '../../platform/database';
-import type { Checkout } from '../../platform/generated/client';
 import { CURRENCY } from '../../platform/paypal/amounts';
 import type { Capture } from '../../platform/paypal/payments';
 import type { Services } from '../../platform/services';
 import { returnCredit } from '../../rewards/ledger';
-import { createOrder } from '../orders/create-order';
+import { createOrders } from '../orders/create-order';
 import { startRefund } from '../refunds/start-refund';
-import { ended, listingObstacle, type Offer, OFFER_BY_ID } from './checkout-record';
-import { tellBuyerNoOrder } from './tell-buyer';
+import { type CheckoutRecord, type Line, lockCheckout, readCheckout } from './checkout-record';
+import { allEnded, closeCheckout } from './close-checkout';
+import { linesLost } from './events';
+import { asItStands, type Finish } from './finish';
+import { lockLines } from './obstacles';
 
 /** What PayPal finally said about the charge, or `credit` when there was nothing to charge. */
-export type Payment = Capture | 'credit' | 'declined';
+type Payment = Capture | 'credit' | 'declined';
 
-/** Locks a checkout, and reads again what a racing call can have changed. */
-async function lockCheckout(tx: Tx, checkout: Checkout): Promise<Checkout> {
-  const [current] = await tx.$queryRaw<[Partial<Checkout>]>`
-    SELECT status, ending, capture_id AS "captureId", captured_cents AS "capturedCents"
-    FROM checkouts WHERE id = ${checkout.id}::uuid FOR NO KEY UPDATE`;
-  return { ...checkout, ...current };
+function faultOf(payment: Payment, checkout: CheckoutRecord): CheckoutEnding | null {
+  if (payment === 'credit') return null;
+  if (payment === 'declined') return 'card_declined';
+  const isExact =
+    payment.status === 'COMPLETED' &&
+    payment.cents === checkout.chargedCents &&
+    payment.currency === CURRENCY &&
+    payment.customId === checkout.id;
+  return isExact ? null : 'wrong_amount';
 }
 
-function isExact(capture: Capture, checkout: Checkout): boolean {
-  return (
-    capture.status === 'COMPLETED' &&
-    capture.cents === checkout.chargedCents &&
-    capture.currency === CURRENCY &&
-    capture.customId === checkout.id
-  );
-}
-
-/** Ends a checkout that got as far as paying, and gives back all that it took. */
+/** Gives back the credit and the charge of one line, or of the whole checkout. */
 async function giveBack(
   services: Services,
   tx: Tx,
-  checkout: Checkout,
-  ending: CheckoutEnding,
-): Promise<void> {
-  const { id: checkoutId, captureId, capturedCents } = checkout;
-  await returnCredit(services, tx, { checkoutId });
-  if (captureId !== null && capturedCents !== null) {
-    await startRefund(services, tx, { checkoutId, orderId: null, captureId, cents: capturedCents });
-  }
-  await tellBuyerNoOrder(services, tx, checkout, ending);
-  if (ending === 'wrong_amount') {
-    const text = `Capture ${captureId} does not match checkout ${checkoutId}, so it is being refunded.`;
-    await alertAdmins(services, tx, 'A payment did not match its checkout', text);
-  }
+  checkout: CheckoutRecord,
+  line?: Line,
+): Promise<CheckoutRecord['refunds']> {
+  const { captureId, capturedCents } = checkout;
+  const source = { checkoutId: checkout.id, lineId: line?.id };
+  if ((line ?? checkout).creditAppliedCents > 0) await returnCredit(services, tx, source);
+  const cents = line ? line.chargedCents : capturedCents;
+  return captureId && cents ? [await startRefund(services, tx, { ...source, captureId, cents })] : [];
 }
 
-/** Turns a known payment into an order, or gives it back. True for the one call that makes the order. */
+async function undoLostLines(services: Services, tx: Tx, closed: CheckoutRecord): Promise<CheckoutRecord> {
+  const lost = closed.lines.filter(({ ending }) => ending);
+  if (lost.length === 0) return closed;
+
+  const refunds: CheckoutRecord['refunds'] = [];
+  if (closed.ending) refunds.push(...(await giveBack(services, tx, closed)));
+  else for (const line of lost) refunds.push(...(await giveBack(services, tx, closed, line)));
+
+  const checkout = { ...closed, refunds };
+  await emit(services, tx, linesLost(checkout));
+  if (checkout.ending === 'wrong_amount') {
+    const text = `Capture ${checkout.captureId} does not match checkout ${checkout.id}, so it is being refunded.`;
+    await alertAdmins(services, tx, 'A payment did not match its checkout', text);
+  }
+  return checkout;
+}
+
+/** Turns a known payment into an order for each line that can be had, and gives back the rest. */
 export async function settleIn(
   services: Services,
   tx: Tx,
-  begun: Checkout,
+  { id }: { id: string },
   payment: Payment,
-): Promise<boolean> {
-  const found = await lockCheckout(tx, begun);
+): Promise<Finish> {
+  const found = await lockCheckout(services, id, tx);
   const capture = typeof payment === 'string' ? null : payment;
   // PayPal may refuse one of two racing calls and honour the other. That money must still go back.
   const isLateMoney = capture !== null && found.capturedCents === null;
-  if (found.status !== 'capturing' && !isLateMoney) return false;
+  if (found.status !== 'capturing' && !isLateMoney) return asItStands(await readCheckout(services, id, tx));
 
-  const [listing] = await tx.$queryRawUnsafe<[Offer]>(`${OFFER_BY_ID} FOR NO KEY UPDATE`, found.listingId);
-  const ending =
-    found.ending ??
-    (payment === 'declined' ? 'card_declined' : null) ??
-    (capture && !isExact(capture, found) ? 'wrong_amount' : listingObstacle(found, listing));
-
-  const changes = {
-    ...(capture && {
-      captureId: capture.id,
-      capturedCents: capture.cents,
-      captureFeeCents: capture.feeCents,
-    }),
-    ...(ending ? ended(ending) : { status: 'completed' as const, nextCheckAt: null }),
+  const ending = found.ending ?? faultOf(payment, found);
+  const lines = ending ? allEnded(found, ending) : await lockLines(services, tx, found);
+  const taken = capture && {
+    captureId: capture.id,
+    capturedCents: capture.cents,
+    captureFeeCents: capture.feeCents,
   };
-  await tx.checkout.updateMany({ where: { id: found.id }, data: changes });
-  const checkout = { ...found, ...changes };
-  if (ending) await giveBack(services, tx, checkout, ending);
-  else await createOrder(services, tx, checkout, listing);
-  return ending === null;
+  const closed = await closeCheckout(services, found, { lines, ...taken }, tx);
+
+  const won = lines.filter((line) => !line.ending);
+  if (won.length > 0) await createOrders(services, tx, closed, won);
+  return {
+    outcome: won.length > 0 ? 'ordered' : 'ended',
+    checkout: await undoLostLines(services, tx, closed),
+  };
 }
 
-export function settleCheckout(services: Services, begun: Checkout, payment: Payment): Promise<boolean> {
-  return services.db.$transaction((tx) => settleIn(services, tx, begun, payment));
+export function settleCheckout(
+  services: Services,
+  checkout: { id: string },
+  payment: Payment,
+): Promise<Finish> {
+  return services.db.$transaction((tx) => settleIn(services, tx, checkout, payment));
 }

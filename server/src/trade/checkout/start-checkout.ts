@@ -1,169 +1,117 @@
 import { randomUUID } from 'node:crypto';
-import { CHECKOUT_MINUTES, type startCheckoutSchema } from '@campus-market/core/checkout';
-import { formatCents, type OrderAmounts, priceOrder } from '@campus-market/core/money';
-import { itemDetailsSchema } from '@campus-market/core/orders';
-import { isOverdue } from '@campus-market/core/rentals';
+import { isDeepStrictEqual } from 'node:util';
+import { CHECKOUT_MINUTES } from '@campus-market/core/checkout-endings';
+import { titleOfAll, totalsOf } from '@campus-market/core/purchase';
 import { addMinutes, addSeconds } from 'date-fns';
-import type * as z from 'zod';
 import { assertMayTrade } from '../../access/standing';
-import { calendarDate } from '../../platform/dates';
-import { type Checkout, type Listing, Prisma } from '../../platform/generated/client';
-import { ApiError, notFound } from '../../platform/http/errors';
+import { ApiError } from '../../platform/http/errors';
 import type { Student } from '../../platform/http/route';
 import type { Services } from '../../platform/services';
-import { HOLDING_LISTING } from '../orders/listing-claim';
+import { readGoods } from '../goods/goods';
 import { paymentRefusal } from './card-limits';
-import { type CheckoutRecord, endIfOpen, UNFINISHED_CHECKOUT } from './checkout-record';
-import { ITEM_JUST_SOLD, paypalUnavailable, priceChanged } from './checkout-view';
-
-type Request = z.output<typeof startCheckoutSchema>;
-type Terms = OrderAmounts & Pick<Checkout, 'listingRevision' | 'rentalDueDate' | 'returnsToApp'>;
+import { type CheckoutRecord, checkoutsAmong, type Line } from './checkout-record';
+import { paypalUnavailable } from './checkout-view';
+import { discardCheckout } from './close-checkout';
+import { assertBuyable, type CheckoutRequest, quote } from './quote';
+import { storeCheckout } from './store-checkout';
 
 /** An open checkout with less life than this is replaced, so that the buyer has time to type a card. */
 const REUSE_MINUTES = 10;
 /** Nobody types a card faster, so asking PayPal sooner would be wasted. */
 const FIRST_CHECK_SECONDS = 10;
 
-async function buyableListing({ db }: Services, student: Student, id: string): Promise<Listing> {
-  const listing = await db.listing.findUnique({
-    where: { id, campusId: student.campusId },
-    include: { seller: { select: { suspended: true } } },
-  });
-  if (!listing || listing.status === 'removed') throw notFound('listing');
-  if (listing.sellerId === student.id) throw new ApiError(422, 'own_listing', 'This is your own listing.');
-  if (listing.status !== 'active') {
-    const mine = await db.order.findFirst({
-      where: { listingId: id, buyerId: student.id, ...HOLDING_LISTING },
-      select: { id: true },
-    });
-    throw new ApiError(409, 'item_just_sold', ITEM_JUST_SOLD, { orderId: mine?.id });
-  }
-  if (listing.seller.suspended)
-    throw new ApiError(422, 'seller_unavailable', 'This seller cannot take orders now.');
-  return listing;
-}
-
-async function dueDateOn({ db, clock }: Services, campusId: string): Promise<Date> {
-  const { semesterEndDate, timeZone, termName } = await db.campus.findUniqueOrThrow({
-    where: { id: campusId },
-  });
-  if (isOverdue(calendarDate(semesterEndDate), timeZone, clock.now())) {
-    throw new ApiError(422, 'term_ended', `${termName} has ended. Rentals open again with the next term.`);
-  }
-  return semesterEndDate;
-}
-
-function assertAsShown({ expectedItemCents, expectedChargedCents }: Request, terms: Terms): void {
-  const { itemCents, chargedCents } = terms;
-  const changed = (message: string): ApiError =>
-    new ApiError(412, 'checkout_changed', message, { itemCents, chargedCents });
-  if (expectedItemCents !== undefined && expectedItemCents !== itemCents) {
-    throw changed(priceChanged(expectedItemCents, itemCents));
-  }
-  if (expectedChargedCents !== undefined && expectedChargedCents !== chargedCents) {
-    throw changed(`Your credit changed, so the amount to charge is now ${formatCents(chargedCents)}`);
-  }
-}
-
-async function termsFor(
-  services: Services,
-  student: Student,
-  listing: Listing,
-  request: Request,
-): Promise<Terms> {
-  const wallet = request.useCredit
-    ? await services.db.user.findUniqueOrThrow({ where: { id: student.id }, select: { creditCents: true } })
-    : undefined;
+function draftCheckout(buyer: Student, request: CheckoutRequest, lines: Line[], now: Date): CheckoutRecord {
   return {
-    ...priceOrder({
-      itemCents: listing.priceCents,
-      creditCents: wallet?.creditCents,
-      paypalFeeCents: services.settings.paypalPayoutFeeCents,
-    }),
-    listingRevision: listing.revision,
-    rentalDueDate: listing.mode === 'rent' ? await dueDateOn(services, listing.campusId) : null,
+    ...{ id: randomUUID(), buyerId: buyer.id, buyer, title: titleOfAll(lines), lines, ...totalsOf(lines) },
+    ...{ status: 'open', ending: null, refusal: null, refunds: [], paypalOrderId: null, approveUrl: null },
+    ...{ capturingAt: null, captureId: null, capturedCents: null, captureFeeCents: null },
+    fromBag: request.listingIds !== undefined,
     returnsToApp: request.returnTo === 'app',
+    nextCheckAt: addSeconds(now, FIRST_CHECK_SECONDS),
+    createdAt: now,
+    expiresAt: addMinutes(now, CHECKOUT_MINUTES),
   };
 }
 
-async function openCardPage(
+async function withCardPage(
   { paypal, settings, log }: Services,
-  checkoutId: string,
-  { cents, description }: { cents: number; description: string },
-): Promise<Pick<Checkout, 'paypalOrderId' | 'approveUrl'>> {
+  draft: CheckoutRecord,
+): Promise<CheckoutRecord> {
   const created = await paypal.createOrder({
-    requestId: `create-${checkoutId}`,
-    checkoutId,
-    cents,
-    description,
+    requestId: `create-${draft.id}`,
+    checkoutId: draft.id,
+    cents: draft.chargedCents,
+    description: draft.title,
     returnUrl: `${settings.publicUrl}/paypal/return`,
     cancelUrl: `${settings.publicUrl}/paypal/cancel`,
   });
-  if (created.kind === 'ok') return { paypalOrderId: created.value.id, approveUrl: created.value.approveUrl };
+  if (created.kind === 'ok')
+    return { ...draft, paypalOrderId: created.value.id, approveUrl: created.value.approveUrl };
   log.warn({ outcome: created }, 'PayPal did not open a card page');
   throw paypalUnavailable();
 }
 
-/** A payment being captured always stands in for a new one: the buyer must not pay twice for one item. */
-function standsIn(earlier: Checkout, terms: Terms, now: Date): boolean {
-  const sameTerms = Object.entries(terms).every(
-    ([name, value]) => earlier[name as keyof Terms]?.valueOf() === value?.valueOf(),
-  );
-  return earlier.status === 'capturing' || (sameTerms && earlier.expiresAt > addMinutes(now, REUSE_MINUTES));
+function termsOf({ lines, fromBag, returnsToApp }: CheckoutRecord): unknown[] {
+  const ofLine = (line: Line): unknown[] => [
+    line.listingId,
+    line.listingRevision,
+    line.rentalDueDate,
+    line.itemCents,
+    line.chargedCents,
+    line.payoutCents,
+  ];
+  return [fromBag, returnsToApp, lines.map(ofLine)];
 }
 
-/** Holds neither the item nor the credit. A buyer has one unfinished checkout for a listing at most. */
+function standsIn(earlier: CheckoutRecord, draft: CheckoutRecord): boolean {
+  return (
+    earlier.expiresAt > addMinutes(draft.createdAt, REUSE_MINUTES) &&
+    isDeepStrictEqual(termsOf(earlier), termsOf(draft))
+  );
+}
+
+/** Holds neither the items nor the credit. A buyer has one unfinished checkout for a listing at most. */
 export async function startCheckout(
   services: Services,
-  student: Student,
-  request: Request,
+  buyer: Student,
+  request: CheckoutRequest,
   triesLeft = 20,
 ): Promise<CheckoutRecord> {
-  assertMayTrade(student);
-  const now = services.clock.now();
-  const listing = await buyableListing(services, student, request.listingId);
-  const pair = { buyerId: student.id, listingId: listing.id };
-  const asRecord = (checkout: Checkout): CheckoutRecord => ({
-    ...checkout,
-    listing,
-    order: null,
-    refund: null,
-  });
+  assertMayTrade(buyer);
+  const goods = await readGoods(services, buyer, request.listingIds ?? [request.listingId!]);
+  await assertBuyable(services, buyer, goods);
 
-  const terms = await termsFor(services, student, listing, request);
-  const earlier = await services.db.checkout.findFirst({ where: { ...pair, ...UNFINISHED_CHECKOUT } });
-  if (earlier?.status === 'capturing') return asRecord(earlier);
-  assertAsShown(request, terms);
-  const purchase = { buyerId: student.id, sellerIds: [listing.sellerId], chargedCents: terms.chargedCents };
-  const refusal = await paymentRefusal(services, purchase);
+  const earlier = await checkoutsAmong(
+    services,
+    goods.flatMap(({ checkoutId }) => checkoutId ?? []),
+  );
+  // The buyer must not pay twice for one item.
+  const paying = earlier.find(({ status }) => status === 'capturing' || status === 'completed');
+  if (paying && goods.every(({ checkoutId }) => checkoutId === paying.id)) return paying;
+  if (paying) {
+    const message = `Your payment for ${paying.title} is still being processed. Wait for it to finish.`;
+    throw new ApiError(409, 'payment_under_way', message, { checkoutId: paying.id });
+  }
+
+  const lines = await quote(services, buyer, goods, request);
+  const draft = draftCheckout(buyer, request, lines, services.clock.now());
+  const sellerIds = goods.map(({ sellerId }) => sellerId);
+  const refusal = await paymentRefusal(services, {
+    buyerId: buyer.id,
+    sellerIds,
+    chargedCents: draft.chargedCents,
+  });
   if (refusal) throw refusal;
-  if (earlier && standsIn(earlier, terms, now)) return asRecord(earlier);
+  const same = earlier.find((checkout) => checkout.status === 'open' && standsIn(checkout, draft));
+  if (same) return same;
 
   // PayPal comes first, so that its failure stores nothing. A card page that nobody is sent to charges nobody.
-  const id = randomUUID();
-  const charge = { cents: terms.chargedCents, description: listing.title };
-  const cardPage = charge.cents > 0 ? await openCardPage(services, id, charge) : undefined;
+  const checkout = draft.chargedCents > 0 ? await withCardPage(services, draft) : draft;
+  for (const replaced of earlier) await discardCheckout(services, replaced);
+  if (await storeCheckout(services, checkout, lines)) return checkout;
 
-  if (earlier) await endIfOpen(services.db, { id: earlier.id }, 'abandoned');
-  try {
-    const checkout = await services.db.checkout.create({
-      data: {
-        ...{ id, ...pair, ...terms, ...cardPage },
-        type: listing.mode,
-        title: listing.title,
-        photos: listing.photos,
-        details: itemDetailsSchema.parse(listing),
-        status: 'open',
-        nextCheckAt: addSeconds(now, FIRST_CHECK_SECONDS),
-        createdAt: now,
-        expiresAt: addMinutes(now, CHECKOUT_MINUTES),
-      },
-    });
-    return asRecord(checkout);
-  } catch (error) {
-    // The database allows one unfinished checkout, and a racing tap made it first. The next pass finds that one.
-    const lostRace = error instanceof Prisma.PrismaClientKnownRequestError && error.code === 'P2002';
-    if (lostRace && triesLeft > 0) return startCheckout(services, student, request, triesLeft - 1);
-    throw error;
-  }
+  // A racing tap stored its checkout first. The next pass finds that one.
+  if (triesLeft === 0)
+    throw new ApiError(429, 'rate_limited', 'Too many checkouts were started at once. Try again.');
+  return startCheckout(services, buyer, request, triesLeft - 1);
 }

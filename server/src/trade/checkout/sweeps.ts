@@ -2,13 +2,14 @@ import { min, subMinutes } from 'date-fns';
 import { daysAfter } from '../../platform/dates';
 import { nextCheck, workThrough } from '../../platform/due-work';
 import type { Services } from '../../platform/services';
+import { readCheckout } from './checkout-record';
 import { finishCheckout } from './finish-checkout';
 
 const KEEP_DEAD_DAYS = 7;
 
 async function finishUnattended(services: Services, id: string): Promise<void> {
-  const checkout = await services.db.checkout.findUniqueOrThrow({ where: { id } });
-  await finishCheckout(services, checkout);
+  const { checkout } = await finishCheckout(services, await readCheckout(services, id));
+  if (checkout.status !== 'open') return;
   // The last look is just before the end, so that no approval in time is missed.
   const nextCheckAt = min([
     nextCheck(checkout.createdAt, services.clock.now()),

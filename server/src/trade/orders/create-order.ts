@@ -1,50 +1,74 @@
-import { randomInt, randomUUID } from 'node:crypto';
-import type { ItemDetails } from '@campus-market/core/orders';
+import { randomInt } from 'node:crypto';
 import { HANDOFF_REMINDER_DAYS, HANDOFF_REVIEW_DAYS } from '@campus-market/core/orders-table';
+import { sumOf, titleOfAll } from '@campus-market/core/purchase';
+import { v7 as uuid } from 'uuid';
 import { setListingStatus } from '../../catalog/listings/listing-status';
 import { emit } from '../../notices/emit';
 import type { Tx } from '../../platform/database';
 import { daysAfter } from '../../platform/dates';
-import type { Checkout, Listing } from '../../platform/generated/client';
+import type { Checkout, CheckoutLine } from '../../platform/generated/client';
 import type { Services } from '../../platform/services';
+import { type Sql, sql } from '../../platform/sql';
 import { orderPaid } from './events';
+import { orderEvent } from './order-event';
 
-/** Turns a paid checkout into an order. The caller holds the locks of the checkout and of the listing. */
-export async function createOrder(
+type PaidCheckout = Pick<Checkout, 'id' | 'captureId'> & { buyer: { id: string; campusId: string } };
+type PaidLine = Pick<
+  CheckoutLine,
+  'id' | 'listingId' | 'sellerId' | 'type' | 'title' | 'itemCents' | 'payoutCents'
+>;
+
+const AGREED = sql`listing_id, seller_id, type, title, photos, details, rental_due_date, item_cents,
+  credit_applied_cents, charged_cents, platform_fee_cents, paypal_fee_cents, payout_cents`;
+
+function insertion({ id, captureId, buyer }: PaidCheckout, handOffs: PaidLine[][], now: Date): Sql {
+  const orders = handOffs.flatMap((lines) =>
+    lines.map((line) => ({
+      id: line.id,
+      chat: lines[0]!.id,
+      code: String(randomInt(1_000_000)).padStart(6, '0'),
+      event: uuid(),
+    })),
+  );
+  return sql`
+    WITH fresh AS (
+      SELECT * FROM json_to_recordset(${JSON.stringify(orders)}::json) AS (id uuid, chat uuid, code text, event uuid)
+    ), made AS (
+      INSERT INTO orders (id, checkout_id, campus_id, buyer_id, ${AGREED}, payment_ref, chat_id, handoff_code,
+        remind_at, review_at, status, created_at)
+      SELECT id, checkout_id, ${buyer.campusId}::uuid, ${buyer.id}::uuid, ${AGREED}, ${captureId ?? `credit-${id}`}, chat, code,
+        ${daysAfter(now, HANDOFF_REMINDER_DAYS)}, ${daysAfter(now, HANDOFF_REVIEW_DAYS)}, 'paid', ${now}
+      FROM checkout_lines JOIN fresh USING (id) WHERE checkout_id = ${id}::uuid
+    )
+    INSERT INTO order_events (id, order_id, kind, actor, status, created_at)
+    SELECT event, id, 'paid', 'buyer', 'paid', ${now} FROM fresh`;
+}
+
+/**
+ * Turns paid lines into orders with the same ids. Each seller's orders are one hand-off, and share the first one's chat.
+ * The caller holds the locks of the checkout and of the listings.
+ */
+export async function createOrders(
   services: Services,
   tx: Tx,
-  checkout: Checkout,
-  listing: Pick<Listing, 'campusId' | 'sellerId'>,
+  checkout: PaidCheckout,
+  paid: PaidLine[],
 ): Promise<void> {
-  const now = services.clock.now();
-  const { buyerId, listingId, type, title, photos, rentalDueDate } = checkout;
-  const { itemCents, creditAppliedCents, chargedCents, platformFeeCents, paypalFeeCents, payoutCents } =
-    checkout;
-  const order = { id: randomUUID(), buyerId, sellerId: listing.sellerId };
+  const orders = paid.map((line) => ({ ...line, buyerId: checkout.buyer.id }));
+  const sellerIds = new Set(orders.map(({ sellerId }) => sellerId));
+  const handOffs = [...sellerIds].map((id) => orders.filter(({ sellerId }) => sellerId === id));
 
-  await setListingStatus(services, tx, listingId, 'reserved');
-  await tx.order.create({
-    select: { id: true },
-    data: {
-      ...order,
-      ...{ listingId, type, title, photos, rentalDueDate },
-      ...{ itemCents, creditAppliedCents, chargedCents, platformFeeCents, paypalFeeCents, payoutCents },
-      details: checkout.details as ItemDetails,
-      checkoutId: checkout.id,
-      campusId: listing.campusId,
-      paymentRef: checkout.captureId ?? `credit-${checkout.id}`,
-      chatId: order.id,
-      handoffCode: String(randomInt(1_000_000)).padStart(6, '0'),
-      remindAt: daysAfter(now, HANDOFF_REMINDER_DAYS),
-      reviewAt: daysAfter(now, HANDOFF_REVIEW_DAYS),
-      status: 'paid',
-      createdAt: now,
-    },
-  });
-  await tx.orderEvent.create({
-    select: { id: true },
-    data: { orderId: order.id, kind: 'paid', actor: 'buyer', status: 'paid', createdAt: now },
-  });
+  for (const { listingId } of orders) await setListingStatus(services, tx, listingId, 'reserved');
+  await services.rows(insertion(checkout, handOffs, services.clock.now()), tx);
 
-  await emit(services, tx, orderPaid({ ...checkout, ...order }));
+  for (const handOff of handOffs) {
+    const together = {
+      ...handOff[0]!,
+      type: handOff.every(({ type }) => type === 'rent') ? ('rent' as const) : ('sale' as const),
+      title: titleOfAll(handOff),
+      itemCents: sumOf(handOff, 'itemCents'),
+      payoutCents: sumOf(handOff, 'payoutCents'),
+    };
+    await emit(services, tx, orderPaid(together), ...handOff.slice(1).map((order) => orderEvent(order)));
+  }
 }

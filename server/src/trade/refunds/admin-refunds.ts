@@ -3,33 +3,37 @@ import type { Tx } from '../../platform/database';
 import type { Refund } from '../../platform/generated/client';
 import { ApiError, notFound } from '../../platform/http/errors';
 import type { Services } from '../../platform/services';
+import { sql } from '../../platform/sql';
 import { finishRefund } from './advance-refund';
+import { purchaseOf } from './purchase-of';
 import { refundJob } from './start-refund';
 
 type RefundCall = AdminCall & { refundId: string };
 
-async function lockOwedRefund(tx: Tx, { refundId, adminEmail }: RefundCall): Promise<Refund> {
-  await tx.$executeRaw`SELECT FROM refunds WHERE id = ${refundId}::uuid FOR NO KEY UPDATE`;
-  const refund = await tx.refund.findUnique({
-    where: { id: refundId },
-    include: { checkout: { select: { buyerId: true, listing: { select: { sellerId: true } } } } },
-  });
+async function lockOwedRefund(
+  { rows }: Services,
+  tx: Tx,
+  { refundId, adminEmail }: RefundCall,
+): Promise<Refund> {
+  await rows(sql`SELECT id FROM refunds WHERE id = ${refundId}::uuid FOR NO KEY UPDATE`, tx);
+  const refund = await tx.refund.findUnique({ where: { id: refundId } });
   if (!refund) throw notFound('refund');
-  await assertImpartial(tx, adminEmail, [refund.checkout.buyerId, refund.checkout.listing.sellerId]);
+  const { buyerId, sellerIds } = await purchaseOf(tx, refund);
+  await assertImpartial(tx, adminEmail, [buyerId, ...sellerIds]);
   if (refund.finishedAt) throw new ApiError(422, 'already_resolved', 'This refund is already finished.');
   return refund;
 }
 
 export function retryRefund(services: Services, call: RefundCall): Promise<void> {
   return services.db.$transaction(async (tx) => {
-    const refund = await lockOwedRefund(tx, call);
+    const refund = await lockOwedRefund(services, tx, call);
     if (refund.status === 'review') {
       await tx.refund.update({
         where: { id: refund.id },
         data: {
           status: 'pending',
           paypalRefundId: null,
-          refusals: { increment: 1 },
+          attempt: { increment: 1 },
           nextCheckAt: services.clock.now(),
         },
       });
@@ -42,7 +46,7 @@ export function retryRefund(services: Services, call: RefundCall): Promise<void>
 /** For a buyer who got their money another way. One that is still being tried could pay them twice. */
 export function settleRefund(services: Services, call: RefundCall): Promise<void> {
   return services.db.$transaction(async (tx) => {
-    const refund = await lockOwedRefund(tx, call);
+    const refund = await lockOwedRefund(services, tx, call);
     if (refund.status !== 'review') {
       throw new ApiError(
         422,

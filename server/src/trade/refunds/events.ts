@@ -1,13 +1,28 @@
 import { formatCents } from '@campus-market/core/money';
-import type { MarketEvent } from '../../notices/event';
+import type { MarketEvent, Wording } from '../../notices/event';
 import type { Refund } from '../../platform/generated/client';
+import type { RefundedPurchase } from './purchase-of';
+
+function refundEvent(
+  { orderId }: Pick<Refund, 'orderId'>,
+  { buyerId, title }: RefundedPurchase,
+  wording: Wording,
+): MarketEvent {
+  return {
+    type: orderId ? 'order' : 'checkout',
+    orderId: orderId ?? undefined,
+    students: [buyerId],
+    notices: [{ to: buyerId, topic: 'orders', item: title, mail: 'now', ...wording }],
+  };
+}
 
 /** A settled refund was closed by an admin, and may never have reached the card. */
 export function refundFinished(
   refund: Pick<Refund, 'orderId' | 'cents'>,
-  { buyerId, title }: { buyerId: string; title: string },
+  purchase: RefundedPurchase,
   status: 'refunded' | 'settled',
 ): MarketEvent {
+  const { title } = purchase;
   const amount = formatCents(refund.cents);
   const wording = {
     refunded: {
@@ -19,10 +34,13 @@ export function refundFinished(
       body: `We could not send your payment for ${title} back through PayPal, so an admin has settled it another way.`,
     },
   }[status];
-  return {
-    type: refund.orderId ? 'order' : 'checkout',
-    orderId: refund.orderId ?? undefined,
-    students: [buyerId],
-    notices: [{ to: buyerId, kind: 'refunded', topic: 'orders', item: title, mail: 'now', ...wording }],
-  };
+  return refundEvent(refund, purchase, { kind: 'refunded', ...wording });
+}
+
+export function refundBounced(refund: Refund, purchase: RefundedPurchase): MarketEvent {
+  return refundEvent(refund, purchase, {
+    kind: 'refund_failed',
+    title: `Your ${formatCents(refund.cents)} refund did not reach your card`,
+    body: `PayPal could not complete it after all. You are still owed the money for ${purchase.title}, and an admin has been told.`,
+  });
 }

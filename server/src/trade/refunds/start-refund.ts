@@ -5,15 +5,27 @@ import type { Services } from '../../platform/services';
 
 export const refundJob = defineJob<{ refundId: string }>('advance-refund', 'money');
 
-/** Records that a capture is owed back in full. A capture has one refund at most. */
-export async function startRefund(
-  services: Services,
-  tx: Tx,
-  owed: Pick<Refund, 'checkoutId' | 'orderId' | 'captureId' | 'cents'>,
-): Promise<void> {
+interface Owed extends Pick<Refund, 'checkoutId' | 'captureId' | 'cents'> {
+  orderId?: string;
+  /** An order has its line's id. With neither, the whole capture is owed. */
+  lineId?: string;
+}
+
+/** Records that a line's charge is owed back. A line has one refund at most. */
+export async function startRefund(services: Services, tx: Tx, owed: Owed): Promise<Refund> {
   const now = services.clock.now();
+  const lineId = owed.lineId ?? owed.orderId;
   const refund = await tx.refund.create({
-    data: { ...owed, status: 'pending', nextCheckAt: now, createdAt: now },
+    data: {
+      ...owed,
+      lineId,
+      // Made from the line, so that a database restored from before this refund asks for the very same one.
+      invoiceId: lineId && `refund-${lineId}`,
+      status: 'pending',
+      nextCheckAt: now,
+      createdAt: now,
+    },
   });
   await services.queue.send(tx, refundJob, { refundId: refund.id });
+  return refund;
 }

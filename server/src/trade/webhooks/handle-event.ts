@@ -4,9 +4,10 @@ import type { WebhookEvent } from '../../platform/paypal/webhooks';
 import type { Services } from '../../platform/services';
 import { onChargeback } from '../chargebacks/chargeback';
 import { returnLateMoney } from '../checkout/capture';
+import { checkoutPaidBy } from '../checkout/checkout-record';
 import { finishCheckout } from '../checkout/finish-checkout';
 import { advancePayout } from '../payouts/advance-payout';
-import { advanceRefund } from '../refunds/advance-refund';
+import { followRefundNews } from '../refunds/refund-news';
 
 /** A seller can send a payout back, and PayPal can reverse one. Only the admin can say what follows. */
 async function recheckPaidPayout(services: Services, payout: Payout, batchId: string): Promise<void> {
@@ -27,19 +28,16 @@ export async function handleEvent(services: Services, { id, type, subject }: Web
   const { db } = services;
   switch (subject.kind) {
     case 'order': {
-      const checkout = await db.checkout.findUnique({ where: { paypalOrderId: subject.orderId } });
+      const checkout = await checkoutPaidBy(services, subject.orderId);
       if (checkout?.status === 'declined') await returnLateMoney(services, checkout);
       else if (checkout) await finishCheckout(services, checkout);
       return;
     }
     case 'refund': {
-      const { captureId, refundId } = subject;
-      const refund = await db.refund.findFirst({
-        where: captureId ? { captureId } : { paypalRefundId: refundId },
-      });
-      if (refund) await advanceRefund(services, refund.id);
+      const { captureId } = subject;
+      const isOurs = await followRefundNews(services, subject);
       // A refund that we did not ask for leaves an order without its money, as a chargeback does.
-      else if (captureId) await onChargeback(services, { captureId, type });
+      if (!isOurs && captureId) await onChargeback(services, { captureId, type });
       return;
     }
     case 'payout': {

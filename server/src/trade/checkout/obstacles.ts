@@ -1,0 +1,60 @@
+import type { CheckoutEnding } from '@campus-market/core/checkout-endings';
+import { priceToPay } from '@campus-market/core/purchase';
+import { type RentalTerm, rentalTerm } from '@campus-market/core/rentals';
+import { whyUnavailable } from '../../catalog/feed/visibility';
+import type { Tx } from '../../platform/database';
+import { calendarDate } from '../../platform/dates';
+import type { Services } from '../../platform/services';
+import { type Sql, sql } from '../../platform/sql';
+import { type Availability, availabilityTo } from '../goods/goods';
+import type { CheckoutRecord, Line } from './checkout-record';
+
+export async function termOn(
+  { db, clock }: Services,
+  campusId: string,
+): Promise<RentalTerm & { name: string }> {
+  const { semesterEndDate, timeZone, termName } = await db.campus.findUniqueOrThrow({
+    where: { id: campusId },
+  });
+  return {
+    ...rentalTerm({ semesterEndDate: calendarDate(semesterEndDate), timeZone }, clock.now()),
+    name: termName,
+  };
+}
+
+/** An agreed price holds for as long as the checkout that was opened with it. */
+function obstacleTo(line: Line, listing: Availability): CheckoutEnding | null {
+  if (!listing.buyable) return whyUnavailable(listing);
+  if (priceToPay(listing.priceCents, line.agreedCents) !== line.itemCents) return 'price_changed';
+  return listing.revision === line.listingRevision ? null : 'details_changed';
+}
+
+function listingsOf({ buyer, lines }: CheckoutRecord): Sql {
+  const ids = lines.map(({ listingId }) => listingId);
+  return sql`SELECT ${availabilityTo(buyer)} FROM listings l WHERE l.id = ANY (ARRAY(SELECT unnest(${ids}::uuid[])))`;
+}
+
+function judged({ lines }: CheckoutRecord, listings: Availability[]): Line[] {
+  return lines.map((line) => {
+    const listing = listings.find(({ id }) => id === line.listingId)!;
+    return { ...line, listing, ending: obstacleTo(line, listing) };
+  });
+}
+
+/** The lines, with an ending on each that is no longer what the buyer agreed to. */
+export async function checkLines(services: Services, checkout: CheckoutRecord): Promise<Line[]> {
+  const lines = judged(checkout, await services.rows<Availability>(listingsOf(checkout)));
+  if (!lines.some(({ rentalDueDate }) => rentalDueDate)) return lines;
+
+  const term = await termOn(services, checkout.buyer.campusId);
+  return lines.map((line) => {
+    const moved = line.rentalDueDate !== null && (term.ended || line.rentalDueDate !== term.dueDate);
+    return { ...line, ending: line.ending ?? (moved ? 'term_changed' : null) };
+  });
+}
+
+/** The last word on each line. Locking in the order of the ids keeps overlapping bags from deadlocking. */
+export async function lockLines(services: Services, tx: Tx, checkout: CheckoutRecord): Promise<Line[]> {
+  const locking = sql`${listingsOf(checkout)} ORDER BY l.id FOR NO KEY UPDATE`;
+  return judged(checkout, await services.rows<Availability>(locking, tx));
+}

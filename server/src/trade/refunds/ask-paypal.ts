@@ -1,0 +1,32 @@
+import type { Refund } from '../../platform/generated/client';
+import { accepted, type Outcome } from '../../platform/paypal/outcome';
+import type { PayPalRefund } from '../../platform/paypal/payments';
+import type { Services } from '../../platform/services';
+
+/** Refusals that our own earlier request, whose reply was lost, may have caused. */
+const MAYBE_DONE = ['DUPLICATE_INVOICE_ID', 'CAPTURE_FULLY_REFUNDED', 'REFUND_AMOUNT_EXCEEDED'];
+
+export function hasFailed({ status }: PayPalRefund): boolean {
+  return status === 'FAILED' || status === 'CANCELLED';
+}
+
+/**
+ * Sends a refund, or reads it again. No repeat can pay twice: a line's refund always has the same invoice id,
+ * and any other asks for all that is left of the capture.
+ */
+export async function askPayPal({ db, paypal }: Services, refund: Refund): Promise<Outcome<PayPalRefund>> {
+  const { id, captureId, cents, invoiceId, attempt } = refund;
+  if (refund.paypalRefundId) return paypal.getRefund(refund.paypalRefundId);
+  if (!invoiceId) return paypal.refundCapture(captureId, `refund-${id}-${attempt}`);
+
+  const outcome = await paypal.refundCapture(captureId, `${invoiceId}-${attempt}`, { cents, invoiceId });
+  if (outcome.kind !== 'refused' || !MAYBE_DONE.includes(outcome.issue)) return outcome;
+
+  const { paypalOrderId } = await db.checkout.findUniqueOrThrow({ where: { id: refund.checkoutId } });
+  const order = await paypal.getOrder(paypalOrderId!);
+  if (order.kind === 'unknown') return order;
+  const ours =
+    order.kind === 'ok' &&
+    order.value.refunds.find((made) => made.invoiceId === invoiceId && !hasFailed(made));
+  return ours ? accepted(ours) : outcome;
+}
