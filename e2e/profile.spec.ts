@@ -12,21 +12,31 @@ async function twoStudents() {
   return { seller, buyer };
 }
 
-test('PayPal is linked and then changed, each time by a mailed code', async ({ open }) => {
+test('PayPal is linked by a mailed code, even across a restart, and changed only with one from campus too', async ({
+  open,
+}) => {
   const student = await newStudent('state.edu', { paypal: false });
   const page = await open(student, '/profile');
   const row = page.getByRole('button', { name: 'PayPal' });
   await expect(row).toContainText('Not linked');
   await expectAccessible(page);
 
-  for (const address of [freshAddress('pay.example.com'), freshAddress('pay.example.com')]) {
+  for (const replacing of [false, true]) {
+    const address = freshAddress('pay.example.com');
     await row.click();
     await page.getByLabel('PayPal email').fill('no-at-sign');
     await page.getByRole('button', { name: 'Send code' }).click();
     await expect(page.getByRole('alert')).toContainText('full email address');
     await page.getByLabel('PayPal email').fill(address);
     await page.getByRole('button', { name: 'Send code' }).click();
+    await expect(page.getByLabel('6-digit code')).toBeVisible();
+    await page.goto('/app/profile');
+    await row.click();
     await page.getByLabel('6-digit code').fill(await codeMailedTo(address));
+    if (replacing) {
+      await expect(page.getByText(`Enter the code sent to ${student.email}`)).toBeVisible();
+      await page.getByLabel('6-digit code').fill(await codeMailedTo(student.email, 1));
+    }
     await expect(row).toContainText(address);
     expect(await student.call('GET', '/me')).toMatchObject({ paypalEmail: address });
   }
@@ -139,4 +149,30 @@ test('a browser that allows notifications registers, and shows a test one', asyn
   await page.getByRole('button', { name: 'Send a test' }).click();
   await expect.poll(() => page.evaluate('window.accepted')).toBe('Notifications work on this device.');
   expect(await page.evaluate('JSON.stringify(localStorage)')).toMatch(/push-token":"local:/);
+});
+
+test('two switches flipped on a slow link both hold, and one that fails says so', async ({ open }) => {
+  const student = await newStudent('state.edu', { paypal: false });
+  const page = await open(student, '/notifications');
+  const held = [];
+  await page.route('**/me', (route) =>
+    route.request().method() === 'PATCH' ? held.push(route) : route.continue(),
+  );
+  const [orders, alerts] = ['Orders', 'Alerts'].map((name) => page.getByRole('switch', { name }));
+  await orders.click();
+  await alerts.click();
+  for (const flipped of [orders, alerts]) await expect(flipped).not.toBeChecked();
+
+  await held[0].fulfill({
+    status: 429,
+    json: { error: { code: 'rate_limited', message: 'Too many changes.' } },
+  });
+  await expect.poll(() => held.length).toBe(2);
+  await held[1].continue();
+  await expect
+    .poll(() => student.call('GET', '/me'))
+    .toMatchObject({ notifyOrders: true, notifyAlerts: false });
+  await expect(page.getByRole('alert')).toHaveText(/Too many changes/);
+  await expect(orders).toBeChecked();
+  await expect(alerts).not.toBeChecked();
 });

@@ -15,7 +15,12 @@ export function levelOf(lifetimePoints: number): number {
 }
 
 export function levelName(level: number): string {
-  return LEVELS[level]?.name ?? `Level ${level}`;
+  return LEVELS[level]?.name ?? '';
+}
+
+/** "Level 2 · Regular". */
+export function levelTitle(level: number): string {
+  return level > 0 ? `Level ${level} · ${levelName(level)}` : levelName(level);
 }
 
 interface NextLevel {

@@ -5,9 +5,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useMe } from '@/platform/me';
 import { useNow } from '@/platform/use-now';
-import { Icon, type IconName } from '@/ui/icon';
-import { Text } from '@/ui/text';
-import { type ColorName, space } from '@/ui/theme';
+import { IconLine } from '@/ui/icon-line';
+import { space } from '@/ui/theme';
 
 const LEAVING_SOON_DAYS = 7;
 
@@ -22,32 +21,27 @@ export function PickupDetails({ pickup, compact }: PickupDetailsProps): ReactEle
   const { timeZone } = useMe().campus;
   const now = useNow();
   const free = pickup ? nextFreeDays(pickup, timeZone, now).slice(0, compact ? 1 : 3) : [];
-  const lines: { icon: IconName; words: string; color?: ColorName }[] = [
-    { icon: 'location-outline', words: pickup?.area ?? 'On campus' },
-    { icon: 'time-outline', words: free.join('\n') || 'Agree on a time in the chat' },
-  ];
-  if (pickup?.lastDay) {
-    const soon = daysUntil(pickup.lastDay, timeZone, now) <= LEAVING_SOON_DAYS;
-    lines.push({
-      icon: 'calendar-outline',
-      words: `Last day ${formatDueDate(pickup.lastDay)}`,
-      color: soon ? 'warning' : undefined,
-    });
-  }
+  const variant = compact ? 'subtitle' : 'body';
   return (
     <View style={compact ? styles.tight : styles.lines}>
-      {lines.map(({ icon, words, color }, index) => (
-        <View key={icon} style={styles.line}>
-          <Icon name={icon} size={compact ? 18 : 20} color={color ?? 'accent'} />
-          <Text
-            variant={compact ? 'subtitle' : index === 0 ? 'strong' : 'body'}
-            color={color}
-            style={styles.words}
-          >
-            {words}
-          </Text>
-        </View>
-      ))}
+      <IconLine
+        icon="location-outline"
+        words={pickup?.area ?? 'On campus'}
+        variant={compact ? variant : 'strong'}
+      />
+      <IconLine
+        icon="time-outline"
+        words={free.join('\n') || 'Agree on a time in the chat'}
+        variant={variant}
+      />
+      {pickup?.lastDay && (
+        <IconLine
+          icon="calendar-outline"
+          words={`Last day ${formatDueDate(pickup.lastDay)}`}
+          variant={variant}
+          color={daysUntil(pickup.lastDay, timeZone, now) <= LEAVING_SOON_DAYS ? 'warning' : undefined}
+        />
+      )}
     </View>
   );
 }
@@ -55,6 +49,4 @@ export function PickupDetails({ pickup, compact }: PickupDetailsProps): ReactEle
 const styles = StyleSheet.create({
   lines: { gap: space.sm },
   tight: { gap: space.xs },
-  line: { flexDirection: 'row', gap: 10 },
-  words: { flex: 1 },
 });

@@ -13,6 +13,7 @@ import { NOTICES_KEY } from './notices';
 import { ORDERS_KEY } from './orders';
 import { POINTS_KEY } from './points';
 import { SHELF_KEY } from './search';
+import { RATINGS_KEY, STUDENTS_KEY } from './students';
 
 /** One change sends several events, which should cost one refetch. */
 const GATHER_MS = 60;
@@ -23,7 +24,7 @@ function listingKeys({ listingId, listingIds = listingId ? [listingId] : undefin
 
 /** The queries that each event outdates. The server spreads a campus's news over several seconds. */
 const OUTDATED_BY: Record<LiveEventType, (event: LiveEvent) => QueryKey[]> = {
-  order: () => [ORDERS_KEY, POINTS_KEY],
+  order: () => [ORDERS_KEY, POINTS_KEY, RATINGS_KEY, STUDENTS_KEY],
   message: () => [UNREAD_KEY],
   notice: () => [NOTICES_KEY],
   checkout: () => [CHECKOUTS_KEY, PAYMENT_KEY],

@@ -3,6 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import { api } from '@/platform/api';
 import { queryClient } from '@/platform/query-client';
 import { endSession, setMe } from '@/platform/session';
+import { LISTING_KEY } from './listings';
 
 export const ME_KEY = ['me'] as const;
 
@@ -18,21 +19,14 @@ export function useKeepMeFresh(): void {
 }
 
 /** Takes the server's reply to a change. A refresh that began earlier would bring the old record back. */
-async function storeMe(me: Me): Promise<void> {
+export async function storeMe(me: Me): Promise<void> {
   await queryClient.cancelQueries({ queryKey: ME_KEY });
   await setMe(me);
 }
 
 export async function updateMe(changes: UpdateMe): Promise<void> {
   await storeMe(await api('PATCH /me', { body: changes }));
-}
-
-export function mailPaypalCode(email: string): Promise<void> {
-  return api('PUT /me/paypal', { body: { email } });
-}
-
-export async function linkPaypal(code: string): Promise<void> {
-  await storeMe(await api('POST /me/paypal/verify', { body: { code } }));
+  if (changes.pickup !== undefined) void queryClient.invalidateQueries({ queryKey: LISTING_KEY });
 }
 
 export async function deleteAccount(): Promise<void> {

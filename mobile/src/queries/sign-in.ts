@@ -1,3 +1,4 @@
+import type { Me, VerifySignIn } from '@campus-market/core/accounts';
 import { api } from '@/platform/api';
 import { endSession, startSession } from '@/platform/session';
 
@@ -7,8 +8,14 @@ export function requestCode(email: string): Promise<void> {
   return api('POST /auth/start', { body: { email } });
 }
 
-export async function signInWithCode(email: string, code: string): Promise<void> {
-  await startSession(await api('POST /auth/verify', { body: { email, code } }));
+export async function signIn(proof: VerifySignIn): Promise<Me> {
+  const signedIn = await api('POST /auth/verify', { body: proof });
+  await startSession(signedIn);
+  return signedIn.user;
+}
+
+export function signOutOthers(): Promise<void> {
+  return api('POST /auth/sign-out', { body: { others: true } });
 }
 
 export async function signOut(): Promise<void> {

@@ -1,7 +1,8 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, use } from 'react';
 import { Pressable, StyleSheet, Switch, View } from 'react-native';
 import { Card } from './card';
 import { Icon, type IconName } from './icon';
+import { InRowGroup } from './row-group';
 import { Text } from './text';
 import { space, useColors } from './theme';
 
@@ -33,8 +34,9 @@ interface SettingsRowProps extends RowContent {
 }
 
 export function SettingsRow({ onPress, trailing, ...words }: SettingsRowProps): ReactElement {
+  const grouped = use(InRowGroup);
   return (
-    <Card onPress={onPress} style={styles.row}>
+    <Card onPress={onPress} style={[styles.row, grouped && styles.grouped]}>
       <RowWords {...words} />
       {trailing}
       {onPress && !words.danger && <Icon name="chevron-forward" size={18} color="secondary" />}
@@ -77,6 +79,7 @@ export function SwitchRow({ value, onChange, disabled, ...words }: SwitchRowProp
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md, minHeight: 56 },
+  grouped: { minHeight: 52, paddingVertical: space.sm, borderWidth: 0, borderRadius: 0 },
   target: { flex: 1, marginVertical: -14, paddingVertical: 14 },
   words: { flex: 1, gap: 2 },
 });

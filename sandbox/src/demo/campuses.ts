@@ -8,6 +8,7 @@ export interface DemoCampus {
   semesterEndDate: string;
   timeZone: string;
   meetupSpots: string[];
+  areas?: string[];
 }
 
 type Term = Pick<DemoCampus, 'termName' | 'semesterEndDate'>;
@@ -46,6 +47,7 @@ export function demoCampuses(now: Date): DemoCampus[] {
         'Rec Center entrance',
         'Campus Safety lot',
       ],
+      areas: ['North Halls', 'South Quad', 'West Village', 'Graduate Housing'],
       ...term,
     },
     {

@@ -3,6 +3,7 @@ import pLimit from 'p-limit';
 import { SAMPLE_DOMAIN } from './campuses';
 import { renderPicture } from './pictures/render';
 import { pick } from './pictures/svg';
+import { givePickupDetails, rateEachOther } from './reputations';
 import { currentStock, type Sample, tradedStock } from './stock/samples';
 import { type Addresses, SampleStudent, send } from './student';
 
@@ -100,6 +101,8 @@ async function replayTrades(
     await options.travelTo(addMinutes(listedAt, 1290 + (index % 7) * 17));
     await seller.call('POST', `/orders/${order.id}/confirm`);
     await buyer.call('POST', `/orders/${order.id}/confirm`);
+    // The last is left for the demo student to rate.
+    if (index < items.length - 1) await rateEachOther(order.id, buyer, seller, index);
     await options.settle();
   }
 }
@@ -135,6 +138,7 @@ export async function seedDemo(options: SeedOptions): Promise<void> {
   await listStock(options, stock, now);
 
   await options.travelTo(now);
+  await givePickupDetails(cast.classmates, now);
   await options.settle();
   for (const [index, q] of WANTED.entries())
     await pick(cast.classmates, index).call('POST', '/saved-searches', { q });

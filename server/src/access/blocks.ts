@@ -5,6 +5,7 @@ import { ApiError } from '../platform/http/errors';
 import type { Student } from '../platform/http/route';
 import type { Services } from '../platform/services';
 import { classmateNamed } from './classmate';
+import { recheckSockets } from './sign-ins';
 
 /** Every request loads its student's blocks. */
 const MOST_BLOCKS = 200;
@@ -19,10 +20,11 @@ export async function blockList(db: Tx, blockerId: string): Promise<BlockList> {
 }
 
 /** Emits nothing: the other student is not told. */
-export function block({ db, clock }: Services, student: Student, username: string): Promise<void> {
-  return db.$transaction(async (tx) => {
-    const { id: blockedId } = await classmateNamed(tx, student, username);
-    if (blockedId === student.id) throw new ApiError(422, 'not_allowed', "You can't block yourself.");
+export async function block(services: Services, student: Student, username: string): Promise<void> {
+  const { db, clock } = services;
+  const { id: blockedId } = await classmateNamed(db, student, username);
+  if (blockedId === student.id) throw new ApiError(422, 'not_allowed', "You can't block yourself.");
+  await db.$transaction(async (tx) => {
     await lockRow(tx, 'users', student.id);
     await tx.block.createMany({
       data: { blockerId: student.id, blockedId, createdAt: clock.now() },
@@ -32,11 +34,13 @@ export function block({ db, clock }: Services, student: Student, username: strin
       throw new ApiError(422, 'not_allowed', `You can block ${MOST_BLOCKS} students. Unblock one first.`);
     }
   });
+  await recheckSockets(services, student.id, blockedId);
 }
 
-export async function unblock({ db }: Services, student: Student, username: string): Promise<void> {
-  const { id: blockedId } = await classmateNamed(db, student, username);
-  await db.block.deleteMany({ where: { blockerId: student.id, blockedId } });
+export async function unblock(services: Services, student: Student, username: string): Promise<void> {
+  const { id: blockedId } = await classmateNamed(services.db, student, username);
+  await services.db.block.deleteMany({ where: { blockerId: student.id, blockedId } });
+  await recheckSockets(services, student.id, blockedId);
 }
 
 /** Whoever blocked a deleted account has blocked its successor. */

@@ -9,11 +9,12 @@ import type { Services } from '../platform/services';
 import { type Sql, sql } from '../platform/sql';
 import { BLOCKED_IDS } from './blocked-ids';
 
-/** Bus channel. Without a `signInId`, every sign-in of the user has ended. */
+/** Bus channel. */
 export const SIGN_IN_ENDED = 'sign-in-ended';
-export interface SignInEnded {
-  userId: string;
-  signInId?: string;
+
+/** Has every process read these students again, and close the sockets of sign-ins that have ended. */
+export async function recheckSockets({ bus }: Services, ...userIds: string[]): Promise<void> {
+  for (const userId of userIds) await bus.publish(SIGN_IN_ENDED, { userId });
 }
 
 const LIFE_DAYS = 365;
@@ -104,12 +105,11 @@ export async function endSignIns(
   userId: string,
   id?: string | { not: string },
 ): Promise<void> {
-  const { db, bus } = services;
-  const ended = (await db.signIn.findMany({ where: { userId, id } })).map((signIn) => signIn.id);
+  const { db } = services;
   await db.$transaction([
-    db.signIn.deleteMany({ where: { id: { in: ended } } }),
+    db.signIn.deleteMany({ where: { userId, id } }),
     // The phone may pass to someone else.
     db.user.update({ where: { id: userId }, data: { pushToken: null } }),
   ]);
-  for (const signInId of ended) await bus.publish(SIGN_IN_ENDED, { userId, signInId } satisfies SignInEnded);
+  await recheckSockets(services, userId);
 }

@@ -13,7 +13,7 @@ const USE: Record<CodePurpose, string> = {
 export function codeMail(purpose: CodePurpose, code: string, link: string | undefined): Omit<Mail, 'to'> {
   const ifNotAsked =
     purpose === 'paypal_change'
-      ? 'someone else is signed in as you: choose “Sign out other devices” under Profile, Account'
+      ? 'someone else is signed in as you: choose “Sign out other devices” under Profile, Safety'
       : 'ignore this message';
   const paragraphs = [
     `Your code is ${code}`,

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { STANDING_KEPT_DAYS } from '@campus-market/core/accounts';
-import { SIGN_IN_ENDED, type SignInEnded } from '../access/sign-ins';
+import { recheckSockets } from '../access/sign-ins';
 import { removeListings } from '../catalog/listings/remove-listing';
 import { hidePhotosOf } from '../catalog/photos/photo-use';
 import { lockRow } from '../platform/database';
@@ -59,5 +59,5 @@ export async function deleteAccount(services: Services, userId: string): Promise
       where: { owner: { in: [user.email, userId] }, purpose: { not: 'admin' } },
     });
   });
-  await services.bus.publish(SIGN_IN_ENDED, { userId } satisfies SignInEnded);
+  await recheckSockets(services, userId);
 }

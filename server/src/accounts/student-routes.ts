@@ -19,7 +19,7 @@ export const studentRoutes: Route[] = [
     readRatings(services, student.id, params.id),
   ),
   route('POST /orders/:id/rating', async ({ services, student, params, body }) => {
-    await rate(services, student.id, params.id, body);
+    await rate(services, student, params.id, body);
     return readRatings(services, student.id, params.id);
   }),
 ];

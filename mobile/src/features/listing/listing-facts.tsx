@@ -10,13 +10,11 @@ import { setStringAsync } from 'expo-clipboard';
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { counted } from '@/platform/counted';
-import { Card } from '@/ui/card';
-import { Icon } from '@/ui/icon';
+import { SellerCard } from '@/features/students/seller-card';
 import { IconButton } from '@/ui/icon-button';
 import { Section } from '@/ui/section';
 import { Text } from '@/ui/text';
-import { radius, space, themedStyles, TOUCH_TARGET } from '@/ui/theme';
+import { space, themedStyles, TOUCH_TARGET } from '@/ui/theme';
 import { toast } from '@/ui/toast';
 
 interface FactProps {
@@ -43,34 +41,6 @@ function Fact({ label, value, children }: FactProps): ReactElement {
 async function copyIsbn(isbn: string): Promise<void> {
   await setStringAsync(isbn);
   toast('ISBN copied');
-}
-
-function Seller({ listing }: { listing: Listing }): ReactElement {
-  const styles = useStyles();
-  const { sellerUsername, sellerTrades, mine } = listing;
-  return (
-    <Card>
-      <View style={styles.line}>
-        <View style={styles.avatar}>
-          <Icon name="person" color="accentOnHero" />
-        </View>
-        <View style={styles.fill}>
-          <Text variant="heading">{mine ? `${sellerUsername} (you)` : sellerUsername}</Text>
-          <Text variant="caption">
-            {sellerTrades > 0 ? counted(sellerTrades, 'completed trade') : 'No completed trades yet'}
-          </Text>
-        </View>
-      </View>
-      {!mine && (
-        <View style={[styles.line, styles.assurance]}>
-          <Icon name="shield-checkmark-outline" color="accent" />
-          <Text variant="caption" style={styles.fill}>
-            A student on your campus. They are paid only after you both confirm the hand-off.
-          </Text>
-        </View>
-      )}
-    </Card>
-  );
 }
 
 /** What only the full listing holds: its description, its category's fields and its seller. */
@@ -111,7 +81,7 @@ export function ListingFacts({ listing }: { listing: Listing }): ReactElement {
         </View>
       </Section>
       <Section title={listing.mode === 'rent' ? 'Lender' : 'Seller'}>
-        <Seller listing={listing} />
+        <SellerCard listing={listing} />
       </Section>
     </>
   );
@@ -128,15 +98,4 @@ const useStyles = themedStyles((colors) => ({
   },
   name: { width: '30%' },
   value: { flex: 1, paddingVertical: space.sm },
-  line: { flexDirection: 'row', alignItems: 'center', gap: space.md },
-  assurance: { marginTop: space.xs, paddingTop: space.md, borderTopWidth: 1, borderTopColor: colors.border },
-  avatar: {
-    width: TOUCH_TARGET,
-    height: TOUCH_TARGET,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.round,
-    backgroundColor: colors.hero,
-  },
-  fill: { flex: 1 },
 }));

@@ -2,6 +2,7 @@ import { CATEGORY_LABELS } from '@campus-market/core/listing-labels';
 import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useCallback } from 'react';
 import { StyleSheet } from 'react-native';
+import { PickupPrompt } from '@/features/students/pickup-prompt';
 import { FavouriteButton } from '@/parts/favourite-button';
 import { isMissing, ListingUnavailable } from '@/parts/listing-unavailable';
 import { SimilarListings } from '@/parts/similar-listings';
@@ -53,6 +54,7 @@ export function ListingScreen(): ReactElement {
         )
       }
     >
+      {listing.mine && available && <PickupPrompt />}
       <Gallery listing={listing} />
       <ListingSummary listing={listing} />
       {!available && <SimilarListings listingId={id} />}

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useInstaller } from '@/platform/home-screen';
 import { openSitePage } from '@/platform/site-pages';
 import { SettingsRow } from '@/ui/row';
-import { Section } from '@/ui/section';
+import { RowGroup } from '@/ui/row-group';
 
 function InstallRow(): ReactElement | null {
   const installer = useInstaller();
@@ -14,7 +14,7 @@ function InstallRow(): ReactElement | null {
 
 export function AboutSection(): ReactElement {
   return (
-    <Section title="About">
+    <RowGroup>
       <InstallRow />
       <SettingsRow icon="help-circle-outline" label={SITE_PAGES.help} onPress={() => openSitePage('help')} />
       <SettingsRow
@@ -27,6 +27,6 @@ export function AboutSection(): ReactElement {
         label={SITE_PAGES.privacy}
         onPress={() => openSitePage('privacy')}
       />
-    </Section>
+    </RowGroup>
   );
 }

@@ -1,3 +1,4 @@
+import { STANDING_KEPT_DAYS } from '@campus-market/core/accounts';
 import { formatCents } from '@campus-market/core/money';
 import { formatPoints } from '@campus-market/core/points';
 import { useMutation } from '@tanstack/react-query';
@@ -81,8 +82,13 @@ export function DeleteAccountSheet({
             This can&apos;t be undone
           </Text>
           <Text color="secondary">
-            Your email and PayPal address are erased, your listings are removed, and you are signed out
-            everywhere. Past orders stay with the people you traded with, without your name.
+            Your username and college email are erased at once, your listings are removed, and you are signed
+            out everywhere. Past orders stay with the people you traded with, without your name.
+          </Text>
+          <Text color="secondary">
+            Payments can be disputed for {STANDING_KEPT_DAYS} days. Until then, past payouts keep your PayPal
+            address and, if you have traded or been reported or blocked, we keep a scrambled form of your
+            addresses so that your record follows a new account. Both are then erased.
           </Text>
           {(pointsBalance > 0 || creditCents > 0) && (
             <Banner

@@ -22,27 +22,37 @@ const SETTINGS = [
   },
 ] as const satisfies { name: keyof Me; label: string; detail: string }[];
 
-export function NotificationsScreen(): ReactElement {
+/** Each switch has a save of its own, so that flipping another neither moves it back nor hides its failure. */
+function Setting({ name, label, detail }: (typeof SETTINGS)[number]): ReactElement {
   const me = useMe();
   const online = useOnline();
-  const save = useMutation({ mutationFn: updateMe, scope: { id: 'notification-settings' } });
-  const shown = save.isPending ? { ...me, ...save.variables } : me;
+  const save = useMutation({
+    mutationFn: (value: boolean) => updateMe({ [name]: value }),
+    scope: { id: 'notification-settings' },
+  });
+  return (
+    <>
+      <SwitchRow
+        label={label}
+        detail={detail}
+        value={save.isPending ? save.variables : me[name]}
+        disabled={!online}
+        onChange={(value) => save.mutate(value)}
+      />
+      <ErrorBanner error={save.error} />
+    </>
+  );
+}
+
+export function NotificationsScreen(): ReactElement {
   return (
     <Screen title="Notifications" back>
       <DeviceNotifications />
       <Section title="Tell me about">
-        {SETTINGS.map(({ name, label, detail }) => (
-          <SwitchRow
-            key={name}
-            label={label}
-            detail={detail}
-            value={shown[name] ?? me[name]}
-            disabled={!online}
-            onChange={(value) => save.mutate({ [name]: value })}
-          />
+        {SETTINGS.map((setting) => (
+          <Setting key={setting.name} {...setting} />
         ))}
       </Section>
-      <ErrorBanner error={save.error} />
       <Text variant="caption">Whatever you choose, the Orders tab shows what is waiting for you.</Text>
     </Screen>
   );

@@ -3,10 +3,8 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { CodeEntry } from '@/features/sign-in/code-entry';
 import { useMe } from '@/platform/me';
-import { goBack } from '@/platform/navigation';
-import { linkPaypal, mailPaypalCode } from '@/queries/me';
+import { mailPaypalCodes, useAwaitedAddress } from '@/queries/paypal-address';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { ErrorBanner } from '@/ui/error-banner';
@@ -14,32 +12,18 @@ import { FormInput } from '@/ui/form-input';
 import { EMAIL_INPUT } from '@/ui/keyboards';
 import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
-import { toast } from '@/ui/toast';
+import { PaypalCodes } from './paypal-codes';
 
-async function linkWithCode(code: string): Promise<void> {
-  await linkPaypal(code);
-  toast('PayPal linked');
-  goBack();
-}
-
-export function PaypalScreen(): ReactElement {
+export function PaypalScreen(): ReactElement | null {
   const { paypalEmail } = useMe();
+  const awaited = useAwaitedAddress();
   const form = useForm({ resolver: zodResolver(paypalAddressSchema), defaultValues: { email: '' } });
-  const send = useMutation({ mutationFn: mailPaypalCode });
+  const send = useMutation({ mutationFn: mailPaypalCodes });
   const handleSend = form.handleSubmit(({ email }) => send.mutate(email));
   const title = paypalEmail ? 'Change PayPal' : 'Link PayPal';
 
-  if (send.isSuccess) {
-    return (
-      <CodeEntry
-        title={title}
-        address={send.variables}
-        back={send.reset}
-        onVerify={linkWithCode}
-        onResend={() => mailPaypalCode(send.variables)}
-      />
-    );
-  }
+  if (awaited === undefined) return null;
+  if (awaited) return <PaypalCodes title={title} address={awaited} />;
   return (
     <Screen
       title={title}

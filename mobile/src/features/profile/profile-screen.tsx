@@ -1,17 +1,16 @@
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { InboxButton } from '@/features/notices/inbox-button';
+import { NameCard } from '@/features/students/name-card';
 import { useMe } from '@/platform/me';
 import { Badge } from '@/ui/badge';
 import { Banner } from '@/ui/banner';
-import { HeroCard } from '@/ui/hero-card';
 import { Icon } from '@/ui/icon';
 import { SettingsRow } from '@/ui/row';
+import { RowGroup } from '@/ui/row-group';
 import { Screen } from '@/ui/screen';
-import { Section } from '@/ui/section';
-import { Text } from '@/ui/text';
-import { space } from '@/ui/theme';
+import { Touchable } from '@/ui/touchable';
 import { AboutSection } from './about-section';
 import { DeleteAccountSheet } from './delete-account-sheet';
 import { confirmSignOut } from './sign-out';
@@ -21,17 +20,14 @@ export function ProfileScreen(): ReactElement {
   const [deleting, setDeleting] = useState(false);
   return (
     <Screen title="Profile" subtitle="Others see only your username" actions={<InboxButton />}>
-      <HeroCard label="Username">
-        <Text variant="title" color="onHero" selectable>
-          {me.username}
-        </Text>
-        <View style={styles.campus}>
-          <Icon name="school" size={18} color="accentOnHero" />
-          <Text variant="strong" color="accentOnHero" style={styles.campusName}>
-            {me.campus.name}
-          </Text>
-        </View>
-      </HeroCard>
+      <Touchable role="link" onPress={() => router.push(`/student/${me.username}`)}>
+        <NameCard
+          username={me.username}
+          icon="school"
+          line={me.campus.name}
+          trailing={<Icon name="chevron-forward" size={18} color="mutedOnHero" />}
+        />
+      </Touchable>
       {(me.suspended || me.campus.status !== 'active') && (
         <Banner
           tone="warning"
@@ -39,21 +35,11 @@ export function ProfileScreen(): ReactElement {
           message="You can finish your open orders, but not list or buy."
         />
       )}
-      <View style={styles.rows}>
-        <SettingsRow
-          icon="pricetags-outline"
-          label="My listings"
-          detail="Edit or delete what you have listed"
-          onPress={() => router.push('/listings')}
-        />
-        <SettingsRow
-          icon="heart-outline"
-          label="Saved"
-          detail="Items you like, and search alerts"
-          onPress={() => router.push('/saved')}
-        />
-      </View>
-      <Section title="Settings">
+      <RowGroup>
+        <SettingsRow icon="pricetags-outline" label="My listings" onPress={() => router.push('/listings')} />
+        <SettingsRow icon="heart-outline" label="Saved" onPress={() => router.push('/saved')} />
+      </RowGroup>
+      <RowGroup>
         <SettingsRow
           icon="logo-paypal"
           label="PayPal"
@@ -69,23 +55,29 @@ export function ProfileScreen(): ReactElement {
           onPress={() => router.push('/paypal')}
         />
         <SettingsRow
+          icon="location-outline"
+          label="Pick-up details"
+          detail={me.pickup?.area}
+          onPress={() => router.push('/pickup')}
+        />
+        <SettingsRow
           icon="notifications-outline"
           label="Notifications"
           onPress={() => router.push('/notifications')}
         />
-      </Section>
+        <SettingsRow
+          icon="shield-checkmark-outline"
+          label="Safety"
+          detail="Blocked students, other devices"
+          onPress={() => router.push('/safety')}
+        />
+      </RowGroup>
       <AboutSection />
-      <Section title="Account">
+      <RowGroup>
         <SettingsRow icon="log-out-outline" label="Sign out" detail={me.email} onPress={confirmSignOut} />
         <SettingsRow icon="trash-outline" label="Delete account" danger onPress={() => setDeleting(true)} />
-      </Section>
+      </RowGroup>
       <DeleteAccountSheet visible={deleting} onClose={() => setDeleting(false)} />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  campus: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  campusName: { flex: 1 },
-  rows: { gap: 10 },
-});

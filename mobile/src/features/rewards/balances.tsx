@@ -11,6 +11,7 @@ import { HeroCard } from '@/ui/hero-card';
 import { Icon } from '@/ui/icon';
 import { Text } from '@/ui/text';
 import { type ColorName, radius, space, themedStyles, TOUCH_TARGET } from '@/ui/theme';
+import { LevelCard } from './level-card';
 import { nextRewardLine, signedPoints } from './wording';
 
 interface TileProps {
@@ -79,6 +80,7 @@ export function Balances({ pendingPoints, onRedeem }: BalancesProps): ReactEleme
           </Pressable>
         )}
       </HeroCard>
+      <LevelCard />
       <View style={styles.tiles}>
         <Tile
           name="Credit"

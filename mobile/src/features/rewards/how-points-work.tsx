@@ -1,3 +1,4 @@
+import { LEVELS } from '@campus-market/core/levels';
 import { formatCents } from '@campus-market/core/money';
 import { CENTS_PER_REWARD, POINTS_PER_REWARD, POINTS_PER_TRADE } from '@campus-market/core/points';
 import type { ReactElement } from 'react';
@@ -14,6 +15,13 @@ const RULES: { icon: IconName; title: string; detail: string }[] = [
     title: `Earn ${POINTS_PER_TRADE} points a trade`,
     detail:
       'Buying, selling and renting all count, at any price. Both of you earn once the item is handed over and the seller is paid.',
+  },
+  {
+    icon: 'ribbon-outline',
+    title: 'Reach levels that others see',
+    detail: `${LEVELS.slice(1)
+      .map(({ name, points }) => `${name} at ${points}`)
+      .join(', ')}. Redeeming never lowers your level.`,
   },
   {
     icon: 'gift-outline',

@@ -1,3 +1,4 @@
+import { levelName, levelOf } from '@campus-market/core/levels';
 import { formatCents } from '@campus-market/core/money';
 import { CENTS_PER_REWARD, POINTS_PER_TRADE, rewardsIn } from '@campus-market/core/points';
 import { router } from 'expo-router';
@@ -11,7 +12,7 @@ import { Icon } from '@/ui/icon';
 import { Text } from '@/ui/text';
 import { radius, space, themedStyles } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
-import { nextRewardLine, signedPoints } from './wording';
+import { nextLevelLine, signedPoints } from './wording';
 
 const COIN_SIZE = 48;
 
@@ -29,7 +30,7 @@ async function celebrateOnce(orderId: string, scale: Animated.Value): Promise<vo
 /** The points of a completed order. The coin springs in the first time that the order is seen. */
 export function PointsEarned({ orderId }: { orderId: string }): ReactElement {
   const styles = useStyles();
-  const { pointsBalance } = useMe();
+  const { pointsBalance, lifetimePoints } = useMe();
   const [scale] = useState(() => new Animated.Value(1));
   const rewards = rewardsIn(pointsBalance);
 
@@ -47,10 +48,13 @@ export function PointsEarned({ orderId }: { orderId: string }): ReactElement {
           You earned {POINTS_PER_TRADE} points
         </Text>
         <Text variant="caption" color="mutedOnHero">
-          {rewards > 0
-            ? `${formatCents(rewards * CENTS_PER_REWARD)} is ready to redeem`
-            : nextRewardLine(pointsBalance)}
+          {levelName(levelOf(lifetimePoints))} · {nextLevelLine(lifetimePoints)}
         </Text>
+        {rewards > 0 && (
+          <Text variant="caption" color="accentOnHero">
+            {formatCents(rewards * CENTS_PER_REWARD)} is ready to redeem
+          </Text>
+        )}
       </View>
       <Icon name="chevron-forward" color="mutedOnHero" />
     </Touchable>

@@ -1,3 +1,4 @@
+import { nextLevel } from '@campus-market/core/levels';
 import { formatCents } from '@campus-market/core/money';
 import { CENTS_PER_REWARD, formatPoints, progressOf } from '@campus-market/core/points';
 import { counted } from '@/platform/counted';
@@ -14,4 +15,9 @@ export function nextRewardLine(pointsBalance: number): string {
   const { tradesToNext, rewardsReady } = progressOf(pointsBalance);
   const reward = `${rewardsReady > 0 ? 'another' : 'your next'} ${formatCents(CENTS_PER_REWARD)}`;
   return `${counted(tradesToNext, 'trade')} to ${reward}`;
+}
+
+export function nextLevelLine(lifetimePoints: number): string {
+  const next = nextLevel(lifetimePoints);
+  return next ? `${counted(next.trades, 'trade')} to ${next.name}` : 'The top level';
 }

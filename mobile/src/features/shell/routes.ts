@@ -13,5 +13,8 @@ export const SIGNED_IN_ROUTES = [
   'inbox',
   'notifications',
   'paypal',
+  'pickup',
+  'safety',
+  'student/[username]',
   'report',
 ];

@@ -15,14 +15,22 @@ const CODE_LENGTH = 6;
 
 interface CodeEntryProps {
   title: string;
+  heading?: string;
   address: string;
   back?: () => void;
-  onVerify: (code: string) => Promise<void>;
+  onVerify: (code: string) => Promise<unknown>;
   onResend: () => Promise<unknown>;
 }
 
 /** A screen that takes a mailed code, and sends it as soon as it is whole. */
-export function CodeEntry({ title, address, back, onVerify, onResend }: CodeEntryProps): ReactElement {
+export function CodeEntry({
+  title,
+  heading = 'Check your email',
+  address,
+  back,
+  onVerify,
+  onResend,
+}: CodeEntryProps): ReactElement {
   const [code, setCode] = useState('');
   const verify = useMutation({ mutationFn: onVerify, onSuccess: haptics.success, onError: haptics.warning });
   const resend = useMutation({
@@ -58,7 +66,7 @@ export function CodeEntry({ title, address, back, onVerify, onResend }: CodeEntr
       }
     >
       <Text variant="title" level={2}>
-        Check your email
+        {heading}
       </Text>
       <Text color="secondary">
         Enter the code sent to <Text variant="strong">{address}</Text>

@@ -1,16 +1,18 @@
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { requestCode, signInWithCode } from '@/queries/sign-in';
+import { requestCode, signIn } from '@/queries/sign-in';
 import { CodeEntry } from './code-entry';
+import { LinkScreen } from './link-screen';
 
 export function CodeScreen(): ReactElement {
-  const { email } = useLocalSearchParams<{ email?: string }>();
+  const { email, link } = useLocalSearchParams<{ email?: string; link?: string }>();
+  if (link) return <LinkScreen key={link} linkToken={link} />;
   if (!email) return <Redirect href="/email" />;
   return (
     <CodeEntry
       title="Sign up or sign in"
       address={email}
-      onVerify={(code) => signInWithCode(email, code)}
+      onVerify={(code) => signIn({ email, code })}
       onResend={() => requestCode(email)}
     />
   );

@@ -1,12 +1,15 @@
 import { RATING_DAYS, RATING_TAGS, type RatingTag, tagsFor } from '@campus-market/core/rating-tags';
 import type { HandOffRatings, Rating } from '@campus-market/core/students';
+import { emit } from '../../notices/emit';
 import type { Tx } from '../../platform/database';
 import { daysAfter } from '../../platform/dates';
 import type { Order, Rating as StoredRating } from '../../platform/generated/client';
 import { ApiError, invalidField, notFound } from '../../platform/http/errors';
+import type { Student } from '../../platform/http/route';
 import type { Services } from '../../platform/services';
 import { sql } from '../../platform/sql';
 import { partyTo, roleIn } from '../orders/order-record';
+import { bothRated, ratedFirst } from './events';
 
 async function ownOrder(db: Tx, id: string, userId: string): Promise<Order> {
   const order = await db.order.findFirst({ where: { id, ...partyTo(userId) } });
@@ -42,10 +45,11 @@ export async function readRatings(
 /** A thumb is final, so that nobody can answer the other's in kind. Sent again, it replaces the tags. */
 export function rate(
   services: Services,
-  raterId: string,
+  rater: Student,
   orderId: string,
   { thumb, tags: chosen }: Rating,
 ): Promise<void> {
+  const raterId = rater.id;
   return services.db.$transaction(async (tx) => {
     const order = await ownOrder(tx, orderId, raterId);
     const fitting = tagsFor(roleIn(order, raterId), thumb);
@@ -70,6 +74,7 @@ export function rate(
         data: { chatId, raterId, ratedId, thumb, tags, publicAt: closesAt, createdAt: now },
       });
       if (ratings.length > 0) await tx.rating.updateMany({ where: { chatId }, data: { publicAt: now } });
+      await emit(services, tx, ratings.length > 0 ? bothRated(order) : ratedFirst(order, rater, ratedId));
     } else if (mine.thumb === thumb) {
       await tx.rating.updateMany({ where: { chatId, raterId }, data: { tags } });
     } else {

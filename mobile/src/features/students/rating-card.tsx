@@ -1,0 +1,101 @@
+import type { Order } from '@campus-market/core/orders';
+import { RATING_DAYS, RATING_TAGS, type RatingTag, tagsFor } from '@campus-market/core/rating-tags';
+import type { Rating } from '@campus-market/core/students';
+import { useMutation } from '@tanstack/react-query';
+import { type ReactElement, useState } from 'react';
+import { haptics } from '@/platform/haptics';
+import { useOnline } from '@/platform/online';
+import { rate, useRatings } from '@/queries/students';
+import { Button } from '@/ui/button';
+import { ButtonRow } from '@/ui/button-row';
+import { Chip } from '@/ui/chip';
+import { ChipRow } from '@/ui/chip-row';
+import { ErrorBanner } from '@/ui/error-banner';
+import { FactCard } from '@/ui/fact-card';
+
+type RatedOrder = Pick<Order, 'id' | 'role' | 'otherUsername' | 'handedOffAt'>;
+
+const HIDDEN = `Hidden until you both rate, or for ${RATING_DAYS} days.`;
+
+function verdict(who: string, { thumb, tags }: Rating): string {
+  return [`${who} a thumbs ${thumb}`, ...tags.map((tag) => RATING_TAGS[tag].label)].join(' · ');
+}
+
+function HandOffRating({ order }: { order: RatedOrder }): ReactElement | null {
+  const { data: ratings } = useRatings(order.id);
+  const online = useOnline();
+  const [tagging, setTagging] = useState(false);
+  // In turn, so that the last tap is the one that stays.
+  const send = useMutation({
+    mutationFn: (rating: Rating) => rate(order.id, rating),
+    scope: { id: 'rating' },
+  });
+  if (!ratings) return null;
+  const { open, theirs } = ratings;
+
+  if (!ratings.mine) {
+    if (!open)
+      return (
+        theirs && (
+          <FactCard
+            icon={`thumbs-${theirs.thumb}`}
+            title="Your rating"
+            detail={verdict('They gave you', theirs)}
+          />
+        )
+      );
+    return (
+      <FactCard icon="people-outline" title={`How was ${order.otherUsername}?`} detail={HIDDEN}>
+        <ButtonRow>
+          {(['up', 'down'] as const).map((thumb) => (
+            <Button
+              key={thumb}
+              label={`Thumbs ${thumb}`}
+              icon={`thumbs-${thumb}-outline`}
+              variant="secondary"
+              small
+              needsNetwork
+              disabled={send.isPending}
+              onPress={() => {
+                setTagging(true);
+                send.mutate({ thumb, tags: [] }, { onSuccess: haptics.success });
+              }}
+            />
+          ))}
+        </ButtonRow>
+        <ErrorBanner error={send.error} />
+      </FactCard>
+    );
+  }
+
+  const { thumb, tags } = send.isPending ? send.variables : ratings.mine;
+  const toggle = (tag: RatingTag): void =>
+    send.mutate({ thumb, tags: tags.includes(tag) ? tags.filter((other) => other !== tag) : [...tags, tag] });
+  return (
+    <FactCard
+      icon={`thumbs-${thumb}`}
+      title={`You gave a thumbs ${thumb}`}
+      detail={theirs ? verdict('They gave you', theirs) : open ? HIDDEN : 'It shows on their page.'}
+    >
+      {open && (tagging || !theirs) && (
+        <ChipRow>
+          {tagsFor(order.role, thumb).map((tag) => (
+            <Chip
+              key={tag}
+              label={RATING_TAGS[tag].label}
+              selected={tags.includes(tag)}
+              disabled={!online}
+              onPress={() => toggle(tag)}
+            />
+          ))}
+        </ChipRow>
+      )}
+      <ErrorBanner error={send.error} />
+    </FactCard>
+  );
+}
+
+/** Rates the other side in one tap, then offers tags. Draws nothing before the hand-off. */
+export function RatingCard({ order }: { order: RatedOrder }): ReactElement | null {
+  return order.handedOffAt ? <HandOffRating order={order} /> : null;
+}
