@@ -14,6 +14,7 @@ Commands:
              --phone <ip>   also let phones reach it at this address of the machine
   serve    Run the real service
   audit    Check that the books balance; exit 1 and name each record that does not
+  doctor   Try the settings of "serve": database, photo store, mail and PayPal; exit 1 and name what is wrong
 
 Settings, from the environment or .env:
   PORT (3000), HOST (127.0.0.1), DATA_DIR (./data), SANDBOX_PORT (3001, demo only)
@@ -41,6 +42,8 @@ async function run(closers: Closers): Promise<void> {
       return (await import('./serve')).serve(closers);
     case 'audit':
       return (await import('./audit')).audit(closers);
+    case 'doctor':
+      return (await import('./doctor')).doctor(closers);
     case 'help':
     case '':
       return console.log(HELP);

@@ -2,6 +2,7 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { join } from 'node:path';
 import { createInterface } from 'node:readline';
+import { text } from 'node:stream/consumers';
 
 const main = join(import.meta.dirname, '../../../bin/campus-market.js');
 
@@ -12,6 +13,16 @@ export function spawnCommand(args, environment) {
     env: { PATH: process.env.PATH, ...environment },
     stdio: ['ignore', 'pipe', 'pipe'],
   });
+}
+
+export async function runCommand(args, environment = {}) {
+  const child = spawnCommand(args, environment);
+  const [out, error, [code]] = await Promise.all([
+    text(child.stdout),
+    text(child.stderr),
+    once(child, 'exit'),
+  ]);
+  return { out, error: error.trim(), code };
 }
 
 /** `campus-market serve` as a process of its own. */
