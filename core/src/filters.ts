@@ -9,6 +9,8 @@ export interface Filters {
   size?: string;
   minCents?: number;
   maxCents?: number;
+  /** Where on campus the seller hands things over. */
+  area?: string;
 }
 
 export const UNFILTERED: Record<keyof Filters, undefined> = {
@@ -18,6 +20,7 @@ export const UNFILTERED: Record<keyof Filters, undefined> = {
   size: undefined,
   minCents: undefined,
   maxCents: undefined,
+  area: undefined,
 };
 
 export const FILTER_NAMES = Object.keys(UNFILTERED) as (keyof Filters)[];

@@ -93,6 +93,8 @@ export const listingCardSchema = z.object({
   id,
   title: z.string(),
   priceCents: z.int(),
+  previousPriceCents: z.int().optional().describe('The price before a cut'),
+  leavingOn: z.iso.date().optional().describe("On a card: the seller's last day on campus"),
   category: z.enum(CATEGORIES),
   mode: z.enum(TRADE_MODES),
   condition: z.enum(CONDITIONS),

@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { id } from './common';
 import type { Filters } from './filters';
 import { CATEGORIES, CONDITIONS, MAX_SEARCH_LENGTH, SORTS, TRADE_MODES } from './listing-labels';
-import { cardPageSchema } from './listings';
+import { cardPageSchema, listingCardSchema } from './listings';
 
 const CONDITION = `(?:${CONDITIONS.join('|')})`;
 const MAX_FILTER_CENTS = 1_000_000_000;
@@ -31,16 +31,25 @@ const filtersSchema = z.object({
   size: filter(z.string().trim().max(20)),
   minCents: filter(cents),
   maxCents: filter(cents),
+  area: filter(z.string().trim().max(100)),
 } satisfies { [Name in keyof Filters]-?: z.ZodType<Filters[Name]> });
 
 export const feedQuerySchema = filtersSchema.extend({
   campus: filter(z.string().max(100)),
   q: searchText.optional(),
+  exact: filter(z.literal('true')).describe('Search for the words as typed, with no spelling corrected'),
+  seller: filter(z.string().trim().toLowerCase().max(100)).describe('A username'),
   sort: filter(z.enum(SORTS)),
   cursor: filter(z.string().max(2000)),
 });
 
-export const feedPageSchema = cardPageSchema.extend({ correctedQuery: z.string().optional() });
+export const feedPageSchema = cardPageSchema.extend({
+  correctedQuery: z.string().optional(),
+  closeMatches: z
+    .array(listingCardSchema)
+    .optional()
+    .describe('On the last page of a search, if it has room: listings that lack a word, best first'),
+});
 
 export const newCountQuerySchema = filtersSchema.extend({ since: z.iso.datetime() });
 export const newCountSchema = z.object({ count: z.int() });
@@ -50,6 +59,10 @@ export const textQuerySchema = z.object({ q: searchText });
 export const suggestionsSchema = z.object({
   items: z.array(z.object({ text: z.string(), kind: z.enum(['course', 'title']) })),
 });
+
+export const areasSchema = z.object({ items: z.array(z.string()) });
+
+export const shelfQuerySchema = filtersSchema.extend({ q: searchText });
 
 const offerSchema = z.object({ listingId: id, priceCents: z.int() });
 
@@ -80,6 +93,7 @@ export const savedSearchSchema = z.object({
   size: z.string().nullable(),
   minCents: z.int().nullable(),
   maxCents: z.int().nullable(),
+  area: z.string().nullable(),
   createdAt: z.iso.datetime(),
 });
 
@@ -100,6 +114,7 @@ export type FeedQuery = z.infer<typeof feedQuerySchema>;
 export type FeedPage = z.infer<typeof feedPageSchema>;
 export type NewCount = z.infer<typeof newCountSchema>;
 export type Suggestions = z.infer<typeof suggestionsSchema>;
+export type ShelfQuery = z.infer<typeof shelfQuerySchema>;
 export type Shelf = z.infer<typeof shelfSchema>;
 export type SavedSearchInput = z.infer<typeof savedSearchInputSchema>;
 export type SavedSearch = z.infer<typeof savedSearchSchema>;

@@ -1,6 +1,7 @@
 import { accountsFeature } from './accounts/feature';
 import { adminFeature } from './admin/pages/feature';
 import { reportsFeature } from './admin/reports/feature';
+import { coursesFeature } from './catalog/courses/feature';
 import { listingsFeature } from './catalog/listings/feature';
 import { photosFeature } from './catalog/photos/feature';
 import { savedFeature } from './catalog/saved/feature';
@@ -21,11 +22,13 @@ import { webhooksFeature } from './trade/webhooks/feature';
 
 export const features: Feature[] = [
   // Express tries routes in order, and these are the busiest.
+  searchFeature,
   listingsFeature,
   accountsFeature,
   adminFeature,
   chatFeature,
   checkoutFeature,
+  coursesFeature,
   disputesFeature,
   handOffsFeature,
   meetupsFeature,
@@ -37,7 +40,6 @@ export const features: Feature[] = [
   reportsFeature,
   rewardsFeature,
   savedFeature,
-  searchFeature,
   siteFeature,
   webhooksFeature,
 ];

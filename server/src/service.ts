@@ -47,6 +47,7 @@ export async function startService(
   const closers = createClosers();
   try {
     const services = await openServices({ ...settings }, { clock, workers: runsWorkers }, closers.add);
+    for (const { prepare } of features) await prepare?.(services);
     const workers = createWorkers(
       services,
       features.flatMap(({ jobs }) => jobs ?? []),

@@ -1,11 +1,14 @@
 import { similarListingsSchema } from '../listings';
+import { myCoursesSchema, timetableSchema } from '../my-courses';
 import {
+  areasSchema,
   demandQuerySchema,
   demandSchema,
   feedPageSchema,
   feedQuerySchema,
   newCountQuerySchema,
   newCountSchema,
+  shelfQuerySchema,
   shelfSchema,
   suggestionsSchema,
   textQuerySchema,
@@ -30,9 +33,23 @@ export const SEARCH_ENDPOINTS = {
     replies: { 200: suggestionsSchema },
   },
   'GET /search/shelf': {
-    summary: 'The copies for a course or an ISBN, by edition, with the lowest prices',
-    query: textQuerySchema,
+    summary: 'The copies for a course, an ISBN or a title, by edition, with the lowest prices',
+    query: shelfQuerySchema,
     replies: { 200: shelfSchema },
+  },
+  'GET /search/areas': {
+    summary: 'The areas of campus where something is on offer',
+    replies: { 200: areasSchema },
+  },
+  'GET /me/courses': {
+    summary: 'Your courses, each with its books and their cheapest copies',
+    replies: { 200: myCoursesSchema },
+  },
+  'PUT /me/courses': {
+    summary: 'Set your courses from typed codes or a pasted timetable; empty text clears them',
+    body: timetableSchema,
+    replies: { 200: myCoursesSchema },
+    refusals: { no_course_found: 422, too_many_courses: 422 },
   },
   'GET /search/demand': {
     summary: 'How many students are waiting for an item',

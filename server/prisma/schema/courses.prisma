@@ -13,3 +13,11 @@ model CourseBook {
   @@index([campusId, isbn13])
   @@map("course_books")
 }
+
+/// The courses that a student takes this term.
+model Timetable {
+  userId  String   @id @map("user_id") @db.Uuid
+  courses String[]
+
+  @@map("timetables")
+}

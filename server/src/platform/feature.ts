@@ -9,6 +9,8 @@ export interface Feature {
   routes?: Route[];
   jobs?: JobHandler[];
   sweeps?: Sweep[];
+  /** Finishes what a migration left to do, before the first request. */
+  prepare?(services: Services): Promise<void>;
   /** Pages outside the JSON API. */
   router?(services: Services): Router;
   /** Subscribes to the bus, and returns how to stop. */

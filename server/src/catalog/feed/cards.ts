@@ -1,4 +1,5 @@
 import type { ListingCard } from '@campus-market/core/listings';
+import { raw } from '../../platform/sql';
 import { photoOf } from '../photos/photo-urls';
 
 /** Who is looking: a campus to look at, and an id to mark their own listings by. */
@@ -7,7 +8,12 @@ export interface Viewer {
   campusId: string;
 }
 
-export type CardRow = Omit<ListingCard, 'mine' | 'photos'> & { sellerId: string; cover: string };
+export type CardRow = Omit<ListingCard, 'mine' | 'photos' | 'previousPriceCents' | 'leavingOn'> & {
+  sellerId: string;
+  cover: string;
+  previousPriceCents: number | null;
+  leavingOn: string | null;
+};
 
 /** Formatting in the database saves making a Date for each row only to print it. */
 export function isoText(column: string): string {
@@ -19,13 +25,20 @@ export const LISTING_COLUMNS = `l.id, l.title, l.price_cents AS "priceCents", l.
   ${isoText('l.created_at')} AS "createdAt", l.card_detail AS detail, l.cover_thumbhash AS thumbhash,
   l.seller_id AS "sellerId"`;
 
-export const CARD_COLUMNS = `${LISTING_COLUMNS}, l.photos[1] AS cover`;
+export const CARD_COLUMNS = `${LISTING_COLUMNS}, l.photos[1] AS cover,
+  l.previous_price_cents AS "previousPriceCents",
+  (SELECT to_char(last_day, 'YYYY-MM-DD') FROM users WHERE id = l.seller_id) AS "leavingOn"`;
+
+/** The select list of a card. */
+export const CARD = raw(CARD_COLUMNS);
 
 export function cardOf(row: CardRow, viewer: Viewer): ListingCard {
   return {
     id: row.id,
     title: row.title,
     priceCents: row.priceCents,
+    previousPriceCents: row.previousPriceCents ?? undefined,
+    leavingOn: row.leavingOn ?? undefined,
     category: row.category,
     mode: row.mode,
     condition: row.condition,

@@ -1,19 +1,15 @@
 import { toIsbn13 } from '@campus-market/core/isbn';
+import type { CategoryField } from '@campus-market/core/listing-labels';
 import type { ValidListing } from '@campus-market/core/listings';
+import { editionLabel } from './editions';
 import { sizeKeyOf } from './sizes';
 
 const MAX_DETAIL_LENGTH = 40;
-const ORDINAL_ENDINGS: Record<string, string> = { one: 'st', two: 'nd', few: 'rd' };
-const ordinals = new Intl.PluralRules('en', { type: 'ordinal' });
 
-/** "8", "8th" and "8th Edition" all read "8th ed.". */
-export function editionLabel(edition: string): string {
-  const number = /^(\d{1,2})\s*(?:st|nd|rd|th)?\s*(?:e|ed\.?|edition)?$/i.exec(edition)?.[1];
-  return number ? `${number}${ORDINAL_ENDINGS[ordinals.select(Number(number))] ?? 'th'} ed.` : edition;
-}
+type Details = Pick<ValidListing, CategoryField>;
 
 /** The one line under a card's title. */
-function cardDetailOf({ courseCode, edition, author, size, brand, dimensions }: ValidListing): string | null {
+function cardDetailOf({ courseCode, edition, author, size, brand, dimensions }: Details): string | null {
   const book = [courseCode, edition && editionLabel(edition)].filter(Boolean).join(' · ');
   const sized = size && (/\bsize\b/i.test(size) ? size : `Size ${size}`);
   const letters = [...(book || (author ?? sized ?? brand ?? dimensions ?? ''))];
@@ -28,7 +24,7 @@ export interface DerivedColumns {
 }
 
 /** Worked out once at each save, so that reading a feed page computes nothing. */
-export function derivedColumns(listing: ValidListing): DerivedColumns {
+export function derivedColumns(listing: Details): DerivedColumns {
   return {
     cardDetail: cardDetailOf(listing),
     isbn13: listing.isbn && toIsbn13(listing.isbn),

@@ -1,64 +1,52 @@
 import type { FeedPage, FeedQuery, Filters } from '@campus-market/core/search';
 import type { Services } from '../../platform/services';
-import { CARD_COLUMNS, type CardRow, type Viewer } from './cards';
+import { type Sql, sql } from '../../platform/sql';
+import { CARD, type CardRow, type Viewer } from './cards';
 import { allOf, refinementsOf, scopeOf } from './filters';
-import { beyond, orderBy, pageOfCards, readPosition, ROWS_FETCHED } from './ordering';
-import { Statement } from './statement';
+import { beyond, ONE_PAGE, orderBy, pageOfCards, readPosition } from './ordering';
+import { type Shopper, visibleTo } from './visibility';
 
 const MOST_COUNTED = 99;
+const AREAS_SHOWN = 12;
 
-async function readPage(
+export async function readPage(
   services: Services,
   viewer: Viewer,
-  sql: Statement,
-  conditions: string[],
+  conditions: Sql[],
   { sort = 'newest', cursor }: FeedQuery,
 ): Promise<FeedPage> {
-  const where = allOf(conditions, beyond(sql, sort, readPosition(sort, cursor)));
-  const rows = await sql.run<CardRow>(
-    services,
-    `SELECT ${CARD_COLUMNS} FROM listings l WHERE ${where} ORDER BY ${orderBy(sort)} LIMIT ${ROWS_FETCHED}`,
+  const where = allOf(conditions, beyond(sort, readPosition(sort, cursor)));
+  const rows = await services.rows<CardRow>(
+    sql`SELECT ${CARD} FROM listings l WHERE ${where} ORDER BY ${orderBy(sort)} ${ONE_PAGE}`,
   );
   return pageOfCards(rows, viewer, sort);
 }
 
-export function browse(services: Services, viewer: Viewer, query: FeedQuery): Promise<FeedPage> {
-  const sql = new Statement();
-  const conditions = [...scopeOf(sql, viewer.campusId, query), ...refinementsOf(sql, query)];
-  return readPage(services, viewer, sql, conditions, query);
+export function browse(services: Services, viewer: Viewer & Shopper, query: FeedQuery): Promise<FeedPage> {
+  return readPage(services, viewer, [...scopeOf(viewer, query), ...refinementsOf(viewer, query)], query);
 }
 
 export async function countNewer(
   services: Services,
-  campusId: string,
+  shopper: Shopper,
   filters: Filters,
   since: Date,
 ): Promise<number> {
-  const sql = new Statement();
-  const where = allOf(scopeOf(sql, campusId, filters), refinementsOf(sql, filters), [
-    `l.created_at > ${sql.bind(since)}`,
+  const where = allOf(scopeOf(shopper, filters), refinementsOf(shopper, filters), [
+    sql`l.created_at > ${since}`,
   ]);
-  const [row] = await sql.run<{ count: number }>(
-    services,
-    `SELECT count(*)::int AS count FROM (SELECT FROM listings l WHERE ${where} LIMIT ${MOST_COUNTED}) newer`,
+  const [row] = await services.rows<{ count: number }>(
+    sql`SELECT count(*)::int AS count FROM (SELECT FROM listings l WHERE ${where} LIMIT ${MOST_COUNTED}) newer`,
   );
   return row?.count ?? 0;
 }
 
-const PERSONAL_LISTS = {
-  selling: (userId: string): string => `l.seller_id = ${userId}`,
-  favourites: (userId: string): string =>
-    `l.id IN (SELECT listing_id FROM favourites WHERE user_id = ${userId})`,
-};
-
-/** Sold listings stay in these, so that a student sees what became of them. */
-export function personalList(
-  services: Services,
-  viewer: Viewer,
-  list: keyof typeof PERSONAL_LISTS,
-  cursor: string | undefined,
-): Promise<FeedPage> {
-  const sql = new Statement();
-  const conditions = [PERSONAL_LISTS[list](sql.bind(viewer.id)), `l.status <> 'removed'`];
-  return readPage(services, viewer, sql, conditions, { cursor });
+/** Where there is something to pick up, the area with the most sellers first. */
+export async function areasOnOffer(services: Services, shopper: Shopper): Promise<string[]> {
+  const rows = await services.rows<{ area: string }>(sql`
+    SELECT mode() WITHIN GROUP (ORDER BY u.pickup_area) AS area FROM users u
+    WHERE u.campus_id = ${shopper.campusId} AND u.pickup_area IS NOT NULL
+      AND EXISTS (SELECT FROM listings l WHERE l.seller_id = u.id AND ${visibleTo(shopper)} OFFSET 0)
+    GROUP BY lower(u.pickup_area) ORDER BY count(*) DESC, area LIMIT ${AREAS_SHOWN}`);
+  return rows.map(({ area }) => area);
 }

@@ -3,11 +3,13 @@ import { MAX_SEARCH_LENGTH, type Sort } from '@campus-market/core/listing-labels
 import type { FeedPage } from '@campus-market/core/search';
 import * as z from 'zod';
 import { decodeCursor, encodeCursor } from '../../platform/paging';
+import { raw, type Sql, sql } from '../../platform/sql';
 import { type CardRow, cardOf, type Viewer } from './cards';
-import type { Statement } from './statement';
+import { unseen } from './filters';
 
 /** One more than a page, which shows whether another page follows. */
 export const ROWS_FETCHED = PAGE_SIZE + 1;
+export const ONE_PAGE = raw(`LIMIT ${ROWS_FETCHED}`);
 
 const LATEST_TIME = Date.UTC(9999, 0);
 
@@ -19,17 +21,23 @@ const ORDERS = {
   price_desc: { column: 'l.price_cents', direction: 'DESC', beyond: '<' },
 } as const;
 
-/** The last card of a page. A search adds that card's tier, and the mended text if it was mended. */
+/** The last card of a page. A search adds that card's score, and the mended text if it was mended. */
 export interface Position {
   key: number;
   id: string;
-  tier: number;
+  score: number;
   correctedQuery: string | undefined;
 }
 
 function cursorSchema(sort: Sort): z.ZodType<[Sort, number, string, number, string]> {
   const corrected = z.string().max(2 * MAX_SEARCH_LENGTH);
-  return z.tuple([z.literal(sort), z.int().min(0).max(LATEST_TIME), id, z.int().min(0).max(9), corrected]);
+  return z.tuple([
+    z.literal(sort),
+    z.int().min(0).max(LATEST_TIME),
+    id,
+    z.int().min(0).max(1_000_000),
+    corrected,
+  ]);
 }
 
 // A cursor names its sort, so one from another sort is refused and not misread.
@@ -42,28 +50,28 @@ const CURSORS = {
 
 export function readPosition(sort: Sort, cursor: string | undefined): Position | undefined {
   if (!cursor) return undefined;
-  const [, key, lastId, tier, corrected] = decodeCursor(CURSORS[sort], cursor);
-  return { key, id: lastId, tier, correctedQuery: corrected || undefined };
+  const [, key, lastId, score, corrected] = decodeCursor(CURSORS[sort], cursor);
+  return { key, id: lastId, score, correctedQuery: corrected || undefined };
 }
 
-export function orderBy(sort: Sort): string {
+export function orderBy(sort: Sort): Sql {
   const { column, direction } = ORDERS[sort];
-  return `${column} ${direction}, l.id ${direction}`;
+  return raw(`${column} ${direction}, l.id ${direction}`);
 }
 
 /** The rows past a position. The id breaks ties, so no row is met twice or missed. */
-export function beyond(sql: Statement, sort: Sort, position: Position | undefined): string[] {
+export function beyond(sort: Sort, position: Position | undefined): Sql[] {
   if (!position) return [];
   const order = ORDERS[sort];
   const key =
     order === BY_DATE
-      ? sql.bindUnseen(new Date(position.key).toISOString(), 'timestamptz')
-      : sql.bindUnseen(position.key, 'bigint');
-  return [`(${order.column}, l.id) ${order.beyond} (${key}, ${sql.bindUnseen(position.id, 'uuid')})`];
+      ? unseen(new Date(position.key).toISOString(), 'timestamptz')
+      : unseen(position.key, 'bigint');
+  return [sql`${raw(`(${order.column}, l.id) ${order.beyond}`)} (${key}, ${unseen(position.id, 'uuid')})`];
 }
 
 export function pageOfCards(
-  rows: (CardRow & { tier?: number })[],
+  rows: (CardRow & { score?: number })[],
   viewer: Viewer,
   sort: Sort,
   correctedQuery?: string,
@@ -74,7 +82,7 @@ export function pageOfCards(
   return {
     items: rows.slice(0, PAGE_SIZE).map((row) => cardOf(row, viewer)),
     nextCursor: last
-      ? encodeCursor([sort, keyOf(last), last.id, last.tier ?? 0, correctedQuery ?? ''])
+      ? encodeCursor([sort, keyOf(last), last.id, last.score ?? 0, correctedQuery ?? ''])
       : null,
     correctedQuery,
   };

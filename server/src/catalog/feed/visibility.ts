@@ -14,6 +14,10 @@ export function visibleTo({ campusId, blockedIds }: Shopper): Sql {
   return sql`(l.campus_id = (SELECT ${campusId}::uuid) AND ${ON_OFFER} ${notBlocked})`;
 }
 
+/** The same rule for each of many students, aliased `u`. */
+export const VISIBLE_TO_USER = sql`(l.campus_id = u.campus_id AND ${ON_OFFER} AND NOT EXISTS (
+  SELECT FROM blocks WHERE (blocker_id, blocked_id) IN ((u.id, l.seller_id), (l.seller_id, u.id))))`;
+
 /** Why a listing of the student's campus is not visible. A block reads like a pause, so that nobody is told of it. */
 export function whyUnavailable({
   status,

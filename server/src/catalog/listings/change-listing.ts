@@ -8,7 +8,7 @@ import type { Services } from '../../platform/services';
 import type { Viewer } from '../feed/cards';
 import { derivedColumns } from '../feed/derived-columns';
 import { claimPhotos, releasePhotos } from '../photos/photo-use';
-import { listingSavedJob, priceDroppedJob } from '../saved/jobs';
+import { listingSavedJob } from '../saved/jobs';
 import { indexListing } from '../search/listing-terms';
 import { removeListings } from './remove-listing';
 
@@ -58,10 +58,7 @@ export function editListing(
       before.photos.filter((photo) => !input.photos.includes(photo)),
     );
     await services.queue.send(tx, listingSavedJob, { listingId: id });
-    if (listing.priceCents < before.priceCents && listing.mode === before.mode) {
-      await services.queue.send(tx, priceDroppedJob, { listingId: id, fromCents: before.priceCents });
-    }
-    await indexListing(tx, listing);
+    await indexListing(services, tx, listing);
   });
 }
 

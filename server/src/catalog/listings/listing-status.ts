@@ -5,6 +5,7 @@ import type { Services } from '../../platform/services';
 import { empty, sql } from '../../platform/sql';
 import { releasePhotos } from '../photos/photo-use';
 import { listingSavedJob } from '../saved/jobs';
+import { recallWords } from '../search/listing-terms';
 import { listingChanged, listingOffered, type ListingRef } from './events';
 
 type Moved = ListingRef & { photos: string[] };
@@ -26,6 +27,7 @@ export async function setListingStatus(
   )) as [Moved];
   if (status === 'removed') await releasePhotos(services, tx, listing.photos);
   if (status !== 'active') return emit(services, tx, listingChanged(listing));
+  await recallWords(services, tx, listing);
   await services.queue.send(tx, listingSavedJob, { listingId: id });
   await emit(services, tx, listingOffered(listing));
 }

@@ -44,7 +44,7 @@ export function publishListing(services: Services, seller: Viewer, input: ValidL
       },
     });
     await services.queue.send(tx, listingSavedJob, { listingId: listing.id });
-    await indexListing(tx, listing);
+    await indexListing(services, tx, listing);
     return listing.id;
   });
 }

@@ -4,20 +4,24 @@ import type { Listing } from '../../platform/generated/client';
 
 type Offered = Pick<Listing, 'id' | 'title' | 'priceCents' | 'mode'>;
 
-export function priceDropped(listing: Offered, fromCents: number, watcherIds: string[]): MarketEvent {
+export interface Watcher {
+  userId: string;
+  seenCents: number;
+}
+
+export function priceDropped(listing: Offered, watchers: Watcher[]): MarketEvent {
   const { id, title, priceCents } = listing;
   return {
     type: 'listing',
     listingId: id,
-    notices: watcherIds.map((to) => ({
-      to,
+    notices: watchers.map(({ userId, seenCents }) => ({
+      to: userId,
       kind: 'price_drop',
       topic: 'alerts',
       title: 'Price drop',
-      body: `${title} is now ${formatCents(priceCents)}, down from ${formatCents(fromCents)}.`,
+      body: `${title} is now ${formatCents(priceCents)}, down from ${formatCents(seenCents)}.`,
       item: title,
       mail: 'digest',
-      dedupeKey: `price-drop:${id}:${priceCents}`,
     })),
   };
 }

@@ -1,10 +1,10 @@
-import { emit } from '../../notices/emit';
+import type { FeedPage } from '@campus-market/core/search';
 import { ApiError, notFound } from '../../platform/http/errors';
-import { onJob } from '../../platform/jobs';
 import type { Services } from '../../platform/services';
+import { sql } from '../../platform/sql';
 import type { Viewer } from '../feed/cards';
-import { priceDropped } from './events';
-import { priceDroppedJob } from './jobs';
+import { readPage } from '../feed/feed';
+import { type Shopper, visibleTo } from '../feed/visibility';
 
 const MAX_FAVOURITES = 500;
 
@@ -17,9 +17,11 @@ export async function favouriteIds(services: Services, userId: string): Promise<
 }
 
 export async function addFavourite(services: Services, viewer: Viewer, listingId: string): Promise<void> {
-  if (!(await services.db.listing.count({ where: { id: listingId, campusId: viewer.campusId } }))) {
-    throw notFound('listing');
-  }
+  const listing = await services.db.listing.findUnique({
+    where: { id: listingId, campusId: viewer.campusId },
+    select: { priceCents: true, mode: true },
+  });
+  if (!listing) throw notFound('listing');
   const others = (await favouriteIds(services, viewer.id)).filter((id) => id !== listingId);
   if (others.length >= MAX_FAVOURITES) {
     throw new ApiError(
@@ -29,17 +31,27 @@ export async function addFavourite(services: Services, viewer: Viewer, listingId
     );
   }
   await services.db.favourite.createMany({
-    data: { userId: viewer.id, listingId, createdAt: services.clock.now() },
+    data: {
+      userId: viewer.id,
+      listingId,
+      seenMode: listing.mode,
+      seenCents: listing.priceCents,
+      toldCents: listing.priceCents,
+      createdAt: services.clock.now(),
+    },
     skipDuplicates: true,
   });
 }
 
-export const announcePriceDrop = onJob(priceDroppedJob, async (services, { listingId, fromCents }) => {
-  const listing = await services.db.listing.findUnique({
-    where: { id: listingId, status: 'active', priceCents: { lt: fromCents } },
-    include: { favourites: { where: { user: { deleted: false } } } },
-  });
-  if (!listing) return;
-  const watcherIds = listing.favourites.map(({ userId }) => userId).filter((id) => id !== listing.sellerId);
-  await services.db.$transaction((tx) => emit(services, tx, priceDropped(listing, fromCents, watcherIds)));
-});
+/** Sold listings stay, so that a student sees what became of them. A paused one is back when its seller is. */
+export function favouritesOf(
+  services: Services,
+  student: Viewer & Shopper,
+  cursor: string | undefined,
+): Promise<FeedPage> {
+  const conditions = [
+    sql`l.id IN (SELECT listing_id FROM favourites WHERE user_id = ${student.id})`,
+    sql`(l.status NOT IN ('active', 'removed') OR ${visibleTo(student)})`,
+  ];
+  return readPage(services, student, conditions, { cursor });
+}

@@ -1,14 +1,12 @@
 import type { Feature } from '../../platform/feature';
 import { notFound } from '../../platform/http/errors';
 import { route } from '../../platform/http/route';
-import { personalList } from '../feed/feed';
-import { addFavourite, announcePriceDrop, favouriteIds } from './favourites';
-import { announceMatches, savedSearchesOf, saveSearch } from './saved-searches';
+import { afterListingSaved } from './alerts';
+import { addFavourite, favouriteIds, favouritesOf } from './favourites';
+import { reindexSavedSearches, savedSearchesOf, saveSearch } from './saved-searches';
 
 const favourites = [
-  route('GET /favourites', ({ services, student, query }) =>
-    personalList(services, student, 'favourites', query.cursor),
-  ),
+  route('GET /favourites', ({ services, student, query }) => favouritesOf(services, student, query.cursor)),
   route('GET /favourites/ids', async ({ services, student }) => ({
     ids: await favouriteIds(services, student.id),
   })),
@@ -33,5 +31,6 @@ const savedSearches = [
 
 export const savedFeature: Feature = {
   routes: [...favourites, ...savedSearches],
-  jobs: [announcePriceDrop, announceMatches],
+  jobs: [afterListingSaved],
+  prepare: reindexSavedSearches,
 };

@@ -1,7 +1,4 @@
 import { defineJob } from '../../platform/jobs';
 
-export const listingSavedJob = defineJob<{ listingId: string }>('listing-saved', 'background');
-export const priceDroppedJob = defineJob<{ listingId: string; fromCents: number }>(
-  'price-dropped',
-  'background',
-);
+/** Send it whenever a listing is published, edited or put back on offer. */
+export const listingSavedJob = defineJob<{ listingId: string }>('listing-saved', 'bulk');

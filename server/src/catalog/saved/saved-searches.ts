@@ -1,46 +1,33 @@
 import { courseSearchedFor } from '@campus-market/core/courses';
-import type { SavedSearch, SavedSearchInput } from '@campus-market/core/search';
-import { emit } from '../../notices/emit';
-import { lockRow } from '../../platform/database';
+import { FILTER_NAMES } from '@campus-market/core/filters';
+import { type SavedSearch, type SavedSearchInput, savedSearchSchema } from '@campus-market/core/search';
+import { lockRow, type Tx } from '../../platform/database';
 import type { SavedSearch as SavedSearchRow } from '../../platform/generated/client';
 import { ApiError, invalidField } from '../../platform/http/errors';
-import { onJob } from '../../platform/jobs';
 import type { Services } from '../../platform/services';
 import type { Viewer } from '../feed/cards';
 import { sizeKeyOf } from '../feed/sizes';
-import { termsOf } from '../search/listing-terms';
-import { offeredAnchors, wantedTerms } from '../search/wanted-terms';
+import { wantedTerms } from '../search/wanted-terms';
 import { wordsOf } from '../search/words';
-import { searchMatched } from './events';
-import { listingSavedJob } from './jobs';
 
 const MAX_SAVED = 50;
+const REINDEXED_AT_ONCE = 500;
 
-const WAITING_STUDENTS = `
-  SELECT DISTINCT ON (s.user_id) s.user_id AS "userId", s.q
-  FROM saved_searches s JOIN listings l ON l.id = $1 JOIN users u ON u.id = s.user_id
-  WHERE s.anchors && $2::text[] AND s.campus_id = l.campus_id AND s.user_id <> l.seller_id AND NOT u.deleted
-    AND s.created_at <= l.updated_at
-    AND (s.tsquery IS NULL OR l.search @@ s.tsquery::tsquery)
-    AND (s.category IS NULL OR s.category = l.category)
-    AND (s.mode IS NULL OR s.mode = l.mode)
-    AND (s.condition IS NULL OR l.condition::text = ANY (string_to_array(s.condition, ',')))
-    AND (s.size_key IS NULL OR s.size_key = l.size_key)
-    AND l.price_cents BETWEEN coalesce(s.min_cents, 0) AND coalesce(s.max_cents, l.price_cents)
-  ORDER BY s.user_id, s.created_at DESC`;
+type Terms = Pick<SavedSearchRow, 'label' | 'isCourse' | 'sizeKey' | 'tsquery' | 'anchors'>;
 
-function viewOf({
-  id,
-  q,
-  category,
-  mode,
-  condition,
-  size,
-  minCents,
-  maxCents,
-  createdAt,
-}: SavedSearchRow): SavedSearch {
-  return { id, q, category, mode, condition, size, minCents, maxCents, createdAt: createdAt.toISOString() };
+const labelOf = (q: string): string => courseSearchedFor(q) ?? wordsOf(q).join(' ');
+
+function termsOfSearch(campusId: string, q: string, size: string | null | undefined): Terms {
+  return {
+    ...wantedTerms(campusId, wordsOf(q)),
+    label: labelOf(q),
+    isCourse: courseSearchedFor(q) !== null,
+    sizeKey: size ? sizeKeyOf(size) : null,
+  };
+}
+
+function viewOf(row: SavedSearchRow): SavedSearch {
+  return savedSearchSchema.parse({ ...row, createdAt: row.createdAt.toISOString() });
 }
 
 export async function savedSearchesOf(services: Services, userId: string): Promise<SavedSearch[]> {
@@ -51,61 +38,95 @@ export async function savedSearchesOf(services: Services, userId: string): Promi
   return rows.map(viewOf);
 }
 
-/** Saving the same search again, however it is spelt, gives the first one back. */
+/** Gives the same search if it is already kept, however it was spelt, and null if there is no room. Lock the student first. */
+async function keep(
+  services: Services,
+  tx: Tx,
+  { id: userId, campusId }: Viewer,
+  input: SavedSearchInput & { forTimetable: boolean },
+): Promise<SavedSearchRow | null> {
+  const { label, sizeKey, ...terms } = termsOfSearch(campusId, input.q, input.size);
+  const identity = {
+    userId,
+    label,
+    sizeKey,
+    category: input.category ?? null,
+    mode: input.mode ?? null,
+    condition: input.condition?.split(',').sort().join(',') ?? null,
+    minCents: input.minCents ?? null,
+    maxCents: input.maxCents ?? null,
+    area: input.area || null,
+  };
+  const existing = await tx.savedSearch.findFirst({ where: identity });
+  if (existing) return existing;
+  if ((await tx.savedSearch.count({ where: { userId } })) >= MAX_SAVED) return null;
+  const { q, forTimetable } = input;
+  return tx.savedSearch.create({
+    data: {
+      ...identity,
+      ...terms,
+      campusId,
+      q,
+      forTimetable,
+      size: input.size || null,
+      createdAt: services.clock.now(),
+    },
+  });
+}
+
 export function saveSearch(
   services: Services,
   viewer: Viewer,
   input: SavedSearchInput,
 ): Promise<SavedSearch> {
-  const words = wordsOf(input.q);
-  const course = courseSearchedFor(input.q);
-  const filters = {
-    category: input.category ?? null,
-    mode: input.mode ?? null,
-    condition: input.condition?.split(',').sort().join(',') ?? null,
-    sizeKey: input.size ? sizeKeyOf(input.size) : null,
-    minCents: input.minCents ?? null,
-    maxCents: input.maxCents ?? null,
-  };
-  if (words.length === 0 && (input.q !== '' || Object.values(filters).every((value) => value === null))) {
+  const hasFilter = FILTER_NAMES.some((name) => (input[name] ?? '') !== '');
+  if (wordsOf(input.q).length === 0 && (input.q !== '' || !hasFilter)) {
     throw invalidField('q', 'Type a word or choose a filter to be told about.');
   }
-  const identity = { userId: viewer.id, label: course ?? words.join(' '), ...filters };
-
   return services.db.$transaction(async (tx) => {
     await lockRow(tx, 'users', viewer.id);
-    const existing = await tx.savedSearch.findFirst({ where: identity });
-    if (existing) return viewOf(existing);
-    if ((await tx.savedSearch.count({ where: { userId: viewer.id } })) >= MAX_SAVED) {
-      throw new ApiError(
-        422,
-        'too_many_saved_searches',
-        `You can keep ${MAX_SAVED} saved searches. Remove one first.`,
-      );
-    }
-    const saved = await tx.savedSearch.create({
-      data: {
-        ...identity,
-        ...wantedTerms(viewer.campusId, words),
-        campusId: viewer.campusId,
-        q: input.q,
-        size: input.size || null,
-        isCourse: course !== null,
-        createdAt: services.clock.now(),
-      },
-    });
-    return viewOf(saved);
+    const saved = await keep(services, tx, viewer, { ...input, forTimetable: false });
+    if (saved) return viewOf(saved);
+    throw new ApiError(
+      422,
+      'too_many_saved_searches',
+      `You can keep ${MAX_SAVED} saved searches. Remove one first.`,
+    );
   });
 }
 
-/** One notice for a student and a listing, however many of their searches match and however often it is edited. */
-export const announceMatches = onJob(listingSavedJob, async (services, { listingId }) => {
-  const listing = await services.db.listing.findUnique({ where: { id: listingId, status: 'active' } });
-  if (!listing) return;
-  const waiting = await services.query<{ userId: string; q: string }>(WAITING_STUDENTS, [
-    listingId,
-    offeredAnchors(listing.campusId, termsOf(listing)),
-  ]);
-  if (waiting.length > 0)
-    await services.db.$transaction((tx) => emit(services, tx, searchMatched(listing, waiting)));
-});
+/** Watches for what a student's courses lack, in place of what the earlier ones did. Lock the student first. */
+export async function watchForTimetable(
+  services: Services,
+  tx: Tx,
+  viewer: Viewer,
+  wishes: string[],
+): Promise<void> {
+  await tx.savedSearch.deleteMany({
+    where: { userId: viewer.id, forTimetable: true, label: { notIn: wishes.map(labelOf) } },
+  });
+  for (const q of wishes.filter(labelOf)) await keep(services, tx, viewer, { q, forTimetable: true });
+}
+
+export async function watchedAmong(services: Services, userId: string, wishes: string[]): Promise<string[]> {
+  if (wishes.length === 0) return [];
+  const saved = await services.db.savedSearch.findMany({ where: { userId }, select: { label: true } });
+  return wishes.filter((q) => saved.some(({ label }) => label === labelOf(q)));
+}
+
+/** A migration empties the anchors of the searches that must be read again. */
+export async function reindexSavedSearches({ db }: Services): Promise<void> {
+  for (;;) {
+    const stale = await db.savedSearch.findMany({
+      where: { anchors: { equals: [] } },
+      orderBy: { id: 'asc' },
+      take: REINDEXED_AT_ONCE,
+    });
+    if (stale.length === 0) return;
+    await db.$transaction(
+      stale.map(({ id, campusId, q, size }) =>
+        db.savedSearch.updateMany({ where: { id }, data: termsOfSearch(campusId, q, size) }),
+      ),
+    );
+  }
+}

@@ -1,96 +1,93 @@
 import type { Sort } from '@campus-market/core/listing-labels';
-import type { Filters } from '@campus-market/core/search';
+import type { FeedQuery } from '@campus-market/core/search';
 import type { Services } from '../../platform/services';
-import { CARD_COLUMNS, type CardRow } from '../feed/cards';
-import { allOf, refinementsOf, scopeOf } from '../feed/filters';
-import { beyond, orderBy, type Position, ROWS_FETCHED } from '../feed/ordering';
-import { Statement } from '../feed/statement';
-import type { Tier } from './tiers';
+import { join, type Sql, sql } from '../../platform/sql';
+import { CARD, type CardRow } from '../feed/cards';
+import { allOf, refinementsOf, scopeOf, unseen } from '../feed/filters';
+import { beyond, ONE_PAGE, orderBy, type Position, ROWS_FETCHED } from '../feed/ordering';
+import type { Shopper } from '../feed/visibility';
+import { type Band, isCrowd, nextBand, type Ranking, scoringAtLeast, topScore } from './bands';
 
-export type Match = CardRow & { tier: number };
+export type Match = CardRow & { score: number };
 
 export interface Search {
   services: Services;
-  campusId: string;
-  campusSize: number;
-  filters: Filters;
+  shopper: Shopper;
+  filters: FeedQuery;
   sort: Sort;
-  after: Position | undefined;
+  after?: Position;
 }
 
-/** Up to this many matches, ranking them all in one query beats a query for each tier. */
-const FEW = 150;
+// The sum is padded to a multiple of this, so that few different statements need preparing.
+const STEPS_AT_A_TIME = 6;
+const WIDENING = 4;
 
-/** Reads every match through the word index, then sorts: the cost is the number of matches. */
-function readMatches(search: Search, tsquery: string, tiers: Tier[], after?: Position): Promise<Match[]> {
-  const { services, campusId, filters, sort } = search;
-  const sql = new Statement();
-  const better = tiers
-    .slice(0, -1)
-    .map((tier) => `WHEN l.search @@ ${sql.bindUnseen(tier.tsquery, 'tsquery')} THEN ${tier.rank}`);
-  const worst = sql.bindUnseen(tiers.at(-1)?.rank, 'int');
-  const tier = better.length > 0 ? `CASE ${better.join(' ')} ELSE ${worst} END` : worst;
-  const where = [...scopeOf(sql, campusId, filters), ...refinementsOf(sql, filters)];
-  if (after) {
-    const rank = sql.bindUnseen(after.tier, 'int');
-    where.push(`(l.tier > ${rank} OR (l.tier = ${rank} AND ${allOf(beyond(sql, sort, after))}))`);
-  }
-  // OFFSET 0 keeps the planner from walking a date index in search of a word that may not be there.
-  return sql.run<Match>(
-    services,
-    `SELECT ${CARD_COLUMNS}, l.tier FROM (
+function scoreOf({ words }: Ranking): Sql {
+  const step = (tsquery: string, points: number): Sql =>
+    sql`(l.search @@ ${tsquery}::tsquery)::int * ${points}::int`;
+  const steps = words.flatMap((grades) =>
+    grades.map(({ tsquery, points }, at) => step(tsquery, points - (grades[at - 1]?.points ?? 0))),
+  );
+  while (steps.length % STEPS_AT_A_TIME !== 0) steps.push(step('0', 0));
+  return steps.length > 0 ? join(steps, ' + ') : sql`0`;
+}
+
+const isResult = ({ pool, guards }: Ranking): Sql =>
+  sql`l.search @@ ${unseen([pool, ...guards].join('&'), 'tsquery')}`;
+
+/** Reads a band through the word index, then sorts: the cost is the number of listings that score so well. */
+function readBand(search: Search, ranking: Ranking, { floor, ceiling }: Band): Promise<Match[]> {
+  const { services, shopper, filters, sort, after } = search;
+  const inBand = [sql`l.score BETWEEN ${unseen(floor, 'int')} AND ${unseen(ceiling, 'int')}`];
+  if (after) inBand.push(sql`(l.score < ${unseen(after.score, 'int')} OR ${allOf(beyond(sort, after))})`);
+  // Of two listings that lack the same words, the one that says less besides is the closer.
+  const order = ranking.needsEveryWord
+    ? sql`l.score DESC, ${orderBy(sort)}`
+    : sql`l.score DESC, cardinality(string_to_array(l.title, ' ')), ${orderBy(sort)}`;
+  // OFFSET 0 keeps the planner from walking a date index in search of a word, and from scoring a row twice.
+  return services.rows<Match>(sql`
+    SELECT ${CARD}, l.score FROM (
       SELECT * FROM (
-        SELECT l.*, ${tier} AS tier FROM listings l
-        WHERE l.status = 'active' AND l.search @@ ${sql.bindUnseen(tsquery, 'tsquery')} OFFSET 0
-      ) l WHERE ${allOf(where)} ORDER BY l.tier, ${orderBy(sort)} LIMIT ${ROWS_FETCHED}
-    ) l ORDER BY l.tier, ${orderBy(sort)}`,
-  );
+        SELECT l.*, ${scoreOf(ranking)} AS score FROM (
+          SELECT * FROM listings
+          WHERE status = 'active' AND search @@ ${unseen(scoringAtLeast(ranking, floor), 'tsquery')} OFFSET 0
+        ) l WHERE ${allOf(scopeOf(shopper, filters), refinementsOf(shopper, filters), [isResult(ranking)])} OFFSET 0
+      ) l WHERE ${allOf(inBand)} ORDER BY ${order} ${ONE_PAGE}
+    ) l ORDER BY ${order}`);
 }
 
-/** Walks the feed in order until the page is full: the cost is how far apart the matches lie. */
-function walkFeed(search: Search, tsquery: string, tier: Tier, after?: Position): Promise<Match[]> {
-  const { services, campusId, filters, sort } = search;
-  const sql = new Statement();
-  return sql.run<Match>(
-    services,
-    `SELECT ${CARD_COLUMNS}, ${sql.bindUnseen(tier.rank, 'int')} AS tier FROM (
-      SELECT * FROM listings l WHERE ${allOf(scopeOf(sql, campusId, filters), beyond(sql, sort, after))}
-      ORDER BY ${orderBy(sort)} LIMIT ${sql.bindUnseen(Math.ceil(tier.size), 'int')}
-    ) l WHERE ${allOf(refinementsOf(sql, filters), [`l.search @@ ${sql.bindUnseen(tsquery, 'tsquery')}`])}
-    ORDER BY ${orderBy(sort)} LIMIT ${ROWS_FETCHED}`,
-  );
+/** Walks the feed in order for listings of one score. It gives up where the word index would have been cheaper. */
+function walkFeed(search: Search, ranking: Ranking, { floor: score, size }: Band): Promise<Match[]> {
+  const { services, shopper, filters, sort } = search;
+  const after = search.after?.score === score ? search.after : undefined;
+  const matches = sql`CASE WHEN ${isResult(ranking)} THEN ${scoreOf(ranking)} = ${unseen(score, 'int')} END`;
+  return services.rows<Match>(sql`
+    SELECT ${CARD}, ${unseen(score, 'int')} AS score FROM (
+      SELECT * FROM listings l WHERE ${allOf(scopeOf(shopper, filters), beyond(sort, after))}
+      ORDER BY ${orderBy(sort)} LIMIT ${unseen(Math.ceil(2 * size), 'int')}
+    ) l WHERE ${allOf(refinementsOf(shopper, filters), [matches])} ORDER BY ${orderBy(sort)} ${ONE_PAGE}`);
 }
 
-/** A walk gives up where the word index would have been cheaper, so a wrong guess at most doubles the cost. */
-async function readTier(
+/**
+ * The best `wanted` listings, exactly: by score, then in the sort's order. Bands of scores are read from the
+ * top until there are enough, so a search reads about as many listings on a large campus as on a small one.
+ */
+export async function findMatches(
   search: Search,
-  tier: Tier,
-  previous: Tier | undefined,
-  wanted: number,
+  scored: Ranking | null,
+  wanted = ROWS_FETCHED,
 ): Promise<Match[]> {
-  const tsquery = previous ? `${tier.tsquery}&!(${previous.tsquery})` : tier.tsquery;
-  const after = search.after?.tier === tier.rank ? search.after : undefined;
-  const ownSize = Math.max(1, tier.size - (previous?.size ?? 0));
-  const expectedSteps = (ROWS_FETCHED * search.campusSize) / ownSize;
-  if (expectedSteps < ownSize) {
-    const walked = await walkFeed(search, tsquery, tier, after);
-    if (walked.length >= wanted) return walked;
-  }
-  return readMatches(search, tsquery, [tier], after);
-}
-
-/** A page of matches and one more, best tier first and in the sort's order within a tier. */
-export async function findMatches(search: Search, ranked: Tier[]): Promise<Match[]> {
-  const widest = ranked.at(-1);
-  if (!widest) return [];
-  const tiers = search.sort === 'relevance' ? ranked : [widest];
-  if (widest.size <= FEW) return readMatches(search, widest.tsquery, tiers, search.after);
-
+  if (!scored) return [];
+  const ranking = search.sort === 'relevance' ? scored : { ...scored, words: [] };
   const matches: Match[] = [];
-  for (const [index, tier] of tiers.entries()) {
-    if (tier.rank < (search.after?.tier ?? 0)) continue;
-    matches.push(...(await readTier(search, tier, tiers[index - 1], ROWS_FETCHED - matches.length)));
-    if (matches.length >= ROWS_FETCHED) break;
+  let ceiling = Math.min(topScore(ranking.words), search.after?.score ?? Infinity);
+  for (let margin = 2; ceiling >= 0 && matches.length < wanted; margin *= WIDENING) {
+    const missing = wanted - matches.length;
+    const band = nextBand(ranking, ceiling, missing * margin);
+    const isWalked = band.floor === band.ceiling && isCrowd(ranking, band.size);
+    const walked = isWalked ? await walkFeed(search, ranking, band) : [];
+    matches.push(...(walked.length >= missing ? walked : await readBand(search, ranking, band)));
+    ceiling = band.floor - 1;
   }
-  return matches;
+  return matches.slice(0, wanted);
 }

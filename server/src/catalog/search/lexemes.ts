@@ -1,5 +1,7 @@
-/** Where a word stands in a listing. A title's words are indexed as both. */
-export type Place = 'title' | 'anywhere';
+/** Where a word stands in a listing. What the title names is also in the title, and that is also anywhere. */
+export type Place = 'thing' | 'title' | 'anywhere';
+
+export const PLACE_MARKS: Record<Place, string> = { thing: 'h', title: 't', anywhere: 'a' };
 
 /**
  * Each term starts with a few characters of its campus's id, so the one word index holds a separate short
@@ -9,25 +11,19 @@ export function scoped(campusId: string, text: string): string {
   return campusId.slice(-5) + text;
 }
 
-/** Quoted for a tsvector or a tsquery. Words hold no quote or backslash (see wordsOf). */
+/** Quoted for a tsvector or a tsquery. */
 export function lexeme(campusId: string, place: Place, word: string): string {
-  return `'${scoped(campusId, (place === 'title' ? 't' : 'a') + word)}'`;
+  return `'${scoped(campusId, PLACE_MARKS[place] + word.replace(/['\\]/g, ''))}'`;
 }
 
-export interface Alternatives {
-  forms: string[];
-  prefix: string | null;
+/** A tsquery that needs one of the others. */
+export function anyOf(tsqueries: string[]): string {
+  return `(${tsqueries.join('|')})`;
 }
 
-/** A tsquery that needs one alternative of every word. */
-export function matchAll(campusId: string, place: Place, words: Alternatives[]): string {
-  return words
-    .map(({ forms, prefix }) => {
-      const terms = forms
-        .filter((form) => prefix === null || !form.startsWith(prefix))
-        .map((form) => lexeme(campusId, place, form));
-      if (prefix !== null) terms.push(`${lexeme(campusId, place, prefix)}:*`);
-      return `(${terms.join('|')})`;
-    })
-    .join('&');
+/** A tsquery for any of some whole words, or for any word that starts with `prefix`. */
+export function wordAt(campusId: string, place: Place, forms: string[], prefix?: string): string {
+  const whole = forms.filter((form) => !prefix || !form.startsWith(prefix));
+  const terms = whole.map((form) => lexeme(campusId, place, form));
+  return anyOf(prefix ? [...terms, `${lexeme(campusId, place, prefix)}:*`] : terms);
 }

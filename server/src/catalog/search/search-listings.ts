@@ -1,65 +1,80 @@
-import { courseSearchedFor } from '@campus-market/core/courses';
+import { PAGE_SIZE } from '@campus-market/core/common';
 import type { FeedPage, FeedQuery } from '@campus-market/core/search';
 import type { Services } from '../../platform/services';
-import type { Viewer } from '../feed/cards';
+import { cardOf, type Viewer } from '../feed/cards';
 import { pageOfCards, readPosition } from '../feed/ordering';
+import type { Shopper } from '../feed/visibility';
 import { findMatches, type Match, type Search } from './find-matches';
-import { tiersOf } from './tiers';
-import { isUnknown, lookUpWords, mendings } from './vocabulary';
-import { readingsOf } from './word-forms';
-import { keyWords, phraseOf, wordsOf } from './words';
+import { isUnknown, type KnownQuestion, lookUp } from './look-up';
+import { mendings } from './mending';
+import { questionOf } from './question';
+import { closeRanking, fullRanking } from './ranking';
+import { wordsOf } from './words';
 
 const MAX_TYPOS = 3;
 const MENDINGS_TRIED = 3;
 
-type Request = Omit<Search, 'campusSize'>;
-
-/** A word that the campus has never used settles the answer without reading a listing. */
-async function attempt(request: Request, words: string[]): Promise<{ matches: Match[]; unknown: string[] }> {
-  if (words.length === 0) return { matches: [], unknown: [] };
-  const phrase = phraseOf(words);
-  const vocabulary = await lookUpWords(
-    request.services,
-    request.campusId,
-    readingsOf(keyWords(words)),
-    phrase,
-  );
-  const unknown = vocabulary.words.filter(isUnknown).map(({ word }) => word);
-  if (unknown.length > 0) return { matches: [], unknown };
-  const tiers = tiersOf(request.campusId, vocabulary, phrase);
-  return { matches: await findMatches({ ...request, campusSize: vocabulary.campusSize }, tiers), unknown };
+interface Answer {
+  question: KnownQuestion;
+  matches: Match[];
+  correctedQuery?: string;
 }
 
-/** The texts to try in place of one with unknown words, likeliest first. */
-async function respellings(request: Request, words: string[], unknown: string[]): Promise<string[][]> {
-  if (unknown.length === 0 || unknown.length > MAX_TYPOS) return [];
-  const options = await mendings(request.services, request.campusId, unknown);
-  const counts = [...options.values()].map((choices) => choices.length);
-  if (counts.includes(0)) return [];
-  return Array.from({ length: Math.min(MENDINGS_TRIED, Math.max(...counts)) }, (_, choice) =>
-    words.map((word) => options.get(word)?.[choice] ?? options.get(word)?.[0] ?? word),
+async function answer(search: Search, words: string[]): Promise<Answer> {
+  const question = await lookUp(search.services, search.shopper.campusId, questionOf(words));
+  return { question, matches: await findMatches(search, fullRanking(question)) };
+}
+
+/** Tries what a fruitless search may have meant. Failing that, a one-letter mending still guides the close matches. */
+async function mend(search: Search, words: string[], typed: Answer): Promise<Answer> {
+  const { courses, words: known } = typed.question;
+  // PSY 101 is a letter away from PHY 101, and is not a slip for it.
+  const mendable = known.filter(
+    ({ word }) => !courses.some(({ subjects, isPlain }) => isPlain && subjects[0] === word),
   );
+  const options = await mendings(search.services, search.shopper, mendable);
+  if (options.size === 0 || options.size > MAX_TYPOS) return typed;
+
+  const choices = [...options.values()];
+  const canMatch = known.every((word) => !isUnknown(word) || options.has(word.word));
+  const tries = canMatch ? Math.min(MENDINGS_TRIED, Math.max(...choices.map(({ length }) => length))) : 1;
+  let nearest = typed;
+  for (let choice = 0; choice < tries; choice++) {
+    const respelt = words.map(
+      (word) => (options.get(word)?.[choice] ?? options.get(word)?.[0])?.word ?? word,
+    );
+    const mended = await answer(search, respelt);
+    if (mended.matches.length > 0) return { ...mended, correctedQuery: respelt.join(' ') };
+    if (choice === 0 && choices.every(([likeliest]) => likeliest?.slips === 1)) nearest = mended;
+  }
+  return nearest;
+}
+
+/** A page of the listings that have every word, and one more. */
+export async function fullMatches(search: Search, text: string): Promise<Answer> {
+  // Later pages keep the first page's mending, whatever has been listed since.
+  const correctedQuery = search.after?.correctedQuery;
+  const words = wordsOf(correctedQuery ?? text);
+  const typed = { ...(await answer(search, words)), correctedQuery };
+  return typed.matches.length > 0 || search.after || search.filters.exact
+    ? typed
+    : mend(search, words, typed);
 }
 
 export async function searchListings(
   services: Services,
-  viewer: Viewer,
+  viewer: Viewer & Shopper,
   text: string,
   query: FeedQuery = {},
 ): Promise<FeedPage> {
   const sort = query.sort ?? 'relevance';
+  const search = { services, shopper: viewer, filters: query };
   const after = readPosition(sort, query.cursor);
-  const request = { services, campusId: viewer.campusId, filters: query, sort, after };
-  // Later pages keep the first page's mending, whatever has been listed since.
-  const words = wordsOf(after?.correctedQuery ?? text);
-  const { matches, unknown } = await attempt(request, words);
+  const { question, matches, correctedQuery } = await fullMatches({ ...search, sort, after }, text);
+  const page = pageOfCards(matches, viewer, sort, correctedQuery);
+  if (matches.length >= PAGE_SIZE) return page;
 
-  // PSY 101 is a letter away from PHY 101, and is not a slip for it.
-  if (!after && !courseSearchedFor(text)) {
-    for (const respelt of await respellings(request, words, unknown)) {
-      const mended = await attempt(request, respelt);
-      if (mended.matches.length > 0) return pageOfCards(mended.matches, viewer, sort, respelt.join(' '));
-    }
-  }
-  return pageOfCards(matches, viewer, sort, after?.correctedQuery);
+  const ranking = closeRanking(question, matches.length > 0 || after ? fullRanking(question) : null);
+  const close = await findMatches({ ...search, sort: 'relevance' }, ranking, PAGE_SIZE - matches.length);
+  return { ...page, closeMatches: close.map((match) => cardOf(match, viewer)) };
 }

@@ -1,69 +1,79 @@
-import { formatCourseCode } from '@campus-market/core/courses';
-import { toIsbn13 } from '@campus-market/core/isbn';
+import { courseKeyOf, coursesNamed } from '@campus-market/core/courses';
 import type { TradeMode } from '@campus-market/core/listing-labels';
-import type { Shelf } from '@campus-market/core/search';
+import type { Shelf, ShelfQuery } from '@campus-market/core/search';
 import type { Services } from '../../platform/services';
-import { editionLabel } from '../feed/derived-columns';
+import { editionLabel } from '../feed/editions';
+import type { Shopper } from '../feed/visibility';
 import { photoOf } from '../photos/photo-urls';
-import { keyWords, wordsOf } from './words';
+import { type BookText, groupBooks } from './book-identity';
+import { cheapestFirst, isOfferedCopy, readCopies, withLikelyCopies } from './copies';
+import { wordAt } from './lexemes';
+import { courseGuards, type Question, questionOf } from './question';
+import { isKindWord } from './tags';
+import { wordsOf } from './words';
 
-const COPIES_READ = 1000;
 const EDITIONS_SHOWN = 12;
-
-interface Copy {
-  id: string;
-  title: string;
-  author: string | null;
-  edition: string | null;
-  isbn13: string | null;
-  mode: TradeMode;
-  priceCents: number;
-  cover: string;
-}
 
 type Edition = Shelf['editions'][number];
 
-const COPIES = `
-  SELECT id, title, author, edition, isbn13, mode, price_cents AS "priceCents", photos[1] AS cover FROM (
-    SELECT * FROM listings WHERE campus_id = $1 AND status = 'active' AND (isbn13 = $2 OR course_code = $3) OFFSET 0
-  ) copies ORDER BY price_cents, id LIMIT ${COPIES_READ}`;
-
-function nameOf({ title, edition }: Copy): string {
-  return `${keyWords(wordsOf(title)).join(' ')}|${editionLabel(edition ?? '').toLowerCase()}`;
+function shelved(books: BookText[]): Edition[] {
+  const copies = books.filter(isOfferedCopy).sort(cheapestFirst);
+  const [cheapest] = copies;
+  if (!cheapest) return [];
+  const known = (field: 'author' | 'edition' | 'isbn13'): string | null =>
+    [...copies, ...books].find((book) => book[field])?.[field] ?? null;
+  const lowest = (mode: TradeMode): Edition['buy'] => {
+    const copy = copies.find((one) => one.mode === mode);
+    return copy ? { listingId: copy.id, priceCents: copy.priceCents } : null;
+  };
+  const edition = known('edition');
+  return [
+    {
+      title: (copies.find(({ isbn13 }) => isbn13) ?? cheapest).title,
+      author: known('author'),
+      edition: edition && editionLabel(edition),
+      isbn: known('isbn13'),
+      copies: copies.length,
+      thumbUrl: photoOf(cheapest.cover).thumbUrl,
+      buy: lowest('sale'),
+      rent: lowest('rent'),
+    },
+  ];
 }
 
-/** An ISBN names an edition. A copy listed without one joins the copies of the same title and edition. */
-function groupByEdition(cheapestFirst: Copy[]): Edition[] {
-  const isbnOfName = new Map(
-    cheapestFirst.filter((copy) => copy.isbn13).map((copy) => [nameOf(copy), copy.isbn13]),
+/** Every word must name the book: one that is only in a description puts nothing on the shelf. */
+function namingQuery(campusId: string, question: Question): string {
+  const names = question.readings.map(({ word, forms, isPrefix }) =>
+    wordAt(campusId, 'title', forms, isPrefix && question.courses.length === 0 ? word : undefined),
   );
-  const editions = new Map<string, Edition>();
-  for (const copy of cheapestFirst) {
-    const isbn = copy.isbn13 ?? isbnOfName.get(nameOf(copy)) ?? null;
-    const key = isbn ?? nameOf(copy);
-    const edition = editions.get(key) ?? {
-      title: copy.title,
-      author: null,
-      edition: null,
-      isbn,
-      copies: 0,
-      thumbUrl: photoOf(copy.cover).thumbUrl,
-      buy: null,
-      rent: null,
-    };
-    edition.copies += 1;
-    edition.author ??= copy.author;
-    edition.edition ??= copy.edition && editionLabel(copy.edition);
-    edition[copy.mode === 'rent' ? 'rent' : 'buy'] ??= { listingId: copy.id, priceCents: copy.priceCents };
-    editions.set(key, edition);
-  }
-  return [...editions.values()].sort((a, b) => b.copies - a.copies).slice(0, EDITIONS_SHOWN);
+  return [...names, ...courseGuards(campusId, question)].join('&');
 }
 
-export async function courseShelf(services: Services, campusId: string, text: string): Promise<Shelf> {
-  const isbn = toIsbn13(text);
-  const course = isbn ? null : formatCourseCode(text);
-  const copies = await services.query<Copy>(COPIES, [campusId, isbn, course]);
-  if (copies.length === 0) return { label: null, editions: [] };
-  return { label: course ?? `ISBN ${isbn}`, editions: groupByEdition(copies) };
+/** The books that a course, an ISBN or a title names, by edition, with every copy however it was described. */
+export async function bookShelf(services: Services, shopper: Shopper, query: ShelfQuery): Promise<Shelf> {
+  const { campusId } = shopper;
+  const words = wordsOf(query.q).filter((word) => !isKindWord(word));
+  if (words.length === 0) return { label: null, editions: [] };
+  const question = questionOf(words);
+  const courseKey = courseKeyOf(words.join(''));
+  const [listed, copies] = await Promise.all([
+    services.db.courseBook.findMany({
+      where: { campusId, ...(question.isbn ? { isbn13: question.isbn } : { courseKey }) },
+    }),
+    readCopies(services, shopper, namingQuery(campusId, question), query),
+  ]);
+  const named = new Set<BookText & { id: string }>([...listed, ...copies]);
+  const isNamed = (book: BookText): boolean => (named as Set<BookText>).has(book);
+  const editions = groupBooks(await withLikelyCopies(services, shopper, [...named], query))
+    .flat()
+    .filter((books) => books.some(isNamed))
+    .flatMap(shelved)
+    .sort((a, b) => b.copies - a.copies)
+    .slice(0, EDITIONS_SHOWN);
+  if (editions.length === 0) return { label: null, editions };
+
+  const course = [...named]
+    .flatMap(({ courseCode }) => coursesNamed(courseCode ?? ''))
+    .find((code) => courseKeyOf(code) === courseKey);
+  return { label: question.isbn ? `ISBN ${question.isbn}` : (course ?? `“${query.q.trim()}”`), editions };
 }

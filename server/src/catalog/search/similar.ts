@@ -1,37 +1,22 @@
 import type { SimilarListings } from '@campus-market/core/listings';
 import { notFound } from '../../platform/http/errors';
 import type { Services } from '../../platform/services';
-import { CARD_COLUMNS, cardOf, type CardRow, type Viewer } from '../feed/cards';
+import { sql } from '../../platform/sql';
+import { CARD, cardOf, type CardRow, type Viewer } from '../feed/cards';
 import { browse } from '../feed/feed';
-import { searchListings } from './search-listings';
-import { lookUpWords } from './vocabulary';
-import { readingsOf } from './word-forms';
-import { keyWords, wordsOf } from './words';
+import { type Shopper, visibleTo } from '../feed/visibility';
+import { findMatches } from './find-matches';
+import { lookUp } from './look-up';
+import { questionOf } from './question';
+import { looseRanking } from './ranking';
+import { mainTitle, wordsOf } from './words';
 
 const SHOWN = 8;
-const WORDS_COMPARED = 4;
 
-const COPIES = `
-  SELECT ${CARD_COLUMNS} FROM (
-    SELECT * FROM listings WHERE campus_id = $1 AND status = 'active' AND (isbn13 = $2 OR course_code = $3) OFFSET 0
-  ) l WHERE l.id <> $4 ORDER BY (l.isbn13 = $2) IS TRUE DESC, l.price_cents, l.id LIMIT ${SHOWN}`;
-
-/** The title's words that another title has too. The last come first, as "oak desk" is a desk. */
-async function sharedWords(services: Services, campusId: string, title: string): Promise<string[]> {
-  const name = title.split(/[,(:]| - | with /)[0] ?? title;
-  const words = keyWords(wordsOf(name)).filter((word) => /^\p{L}{3,}$/u.test(word));
-  const vocabulary = await lookUpWords(services, campusId, readingsOf(words), null);
-  return vocabulary.words
-    .filter(({ whole }) => whole.titles > 1)
-    .map(({ word }) => word)
-    .reverse()
-    .slice(0, WORDS_COMPARED);
-}
-
-/** Other copies of a book, cheapest first; then the category's listings, those that share a word first. */
+/** Other copies of a book, cheapest first; then the category's listings, those with the nearest titles first. */
 export async function similarListings(
   services: Services,
-  viewer: Viewer,
+  viewer: Viewer & Shopper,
   id: string,
 ): Promise<SimilarListings> {
   const { campusId } = viewer;
@@ -43,16 +28,20 @@ export async function similarListings(
   const { title, category, isbn13, courseCode } = listing;
 
   const copies =
-    (isbn13 ?? courseCode) ? await services.query<CardRow>(COPIES, [campusId, isbn13, courseCode, id]) : [];
+    (isbn13 ?? courseCode)
+      ? await services.rows<CardRow>(sql`
+          SELECT ${CARD} FROM (
+            SELECT * FROM listings l WHERE ${visibleTo(viewer)} AND (isbn13 = ${isbn13} OR course_code = ${courseCode}) OFFSET 0
+          ) l WHERE l.id <> ${id} ORDER BY (l.isbn13 = ${isbn13}) IS TRUE DESC, l.price_cents, l.id LIMIT ${SHOWN}`)
+      : [];
   const seen = new Set([id, ...copies.map((copy) => copy.id)]);
-  const similar: SimilarListings['similar'] = [];
-  for (const word of [...(await sharedWords(services, campusId, title)), null]) {
-    if (similar.length >= SHOWN) break;
-    const { items } = await (word
-      ? searchListings(services, viewer, word, { category })
-      : browse(services, viewer, { category }));
-    similar.push(...items.filter((card) => !seen.has(card.id)));
-    for (const card of items) seen.add(card.id);
-  }
+  const isFresh = (card: { id: string }): boolean => !seen.has(card.id) && Boolean(seen.add(card.id));
+
+  const question = await lookUp(services, campusId, questionOf(wordsOf(mainTitle(title))));
+  const search = { services, shopper: viewer, filters: { category }, sort: 'relevance' } as const;
+  const nearest = await findMatches(search, looseRanking(question), seen.size + SHOWN);
+  const similar = nearest.filter(isFresh).map((match) => cardOf(match, viewer));
+  if (similar.length < SHOWN)
+    similar.push(...(await browse(services, viewer, { category })).items.filter(isFresh));
   return { copies: copies.map((copy) => cardOf(copy, viewer)), similar: similar.slice(0, SHOWN) };
 }

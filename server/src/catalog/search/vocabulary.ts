@@ -1,107 +1,123 @@
+import { addHours } from 'date-fns/addHours';
+import type { Tx } from '../../platform/database';
+import { defineJob, onJob, type Sweep } from '../../platform/jobs';
 import type { Services } from '../../platform/services';
-import { EVERY_LISTING, type VocabularyRow } from './listing-terms';
-import { allowedSlips, isSpellable, slipsBetween, spellingKeys } from './spelling';
-import { type Reading, SYNONYM_WORDS } from './word-forms';
+import { type Sql, sql } from '../../platform/sql';
+import { type Place, PLACE_MARKS, scoped } from './lexemes';
+import { spellingKeys } from './spelling';
 
-/** How many listings have ever had a word, in the title and anywhere. */
-export interface Tally {
-  titles: number;
-  listings: number;
+// Publishing only adds the words that are new to the campus. They are counted later, all at once, so that
+// no listing waits for the row of a common word.
+const RECOUNT_AFTER = { changes: 10, share: 0.1, hours: 24 };
+const WORDS_ADDED_AT_ONCE = 2000;
+
+const recountJob = defineJob<{ campusId: string }>('recount-words', 'bulk');
+
+/** Rows are written in order, so two listings that share new words cannot deadlock. */
+async function addWords(services: Services, campusId: string, words: string[], tx?: Tx): Promise<void> {
+  words.sort();
+  for (let done = 0; done < words.length; done += WORDS_ADDED_AT_ONCE) {
+    const spelt = words
+      .slice(done, done + WORDS_ADDED_AT_ONCE)
+      .map((word) => ({ word, spellings: spellingKeys(campusId, word) }));
+    await services.rows(
+      sql`INSERT INTO search_words (campus_id, word, spellings)
+        SELECT ${campusId}::uuid, word, spellings
+        FROM json_to_recordset(${JSON.stringify(spelt)}::json) AS added (word text, spellings integer[])
+        ON CONFLICT DO NOTHING`,
+      tx,
+    );
+  }
 }
 
-export interface KnownWord {
-  word: string;
-  /** Those of its forms that the campus has used. */
-  forms: string[];
-  whole: Tally;
-  /** Counts the longer words that it begins, when it is read as a prefix. */
-  longer: Tally;
+const startOf = (campusId: string, place: Place): string => scoped(campusId, PLACE_MARKS[place]);
+const wordOfLexeme = (campusId: string): Sql =>
+  sql`substr(lexeme, length(${startOf(campusId, 'anywhere')}) + 1)`;
+
+/** Of the lexemes that `source` gives, the words that the vocabulary lacks. */
+function newWords(campusId: string, source: Sql): Sql {
+  return sql`
+    SELECT used.word FROM (
+      SELECT ${wordOfLexeme(campusId)} AS word FROM ${source} WHERE starts_with(lexeme, ${startOf(campusId, 'anywhere')})
+    ) used
+    WHERE NOT EXISTS (SELECT FROM search_words WHERE campus_id = ${campusId}::uuid AND word = used.word OFFSET 0)`;
 }
 
-export interface Vocabulary {
-  campusSize: number;
-  words: KnownWord[];
-  phraseTitles: number;
-}
-
-// Enough to tell a rare prefix from a common one.
-const LONGER_WORDS_COUNTED = 40;
-const NONE: Tally = { titles: 0, listings: 0 };
-
-// The subqueries hide the values from the planner, which then plans once and not on every call.
-const LOOK_UP = `
-  SELECT word, in_titles, in_listings, false AS "isLonger" FROM search_words
-  WHERE campus_id = (SELECT $1::uuid) AND word = ANY ((SELECT $2::text[])::text[])
-  UNION ALL
-  SELECT prefix, sum(in_titles)::int, sum(in_listings)::int, true
-  FROM unnest((SELECT $3::text[])) prefix, LATERAL (
-    SELECT in_titles, in_listings FROM search_words
-    WHERE campus_id = (SELECT $1::uuid) AND word > prefix AND word < prefix || chr(1114111)
-    ORDER BY word LIMIT ${LONGER_WORDS_COUNTED}
-  ) longer
-  GROUP BY prefix`;
-
-const NEAR_WORDS = `
-  SELECT word, in_titles, in_listings
-  FROM (SELECT * FROM search_words WHERE spellings && (SELECT $2::int[]) OFFSET 0) near
-  WHERE campus_id = (SELECT $1::uuid)`;
-
-function total(rows: VocabularyRow[]): Tally {
-  return rows.reduce(
-    (sum, row) => ({ titles: sum.titles + row.in_titles, listings: sum.listings + row.in_listings }),
-    NONE,
+/** Adds the words of the listing whose `search` column the statement gives. */
+export async function learnWords(services: Services, tx: Tx, campusId: string, listing: Sql): Promise<void> {
+  const source = sql`listing, unnest(tsvector_to_array(search)) lexeme`;
+  const fresh = await services.rows<{ word: string }>(
+    sql`WITH listing AS (${listing}) ${newWords(campusId, source)}`,
+    tx,
+  );
+  await addWords(
+    services,
+    campusId,
+    fresh.map(({ word }) => word),
+    tx,
   );
 }
 
-export async function lookUpWords(
-  services: Services,
-  campusId: string,
-  readings: Reading[],
-  phrase: string | null,
-): Promise<Vocabulary> {
-  const rows = await services.query<VocabularyRow & { isLonger: boolean }>(LOOK_UP, [
+/**
+ * Makes the vocabulary that of the active listings. A word goes only when two counts in a row have missed it,
+ * as one count cannot see a listing that is being published.
+ */
+export async function recountWords(services: Services, campusId: string): Promise<void> {
+  const active = sql`format('SELECT search FROM listings WHERE campus_id = %L AND status = ''active''', ${campusId}::text)`;
+  const lexemes = sql`ts_stat(${active}) AS counted (lexeme, listings)`;
+  const missing = await services.rows<{ word: string }>(newWords(campusId, lexemes));
+  await addWords(
+    services,
     campusId,
-    [EVERY_LISTING, phrase, ...readings.flatMap((reading) => reading.forms)],
-    readings.filter((reading) => reading.isPrefix).map((reading) => reading.word),
-  ]);
-  const exactly = (words: (string | null)[]): VocabularyRow[] =>
-    rows.filter((row) => !row.isLonger && words.includes(row.word));
-  return {
-    campusSize: total(exactly([EVERY_LISTING])).listings,
-    phraseTitles: total(exactly([phrase])).titles,
-    words: readings.map(({ word, forms }) => {
-      const used = exactly(forms);
-      return {
-        word,
-        forms: used.map((row) => row.word),
-        whole: total(used),
-        longer: total(rows.filter((row) => row.isLonger && row.word === word)),
-      };
-    }),
-  };
+    missing.map(({ word }) => word),
+  );
+
+  const at = (place: Place): Sql =>
+    sql`coalesce(sum(listings) FILTER (WHERE starts_with(lexeme, ${startOf(campusId, place)})), 0)::int`;
+  const now = services.clock.now();
+  await services.rows(sql`
+    WITH used AS (
+      SELECT ${wordOfLexeme(campusId)} COLLATE "C" AS word,
+        ${at('thing')} AS things, ${at('title')} AS titles, ${at('anywhere')} AS listings
+      FROM ${lexemes} GROUP BY 1
+    ), counts AS (
+      SELECT word, coalesce(things, 0) AS things, coalesce(titles, 0) AS titles, coalesce(listings, 0) AS listings
+      FROM (SELECT word FROM search_words WHERE campus_id = ${campusId}::uuid) known FULL JOIN used USING (word)
+    ), forgotten AS (
+      DELETE FROM search_words
+      WHERE campus_id = ${campusId}::uuid AND in_listings = 0 AND word = ANY (ARRAY(SELECT word FROM counts WHERE listings = 0))
+    ), changed AS (
+      UPDATE search_words w SET as_thing = things, in_titles = titles, in_listings = listings FROM counts
+      WHERE w.campus_id = ${campusId}::uuid AND w.word = counts.word
+        AND (as_thing, in_titles, in_listings) <> (things, titles, listings)
+      RETURNING listings
+    )
+    INSERT INTO word_counts (campus_id, listings, changes, due_at)
+    SELECT ${campusId}::uuid, count(*), 0, CASE WHEN EXISTS (SELECT FROM changed WHERE listings = 0)
+      THEN ${addHours(now, 1)}::timestamptz ELSE ${addHours(now, RECOUNT_AFTER.hours)}::timestamptz END
+    FROM listings WHERE campus_id = ${campusId}::uuid AND status = 'active'
+    ON CONFLICT (campus_id) DO UPDATE SET listings = excluded.listings, due_at = excluded.due_at`);
 }
 
-export function isUnknown({ whole, longer }: KnownWord): boolean {
-  return whole.listings + longer.listings === 0;
+/** Notes that a listing was saved, and has the words recounted once enough have been. */
+export async function noteListingSaved(services: Services, campusId: string): Promise<void> {
+  const [count] = await services.rows<{ changes: number }>(sql`
+    INSERT INTO word_counts AS c (campus_id, listings, changes, due_at)
+    VALUES (${campusId}, 0, 1, ${services.clock.now()})
+    ON CONFLICT (campus_id) DO UPDATE SET changes = CASE
+      WHEN c.changes < greatest(${RECOUNT_AFTER.changes}::int, c.listings * ${RECOUNT_AFTER.share}::float)
+      THEN c.changes + 1 ELSE 0 END
+    RETURNING changes`);
+  if (count?.changes === 0) await services.queue.send(null, recountJob, { campusId });
 }
 
-/** For each typed word, the words it may be a slip for, likeliest first. */
-export async function mendings(
-  services: Services,
-  campusId: string,
-  typed: string[],
-): Promise<Map<string, string[]>> {
-  const keys = typed.flatMap((word) => spellingKeys(campusId, word));
-  const near = keys.length > 0 ? await services.query<VocabularyRow>(NEAR_WORDS, [campusId, keys]) : [];
-  // "Cuoch" should find the sofas even where nobody has written "couch".
-  const candidates = [...near, ...SYNONYM_WORDS.map((word) => ({ word, in_titles: 0, in_listings: 0 }))];
-  const likeliest = (word: string): string[] =>
-    candidates
-      .filter((row) => Math.abs(row.word.length - word.length) <= allowedSlips(word))
-      .filter((row) => row.in_listings > 0 || row.word[0] === word[0])
-      .map((row) => ({ ...row, slips: slipsBetween(word, row.word) }))
-      .filter((row) => row.slips > 0 && row.slips <= (row.in_listings > 0 ? allowedSlips(word) : 1))
-      .sort((a, b) => a.slips - b.slips || b.in_titles - a.in_titles || b.in_listings - a.in_listings)
-      .map((row) => row.word);
-  return new Map(typed.map((word) => [word, isSpellable(word) ? [...new Set(likeliest(word))] : []]));
-}
+export const recount = onJob(recountJob, (services, { campusId }) => recountWords(services, campusId));
+
+export const recountWhenDue: Sweep = {
+  name: 'recount-words',
+  every: 'hour',
+  async run(services) {
+    const due = await services.db.wordCount.findMany({ where: { dueAt: { lte: services.clock.now() } } });
+    for (const { campusId } of due) await services.queue.send(null, recountJob, { campusId });
+  },
+};

@@ -1,3 +1,5 @@
+import { isAlphabetic } from './words';
+
 const SYNONYMS = [
   ['sofa', 'couch', 'settee'],
   ['bookshelf', 'bookcase'],
@@ -39,9 +41,6 @@ const ENDINGS = [
 ] as const;
 
 const MIN_INFLECTED_LENGTH = 2;
-const MIN_PREFIX_LENGTH = 3;
-
-const isAlphabetic = (word: string): boolean => /^\p{L}+$/u.test(word);
 
 /** The word with its singulars and plurals. */
 function inflections(word: string): string[] {
@@ -62,22 +61,7 @@ const SYNONYMS_OF = new Map(
 
 export const SYNONYM_WORDS: readonly string[] = SYNONYMS.flat();
 
-/** All that one typed word may stand for. */
-export interface Reading {
-  word: string;
-  /** Its singulars, plurals and synonyms, and itself. */
-  forms: string[];
-  /** Whether longer words that start with it match too. Never for a number: MATH 151 is not MATH 1510. */
-  isPrefix: boolean;
-}
-
-export function readingsOf(words: string[]): Reading[] {
-  return words.map((word, index) => {
-    const isBeingTyped = index === words.length - 1;
-    return {
-      word,
-      forms: [...new Set([...inflections(word), ...(SYNONYMS_OF.get(word) ?? [])])],
-      isPrefix: isAlphabetic(word) && word.length >= MIN_PREFIX_LENGTH - (isBeingTyped ? 1 : 0),
-    };
-  });
+/** The word with its singulars, plurals and synonyms. */
+export function formsOf(word: string): string[] {
+  return [...inflections(word), ...(SYNONYMS_OF.get(word) ?? [])];
 }

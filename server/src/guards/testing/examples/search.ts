@@ -1,4 +1,4 @@
-import { ofListing } from '../reach';
+import { ofListing, plain } from '../reach';
 
 export const examples = {
   'GET /listings': ({ listing }) => ({
@@ -9,5 +9,8 @@ export const examples = {
   'GET /listings/:id/similar': ofListing,
   'GET /search/suggestions': () => ({ query: { q: 'calc' } }),
   'GET /search/shelf': () => ({ query: { q: 'MATH 151' } }),
+  'GET /search/areas': plain,
+  'GET /me/courses': plain,
+  'PUT /me/courses': () => ({ body: { text: 'MATH 151' } }),
   'GET /search/demand': () => ({ query: { title: 'lamp' } }),
 };

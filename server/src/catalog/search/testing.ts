@@ -1,0 +1,42 @@
+import { v7 as uuid } from 'uuid';
+import { derivedColumns } from '../feed/derived-columns';
+import { reindexListings } from './reindex';
+import { recountWords } from './vocabulary';
+
+const BLANK = {
+  isbn: null,
+  author: null,
+  edition: null,
+  courseCode: null,
+  brand: null,
+  size: null,
+  dimensions: null,
+};
+const PLAIN = {
+  category: 'furniture',
+  mode: 'sale',
+  description: 'Lightly worn.',
+  condition: 'good',
+  priceCents: 1000,
+};
+
+/** Lists many things at once, oldest first, and indexes them as an upgrade does. Gives their ids. */
+export async function stock({ services }, seller, listings) {
+  const start = services.clock.now().getTime() - listings.length;
+  const data = listings.map((fields, at) => {
+    const listing = { ...BLANK, ...PLAIN, ...JSON.parse(JSON.stringify(fields)) };
+    const createdAt = new Date(start + at);
+    const stored = {
+      id: uuid(),
+      sellerId: seller.id,
+      campusId: seller.campusId,
+      photos: [uuid()],
+      coverThumbhash: '',
+    };
+    return { ...stored, ...listing, ...derivedColumns(listing), createdAt, updatedAt: createdAt };
+  });
+  await services.db.listing.createMany({ data });
+  await reindexListings(services);
+  await recountWords(services, seller.campusId);
+  return data.map(({ id }) => id);
+}
