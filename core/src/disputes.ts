@@ -17,7 +17,6 @@ export const statementPhotos = z
   .default([]);
 
 export const newStatementSchema = z.object({
-  id: id.optional().describe('Chosen by the client, so that sending it again stores nothing new'),
   text: typedText('Statement', 1, STATEMENT_LENGTH),
   photos: statementPhotos,
 });

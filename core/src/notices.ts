@@ -8,6 +8,7 @@ export const noticeSchema = z.object({
   body: z.string(),
   orderId: id.nullable(),
   listingId: id.nullable(),
+  link: z.string().nullable().describe("The app's path that it opens"),
   readAt: z.iso.datetime().nullable(),
   createdAt: z.iso.datetime(),
 });

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { id, typedText } from './common';
+import { statementPhotos } from './disputes';
 import {
   DISPUTE_REASON_LABELS,
   type OrderRole,
@@ -32,7 +33,7 @@ export const REPORT_REASON_LABELS: Record<ReportReason, string> = {
   other: 'Something else',
 };
 
-/** These reasons hold the payout until the admin decides. The others only flag the chat or the listing. */
+/** These reasons hold the payout until the admin decides. So does `scam`, on an order. The others only flag the chat or the listing. */
 export function opensDispute(reason: ReportReason): reason is StudentDisputeReason {
   return STUDENT_DISPUTE_REASONS.some((candidate) => candidate === reason);
 }
@@ -60,6 +61,7 @@ export const reportSchema = reportFieldsSchema.extend({
   orderId: id.nullish(),
   listingId: id.nullish(),
   reason: reportFieldsSchema.shape.reason.default('other'),
+  photos: statementPhotos.describe('For a reason that opens a dispute'),
 });
 export type ReportInput = z.input<typeof reportSchema>;
 export type ValidReport = z.output<typeof reportSchema>;

@@ -1,5 +1,6 @@
 import { ACCOUNT_ENDPOINTS } from './accounts';
 import { CHECKOUT_ENDPOINTS } from './checkout';
+import { DISPUTE_ENDPOINTS } from './disputes';
 import { HAND_OFF_ENDPOINTS } from './hand-offs';
 import { LISTING_ENDPOINTS } from './listings';
 import { NOTICE_ENDPOINTS } from './notices';
@@ -16,6 +17,7 @@ import { STUDENT_ENDPOINTS } from './students';
 export const ENDPOINTS = {
   ...ACCOUNT_ENDPOINTS,
   ...CHECKOUT_ENDPOINTS,
+  ...DISPUTE_ENDPOINTS,
   ...HAND_OFF_ENDPOINTS,
   ...LISTING_ENDPOINTS,
   ...NOTICE_ENDPOINTS,

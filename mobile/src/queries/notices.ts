@@ -1,10 +1,12 @@
 import type { NoticePage } from '@campus-market/core/notices';
 import {
+  focusManager,
   type InfiniteData,
   useInfiniteQuery,
   type UseInfiniteQueryResult,
   useQuery,
 } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { api } from '@/platform/api';
 import { queryClient } from '@/platform/query-client';
 import { BY_CURSOR } from './paging';
@@ -32,4 +34,13 @@ export function useNotices(): UseInfiniteQueryResult<InfiniteData<NoticePage>> {
 export async function markRead(ids?: string[]): Promise<void> {
   await api('POST /notices/read', { body: { ids } });
   await queryClient.invalidateQueries({ queryKey: NOTICES_KEY });
+}
+
+/** For a screen that shows all that its notices tell of. */
+export function useReadNoticesOf(path: string): void {
+  const notices = useLatestNotices()?.items;
+  useEffect(() => {
+    const ids = notices?.filter(({ link, readAt }) => link === path && !readAt).map(({ id }) => id);
+    if (ids?.length && focusManager.isFocused()) markRead(ids).catch(() => {});
+  }, [notices, path]);
 }

@@ -11,7 +11,8 @@ ALTER TABLE "notices"
 UPDATE "notices" SET
     "link" = CASE WHEN "kind" = 'reward_ready' THEN '/rewards'
                   ELSE coalesce('/order/' || "order_id", '/listing/' || "listing_id") END,
-    "thread" = CASE WHEN "kind" = 'message' THEN "order_id"::text END;
+    "thread" = CASE WHEN "kind" = 'message' THEN "order_id"::text
+                    WHEN "kind" IN ('price_drop', 'search_match') THEN 'digest' END;
 
 CREATE INDEX "notices_mail_due_at_idx" ON "notices"("mail_due_at");
 

@@ -14,7 +14,7 @@ function mentionsOf({ id, campusId }: User): Mentions[] {
   return [
     {
       table: 'notices',
-      columns: ['title', 'body'],
+      columns: ['title', 'body', 'mail_subject'],
       rows: sql`user_id IN (SELECT id FROM users WHERE campus_id = ${campusId}::uuid)`,
     },
     {
@@ -24,6 +24,7 @@ function mentionsOf({ id, campusId }: User): Mentions[] {
     },
     { table: 'reports', columns: ['text'] },
     { table: 'disputes', columns: ['text'] },
+    { table: 'dispute_statements', columns: ['text'] },
     { table: 'admin_actions', columns: ['summary', 'note'] },
   ];
 }

@@ -9,6 +9,7 @@ import { forgetAddresses } from './kept-standing';
 import { readMe } from './me';
 import { linkPaypalAddress, sendPaypalCodes } from './paypal-address';
 import { studentRoutes } from './student-routes';
+import { unsubscribePages } from './unsubscribe';
 import { updateMe } from './update-me';
 
 async function forgetExpired({ db, clock }: Services): Promise<void> {
@@ -41,6 +42,7 @@ export const accountsFeature: Feature = {
     }),
     ...studentRoutes,
   ],
+  router: unsubscribePages,
   sweeps: [
     { name: 'forget-expired-sign-ins', every: 'hour', run: forgetExpired },
     { name: 'forget-expired-codes', every: 'hour', run: forgetExpiredCodes },

@@ -2,8 +2,15 @@ import type { Tx } from '../platform/database';
 import type { Services } from '../platform/services';
 import { queueMail } from './mail-job';
 
-export async function alertAdmins(services: Services, tx: Tx, subject: string, text: string): Promise<void> {
+/** `page` is the admin page that the mail links to. */
+export async function alertAdmins(
+  services: Services,
+  tx: Tx,
+  subject: string,
+  text: string,
+  page = '',
+): Promise<void> {
   const { adminEmails, publicUrl } = services.settings;
   for (const to of adminEmails)
-    await queueMail(services, tx, { to, subject, text: `${text}\n\n${publicUrl}/admin` });
+    await queueMail(services, tx, { to, subject, text: `${text}\n\n${publicUrl}/admin${page}` });
 }

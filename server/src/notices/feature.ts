@@ -5,13 +5,25 @@ import type { Notice as StoredNotice } from '../platform/generated/client';
 import { route } from '../platform/http/route';
 import { newestFirst, olderThan, toPage } from '../platform/paging';
 import { eventsSocket } from './live/events-socket';
+import { sendLetters } from './mail/letter';
 import { sendPunctualMail, sendWaitingMail } from './mail/waiting-mail';
 import { sendQueuedMail } from './mail-job';
 import { markNoticesRead } from './mark-read';
+import { pruneNotices } from './prune';
 
-function noticeView({ id, kind, title, body, orderId, listingId, readAt, createdAt }: StoredNotice): Notice {
+function noticeView({
+  id,
+  kind,
+  title,
+  body,
+  orderId,
+  listingId,
+  link,
+  readAt,
+  createdAt,
+}: StoredNotice): Notice {
   const dates = { readAt: readAt?.toISOString() ?? null, createdAt: createdAt.toISOString() };
-  return { id, kind, title, body, orderId, listingId, ...dates };
+  return { id, kind, title, body, orderId, listingId, link, ...dates };
 }
 
 export const noticesFeature: Feature = {
@@ -29,6 +41,9 @@ export const noticesFeature: Feature = {
     ),
   ],
   socket: eventsSocket,
-  jobs: [sendQueuedMail, sendPunctualMail],
-  sweeps: [{ name: 'send-waiting-mail', every: 'minute', run: sendWaitingMail }],
+  jobs: [sendQueuedMail, sendPunctualMail, ...sendLetters],
+  sweeps: [
+    { name: 'send-waiting-mail', every: 'minute', run: sendWaitingMail },
+    { name: 'prune-notices', every: 'hour', run: pruneNotices },
+  ],
 };

@@ -9,9 +9,12 @@ export function queueMail(services: Services, tx: Tx, mail: Mail): Promise<void>
   return services.queue.send(tx, mailJob, mail);
 }
 
-export const sendQueuedMail = onJob(mailJob, ({ mailer, log, settings }, mail) =>
-  mailer.send(mail).catch((err: unknown) => {
+/** Throws, so that the job is retried, unless a student's mailbox does not exist. */
+export function deliver({ mailer, log, settings }: Services, mail: Mail, urgency?: 'bulk'): Promise<void> {
+  return mailer.send(mail, urgency).catch((err: unknown) => {
     if (!isMissingMailbox(err) || settings.adminEmails.includes(mail.to)) throw err;
     log.warn({ err }, 'mail refused for good');
-  }),
-);
+  });
+}
+
+export const sendQueuedMail = onJob(mailJob, deliver);

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
-import { afterAll, describe, expect, test } from 'vitest';
+import { afterAll, describe, expect, test, vi } from 'vitest';
 import { buy } from '../testing/trade';
 import { startWorld } from '../testing/world';
 import { emit } from './emit';
@@ -74,6 +74,21 @@ describe('notices', () => {
     expect([await world.mail(student.email), await app.take()]).toEqual([[], []]);
   });
 
+  test('are deleted after 180 days, and alerts after 30', async () => {
+    const student = await world.student(campus);
+    await send(student, { kind: 'sale', mail: 'never' });
+    await send(student, { kind: 'alert', topic: 'alerts', mail: 'digest' });
+    const kindsAfter = async (days) => {
+      await mailAfter(student, { days });
+      return (await student.get('/notices')).body.items.map(({ kind }) => kind);
+    };
+    expect([await kindsAfter(29), await kindsAfter(2), await kindsAfter(150)]).toEqual([
+      ['alert', 'sale'],
+      ['sale'],
+      [],
+    ]);
+  });
+
   test('reach thousands of students at once', async () => {
     const last = await world.student(campus);
     const crowd = Array.from({ length: 2000 }, () => randomUUID()).map((id) => ({
@@ -126,6 +141,44 @@ describe('mail to a closed app', () => {
     await reader.post('/notices/read', {});
     expect(await mailAfter(reader, { minutes: 2 })).toEqual([]);
     expect(await world.mail(muted.email)).toEqual([]);
+  });
+
+  test('has a plain and an HTML part, one button, and typed text as text', async () => {
+    const student = await world.student(campus);
+    const sending = vi.spyOn(world.services.mailer, 'send');
+    await send(student, {
+      title: 'Sold: <b>lamp</b>\r\nBcc: a@b.example',
+      body: '<a href=x>Pay</a>',
+      link: '/order/7',
+    });
+    await world.drainJobs();
+    const [{ html, text, headers }] = sending.mock.calls.find(([{ to }]) => to === student.email);
+    const [button, unsubscribe, ...others] = [...html.matchAll(/<a href="?([^">]+)/g)].map(([, url]) => url);
+    expect([button, others]).toEqual([`${world.url}/app/order/7`, []]);
+    expect(html).toContain('&lt;b&gt;lamp');
+    expect(text).toBe(`<a href=x>Pay</a>\n\nOpen the order: ${button}\n\nUnsubscribe: ${unsubscribe}`);
+    expect(headers).toEqual({
+      'List-Unsubscribe': `<${unsubscribe}>`,
+      'List-Unsubscribe-Post': 'List-Unsubscribe=One-Click',
+    });
+    expect(await world.mail('a@b.example')).toEqual([]);
+    expect((await student.get('/notices')).body.items[0].link).toBe('/order/7');
+  });
+
+  test.each([
+    ['alerts', { notifyAlerts: false, notifyByEmail: true }],
+    ['orders', { notifyAlerts: true, notifyByEmail: false }],
+  ])('about %s unsubscribes in one click, and not when its link is only opened', async (topic, settings) => {
+    const [student, other] = [await world.student(campus), await world.student(campus)];
+    await send(student, { topic });
+    const url = (await mailAfter(student, {}))[0].text.match(/\S+unsubscribe\S+/)[0];
+    const click = (address) =>
+      fetch(address, { method: 'POST', body: new URLSearchParams('List-Unsubscribe=One-Click') });
+    expect(await (await fetch(url)).text()).toContain('<form method="post">');
+    expect((await click(url.replace(student.id, other.id))).status).toBe(404);
+    expect((await student.get('/me')).body).toMatchObject({ notifyAlerts: true, notifyByEmail: true });
+    expect((await click(url)).status).toBe(200);
+    expect((await student.get('/me')).body).toMatchObject(settings);
   });
 
   test('gathers alerts into three mails a day, and loses none', async () => {

@@ -13,7 +13,6 @@ import { EmptyState, ErrorState, LoadingState } from '@/ui/states';
 import { space } from '@/ui/theme';
 import { toast } from '@/ui/toast';
 import { DeviceNotifications } from './device-notifications';
-import { noticePath } from './notice-path';
 import { NoticeRow } from './notice-row';
 
 export function InboxScreen(): ReactElement {
@@ -24,8 +23,7 @@ export function InboxScreen(): ReactElement {
 
   function handleOpen(notice: Notice): void {
     if (online && !notice.readAt) read.mutate([notice.id]);
-    const path = noticePath(notice);
-    if (path) router.navigate(path as Href);
+    if (notice.link) router.navigate(notice.link as Href);
   }
 
   function handleEndReached(): void {

@@ -10,13 +10,13 @@ import { DeviceNotifications } from './device-notifications';
 import { InboxButton } from './inbox-button';
 import { usePush } from './use-push';
 
-jest.mock('expo-router', () => ({ router: { navigate: jest.fn() } }));
+jest.mock('expo-router', () => ({ router: { navigate: jest.fn() }, usePathname: () => '/' }));
 jest.mock('expo-crypto', () => ({ randomUUID: () => 'this-device' }));
 
 const tray = jest.mocked(Notifications);
 
 function notice(id: string): Notice {
-  const about = { orderId: `order-${id}`, listingId: null };
+  const about = { orderId: `order-${id}`, listingId: null, link: `/order/order-${id}` };
   return {
     id,
     kind: 'sold',

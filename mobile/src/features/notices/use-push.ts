@@ -1,12 +1,11 @@
-import { useQuery } from '@tanstack/react-query';
-import { type Href, router } from 'expo-router';
+import { focusManager, useQuery } from '@tanstack/react-query';
+import { type Href, router, usePathname } from 'expo-router';
 import { useEffect, useRef } from 'react';
 import { localPush } from '@/platform/local-push';
 import { notificationCenter } from '@/platform/notification-center';
 import { queryClient } from '@/platform/query-client';
 import { updateMe } from '@/queries/me';
 import { NOTICES_KEY, useLatestNotices } from '@/queries/notices';
-import { noticePath } from './notice-path';
 
 export const PUSH_KEY = ['push'] as const;
 
@@ -27,6 +26,7 @@ export function usePush(): void {
   useEffect(() => notificationCenter.onTap((path) => router.navigate(path as Href)), []);
 
   const notices = useLatestNotices()?.items;
+  const pathname = usePathname();
   const known = useRef<Set<string>>(null);
   useEffect(() => {
     if (!notices) return;
@@ -34,7 +34,8 @@ export function usePush(): void {
     known.current = new Set(notices.map(({ id }) => id));
     if (!before) return;
     for (const notice of notices.filter(({ id, readAt }) => !readAt && !before.has(id))) {
-      void localPush.fire({ title: notice.title, body: notice.body, path: noticePath(notice) ?? '/inbox' });
+      if (notice.link === pathname && focusManager.isFocused()) continue;
+      void localPush.fire({ title: notice.title, body: notice.body, path: notice.link ?? '/inbox' });
     }
-  }, [notices]);
+  }, [notices, pathname]);
 }

@@ -18,12 +18,16 @@ import { FormInput } from '@/ui/form-input';
 import { Screen } from '@/ui/screen';
 import { toast } from '@/ui/toast';
 import { useAskBeforeLeaving } from '@/ui/use-ask-before-leaving';
+import { WHO_READS } from '../disputes/add-statement';
+import { EvidenceField, useEvidence } from '../disputes/evidence';
 import { ReasonList } from './reason-list';
 
 interface ReportFormProps {
   title: string;
   about: { orderId: string } | { listingId: string };
   reasons: readonly ReportReason[];
+  /** Whether the order can still be held, were it reported as a scam. */
+  holdable?: boolean;
   /** Chosen at the start, if it is one of `reasons`. */
   suggested?: string;
 }
@@ -32,15 +36,18 @@ function thank({ disputeOpened }: FiledReport): void {
   toast(disputeOpened ? 'Dispute opened. An admin will review it' : 'Thanks. An admin will take a look');
 }
 
-export function ReportForm({ title, about, reasons, suggested }: ReportFormProps): ReactElement {
+export function ReportForm({ title, about, reasons, holdable, suggested }: ReportFormProps): ReactElement {
   const form = useForm<z.output<typeof reportFieldsSchema>>({
     resolver: zodResolver(reportFieldsSchema),
     defaultValues: { reason: reasons.find((reason) => reason === suggested), text: '' },
   });
   const { field: reason, fieldState } = useController({ control: form.control, name: 'reason' });
   const text = useWatch({ control: form.control, name: 'text' });
+  const evidence = useEvidence();
+  const disputes = opensDispute(reason.value) || (reason.value === 'scam' && holdable);
+  const photos = disputes ? evidence.photos.map(({ id }) => id) : undefined;
   const send = useMutation({ mutationFn: fileReport, onSuccess: thank });
-  const handleSend = form.handleSubmit((fields) => send.mutate({ ...about, ...fields }));
+  const handleSend = form.handleSubmit((fields) => send.mutate({ ...about, ...fields, photos }));
 
   useAskBeforeLeaving(!send.isSuccess && text.trim() !== '', {
     title: 'Discard this report?',
@@ -58,7 +65,13 @@ export function ReportForm({ title, about, reasons, suggested }: ReportFormProps
       footer={
         <>
           <ErrorBanner error={send.error} onRetry={handleSend} />
-          <Button label="Send report" needsNetwork loading={send.isPending} onPress={handleSend} />
+          <Button
+            label="Send report"
+            needsNetwork
+            disabled={evidence.uploading}
+            loading={send.isPending}
+            onPress={handleSend}
+          />
         </>
       }
     >
@@ -68,7 +81,7 @@ export function ReportForm({ title, about, reasons, suggested }: ReportFormProps
         onChange={reason.onChange}
         error={fieldState.error?.message}
       />
-      {opensDispute(reason.value) && (
+      {disputes && (
         <Banner
           tone="warning"
           title="This opens a dispute"
@@ -82,11 +95,12 @@ export function ReportForm({ title, about, reasons, suggested }: ReportFormProps
         placeholder="What happened, and when?"
         hint={
           'orderId' in about
-            ? "The admin can then read this order's chat."
+            ? `${disputes ? WHO_READS : ''} The admin can then read this order's chat.`.trim()
             : 'The seller is not told who reported.'
         }
         multiline
       />
+      {disputes && <EvidenceField evidence={evidence} />}
     </Screen>
   );
 }

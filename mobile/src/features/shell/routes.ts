@@ -9,6 +9,7 @@ export const SIGNED_IN_ROUTES = [
   'edit/[id]',
   'checkout/[listingId]',
   'order/[id]',
+  'dispute/[id]',
   'listings',
   'inbox',
   'notifications',

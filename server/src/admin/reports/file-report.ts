@@ -10,7 +10,8 @@ import type { Report } from '../../platform/generated/client';
 import { invalidField, notFound } from '../../platform/http/errors';
 import type { Student } from '../../platform/http/route';
 import type { Services } from '../../platform/services';
-import { openDispute } from '../../trade/disputes/open-dispute';
+import { complain } from '../../trade/disputes/open-dispute';
+import { keepListingWith } from './listing-copy';
 
 type Subject = Pick<Report, 'orderId' | 'listingId' | 'reportedId' | 'title' | 'description'>;
 
@@ -63,11 +64,15 @@ function subjectOf(tx: Tx, student: Student, input: ValidReport): Promise<Subjec
 /** Sending the same report again, as a double tap does, gives the first one back. */
 export function fileReport(services: Services, student: Student, input: ValidReport): Promise<FiledReport> {
   return services.db.$transaction(async (tx) => {
-    const { reason, text } = input;
+    const { reason, text, photos } = input;
     const reporterId = student.id;
     const subject = await subjectOf(tx, student, input);
     const { orderId, listingId, reportedId } = subject;
-    const disputeOpened = orderId !== null && opensDispute(reason);
+    const outcome =
+      orderId !== null && (opensDispute(reason) || reason === 'scam')
+        ? await complain(services, tx, { orderId, userId: reporterId, reason, text, photos })
+        : 'flagged';
+    const disputeOpened = outcome !== 'flagged';
     const reply = ({ id, status }: Report): FiledReport => ({
       id,
       reporterId,
@@ -83,21 +88,20 @@ export function fileReport(services: Services, student: Student, input: ValidRep
     const same = open.find(
       (report) => report.reporterId === reporterId && report.reason === reason && report.text === text,
     );
-    if (same && !disputeOpened) return reply(same);
+    if (same) return reply(same);
 
-    const adminsTold =
-      disputeOpened && (await openDispute(services, tx, { orderId, userId: reporterId, reason, text }));
-    const report =
-      same ??
-      (await tx.report.create({
-        data: { ...subject, reporterId, reason, text, createdAt: services.clock.now() },
-      }));
-    if (!adminsTold && open.length === 0) {
+    const report = await tx.report.create({
+      data: { ...subject, reporterId, reason, text, createdAt: services.clock.now() },
+    });
+    if (listingId) await keepListingWith(services, tx, report.id, listingId);
+    if (outcome !== 'held' && open.length === 0) {
+      const news = `A student reported "${subject.title}".`;
       await alertAdmins(
         services,
         tx,
         `New report: ${REPORT_REASON_LABELS[reason]}`,
-        `A student reported "${subject.title}".`,
+        news,
+        `/reports/${report.id}`,
       );
     }
     return reply(report);

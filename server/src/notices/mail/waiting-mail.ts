@@ -44,7 +44,8 @@ const dueThreads = (now: string): Sql => sql`
     FOR UPDATE OF n SKIP LOCKED
   )
   SELECT w.user_id AS "userId", w.thread,
-         (SELECT email FROM users WHERE id = w.user_id AND notify_by_email AND NOT deleted) AS email,
+         (SELECT email FROM users WHERE id = w.user_id AND notify_by_email AND NOT deleted
+            AND (notify_alerts OR w.thread <> ${DIGEST_THREAD})) AS email,
          json_agg(json_build_object('id', w.id, 'subject', w.mail_subject, 'lines', w.earlier_lines || w.body,
                                     'link', w.link) ORDER BY w.created_at, w.id) AS notices,
          (SELECT json_agg(DISTINCT mailed_at ORDER BY mailed_at DESC) FROM notices
