@@ -33,6 +33,7 @@ const FOLDER_ORDER = {
     'disputes',
     'orders',
     'refunds',
+    'records',
   ],
   'server/src/trade/hand-offs': ['meetups', 'chat'],
   'server/src/catalog': ['listings', 'courses', 'saved', 'search', 'feed', 'photos'],

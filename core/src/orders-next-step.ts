@@ -32,6 +32,8 @@ export const NEXT_STEPS = Object.keys(NEEDS_ME) as [NextStep, ...NextStep[]];
 export interface OrderOutlook {
   meetup: { state: MeetupState; proposedByMe: boolean } | null;
   payoutUnclaimed: boolean;
+  /** For a reason that no PayPal address would mend. */
+  payoutWaits: boolean;
   refundOwed: boolean;
   dueSoon: boolean;
 }
@@ -65,6 +67,7 @@ export function nextStep(order: OrderFacts, role: OrderRole, outlook: OrderOutlo
     return order.dispute === 'not_returned' && role === 'buyer' ? 'return_book' : 'await_review';
   }
   if (role === 'seller' && !order.paidOut) {
+    if (outlook.payoutWaits) return 'await_payout';
     return order.payoutFailed || outlook.payoutUnclaimed ? 'check_paypal' : 'await_payout';
   }
   return order.onLoan ? loanStep(order, role, outlook) : 'none';

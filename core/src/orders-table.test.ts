@@ -120,7 +120,13 @@ test.each([
 });
 
 test('a student is asked to confirm only when they can', () => {
-  const outlook = { meetup: null, payoutUnclaimed: false, refundOwed: false, dueSoon: false };
+  const outlook = {
+    meetup: null,
+    payoutUnclaimed: false,
+    payoutWaits: false,
+    refundOwed: false,
+    dueSoon: false,
+  };
   const asked = moves.flatMap(({ to }) =>
     ['buyer', 'seller'].filter((role) => nextStep(to, role, outlook) === 'confirm').map((role) => [to, role]),
   );

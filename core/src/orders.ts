@@ -12,6 +12,7 @@ import {
   RESOLUTIONS,
   STUDENT_DISPUTE_REASONS,
 } from './orders-table';
+import { PAYOUT_WAITS } from './payout-waits';
 
 const instant = z.iso.datetime();
 const detail = z.string().nullable();
@@ -42,6 +43,8 @@ export type RefundView = z.infer<typeof refundSchema>;
 const payoutSchema = z.object({
   /** `held` until hand-off or while disputed; `review` when the admin has been told. */
   status: z.enum(['held', 'sending', 'unclaimed', 'retrying', 'review', 'paid']),
+  /** Why a payout that is due has not been sent. */
+  wait: z.enum(PAYOUT_WAITS).optional(),
   receiver: z.string().nullable(),
   nextAttemptAt: instant.nullable(),
 });

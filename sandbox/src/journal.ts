@@ -17,6 +17,8 @@ export interface Journal {
 /** A table's name alone empties it. */
 type Entry = [table: string, key?: string, row?: unknown];
 
+export const JOURNAL_FILE = 'sandbox.jsonl';
+
 const NEWLINE = 0x0a;
 
 function readEntries(path: string): Entry[] {
@@ -50,7 +52,7 @@ export function openJournal(folder?: string): Journal {
   }
 
   if (folder) {
-    const path = join(folder, 'sandbox.jsonl');
+    const path = join(folder, JOURNAL_FILE);
     mkdirSync(folder, { recursive: true });
     file = openSync(path, 'a', 0o600);
     readEntries(path).forEach(apply);

@@ -1,4 +1,5 @@
 import { accountsFeature } from './accounts/feature';
+import { auditFeature } from './admin/audit/feature';
 import { adminFeature } from './admin/pages/feature';
 import { reportsFeature } from './admin/reports/feature';
 import { coursesFeature } from './catalog/courses/feature';
@@ -10,6 +11,7 @@ import { noticesFeature } from './notices/feature';
 import type { Feature } from './platform/feature';
 import { rewardsFeature } from './rewards/feature';
 import { siteFeature } from './site/feature';
+import { chargebacksFeature } from './trade/chargebacks/feature';
 import { checkoutFeature } from './trade/checkout/feature';
 import { disputesFeature } from './trade/disputes/feature';
 import { chatFeature } from './trade/hand-offs/chat/feature';
@@ -26,6 +28,8 @@ export const features: Feature[] = [
   listingsFeature,
   accountsFeature,
   adminFeature,
+  auditFeature,
+  chargebacksFeature,
   chatFeature,
   checkoutFeature,
   coursesFeature,

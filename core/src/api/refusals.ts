@@ -21,6 +21,7 @@ export const GENERAL_REFUSALS = {
     domain_taken: 422,
     own_case: 422,
     own_order: 422,
+    payment_taken_back: 422,
     payout_in_flight: 422,
   },
 } as const satisfies Record<string, Refusals>;

@@ -2,6 +2,8 @@ import type { Tx } from '../platform/database';
 import type { LimitKind } from '../platform/generated/client';
 import { type Sql, sql } from '../platform/sql';
 
+export const LIMIT_DAYS = 7;
+
 export const LIMIT_LABELS: Record<LimitKind, string> = {
   card_payments: 'Card payments in a week',
   cancels: 'Cancels in a week',

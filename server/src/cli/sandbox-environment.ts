@@ -1,5 +1,7 @@
 import type { Environment } from '../platform/settings';
 
+export const DEMO_ADMIN = 'admin@state.edu';
+
 interface OutsideWorld {
   smtpUrl: string;
   paypal: { apiUrl: string; clientId: string; clientSecret: string; webhookId: string };

@@ -4,6 +4,7 @@ import { afterEach, beforeEach, describe, expect, it, onTestFinished } from 'vit
 import { startListener } from '../../testing/listener';
 import { startPayPalAccount, valueOf } from '../../testing/paypal-account';
 import { amountInCents, amountText } from './amounts';
+import { tryPermissions } from './permissions';
 
 let account, paypal;
 beforeEach(async () => {
@@ -196,6 +197,42 @@ describe('payouts', () => {
   });
 });
 
+describe("PayPal's own records", () => {
+  const DAY_MS = 86_400_000;
+  const daysAgo = (days) => new Date(Date.now() - days * DAY_MS);
+
+  it('lists disputes past the first page', async () => {
+    const { id: captureId } = await account.capture();
+    await Promise.all(
+      Array.from({ length: 51 }, () => account.control('POST', '/chargebacks', { captureId })),
+    );
+    const listed = valueOf(await paypal.listDisputes({ updatedAfter: daysAgo(179) }));
+    expect(new Set(listed.map(({ id }) => id)).size).toBe(51);
+    expect(await paypal.listDisputes({ updatedAfter: daysAgo(181) })).toMatchObject({ kind: 'refused' });
+  });
+
+  it('reads a statement of many months and pages, and says how far it lags', async () => {
+    for (let count = 0; count < 501; count++) await paypal.createPayout(account.newPayout());
+    async function read() {
+      const [ids, to] = [new Set(), new Date()];
+      const reach = await paypal.readTransactions({ from: daysAgo(100), to }, (page) =>
+        page.map(({ id }) => ids.add(id)),
+      );
+      return [ids.size, Math.round((to - valueOf(reach)) / 3_600_000)];
+    }
+    expect(await read()).toEqual([501, 0]);
+    await account.faults({ reportLagMs: DAY_MS / 8 });
+    expect(await read()).toEqual([0, 3]);
+  });
+
+  it('names the permission that the app lacks', async () => {
+    await account.faults({ forbidden: 'reporting' });
+    expect((await tryPermissions(paypal, new Date())).filter(({ problem }) => problem)).toEqual([
+      { name: 'Transaction search', problem: 'PayPal answered HTTP 403 NOT_AUTHORIZED' },
+    ]);
+  });
+});
+
 describe('webhooks', () => {
   async function listen(answer) {
     const listener = await startListener(answer);
@@ -221,7 +258,11 @@ describe('webhooks', () => {
       'PAYMENT.CAPTURE.COMPLETED': { kind: 'order', orderId: order.id },
       'PAYMENT.CAPTURE.REFUNDED': { kind: 'refund', refundId: refund.id, captureId: capture.id },
       'PAYMENT.PAYOUTS-ITEM.SUCCEEDED': { kind: 'payout', batchId, senderBatchId: 'sale-1' },
-      'CUSTOMER.DISPUTE.CREATED': { kind: 'chargeback', captureIds: [capture.id], resolved: false },
+      'CUSTOMER.DISPUTE.CREATED': {
+        kind: 'chargeback',
+        captureIds: [capture.id],
+        caseId: expect.stringMatching(/^PP-D-/),
+      },
     });
   });
 

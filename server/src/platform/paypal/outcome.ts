@@ -29,3 +29,25 @@ export function whyNot(outcome: Refused | Unknown): string {
     ? outcome.reason
     : `PayPal answered HTTP ${outcome.status} ${outcome.issue}`;
 }
+
+/** A check that could not be made. Whatever depends on it waits. */
+export class Unanswered extends Error {
+  constructor(
+    message: string,
+    /** PayPal said no, so asking again is unlikely to help. */
+    readonly isRefusal = false,
+  ) {
+    super(message);
+  }
+}
+
+/** The answer to a read that the caller cannot go on without. */
+export function demand<Value>(outcome: Outcome<Value>, about: string): Value {
+  if (outcome.kind === 'ok') return outcome.value;
+  throw new Unanswered(`Could not ask PayPal about ${about}: ${whyNot(outcome)}`, outcome.kind === 'refused');
+}
+
+/** Likewise, but null for a record that PayPal does not have. */
+export function findOrDemand<Value>(outcome: Outcome<Value>, about: string): Value | null {
+  return outcome.kind === 'refused' && outcome.status === 404 ? null : demand(outcome, about);
+}

@@ -96,3 +96,15 @@ it.each([
   const { paypal } = await scripted([[200, { batch_header: { batch_status: batch }, items }]]);
   expect((await paypal.getPayout('B1')).value.status).toBe(status);
 });
+
+it('halves a stretch of the statement that has too many lines, and leaves none of it out', async () => {
+  const empty = [200, { total_pages: 0, last_refreshed_datetime: '2027-02-01T00:00:00+0000' }];
+  const { paypal, apiCalls } = await scripted([[400, { name: 'RESULTSET_TOO_LARGE' }], empty, empty]);
+  const range = { from: new Date('2027-01-01'), to: new Date('2027-01-21') };
+  expect(await paypal.readTransactions(range, () => {})).toEqual({ kind: 'ok', value: range.to });
+  expect(apiCalls().map(({ path }) => path.match(/(?<=2027-01-)\d\d/g).join('-'))).toEqual([
+    '01-21',
+    '01-11',
+    '11-21',
+  ]);
+});

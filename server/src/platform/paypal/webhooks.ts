@@ -8,7 +8,7 @@ export type WebhookSubject =
   | { kind: 'order'; orderId: string }
   | { kind: 'refund'; refundId: string; captureId: string | null }
   | { kind: 'payout'; batchId: string; senderBatchId: string | null }
-  | { kind: 'chargeback'; captureIds: string[]; resolved: boolean }
+  | { kind: 'chargeback'; captureIds: string[]; caseId?: string }
   | { kind: 'other' };
 
 export interface WebhookEvent {
@@ -59,6 +59,7 @@ const resourceSchema = z
     id: z.string(),
     links: z.array(z.object({ rel: z.string(), href: z.string() })),
     supplementary_data: z.object({ related_ids: z.object({ order_id: z.string().optional() }).optional() }),
+    dispute_id: z.string(),
     payout_batch_id: z.string(),
     sender_batch_id: z.string(),
     batch_header: z.object({
@@ -86,13 +87,13 @@ function subjectOf({ event_type: type, resource }: z.infer<typeof eventSchema>):
   const captureId = upLink?.href.match(/\/captures\/([\w-]+)/)?.[1] ?? null;
 
   if (type === 'PAYMENT.CAPTURE.REVERSED') {
-    return { kind: 'chargeback', captureIds: captureId ? [captureId] : [], resolved: false };
+    return { kind: 'chargeback', captureIds: captureId ? [captureId] : [] };
   }
   if (type.startsWith('CUSTOMER.DISPUTE.')) {
     const captureIds = (resource.disputed_transactions ?? []).flatMap(
       (each) => each.seller_transaction_id ?? [],
     );
-    return { kind: 'chargeback', captureIds, resolved: type === 'CUSTOMER.DISPUTE.RESOLVED' };
+    return { kind: 'chargeback', captureIds, caseId: resource.dispute_id };
   }
   if (resource.id && (type === 'PAYMENT.CAPTURE.REFUNDED' || type.startsWith('PAYMENT.REFUND.'))) {
     return { kind: 'refund', refundId: resource.id, captureId };

@@ -1,14 +1,12 @@
 import { formatCents } from '@campus-market/core/money';
 import { campusDate, formatDueDate } from '@campus-market/core/rentals';
-import { liftedLimits } from '../../access/limit-lifts';
+import { liftedLimits, LIMIT_DAYS } from '../../access/limit-lifts';
 import type { Tx } from '../../platform/database';
 import { daysAfter } from '../../platform/dates';
 import type { LimitKind } from '../../platform/generated/client';
 import { ApiError } from '../../platform/http/errors';
 import type { Services } from '../../platform/services';
 import { type Sql, sql } from '../../platform/sql';
-
-export const LIMIT_DAYS = 7;
 
 export interface Purchase {
   buyerId: string;

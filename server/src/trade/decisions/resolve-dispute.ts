@@ -11,11 +11,13 @@ import { undoOrder } from '../orders/cancel';
 import { factsOf, lockOrder, type OrderRecord } from '../orders/order-record';
 import { endLoan } from '../orders/rental-return';
 import { takeStep } from '../orders/take-step';
-import { advancePayout, unsettledPayout } from '../payouts/advance-payout';
+import { advancePayout } from '../payouts/advance-payout';
+import { acceptClaims } from '../payouts/pay-anyway';
 import { payoutJob } from '../payouts/payout-job';
+import { unsettledPayout } from '../payouts/payout-results';
 import { disputeDecided } from './events';
 
-type Decision = AdminCall & { disputeId: string; resolution: Resolution };
+type Decision = AdminCall & { disputeId: string; resolution: Resolution; acceptedClaims?: string[] };
 
 /** A resumed order gets at least this long before it is sent for review again. */
 const RESUMED_DAYS = 7;
@@ -67,6 +69,7 @@ export async function resolveDispute(services: Services, decision: Decision): Pr
   await services.db.$transaction(async (tx) => {
     const disputed = await lockOrder(tx, orderId);
     await undecidedOrderId(tx, decision);
+    if (resolution !== 'refund') await acceptClaims(services, tx, disputed, decision.acceptedClaims);
     const order = await carryOut(services, tx, disputed, resolution);
     if (disputed.handedOffAt)
       await services.queue.send(tx, payoutJob, { orderId, retryNow: resolution === 'release' });

@@ -1,29 +1,20 @@
+import { LIMIT_DAYS } from '../../access/limit-lifts';
+import { alertAdmins } from '../../notices/alert-admins';
 import type { Tx } from '../../platform/database';
 import { daysAfter } from '../../platform/dates';
-import type { Prisma } from '../../platform/generated/client';
+import type { Services } from '../../platform/services';
+import { sql } from '../../platform/sql';
 
-export const CANCEL_LIMIT = { cancels: 5, days: 7 };
-
-export function recentCancelsBy(buyerIds: string[], now: Date): Prisma.OrderWhereInput {
-  return {
-    buyerId: { in: buyerIds },
-    status: 'cancelled',
-    cancelledById: { in: buyerIds },
-    cancelledAt: { gt: daysAfter(now, -CANCEL_LIMIT.days) },
-  };
-}
-
-/** PayPal keeps its fee on a refund, so a buyer who keeps cancelling must wait before paying by card again. */
-export async function cardPausedUntil(db: Tx, buyerId: string, now: Date): Promise<Date | null> {
-  const { earlierIds } = await db.user.findUniqueOrThrow({
-    where: { id: buyerId },
-    select: { earlierIds: true },
-  });
-  const oldestCounted = await db.order.findFirst({
-    where: recentCancelsBy([buyerId, ...earlierIds], now),
-    orderBy: { cancelledAt: 'desc' },
-    skip: CANCEL_LIMIT.cancels - 1,
-    select: { cancelledAt: true },
-  });
-  return oldestCounted?.cancelledAt ? daysAfter(oldestCounted.cancelledAt, CANCEL_LIMIT.days) : null;
+/** PayPal keeps its fee on a refund, so the admin hears of a buyer who keeps giving up payments. */
+export async function alertIfKeepsCancelling(services: Services, tx: Tx, buyerId: string): Promise<void> {
+  const [buyer] = await services.rows<{ username: string; payments: number }>(
+    sql`SELECT u.username, count(DISTINCT o.checkout_id)::int AS payments
+        FROM users u JOIN orders o ON o.buyer_id = ANY (u.id || u.earlier_ids)
+        WHERE u.id = ${buyerId}::uuid AND o.status = 'cancelled' AND o.cancelled_by_id = o.buyer_id
+          AND o.cancelled_at > ${daysAfter(services.clock.now(), -LIMIT_DAYS)} GROUP BY u.id`,
+    tx,
+  );
+  if (buyer?.payments !== services.settings.limits.cancels) return;
+  const text = `${buyer.username} has cancelled ${buyer.payments} purchases in ${LIMIT_DAYS} days, which pauses their card checkouts.`;
+  await alertAdmins(services, tx, 'A buyer keeps cancelling', text);
 }

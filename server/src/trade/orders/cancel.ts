@@ -1,12 +1,13 @@
 import { setListingStatus } from '../../catalog/listings/listing-status';
-import { alertAdmins } from '../../notices/alert-admins';
 import { emit } from '../../notices/emit';
 import type { Tx } from '../../platform/database';
 import type { ListingStatus } from '../../platform/generated/client';
+import { ApiError } from '../../platform/http/errors';
 import type { Services } from '../../platform/services';
 import { returnCredit, reverseTradePoints } from '../../rewards/ledger';
+import { refundHold } from '../records/order-doubts';
 import { startRefund } from '../refunds/start-refund';
-import { CANCEL_LIMIT, cardPausedUntil } from './cancel-limit';
+import { alertIfKeepsCancelling } from './cancel-limit';
 import { orderCancelled } from './events';
 import { holdsListing } from './listing-claim';
 import { lockOrder, type OrderRecord, roleIn } from './order-record';
@@ -29,6 +30,14 @@ export async function undoOrder(
   const now = services.clock.now();
   const source = { checkoutId: order.checkoutId, orderId: order.id };
   assertAllowed(order, move, now);
+  // A card's refund can wait by itself, but credit comes back at once.
+  if (order.creditAppliedCents > 0 && (await refundHold(services, order.id, tx))) {
+    throw new ApiError(
+      422,
+      'not_allowed',
+      "This order is being checked against PayPal's records. Try again in a few hours.",
+    );
+  }
 
   await tx.meetup.deleteMany({ where: { orderId: order.id } });
   if (holdsListing(order))
@@ -56,10 +65,7 @@ export function cancelOrder(services: Services, userId: string, orderId: string)
       changes: { cancelledById: userId },
     });
     await emit(services, tx, orderCancelled(order, role));
-    if (role === 'buyer' && (await cardPausedUntil(tx, userId, services.clock.now()))) {
-      const text = `${order.buyer.username} has cancelled ${CANCEL_LIMIT.cancels} or more orders in ${CANCEL_LIMIT.days} days, so their card checkouts are paused.`;
-      await alertAdmins(services, tx, 'A buyer keeps cancelling', text);
-    }
+    if (role === 'buyer') await alertIfKeepsCancelling(services, tx, userId);
     return order;
   });
 }

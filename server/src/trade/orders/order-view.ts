@@ -21,7 +21,8 @@ function payoutStatus(order: OrderRecord, facts: OrderFacts): PayoutView['status
   if (facts.paidOut) return 'paid';
   if (!facts.handedOff || facts.dispute) return 'held';
   if (order.payouts[0]?.status === 'unclaimed') return 'unclaimed';
-  if (order.payoutStuckAt) return 'review';
+  if (order.payoutStuckAt || order.payoutWait === 'limit' || order.payoutWait === 'suspended')
+    return 'review';
   return facts.payoutFailed ? 'retrying' : 'sending';
 }
 
@@ -29,10 +30,12 @@ function payoutView(order: OrderRecord, facts: OrderFacts): PayoutView | null {
   if (order.cancelledAt && !facts.paidOut) return null;
   const status = payoutStatus(order, facts);
   const sentTo = status === 'paid' || status === 'unclaimed' ? order.payouts[0]?.receiver : undefined;
+  const wait = status === 'held' ? null : order.payoutWait;
   return {
     status,
+    wait: wait ?? undefined,
     receiver: sentTo ?? order.seller.paypalEmail,
-    nextAttemptAt: status === 'retrying' ? iso(order.payoutDueAt) : null,
+    nextAttemptAt: status === 'retrying' && !wait ? iso(order.payoutDueAt) : null,
   };
 }
 
@@ -71,6 +74,7 @@ export function orderView(order: OrderRecord, userId: string, now: Date): Order 
   const step = nextStep(facts, role, {
     meetup,
     payoutUnclaimed: order.payouts[0]?.status === 'unclaimed',
+    payoutWaits: order.payoutWait !== null,
     refundOwed: order.refund?.finishedAt === null,
     dueSoon:
       rentalDueDate !== null && daysUntil(rentalDueDate, order.campus.timeZone, now) <= RETURN_NOTICE_DAYS,

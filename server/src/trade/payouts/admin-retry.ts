@@ -3,9 +3,8 @@ import type { Tx } from '../../platform/database';
 import { ApiError } from '../../platform/http/errors';
 import type { Services } from '../../platform/services';
 import { lockOrder, type OrderRecord } from '../orders/order-record';
-import { unsettledPayout } from './advance-payout';
 import { payoutJob } from './payout-job';
-import { recordResult, UNREADABLE } from './payout-results';
+import { recordResult, UNREADABLE, unsettledPayout } from './payout-results';
 
 type PayoutCall = AdminCall & { orderId: string };
 

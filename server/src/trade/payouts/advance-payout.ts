@@ -1,16 +1,12 @@
 import type { Tx } from '../../platform/database';
-import { daysAfter } from '../../platform/dates';
-import { workThrough } from '../../platform/due-work';
 import type { Payout, PayoutStatus } from '../../platform/generated/client';
 import type { PayoutState } from '../../platform/paypal/payouts';
 import type { Services } from '../../platform/services';
-import { holdIfPaymentUndone } from '../chargebacks/chargeback';
-import { lockOrder, type OrderRecord, UNSETTLED_PAYOUT } from '../orders/order-record';
+import { lockOrder } from '../orders/order-record';
+import { claimAttempt } from './claim-attempt';
+import { clearanceFor } from './clearance';
 import type { PayoutRun } from './payout-job';
-import { type Attempt, type PayoutResult, flagStuck, recordResult, UNREADABLE } from './payout-results';
-
-/** PayPal remembers a batch id for 30 days. After that, sending it again could pay twice. */
-const SAFE_RESEND_DAYS = 29;
+import { type Attempt, type PayoutResult, recordResult, UNREADABLE, unsettledPayout } from './payout-results';
 
 const STATUS_OF_ITEM: Partial<Record<PayoutState['status'], PayoutStatus>> = {
   SUCCESS: 'succeeded',
@@ -20,65 +16,6 @@ const STATUS_OF_ITEM: Partial<Record<PayoutState['status'], PayoutStatus>> = {
   FAILED: 'failed',
   RETURNED: 'failed',
 };
-
-export function unsettledPayout({ payouts: [latest] }: OrderRecord): Payout | undefined {
-  return latest && UNSETTLED_PAYOUT.includes(latest.status) ? latest : undefined;
-}
-
-function newAttempt(tx: Tx, order: OrderRecord, now: Date): Promise<Payout> {
-  const [previous] = order.payouts;
-  const attempt = order.payouts.length + 1;
-  const receiver = order.seller.paypalEmail;
-  if (!receiver) throw new Error(`The seller of order ${order.id} has no PayPal address.`);
-  return tx.payout.create({
-    data: {
-      orderId: order.id,
-      sellerId: order.sellerId,
-      attempt,
-      senderBatchId: previous?.status === 'refused' ? previous.senderBatchId : `${order.id}-${attempt}`,
-      receiver,
-      cents: order.payoutCents,
-      status: 'sending',
-      unansweredSends: 1,
-      createdAt: now,
-    },
-  });
-}
-
-/** Picks the attempt to work on, and writes down that PayPal is about to be called. */
-async function claimAttempt(
-  services: Services,
-  tx: Tx,
-  { orderId, retryNow, recall }: PayoutRun,
-): Promise<Attempt | null> {
-  const order = await lockOrder(tx, orderId);
-  const now = services.clock.now();
-  const payout = unsettledPayout(order);
-  if (!payout) {
-    const owed = order.status === 'handed_off' || order.status === 'payout_failed';
-    const due = retryNow || (order.payoutDueAt !== null && order.payoutDueAt <= now);
-    return owed && due ? { order, payout: await newAttempt(tx, order, now) } : null;
-  }
-  if (payout.status === 'review') return null;
-  if (payout.status !== 'sending') return { order, payout };
-  if (order.status === 'disputed') {
-    // Only sending it again can show whether PayPal ever got it, and that could pay the seller.
-    if (recall)
-      await flagStuck(services, tx, order, 'may not have reached PayPal, and a refund is waiting for it');
-    return null;
-  }
-  if (now > daysAfter(payout.createdAt, SAFE_RESEND_DAYS)) {
-    await recordResult(
-      services,
-      tx,
-      { order, payout },
-      { status: 'review', detail: 'it is too old to send again' },
-    );
-    return null;
-  }
-  await tx.payout.update({ where: { id: payout.id }, data: { unansweredSends: { increment: 1 } } });
-  return { order, payout };
-}
 
 /** Reads a batch. An unclaimed item that is no longer wanted is cancelled, which only a fresh read confirms. */
 async function readBatch({ paypal }: Services, batchId: string, unwanted: boolean): Promise<PayoutResult> {
@@ -113,7 +50,7 @@ async function askPayPal(
 }
 
 /** Weighs an answer against what other calls have stored since it was asked for. */
-async function reconcile(tx: Tx, payout: Payout, answer: PayoutResult): Promise<PayoutResult> {
+async function weigh(tx: Tx, payout: Payout, answer: PayoutResult): Promise<PayoutResult> {
   const noNews = { ...answer, status: payout.status };
   if (answer.status === 'refused') {
     // A refusal proves that no money moved only if every other call was refused too.
@@ -130,31 +67,21 @@ async function reconcile(tx: Tx, payout: Payout, answer: PayoutResult): Promise<
 
 /**
  * Takes an order's payout one step further: starts an attempt that is due, or learns what became of the last.
- * It can be repeated and raced.
+ * It can be repeated and raced. Gives PayPal's answer, if it was asked.
  */
-export async function advancePayout(services: Services, run: PayoutRun): Promise<void> {
-  await holdIfPaymentUndone(services, run.orderId);
-  const attempt = await services.db.$transaction((tx) => claimAttempt(services, tx, run));
-  if (!attempt) return;
+export async function advancePayout(services: Services, run: PayoutRun): Promise<PayoutResult | null> {
+  const clearance = await clearanceFor(services, run);
+  const attempt = await services.db.$transaction((tx) => claimAttempt(services, tx, run, clearance));
+  if (!attempt) return null;
   const answer = await askPayPal(services, attempt, run.recall ?? false);
 
   await services.db.$transaction(async (tx) => {
     const order = await lockOrder(tx, run.orderId);
     const payout = unsettledPayout(order);
     if (payout?.id !== attempt.payout.id) return;
-    const result = await reconcile(tx, payout, answer);
+    const result = await weigh(tx, payout, answer);
     if (payout.status === 'review' && result.status === 'review') return;
     await recordResult(services, tx, { order, payout }, result);
   });
-}
-
-export async function advanceDuePayouts(services: Services): Promise<void> {
-  const due = await services.db.order.findMany({
-    where: {
-      payoutDueAt: { lte: services.clock.now() },
-      OR: [{ status: { not: 'disputed' } }, { payouts: { some: { status: { in: UNSETTLED_PAYOUT } } } }],
-    },
-    select: { id: true },
-  });
-  await workThrough(services, due, (_, orderId) => advancePayout(services, { orderId }));
+  return answer;
 }

@@ -1,4 +1,5 @@
 import { formatCents } from '@campus-market/core/money';
+import { PAYOUT_WAIT_TEXTS, type PayoutWait } from '@campus-market/core/payout-waits';
 import { POINTS_PER_TRADE } from '@campus-market/core/points';
 import type { MarketEvent } from '../../notices/event';
 import type { Payout } from '../../platform/generated/client';
@@ -43,5 +44,18 @@ export function payoutUnclaimed(order: OrderRecord, payout: Payout): MarketEvent
     body: `PayPal has no confirmed account at your PayPal address. Open or confirm one there, or link another address in Profile, to get your payout for ${order.title}.`,
     mail: 'now',
     dedupeKey: `payout_unclaimed:${payout.id}`,
+  });
+}
+
+export function payoutWaits(order: OrderRecord, reason: PayoutWait): MarketEvent {
+  // A check is usually over in minutes, so only the order's screen tells of it.
+  if (reason === 'checking') return orderEvent(order);
+  return orderEvent(order, {
+    to: 'seller',
+    kind: 'payout_waiting',
+    title: `Your payout for ${order.title} is delayed`,
+    body: `${formatCents(order.payoutCents)} has not been sent yet. ${PAYOUT_WAIT_TEXTS[reason]}`,
+    mail: 'now',
+    dedupeKey: `payout_waiting:${reason}:${order.id}`,
   });
 }

@@ -1,6 +1,7 @@
 import type { Feature } from '../../platform/feature';
 import { onJob } from '../../platform/jobs';
-import { advanceDuePayouts, advancePayout } from './advance-payout';
+import { advancePayout } from './advance-payout';
+import { advanceDuePayouts } from './due-payouts';
 import { payoutJob } from './payout-job';
 
 export const payoutsFeature: Feature = {

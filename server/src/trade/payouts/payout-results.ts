@@ -8,10 +8,11 @@ import { nextCheck, SLOW_AFTER_DAYS } from '../../platform/due-work';
 import type { Payout, PayoutStatus } from '../../platform/generated/client';
 import type { Services } from '../../platform/services';
 import { awardTradePoints } from '../../rewards/ledger';
-import { type OrderRecord } from '../orders/order-record';
+import { type OrderRecord, UNSETTLED_PAYOUT } from '../orders/order-record';
 import { takeStep } from '../orders/take-step';
 import { paidOut, payoutFailed, payoutUnclaimed } from './events';
 import { payoutJob } from './payout-job';
+import { makeWait } from './payout-waits';
 
 const RETRIES = 24;
 
@@ -28,6 +29,17 @@ export interface PayoutResult {
 export interface Attempt {
   order: OrderRecord;
   payout: Payout;
+}
+
+export function unsettledPayout({ payouts: [latest] }: OrderRecord): Payout | undefined {
+  return latest && UNSETTLED_PAYOUT.includes(latest.status) ? latest : undefined;
+}
+
+/** Whether PayPal's reason lies with the platform's own account, so that no seller can mend it. */
+export function isPlatformFault(issue: string | null | undefined): boolean {
+  return /^(INSUFFICIENT_FUNDS|BATCH_DENIED|AUTHORIZATION_ERROR|NOT_AUTHORIZED|SENDER_\w+)$/.test(
+    issue ?? '',
+  );
 }
 
 export async function flagStuck(services: Services, tx: Tx, order: OrderRecord, why: string): Promise<void> {
@@ -51,6 +63,7 @@ async function complete(
       payoutRef: result.batchId ?? payout.batchId ?? payout.senderBatchId,
       payoutDueAt: null,
       payoutStuckAt: null,
+      payoutWait: null,
     },
   });
   await awardTradePoints(services, tx, order);
@@ -74,6 +87,7 @@ async function fail(
       payoutFailures,
       payoutDueAt: givesUp ? null : addHours(services.clock.now(), 1),
       payoutStuckAt: givesUp ? undefined : null,
+      payoutWait: null,
     },
   });
   await emit(services, tx, payoutFailed(order, payout, cameBack));
@@ -83,6 +97,24 @@ async function fail(
   if (givesUp) await flagStuck(services, tx, order, why);
 }
 
+/** Uses up none of the order's retries: it is sent again as soon as the account allows. */
+async function waitForPlatform(
+  services: Services,
+  tx: Tx,
+  { order }: Attempt,
+  { status, detail }: PayoutResult,
+): Promise<void> {
+  const now = services.clock.now();
+  if (order.status === 'handed_off')
+    await takeStep(services, tx, order, { step: 'payout_failed', actor: 'system' });
+  await makeWait(services, tx, order, {
+    reason: 'platform',
+    // A refusal costs nothing to repeat, but each denied batch stays on PayPal's records.
+    dueAt: status === 'refused' ? now : addHours(now, 1),
+    cause: `PayPal answered ${detail}. Add funds to the platform's USD balance, or mend its account, and all payouts resume by themselves`,
+  });
+}
+
 async function wait(
   services: Services,
   tx: Tx,
@@ -90,7 +122,13 @@ async function wait(
   { status }: PayoutResult,
 ): Promise<void> {
   const now = services.clock.now();
-  await tx.order.update({ where: { id: order.id }, data: { payoutDueAt: nextCheck(payout.createdAt, now) } });
+  await tx.order.updateMany({
+    where: { id: order.id },
+    data: {
+      payoutDueAt: nextCheck(payout.createdAt, now),
+      payoutWait: status === 'unclaimed' ? null : undefined,
+    },
+  });
   if (status === 'unclaimed') await emit(services, tx, payoutUnclaimed(order, payout));
   const waitsForSeller = status === 'unclaimed' && payout.receiver === order.seller.paypalEmail;
   if (!waitsForSeller && now > daysAfter(payout.createdAt, SLOW_AFTER_DAYS)) {
@@ -106,13 +144,13 @@ export async function recordResult(
   result: PayoutResult,
 ): Promise<void> {
   const { order, payout } = attempt;
-  await tx.payout.update({ where: { id: payout.id }, data: result });
+  await tx.payout.updateMany({ where: { id: payout.id }, data: result });
   switch (result.status) {
     case 'succeeded':
       return complete(services, tx, attempt, result);
     case 'failed':
     case 'refused':
-      return fail(services, tx, attempt, result);
+      return (isPlatformFault(result.detail) ? waitForPlatform : fail)(services, tx, attempt, result);
     case 'cancelled':
       await tx.order.update({ where: { id: order.id }, data: { payoutDueAt: services.clock.now() } });
       await services.queue.send(tx, payoutJob, { orderId: order.id });

@@ -2,6 +2,7 @@ import type { Refund } from '../../platform/generated/client';
 import { accepted, type Outcome } from '../../platform/paypal/outcome';
 import type { PayPalRefund } from '../../platform/paypal/payments';
 import type { Services } from '../../platform/services';
+import { refundHold } from '../records/order-doubts';
 
 /** Refusals that our own earlier request, whose reply was lost, may have caused. */
 const MAYBE_DONE = ['DUPLICATE_INVOICE_ID', 'CAPTURE_FULLY_REFUNDED', 'REFUND_AMOUNT_EXCEEDED'];
@@ -14,9 +15,12 @@ export function hasFailed({ status }: PayPalRefund): boolean {
  * Sends a refund, or reads it again. No repeat can pay twice: a line's refund always has the same invoice id,
  * and any other asks for all that is left of the capture.
  */
-export async function askPayPal({ db, paypal }: Services, refund: Refund): Promise<Outcome<PayPalRefund>> {
+export async function askPayPal(services: Services, refund: Refund): Promise<Outcome<PayPalRefund>> {
+  const { db, paypal } = services;
   const { id, captureId, cents, invoiceId, attempt } = refund;
   if (refund.paypalRefundId) return paypal.getRefund(refund.paypalRefundId);
+  const hold = refund.orderId && (await refundHold(services, refund.orderId));
+  if (hold) return hold;
   if (!invoiceId) return paypal.refundCapture(captureId, `refund-${id}-${attempt}`);
 
   const outcome = await paypal.refundCapture(captureId, `${invoiceId}-${attempt}`, { cents, invoiceId });

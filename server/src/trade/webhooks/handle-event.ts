@@ -1,27 +1,15 @@
 import { alertAdmins } from '../../notices/alert-admins';
-import type { Payout } from '../../platform/generated/client';
 import type { WebhookEvent } from '../../platform/paypal/webhooks';
 import type { Services } from '../../platform/services';
-import { onChargeback } from '../chargebacks/chargeback';
+import { syncCase } from '../chargebacks/cases';
+import { checkCapture } from '../chargebacks/check-payment';
+import { recordFindings } from '../chargebacks/discrepancies';
 import { returnLateMoney } from '../checkout/capture';
 import { checkoutPaidBy } from '../checkout/checkout-record';
 import { finishCheckout } from '../checkout/finish-checkout';
 import { advancePayout } from '../payouts/advance-payout';
+import { recheckPaidPayout } from '../payouts/recheck-paid';
 import { followRefundNews } from '../refunds/refund-news';
-
-/** A seller can send a payout back, and PayPal can reverse one. Only the admin can say what follows. */
-async function recheckPaidPayout(services: Services, payout: Payout, batchId: string): Promise<void> {
-  const item = await services.paypal.getPayout(batchId);
-  if (item.kind === 'unknown') throw new Error(`Could not read payout batch ${batchId}: ${item.reason}`);
-  if (item.kind === 'refused' || item.value.status === 'SUCCESS' || item.value.status === payout.detail)
-    return;
-  const { status } = item.value;
-  await services.db.$transaction(async (tx) => {
-    await tx.payout.update({ where: { id: payout.id }, data: { detail: status } });
-    const text = `The payout for order ${payout.orderId} had succeeded, and PayPal now shows batch ${batchId} as ${status}.`;
-    await alertAdmins(services, tx, 'A payout came back', text);
-  });
-}
 
 /** An event is only a cue to ask PayPal, so its order and its repeats do not matter. */
 export async function handleEvent(services: Services, { id, type, subject }: WebhookEvent): Promise<void> {
@@ -37,7 +25,7 @@ export async function handleEvent(services: Services, { id, type, subject }: Web
       const { captureId } = subject;
       const isOurs = await followRefundNews(services, subject);
       // A refund that we did not ask for leaves an order without its money, as a chargeback does.
-      if (!isOurs && captureId) await onChargeback(services, { captureId, type });
+      if (!isOurs && captureId) await checkCapture(services, captureId);
       return;
     }
     case 'payout': {
@@ -46,15 +34,18 @@ export async function handleEvent(services: Services, { id, type, subject }: Web
         where: senderBatchId ? { senderBatchId } : { batchId },
         orderBy: { attempt: 'desc' },
       });
-      if (payout?.status === 'succeeded') await recheckPaidPayout(services, payout, batchId);
+      if (payout?.status === 'succeeded')
+        await recordFindings(services, await recheckPaidPayout(services, { ...payout, batchId }));
       else if (payout) await advancePayout(services, { orderId: payout.orderId });
       return;
     }
     case 'chargeback':
+      if (subject.caseId) return syncCase(services, subject.caseId);
       if (subject.captureIds.length === 0) {
         const text = `PayPal's event ${id} (${type}) names no payment. Look it up in PayPal.`;
         await alertAdmins(services, db, 'News of a disputed payment', text);
       }
-      for (const captureId of subject.captureIds) await onChargeback(services, { captureId, type });
+      for (const captureId of subject.captureIds)
+        await checkCapture(services, captureId, { reportedReversed: type === 'PAYMENT.CAPTURE.REVERSED' });
   }
 }
