@@ -36,7 +36,7 @@ const FOLDER_ORDER = {
     'records',
   ],
   'server/src/trade/hand-offs': ['meetups', 'chat'],
-  'server/src/catalog': ['listings', 'courses', 'saved', 'search', 'feed', 'photos'],
+  'server/src/catalog': ['listings', 'hints', 'courses', 'saved', 'search', 'feed', 'photos'],
   'server/src/notices': ['live', 'mail'],
   'server/src/platform': ['sockets', 'http', 'paypal', 'generated'],
   'mobile/src': ['app', 'features', 'parts', 'queries', 'ui', 'platform'],

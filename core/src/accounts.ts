@@ -60,7 +60,11 @@ const notificationSettings = z.object({
 });
 
 export const updateMeSchema = notificationSettings
-  .extend({ pushToken: z.string().max(500).nullable(), pickup: pickupFormSchema.nullable() })
+  .extend({
+    pushToken: z.string().max(500).nullable(),
+    pickup: pickupFormSchema.nullable(),
+    awayUntil: z.iso.date('Give the day that you are back, like 2027-05-14.').nullable(),
+  })
   .partial();
 export type UpdateMe = z.infer<typeof updateMeSchema>;
 
@@ -74,6 +78,7 @@ export const meSchema = notificationSettings.extend({
   lifetimePoints: z.int(),
   creditCents: z.int(),
   pickup: pickupSchema.nullable(),
+  awayUntil: z.iso.date().nullable().describe('Your listings are hidden until this day'),
   pickupAsked: z.boolean().describe('Whether pick-up details were ever given or skipped'),
   suspended: z.boolean(),
   createdAt: z.iso.datetime(),

@@ -4,6 +4,9 @@ export const CATEGORIES = ['clothing', 'furniture', 'books'] as const;
 export const TRADE_MODES = ['sale', 'rent'] as const;
 export const CONDITIONS = ['new', 'like_new', 'good', 'fair'] as const;
 export const LISTING_STATUSES = ['active', 'reserved', 'sold', 'rented', 'removed'] as const;
+export const PAUSE_REASONS = ['seller', 'away', 'last_day', 'silent', 'quiet'] as const;
+/** The others end only when the seller's dates change. */
+export const RESUMABLE_PAUSES = ['seller', 'silent', 'quiet'] as const;
 export const SORTS = ['newest', 'price_asc', 'price_desc', 'relevance'] as const;
 
 export type Category = (typeof CATEGORIES)[number];
@@ -13,6 +16,7 @@ export type ListingStatus = (typeof LISTING_STATUSES)[number];
 export type Sort = (typeof SORTS)[number];
 
 export const MAX_PHOTOS = 6;
+export const MAX_SELECTED = 200;
 export const MAX_SEARCH_LENGTH = 200;
 export const TITLE_LENGTH = { min: 3, max: 80 } as const;
 export const DESCRIPTION_LENGTH = { min: 10, max: 2000 } as const;
@@ -50,6 +54,16 @@ export const FIELD_LABELS = {
 } as const;
 
 export type CategoryField = keyof typeof FIELD_LABELS;
+
+export const FIELD_LENGTHS: Record<CategoryField, number> = {
+  isbn: 40,
+  author: 120,
+  edition: 40,
+  courseCode: 20,
+  brand: 60,
+  size: 20,
+  dimensions: 60,
+};
 
 export const CATEGORY_FIELDS: Record<Category, readonly CategoryField[]> = {
   clothing: ['brand', 'size'],

@@ -10,13 +10,19 @@ import {
   CONDITIONS,
   DESCRIPTION_LENGTH,
   FIELD_LABELS,
+  FIELD_LENGTHS,
   LISTING_STATUSES,
   MAX_PHOTOS,
   modesOf,
+  PAUSE_REASONS,
   TITLE_LENGTH,
   TRADE_MODES,
 } from './listing-labels';
 import { MAX_PRICE_CENTS, MIN_PRICE_CENTS, PRICE_RANGE_MESSAGE } from './money';
+import { pickupSchema } from './pickup';
+
+export const ISBN_MESSAGE = 'That is not a valid ISBN. Check the 10 or 13 digits above the barcode.';
+const FLOOR_MESSAGE = 'Enter a floor from 0 to 99.';
 
 /** Listings are public on campus, so they hold no more contact details than the chat does. */
 function refuseContactDetails(text: string, context: z.RefinementCtx): void {
@@ -42,13 +48,16 @@ const listingFields = z.object({
     .array(id, 'Add at least one photo.')
     .min(1, 'Add at least one photo.')
     .max(MAX_PHOTOS, `A listing has at most ${MAX_PHOTOS} photos.`),
-  isbn: typedText(FIELD_LABELS.isbn, 0, 40).nullish(),
-  author: publicText(FIELD_LABELS.author, 0, 120).nullish(),
-  edition: publicText(FIELD_LABELS.edition, 0, 40).nullish(),
-  courseCode: publicText(FIELD_LABELS.courseCode, 0, 20).nullish(),
-  brand: publicText(FIELD_LABELS.brand, 0, 60).nullish(),
-  size: publicText(FIELD_LABELS.size, 0, 20).nullish(),
-  dimensions: publicText(FIELD_LABELS.dimensions, 0, 60).nullish(),
+  isbn: typedText(FIELD_LABELS.isbn, 0, FIELD_LENGTHS.isbn).nullish(),
+  author: publicText(FIELD_LABELS.author, 0, FIELD_LENGTHS.author).nullish(),
+  edition: publicText(FIELD_LABELS.edition, 0, FIELD_LENGTHS.edition).nullish(),
+  courseCode: publicText(FIELD_LABELS.courseCode, 0, FIELD_LENGTHS.courseCode).nullish(),
+  brand: publicText(FIELD_LABELS.brand, 0, FIELD_LENGTHS.brand).nullish(),
+  size: publicText(FIELD_LABELS.size, 0, FIELD_LENGTHS.size).nullish(),
+  dimensions: publicText(FIELD_LABELS.dimensions, 0, FIELD_LENGTHS.dimensions).nullish(),
+  floor: z.int(FLOOR_MESSAGE).min(0, FLOOR_MESSAGE).max(99, FLOOR_MESSAGE).nullish(),
+  lift: z.boolean('Say whether there is an elevator, with true or false.').optional(),
+  helpsCarry: z.boolean('Say whether you help carry it, with true or false.').optional(),
 });
 
 export const listingInputSchema = listingFields
@@ -63,13 +72,14 @@ export const listingInputSchema = listingFields
   })
   .refine(({ category, isbn }) => category !== 'books' || !isbn || toIsbn13(isbn) !== null, {
     path: ['isbn'],
-    message: 'That is not a valid ISBN. Check the 10 or 13 digits above the barcode.',
+    message: ISBN_MESSAGE,
   })
   .transform((input) => {
     const field = (name: CategoryField, tidy = (text: string): string => text): string | null => {
       const text = input[name];
       return text && CATEGORY_FIELDS[input.category].includes(name) ? tidy(text) : null;
     };
+    const isFurniture = input.category === 'furniture';
     return {
       ...input,
       title: input.title.replace(/\s+/g, ' '),
@@ -81,6 +91,9 @@ export const listingInputSchema = listingFields
       brand: field('brand'),
       size: field('size'),
       dimensions: field('dimensions'),
+      floor: isFurniture ? (input.floor ?? null) : null,
+      lift: isFurniture && input.lift === true,
+      helpsCarry: isFurniture && input.helpsCarry === true,
     };
   });
 
@@ -117,7 +130,14 @@ export const listingSchema = listingCardSchema.extend({
   brand: z.string().nullable(),
   size: z.string().nullable(),
   dimensions: z.string().nullable(),
+  floor: z.int().nullable(),
+  lift: z.boolean(),
+  helpsCarry: z.boolean(),
   updatedAt: z.iso.datetime(),
+  revision: z.int(),
+  available: z.boolean().describe('Whether it is on offer to you now'),
+  pausedFor: z.array(z.enum(PAUSE_REASONS)).describe('Empty for anyone but its seller'),
+  pickup: pickupSchema.nullable(),
   sellerUsername: z.string(),
   sellerTrades: z.int().describe('Completed trades, bought and sold'),
   favourite: z.boolean(),

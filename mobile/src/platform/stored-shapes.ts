@@ -1,7 +1,8 @@
 import type { Me } from '@campus-market/core/accounts';
-import type { Listing, ListingCard } from '@campus-market/core/listings';
+import type { Listing } from '@campus-market/core/listings';
 import type { Notice } from '@campus-market/core/notices';
 import type { Order } from '@campus-market/core/orders';
+import type { OwnListing } from '@campus-market/core/selling';
 
 type Upgrade = (record: object) => object;
 
@@ -19,13 +20,22 @@ const UPGRADES = [
     lifetimePoints: Math.max(0, me.pointsBalance),
     pickup: null,
     pickupAsked: false,
+    awayUntil: null,
   })),
 
   shape<Me['campus']>('meetupSpots', () => ({ areas: [] })),
 
-  shape<ListingCard>('mine', () => ({})),
+  shape<OwnListing>('mine', ({ mine }) => (mine ? { saves: 0, offers: 0, pausedFor: [], asked: false } : {})),
 
-  shape<Listing>('sellerTrades', () => ({})),
+  shape<Listing>('sellerTrades', ({ status }) => ({
+    floor: null,
+    lift: false,
+    helpsCarry: false,
+    revision: 1,
+    available: status === 'active',
+    pausedFor: [],
+    pickup: null,
+  })),
 
   shape<Notice>('readAt', () => ({})),
 

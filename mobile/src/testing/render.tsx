@@ -17,6 +17,7 @@ export const ME: Me = {
   pointsBalance: 0,
   lifetimePoints: 0,
   pickup: null,
+  awayUntil: null,
   pickupAsked: true,
   creditCents: 0,
   suspended: false,

@@ -64,6 +64,15 @@ model Listing {
   brand          String?
   size           String?
   dimensions     String?
+  floor Int?
+  lift Boolean @default(false)
+  helpsCarry Boolean @default(false) @map("helps_carry")
+  /// Set at its first edit.
+  firstPriceCents Int? @map("first_price_cents")
+  /// Of what its draft last sent, to tell a repeated request from a changed one.
+  draftDigest String? @map("draft_digest")
+  /// When its seller was last asked whether they still have it.
+  askedAt DateTime? @map("asked_at") @db.Timestamptz(3)
   cardDetail     String?                  @map("card_detail")
   isbn13         String?
   sizeKey        String?                  @map("size_key")

@@ -1,6 +1,7 @@
 import { type Me, meSchema } from '@campus-market/core/accounts';
 import { campusView } from '../access/campuses';
 import { pickupOf } from '../access/pickup';
+import { calendarDate } from '../platform/dates';
 import type { Services } from '../platform/services';
 import { lifetimePoints } from '../rewards/lifetime-points';
 
@@ -14,6 +15,7 @@ export async function readMe({ db }: Services, id: string): Promise<Me> {
     ...user,
     lifetimePoints: earned,
     pickup: pickupOf(user),
+    awayUntil: user.awayUntil && calendarDate(user.awayUntil),
     createdAt: user.createdAt.toISOString(),
     campus: campusView(user.campus),
   } satisfies Me);

@@ -4,6 +4,7 @@ import type { Pickup } from '@campus-market/core/pickup';
 import { areaProblem } from '@campus-market/core/pickup-area';
 import { daysUntil } from '@campus-market/core/rentals';
 import { pickupOf } from '../access/pickup';
+import { setAwayUntil } from '../catalog/listings/absences';
 import { resumeListingsOf } from '../catalog/listings/pausing';
 import type { Tx } from '../platform/database';
 import { invalidField } from '../platform/http/errors';
@@ -35,8 +36,13 @@ async function savePickup(services: Services, tx: Tx, id: string, pickup: Pickup
   });
 }
 
-export function updateMe(services: Services, id: string, { pickup, ...settings }: UpdateMe): Promise<void> {
+export function updateMe(
+  services: Services,
+  id: string,
+  { pickup, awayUntil, ...settings }: UpdateMe,
+): Promise<void> {
   return services.db.$transaction(async (tx) => {
+    if (awayUntil !== undefined) await setAwayUntil(services, tx, id, awayUntil);
     if (pickup !== undefined) await savePickup(services, tx, id, pickup);
     await tx.user.updateMany({ where: { id, deleted: false }, data: settings });
   });

@@ -23,6 +23,9 @@ export function sandboxEnvironment({ smtpUrl, paypal }: OutsideWorld): Environme
 export const LIMITS_OUT_OF_REACH: Environment = {
   WEEKLY_CARD_CENTS: '1000000000',
   WEEKLY_CARD_PAYMENTS: '1000000',
+  ACTIVE_LISTINGS: '1000000',
+  HOURLY_LISTINGS: '1000000',
+  HOURLY_LISTING_EDITS: '1000000',
   WEEKLY_CANCELS: '1000000',
   WEEKLY_PAYOUT_CENTS: '1000000000',
 };

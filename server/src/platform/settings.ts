@@ -32,6 +32,9 @@ const localSchema = z.object({
     .enum(['debug', 'info', 'warn', 'error', 'silent'], 'must be debug, info, warn, error or silent')
     .default('info'),
   PAYPAL_PAYOUT_FEE_CENTS: wholeNumber(0, 90).default(25),
+  ACTIVE_LISTINGS: wholeNumber(1, 1_000_000).default(200),
+  HOURLY_LISTINGS: wholeNumber(1, 1_000_000).default(100),
+  HOURLY_LISTING_EDITS: wholeNumber(1, 1_000_000).default(300),
   WEEKLY_CARD_CENTS: wholeNumber(100, 1_000_000_000).default(400_000),
   WEEKLY_CARD_PAYMENTS: wholeNumber(1, 1_000_000).default(60),
   WEEKLY_CANCELS: wholeNumber(1, 1_000_000).default(5),
@@ -93,6 +96,7 @@ export interface Settings extends DatabaseSettings, SiteSettings {
   paypalPayoutFeeCents: number;
   /** For one student in seven days. */
   limits: { cardCents: number; cardPayments: number; cancels: number; payoutCents: number };
+  listingLimits: { active: number; hourly: number; hourlyEdits: number };
   adminEmails: string[];
   s3?: { endpoint: string; bucket: string; accessKey: string; secretKey: string; region: string };
 }
@@ -142,6 +146,11 @@ export function readSettings(environment: Environment, { live = false } = {}): S
       webhookId: values.PAYPAL_WEBHOOK_ID,
     },
     paypalPayoutFeeCents: values.PAYPAL_PAYOUT_FEE_CENTS,
+    listingLimits: {
+      active: values.ACTIVE_LISTINGS,
+      hourly: values.HOURLY_LISTINGS,
+      hourlyEdits: values.HOURLY_LISTING_EDITS,
+    },
     limits: {
       cardCents: values.WEEKLY_CARD_CENTS,
       cardPayments: values.WEEKLY_CARD_PAYMENTS,

@@ -30,7 +30,7 @@ function formScreen({ services }: Visit, campus?: Campus): Screen {
   };
 }
 
-async function campusOf({ services, request }: Visit): Promise<Campus> {
+export async function campusOf({ services, request }: Visit): Promise<Campus> {
   const campus = await services.db.campus.findUnique({ where: { id: idOf(request) } });
   if (!campus) throw notFound('campus');
   return campus;

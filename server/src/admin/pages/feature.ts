@@ -10,6 +10,7 @@ import { ApiError, notFound } from '../../platform/http/errors';
 import type { Services } from '../../platform/services';
 import { logRoutes } from './action-log';
 import { campusRoutes } from './campuses';
+import { COURSE_LIST_PATH, courseListRoutes, receiveCourseFile } from './course-list';
 import { flagRoutes } from './flags';
 import { orderRoutes } from './orders';
 import { overviewRoutes } from './overview';
@@ -26,6 +27,7 @@ import { textRoutes } from './texts';
 const ROUTES = [
   overviewRoutes,
   campusRoutes,
+  courseListRoutes,
   reportRoutes,
   orderRoutes,
   stuckPaymentRoutes,
@@ -106,12 +108,9 @@ function pages(services: Services): Router {
       response.set(HEADERS);
       next();
     })
-    .use(
-      cookieParser(),
-      express.urlencoded({ limit: '512kb' }),
-      forgeryGuard(services),
-      signInRoutes(services),
-    );
+    .use(cookieParser())
+    .post(COURSE_LIST_PATH, receiveCourseFile(services))
+    .use(express.urlencoded({ limit: '512kb' }), forgeryGuard(services), signInRoutes(services));
   router.get('/photos/:file', async (request, response, next) => {
     if (await signedInAdmin(services, request))
       await sendPhotoToAdmin(services, response, request.params.file);

@@ -22,6 +22,12 @@ export function adminBrowser(world) {
 
   return {
     cookies,
+    upload(path, content) {
+      const body = new FormData();
+      body.set('csrf', csrf);
+      body.set('file', new Blob([content]), 'upload.csv');
+      return visit(`/admin${path}`, { method: 'POST', body });
+    },
     get: (path) => visit(`/admin${path}`),
     post: (path, fields = {}) =>
       visit(`/admin${path}`, { method: 'POST', body: new URLSearchParams({ csrf, ...fields }) }),

@@ -70,6 +70,11 @@ export function beyond(sort: Sort, position: Position | undefined): Sql[] {
   return [sql`${raw(`(${order.column}, l.id) ${order.beyond}`)} (${key}, ${unseen(position.id, 'uuid')})`];
 }
 
+export function cursorAfter(last: CardRow & { score?: number }, sort: Sort, correctedQuery = ''): string {
+  const key = ORDERS[sort] === BY_DATE ? Date.parse(last.createdAt) : last.priceCents;
+  return encodeCursor([sort, key, last.id, last.score ?? 0, correctedQuery]);
+}
+
 export function pageOfCards(
   rows: (CardRow & { score?: number })[],
   viewer: Viewer,
@@ -77,13 +82,9 @@ export function pageOfCards(
   correctedQuery?: string,
 ): FeedPage {
   const last = rows.length > PAGE_SIZE ? rows[PAGE_SIZE - 1] : undefined;
-  const keyOf = (row: CardRow): number =>
-    ORDERS[sort] === BY_DATE ? Date.parse(row.createdAt) : row.priceCents;
   return {
     items: rows.slice(0, PAGE_SIZE).map((row) => cardOf(row, viewer)),
-    nextCursor: last
-      ? encodeCursor([sort, keyOf(last), last.id, last.score ?? 0, correctedQuery ?? ''])
-      : null,
+    nextCursor: last ? cursorAfter(last, sort, correctedQuery) : null,
     correctedQuery,
   };
 }

@@ -1,23 +1,43 @@
 import type { Listing } from '@campus-market/core/listings';
+import { PICKUP_JSON } from '../../access/pickup';
 import { notFound } from '../../platform/http/errors';
 import type { Services } from '../../platform/services';
-import { LISTING_COLUMNS, isoText, type Viewer } from '../feed/cards';
+import { raw, sql } from '../../platform/sql';
+import { isoText, LISTING_COLUMNS, type Viewer } from '../feed/cards';
+import { type Shopper, visibleTo } from '../feed/visibility';
 import { photoOf } from '../photos/photo-urls';
 
-type DetailRow = Omit<Listing, 'mine' | 'photos'> & { photos: string[] };
+type DetailRow = Omit<Listing, 'mine' | 'photos' | 'previousPriceCents'> & {
+  photos: string[] | null;
+  previousPriceCents: number | null;
+};
 
-const DETAIL = `
-  SELECT ${LISTING_COLUMNS}, l.photos, l.campus_id AS "campusId", l.description, l.isbn, l.author, l.edition,
-    l.course_code AS "courseCode", l.brand, l.size, l.dimensions, ${isoText('l.updated_at')} AS "updatedAt",
-    (SELECT username FROM users WHERE id = l.seller_id) AS "sellerUsername",
-    (SELECT count(*)::int FROM orders WHERE seller_id = l.seller_id AND status = 'completed')
-      + (SELECT count(*)::int FROM orders WHERE buyer_id = l.seller_id AND status = 'completed') AS "sellerTrades",
-    EXISTS (SELECT FROM favourites WHERE user_id = $3 AND listing_id = l.id) AS favourite
-  FROM listings l WHERE l.id = $1 AND l.campus_id = $2`;
+const COLUMNS = sql`${raw(LISTING_COLUMNS)}, l.previous_price_cents AS "previousPriceCents", l.campus_id AS "campusId",
+  l.description, l.isbn, l.author, l.edition, l.course_code AS "courseCode", l.brand, l.size, l.dimensions,
+  l.floor, l.lift, l.helps_carry AS "helpsCarry", l.revision, l.paused_for::text[] AS "pausedFor",
+  ${raw(isoText('l.updated_at'))} AS "updatedAt",
+  CASE WHEN l.status <> 'removed' AND NOT u.deleted THEN l.photos END AS photos,
+  u.username AS "sellerUsername", ${PICKUP_JSON} AS pickup,
+  (SELECT count(*)::int FROM orders WHERE seller_id = l.seller_id AND status = 'completed')
+    + (SELECT count(*)::int FROM orders WHERE buyer_id = l.seller_id AND status = 'completed') AS "sellerTrades"`;
 
-/** Answers whatever the status, so that the app can say that an item was sold or removed. */
-export async function listingDetail(services: Services, viewer: Viewer, id: string): Promise<Listing> {
-  const [row] = await services.query<DetailRow>(DETAIL, [id, viewer.campusId, viewer.id]);
+/** Answers whatever the status, so that the app can say that an item was sold, paused or removed. */
+export async function listingDetail(
+  services: Services,
+  viewer: Viewer & Shopper,
+  id: string,
+): Promise<Listing> {
+  const [row] = await services.rows<DetailRow>(sql`
+    SELECT ${COLUMNS}, ${visibleTo(viewer)} AS available,
+      EXISTS (SELECT FROM favourites WHERE user_id = ${viewer.id} AND listing_id = l.id) AS favourite
+    FROM listings l JOIN users u ON u.id = l.seller_id WHERE l.id = ${id} AND l.campus_id = ${viewer.campusId}`);
   if (!row) throw notFound('listing');
-  return { ...row, mine: row.sellerId === viewer.id, photos: row.photos.map(photoOf) };
+  const mine = row.sellerId === viewer.id;
+  return {
+    ...row,
+    mine,
+    previousPriceCents: row.previousPriceCents ?? undefined,
+    pausedFor: mine ? row.pausedFor : [],
+    photos: row.photos?.map(photoOf) ?? [],
+  };
 }

@@ -50,6 +50,37 @@ it('publishes once when the same form is sent twice at once', async () => {
   expect(second.id).toBe(first.id);
 });
 
+it('takes a changed draft whose first reply was lost as an edit, or says that it has already sold', async () => {
+  const draftId = randomUUID();
+  const { id } = await list({ draftId, priceCents: 1500 });
+  expect(await list({ draftId, priceCents: 15_000 })).toMatchObject({ id, priceCents: 15_000 });
+  await seller.patch(`/listings/${id}`, { priceCents: 9000 });
+  const repeated = await list({ draftId, priceCents: 15_000 });
+  expect(repeated).toMatchObject({ id, priceCents: 9000 });
+
+  await buy(buyer, repeated);
+  expect(await publish({ draftId, priceCents: 20_000 })).toMatchObject({
+    status: 409,
+    body: { error: { code: 'already_published', listing: { id, status: 'reserved', priceCents: 9000 } } },
+  });
+});
+
+it('refuses a title that cannot be seen, and keeps what joins an emoji', async () => {
+  for (const title of ['\u200b\u200b\u200b\u200b', '\u3164\u2800\u2060 \u00ad', 'a\u200b\u200b'])
+    expect((await publish({ title })).body.error.fields).toEqual({
+      title: 'Title needs at least 3 characters.',
+    });
+  expect((await list({ title: 'Desk 👩‍💻' })).title).toBe('Desk 👩‍💻');
+});
+
+it('says how furniture gets out, and forgets it for another category', async () => {
+  const carrying = { floor: 3, lift: true, helpsCarry: true };
+  const listing = await list(carrying);
+  expect(listing).toMatchObject(carrying);
+  const { body } = await seller.patch(`/listings/${listing.id}`, { category: 'books' });
+  expect(body).toMatchObject({ floor: null, lift: false, helpsCarry: false });
+});
+
 it("refuses contact details and another student's photo, naming the field", async () => {
   const withPhone = await publish({ description: 'Call (555) 201-8890 tonight' });
   expect(withPhone.body.error.fields).toEqual({ description: expect.stringContaining('phone number') });

@@ -1,5 +1,9 @@
+import { hash } from 'node:crypto';
 import type { ValidListing } from '@campus-market/core/listings';
-import { lockRow } from '../../platform/database';
+import { formatCents } from '@campus-market/core/money';
+import { emit } from '../../notices/emit';
+import { lockRow, type Tx } from '../../platform/database';
+import type { Listing } from '../../platform/generated/client';
 import { ApiError } from '../../platform/http/errors';
 import type { Services } from '../../platform/services';
 import type { Viewer } from '../feed/cards';
@@ -7,44 +11,75 @@ import { derivedColumns } from '../feed/derived-columns';
 import { claimPhotos } from '../photos/photo-use';
 import { listingSavedJob } from '../saved/jobs';
 import { indexListing } from '../search/listing-terms';
+import { absencesOf, WHEREABOUTS } from './absences';
+import { applyChanges, lockListing } from './change-listing';
+import { listingChanged, listingOffered } from './events';
+import { assertRoomToList, countEdit } from './listing-limits';
 
-/** Gives the listing's id. */
-export function publishListing(services: Services, seller: Viewer, input: ValidListing): Promise<string> {
-  return services.db.$transaction(async (tx) => {
-    // The lock makes a retry wait for the first try, and an account deletion for both.
-    await lockRow(tx, 'users', seller.id);
-    const payable = await tx.user.count({
-      where: { id: seller.id, deleted: false, paypalEmail: { not: null } },
-    });
-    if (!payable)
-      throw new ApiError(
-        422,
-        'paypal_required',
-        'Link a PayPal account before you publish, so that you can be paid.',
-      );
-
-    const published =
-      input.draftId &&
-      (await tx.listing.findUnique({
-        where: { draftId_sellerId: { draftId: input.draftId, sellerId: seller.id } },
-        select: { id: true },
-      }));
-    if (published) return published.id;
-
-    const now = services.clock.now();
-    const listing = await tx.listing.create({
-      data: {
-        ...input,
-        ...derivedColumns(input),
-        coverThumbhash: await claimPhotos(tx, seller.id, input.photos),
-        sellerId: seller.id,
-        campusId: seller.campusId,
-        createdAt: now,
-        updatedAt: now,
-      },
-    });
-    await services.queue.send(tx, listingSavedJob, { listingId: listing.id });
-    await indexListing(services, tx, listing);
-    return listing.id;
+/** Gives the listing that the draft became, now or at an earlier try. */
+async function createOnce(
+  services: Services,
+  tx: Tx,
+  { id: sellerId, campusId }: Viewer,
+  input: ValidListing & { draftDigest: string },
+): Promise<Listing> {
+  // The lock makes a retry wait for the first try, and an account deletion for both.
+  await lockRow(tx, 'users', sellerId);
+  const seller = await tx.user.findUnique({
+    where: { id: sellerId, deleted: false, paypalEmail: { not: null } },
+    select: { ...WHEREABOUTS, earlierIds: true },
   });
+  if (!seller) {
+    const message = 'Link a PayPal account before you publish, so that you can be paid.';
+    throw new ApiError(422, 'paypal_required', message);
+  }
+  const { draftId } = input;
+  const published =
+    draftId && (await tx.listing.findUnique({ where: { draftId_sellerId: { draftId, sellerId } } }));
+  if (published) return published;
+
+  await assertRoomToList(services, tx, seller);
+  const now = services.clock.now();
+  const listing = await tx.listing.create({
+    data: {
+      ...input,
+      ...derivedColumns(input),
+      coverThumbhash: await claimPhotos(tx, sellerId, input.photos),
+      pausedFor: absencesOf(seller, now),
+      sellerId,
+      campusId,
+      createdAt: now,
+      updatedAt: now,
+    },
+  });
+  await services.queue.send(tx, listingSavedJob, { listingId: listing.id });
+  await emit(services, tx, listing.pausedFor.length > 0 ? listingChanged(listing) : listingOffered(listing));
+  await indexListing(services, tx, listing);
+  return listing;
+}
+
+/** Gives the listing's id. A draft that comes again with changes, as after a lost reply, edits its listing. */
+export async function publishListing(
+  services: Services,
+  seller: Viewer,
+  input: ValidListing,
+): Promise<string> {
+  const draftDigest = hash('sha256', JSON.stringify(input), 'base64url').slice(0, 16);
+  const { id, ...published } = await services.db.$transaction((tx) =>
+    createOnce(services, tx, seller, { ...input, draftDigest }),
+  );
+  if (published.draftDigest === draftDigest) return id;
+
+  await countEdit(services, seller.id, id);
+  await services.db.$transaction(async (tx) => {
+    const before = await lockListing(tx, seller, id);
+    const { status, priceCents } = before;
+    if (status !== 'active') {
+      const message = `This was already published at ${formatCents(priceCents)}, and is now ${status}.`;
+      throw new ApiError(409, 'already_published', message, { listing: { id, status, priceCents } });
+    }
+    await tx.listing.update({ where: { id }, data: { draftDigest } });
+    await applyChanges(services, tx, before, input);
+  });
+  return id;
 }

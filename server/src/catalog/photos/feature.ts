@@ -14,9 +14,11 @@ const UPLOAD_LIMIT = {
   message: 'You can upload at most 300 photos an hour.',
 };
 
-const upload = route('POST /photos', async ({ services, student, request, response }) => {
+const upload = route('POST /photos', async ({ services, student, query, request, response }) => {
   await enforceSharedLimit(services, UPLOAD_LIMIT, student.id);
-  return withUpload(request, response, (path) => storePhoto(services, student.id, path));
+  return withUpload(request, response, (path) =>
+    storePhoto(services, student.id, { path, findIsbn: query.find === 'isbn' }),
+  );
 });
 
 const download = route('GET /photos/:file', ({ services, params, query, response }) =>

@@ -8,7 +8,7 @@ import { renderPhoto } from './render-photo';
 const FOLDER = join(process.env.REFERENCE_DIR, 'data/photos');
 
 async function rendered(name) {
-  const rendering = await renderPhoto(join(FOLDER, name));
+  const rendering = await renderPhoto({ path: join(FOLDER, name) });
   if ('refusal' in rendering) throw new Error(`${name}: ${rendering.refusal}`);
   return rendering.full;
 }

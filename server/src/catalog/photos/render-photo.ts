@@ -4,6 +4,7 @@ import sharp, { type Metadata, type OutputInfo, type Sharp } from 'sharp';
 import { rgbaToThumbHash } from 'thumbhash';
 import { heicAsJpeg } from './decode-heic';
 import { refusalOf, type Refused, UNREADABLE } from './photo-limits';
+import { readIsbn } from './read-isbn';
 
 const FULL_SIDE = 1600;
 const THUMB_SIDE = 400;
@@ -18,6 +19,12 @@ interface RenderedPhoto {
   full: Uint8Array;
   thumb: Uint8Array;
   thumbhash: string;
+  isbn: string | undefined;
+}
+
+export interface ReceivedPhoto {
+  path: string;
+  findIsbn?: boolean;
 }
 
 export type Rendering = RenderedPhoto | Refused;
@@ -55,7 +62,7 @@ async function decode(path: string): Promise<Pixels | Refused> {
 }
 
 /** Both files are made from bare pixels, so no metadata of the upload can reach them. */
-export async function renderPhoto(path: string): Promise<Rendering> {
+export async function renderPhoto({ path, findIsbn }: ReceivedPhoto): Promise<Rendering> {
   const decoded = await decode(path).catch(() => UNREADABLE);
   if ('refusal' in decoded) return decoded;
   const { data, info } = decoded;
@@ -67,5 +74,6 @@ export async function renderPhoto(path: string): Promise<Rendering> {
     pixels().resize(HASHED_SIDE, HASHED_SIDE).ensureAlpha().raw().toBuffer(),
   ]);
   const thumbhash = Buffer.from(rgbaToThumbHash(HASHED_SIDE, HASHED_SIDE, tiny)).toString('base64');
-  return { full, thumb, thumbhash };
+  const isbn = findIsbn ? await readIsbn(pixels()) : undefined;
+  return { full, thumb, thumbhash, isbn };
 }

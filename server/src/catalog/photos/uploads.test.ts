@@ -6,6 +6,7 @@ import { join } from 'node:path';
 import { crc32 } from 'node:zlib';
 import sharp from 'sharp';
 import { afterAll, expect, it } from 'vitest';
+import { backCoverPhoto } from '../../testing/back-cover';
 import { startWorld } from '../../testing/world';
 import { newCampus } from '../listings/testing';
 import { uploadPhoto } from '../testing';
@@ -111,6 +112,20 @@ it('accepts what phones and browsers show whole', async () => {
     expect(info, kind).toMatchObject({ width: 60, height: 40 });
     expect(Math.abs(data[1] - 128), kind).toBeLessThan(20);
   }
+});
+
+it("reads the ISBN from a tilted, soft photo of a book's back, when asked", async () => {
+  const isbnIn = async (bytes, query = '?find=isbn') => {
+    const form = new FormData();
+    form.set('photo', new Blob([bytes]));
+    return (await seller.post(`/photos${query}`, form)).body.isbn;
+  };
+  const book = await backCoverPhoto('9781285741550');
+  expect([
+    await isbnIn(book),
+    await isbnIn(book, ''),
+    await isbnIn(await backCoverPhoto('4006381333931')),
+  ]).toEqual(['9781285741550', undefined, undefined]);
 });
 
 it("refuses a 64-megapixel interlaced PNG by its header alone, naming its kind's limit", async () => {

@@ -13,6 +13,15 @@ export const examples = {
   'GET /photos/:file': ({ listing }) => ({ id: listing.photos[0].url.split('/').at(-1) }),
   'GET /listings/:id': ofListing,
   'GET /me/listings': () => ({ as: 'seller' }),
+  'POST /me/listings/change': ({ listing }) => ({
+    as: 'seller',
+    body: { action: 'keep', ids: [listing.id] },
+  }),
+  'POST /me/listings/cut': ({ listing: { id, priceCents } }) => ({
+    as: 'seller',
+    body: { percent: 10, listings: [{ id, priceCents }] },
+  }),
+  'GET /listing-hints': () => ({ query: { isbn: BOOK.isbn, title: BOOK.title } }),
   'POST /listings': ({ listing }) => ({
     as: 'seller',
     body: { ...BOOK, photos: [listing.photos[0].id] },
