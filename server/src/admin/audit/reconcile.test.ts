@@ -139,7 +139,7 @@ test('after a restore, older orders move no money until PayPal has been asked, a
   expect(await world.ledger()).toEqual(before);
   expect((await handedOff(LAGGING)).order.status).toBe('completed');
 
-  await market.later({ hours: 1, minutes: 1 });
+  await market.later({ hours: 1, minutes: 6 });
   const { refunds } = await world.ledger();
   expect(refunds.slice(before.refunds.length)).toEqual([{ captureId: honest.order.paymentRef, cents: 5000 }]);
   for (const sale of [retried, untouched])

@@ -22,6 +22,9 @@ const OVERLAP_DAYS = 32;
 /** PayPal's statement goes back three years. */
 const DAYS_KEPT = 3 * 365 - 1;
 
+/** PayPal's clock is not ours, and a payout is dated once processed, so a lagging statement's end proves little. */
+const RAGGED_END_MS = 5 * 60_000;
+
 const COMPARISONS: [DiscrepancyKind[], (services: Services, statement: Statement) => Promise<Comparison>][] =
   [
     [['capture'], compareCaptures],
@@ -47,7 +50,9 @@ async function readStatement({ db, paypal, clock }: Services, since: Date | null
   const reach = await paypal.readTransactions({ from, to: now }, (page) => {
     for (const line of page) lines.set(`${line.kind} ${line.id}`, line);
   });
-  return { from, through: demand(reach, 'its statement'), lines: [...lines.values()] };
+  const end = demand(reach, 'its statement').getTime();
+  const through = new Date(end - Math.min(RAGGED_END_MS, now.getTime() - end));
+  return { from, through, lines: [...lines.values()] };
 }
 
 async function compare(services: Services, statement: Statement): Promise<void> {
@@ -106,7 +111,14 @@ export async function reconcile(services: Services, { everything = false } = {})
     await db.$transaction(async (tx) => {
       await noteReconciliation(tx, { triedAt, problem });
       const text = `${problem}. It is tried again until it works.${waiting}`;
-      if (!last.problem) await alertAdmins(services, tx, 'The books could not be compared with PayPal', text);
+      if (!last.problem)
+        await alertAdmins(
+          services,
+          tx,
+          'The books could not be compared with PayPal',
+          text,
+          '/reconciliation',
+        );
     });
     return { problem };
   }

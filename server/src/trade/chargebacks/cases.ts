@@ -69,7 +69,8 @@ async function storeCase(
 
   const before = known && verdictOf(known);
   const text = describeCase(stored);
-  if (verdict !== before || hasNewDeadline) await alertAdmins(services, tx, SUBJECTS[verdict], text);
+  if (verdict !== before || hasNewDeadline)
+    await alertAdmins(services, tx, SUBJECTS[verdict], text, '/chargebacks');
   if (verdict !== 'won' && (before === null || before === 'won')) {
     // An order that an admin has decided since this news is not reopened by it.
     const decided = { reason: 'chargeback', closedAt: { gt: dispute.updatedAt } } as const;
@@ -109,6 +110,12 @@ export function remindOfDeadlines(services: Services): Promise<void> {
       data: { remindAt: null },
     });
     for (const each of due)
-      await alertAdmins(services, tx, 'A PayPal case needs your answer soon', describeCase(each));
+      await alertAdmins(
+        services,
+        tx,
+        'A PayPal case needs your answer soon',
+        describeCase(each),
+        '/chargebacks',
+      );
   });
 }

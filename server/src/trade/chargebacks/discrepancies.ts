@@ -35,7 +35,13 @@ export async function recordFindings(services: Services, findings: Finding[]): P
   if (news.length === 0) return;
   const rest = news.length > MOST_IN_A_MAIL ? [`And ${news.length - MOST_IN_A_MAIL} more.`] : [];
   const text = [...news.slice(0, MOST_IN_A_MAIL), ...rest].join('\n');
-  await alertAdmins(services, services.db, "The books and PayPal's records disagree", text);
+  await alertAdmins(
+    services,
+    services.db,
+    "The books and PayPal's records disagree",
+    text,
+    '/reconciliation',
+  );
 }
 
 /** For those that an admin has looked into. They hold nothing more, and are not reported again. */

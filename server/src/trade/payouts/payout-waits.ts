@@ -57,6 +57,6 @@ export async function makeWait(services: Services, tx: Tx, order: OrderRecord, w
   if (isNew) await emit(services, tx, payoutWaits(order, reason));
   if ((reason === 'checking' ? becomesStuck : isNew) && (await isFirstToWait(tx, order, reason))) {
     const text = `${formatCents(order.payoutCents)} to ${order.seller.username} for order ${order.id} (${order.title}) is waiting. ${cause}. Others that wait for the same reason are listed with it, and not mailed.`;
-    await alertAdmins(services, tx, SUBJECTS[reason], text);
+    await alertAdmins(services, tx, SUBJECTS[reason], text, '/waiting-payouts');
   }
 }
