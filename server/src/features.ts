@@ -11,12 +11,14 @@ import { noticesFeature } from './notices/feature';
 import type { Feature } from './platform/feature';
 import { rewardsFeature } from './rewards/feature';
 import { siteFeature } from './site/feature';
+import { bagFeature } from './trade/bag/feature';
 import { chargebacksFeature } from './trade/chargebacks/feature';
 import { checkoutFeature } from './trade/checkout/feature';
 import { disputesFeature } from './trade/disputes/feature';
 import { chatFeature } from './trade/hand-offs/chat/feature';
 import { handOffsFeature } from './trade/hand-offs/feature';
 import { meetupsFeature } from './trade/hand-offs/meetups/feature';
+import { offersFeature } from './trade/offers/feature';
 import { ordersFeature } from './trade/orders/feature';
 import { payoutsFeature } from './trade/payouts/feature';
 import { refundsFeature } from './trade/refunds/feature';
@@ -30,6 +32,7 @@ export const features: Feature[] = [
   adminFeature,
   auditFeature,
   chargebacksFeature,
+  bagFeature,
   chatFeature,
   checkoutFeature,
   coursesFeature,
@@ -37,6 +40,7 @@ export const features: Feature[] = [
   handOffsFeature,
   meetupsFeature,
   noticesFeature,
+  offersFeature,
   ordersFeature,
   payoutsFeature,
   photosFeature,

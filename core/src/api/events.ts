@@ -4,6 +4,7 @@ export type StudentEventType =
   | 'message'
   | 'checkout'
   | 'offer'
+  | 'bag'
   /** One of their own listings. */
   | 'listing'
   | 'wallet'

@@ -29,6 +29,7 @@ const OUTDATED_BY: Record<LiveEventType, (event: LiveEvent) => QueryKey[]> = {
   notice: () => [NOTICES_KEY],
   checkout: () => [CHECKOUTS_KEY, PAYMENT_KEY],
   offer: (event) => listingKeys(event),
+  bag: () => [],
   wallet: () => [POINTS_KEY, ME_KEY],
   account: () => [ME_KEY],
   listing: (event) => [...listingKeys(event), cardListKey('/me/listings')],

@@ -7,6 +7,7 @@ import { lockRow } from '../platform/database';
 import { daysAfter } from '../platform/dates';
 import { ApiError } from '../platform/http/errors';
 import type { Services } from '../platform/services';
+import { takeOutOfBag } from '../trade/bag/bag';
 import { discardCheckoutsOf } from '../trade/checkout/close-checkout';
 import { openOrdersOf } from '../trade/orders/open-orders';
 import { eraseName } from './erase-name';
@@ -27,6 +28,7 @@ export async function deleteAccount(services: Services, userId: string): Promise
     }
     // An order cancelled since the first pass has put its listing back.
     await removeListings(services, tx, { sellerId: userId });
+    await takeOutOfBag(services, tx, userId);
     await hidePhotosOf(services, tx, userId);
 
     const user = await tx.user.findUniqueOrThrow({ where: { id: userId } });

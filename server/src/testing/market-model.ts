@@ -1,6 +1,7 @@
+import { addHours } from 'date-fns';
 import { expect } from 'vitest';
 import { givePoints } from '../rewards/testing';
-import { place, report, walletOf } from './market';
+import { place, read, report, walletOf } from './market';
 import { approve } from './trade';
 
 const STARTING_POINTS = 1490;
@@ -34,6 +35,11 @@ export async function modelCampus(market) {
   const redeemed = new Map(students.map(({ id }) => [id, 0]));
   const [listings, checkouts, orders] = [[], [], []];
 
+  function priceFor(buyer, listing) {
+    const deal = listing.deals.get(buyer);
+    return deal?.until > world.clock.now() ? Math.min(deal.cents, listing.priceCents) : listing.priceCents;
+  }
+
   /** Webhooks and sweeps make orders behind the buyers' backs. */
   async function discoverOrders() {
     const where = { campusId: campus.id, id: { notIn: orders.map(({ id }) => id) } };
@@ -41,6 +47,7 @@ export async function modelCampus(market) {
       const [buyer, seller] = [order.buyerId, order.sellerId].map((id) =>
         students.find((student) => student.id === id),
       );
+      listings.find(({ id }) => id === order.listingId).deals.clear();
       orders.push({
         ...order,
         buyer,
@@ -79,6 +86,29 @@ export async function modelCampus(market) {
     return status;
   }
 
+  async function payFor(buyer, wanted, die) {
+    const listingIds = wanted.map(({ id }) => id);
+    const { status, body: checkout } = await buyer.post('/checkouts', {
+      ...(wanted.length > 1 ? { listingIds } : { listingId: listingIds[0] }),
+      useCredit: die % 5 > 0,
+    });
+    expect([201, 404, 409, 422, 429, 502]).toContain(status);
+    if (status !== 201) return status;
+    if (checkout.status === 'open') {
+      expect(checkout.lines.map(({ itemCents }) => itemCents)).toEqual(
+        wanted.map((listing) => priceFor(buyer, listing)),
+      );
+    }
+    if (checkout.approveUrl) await approve(checkout, die % 7 ? 'approve' : 'decline');
+    checkouts.push({ buyer, checkout });
+    return status;
+  }
+
+  const customerOf = ({ seller }, die) =>
+    pick(
+      students.filter((student) => student !== seller),
+      die,
+    );
   const untouched = (order) => !order.frozen && !order.handedOff && order.confirmed.size === 0;
   const onOrder = (move) => (a, b) => {
     const order = recent(orders, a);
@@ -88,31 +118,46 @@ export async function modelCampus(market) {
   const moves = {
     async list(a, b) {
       const seller = pick(students, a);
-      listings.push({ ...(await world.listing(seller, { priceCents: pick(PRICES, b) })), seller });
+      listings.push({
+        ...(await world.listing(seller, { priceCents: pick(PRICES, b) })),
+        seller,
+        deals: new Map(),
+      });
     },
     async edit(a, b) {
-      const { id, seller } = recent(listings, a);
+      const listing = recent(listings, a);
+      const { id, seller } = listing;
       const reply =
         b % 4
           ? seller.patch(`/listings/${id}`, { priceCents: pick(PRICES, b) })
           : seller.delete(`/listings/${id}`);
-      expect([200, 204, 404, 422]).toContain((await reply).status);
+      const { status, body } = await reply;
+      expect([200, 204, 404, 422]).toContain(status);
+      if (status === 200) listing.priceCents = body.priceCents;
     },
-    async pay(a, b) {
-      const listing = recent(listings, a);
-      const buyer = pick(
-        students.filter((student) => student !== listing.seller),
-        b,
-      );
-      const { status, body: checkout } = await buyer.post('/checkouts', {
-        listingId: listing.id,
-        useCredit: b % 5 > 0,
-      });
-      expect([201, 404, 409, 429, 502]).toContain(status);
-      if (status !== 201) return status;
-      if (checkout.approveUrl) await approve(checkout, b % 7 ? 'approve' : 'decline');
-      checkouts.push({ buyer, checkout });
-      return status;
+    pay: (a, b) => payFor(customerOf(recent(listings, a), b), [recent(listings, a)], b),
+    /** Three items of two sellers. Every other time, somebody else gets to the last of them first. */
+    async bag(a, b) {
+      for (const [turn, seller] of [a + 1, a + 2, a + 2].entries()) await moves.list(seller, b + turn);
+      if ((await payFor(pick(students, a), listings.slice(-3), b)) !== 201) return undefined;
+      const bag = checkouts.at(-1);
+      if (b % 2 && (await payFor(pick(students, a + 3), listings.slice(-1), 1)) === 201)
+        await finish(checkouts.at(-1));
+      await finish(bag);
+      return (await read(bag.buyer, `/checkouts/${bag.checkout.id}`)).orderIds.length;
+    },
+    async haggle(a, b) {
+      await moves.list(a, 1 + (b % 4));
+      const listing = listings.at(-1);
+      const buyer = customerOf(listing, b);
+      const offered = Math.ceil(listing.priceCents * 0.6);
+      const { body: offer } = await buyer.post('/offers', { listingId: listing.id, cents: offered });
+      const [accepter, cents] = a % 2 ? [buyer, offered + 33] : [listing.seller, offered];
+      if (accepter === buyer) await listing.seller.post(`/offers/${offer.id}/counter`, { cents });
+      const { body: deal } = await accepter.post(`/offers/${offer.id}/accept`, { cents });
+      if (deal.status !== 'agreed') return undefined;
+      listing.deals.set(buyer, { cents, until: addHours(world.clock.now(), 24) });
+      return b % 3 ? payFor(buyer, [listing], b) : 'agreed';
     },
     async buy(a, b) {
       await moves.list(a, b);

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { beforeAll, expect, test } from 'vitest';
-import { useMarket } from '../../testing/market';
+import { place, useMarket } from '../../testing/market';
 import { modelCampus } from '../../testing/market-model';
-import { buy, handOff } from '../../testing/trade';
+import { approvedBag, buy, handOff } from '../../testing/trade';
 import { auditBooks } from './audit';
 
 const market = useMarket();
@@ -15,6 +15,10 @@ beforeAll(async () => {
   await seller.post(`/orders/${orders.cancelled.id}/cancel`);
   orders.paid = await buy(buyer, listing);
   orders.completed = await handOff(world, await buy(buyer, await world.listing(seller)), buyer, seller);
+  const [kept, lost] = [await world.listing(seller), await world.listing(seller)];
+  const bag = await approvedBag(buyer, [kept, lost]);
+  await seller.delete(`/listings/${lost.id}`);
+  orders.bagged = (await place(buyer, bag)).body;
 });
 
 /** Audits the books with one order damaged, and rolls the damage back. */
@@ -58,6 +62,20 @@ test.each([
     'paid',
     'UPDATE orders SET payout_cents = 4574, platform_fee_cents = 401 WHERE id = $order',
   ],
+  [
+    'checkout',
+    'not those of its lines',
+    'bagged',
+    `UPDATE checkouts SET item_cents = 5000 WHERE ${ITS_CHECKOUT}`,
+  ],
+  ['checkout', 'made no order has no refund', 'bagged', `DELETE FROM refunds WHERE checkout_${ITS_CHECKOUT}`],
+  [
+    'checkout',
+    'more than was captured',
+    'bagged',
+    `UPDATE refunds SET line_id = NULL, cents = 10000 WHERE checkout_${ITS_CHECKOUT}`,
+  ],
+  ['order', 'nobody accepted', 'paid', 'UPDATE checkout_lines SET agreed_cents = 5000 WHERE id = $order'],
   ['order', 'must have a refund', 'cancelled', 'DELETE FROM refunds WHERE order_id = $order'],
   ['refund', 'amount that was captured', 'cancelled', 'UPDATE refunds SET cents = 1 WHERE order_id = $order'],
   ['order', 'one successful payout', 'completed', 'DELETE FROM payouts WHERE order_id = $order'],
@@ -102,7 +120,9 @@ test('the audit covers the points and credit ledgers too', async () => {
 });
 
 const WEIGHTS = {
-  buy: 6,
+  buy: 4,
+  bag: 3,
+  haggle: 2,
   pay: 4,
   list: 2,
   rush: 2,
@@ -142,6 +162,14 @@ test('random trading, faults and clock jumps leave the audit, the wallets and Pa
     },
   );
   expect([...happened]).toEqual(
-    expect.arrayContaining(['buy 201', 'meet true', 'cancel true', 'dispute 201']),
+    expect.arrayContaining([
+      'buy 201',
+      'bag 2',
+      'bag 3',
+      'haggle 201',
+      'meet true',
+      'cancel true',
+      'dispute 201',
+    ]),
   );
 });

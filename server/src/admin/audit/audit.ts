@@ -62,6 +62,14 @@ const CHECKS: Check[] = [
   },
   {
     record: 'order',
+    problem: 'its price is above the one agreed, or follows an offer that nobody accepted',
+    sql: `SELECT o.id FROM orders o JOIN checkout_lines n ON n.id = o.id WHERE n.agreed_cents IS NOT NULL
+             AND (o.item_cents > n.agreed_cents OR NOT EXISTS (
+               SELECT FROM offers f WHERE (f.buyer_id, f.listing_id, f.cents) = (o.buyer_id, o.listing_id, n.agreed_cents)
+                  AND f.moves -> -1 ->> 'kind' = 'accept'))`,
+  },
+  {
+    record: 'order',
     problem: 'its amounts do not add up',
     sql: `SELECT id FROM orders
            WHERE item_cents <> credit_applied_cents + charged_cents

@@ -46,7 +46,7 @@ async function decidePayout(visit: Visit): Promise<Outcome> {
 async function listRefunds({ services, request }: Visit): Promise<Screen> {
   const rows = await services.db.refund.findMany({
     where: { ...REFUNDS_OWED, ...olderThan(listQueryOf(request).cursor) },
-    include: { checkout: { select: { title: true, buyer: { select: { username: true } } } } },
+    include: { line: true, checkout: { select: { title: true, buyer: { select: { username: true } } } } },
     orderBy: newestFirst,
     take: PAGE_SIZE + 1,
   });
@@ -59,10 +59,10 @@ async function decideRefund(visit: Visit): Promise<Outcome> {
   const { decision, note } = formOf(refundForm, request);
   const refund = await services.db.refund.findUnique({
     where: { id: refundId },
-    include: { checkout: true },
+    include: { line: true, checkout: true },
   });
   if (!refund) throw notFound('refund');
-  const summary = `${REFUND_ACTIONS[decision]} the ${formatCents(refund.cents)} refund for "${refund.checkout.title}"`;
+  const summary = `${REFUND_ACTIONS[decision]} the ${formatCents(refund.cents)} refund for "${(refund.line ?? refund.checkout).title}"`;
   const operation = decision === 'retry' ? retryRefund : settleRefund;
   return logged(visit, { summary, note, path: '/refunds' }, (admin) =>
     operation(services, { refundId, ...admin }),

@@ -5,8 +5,9 @@ import { whyUnavailable } from '../../catalog/feed/visibility';
 import type { Tx } from '../../platform/database';
 import { calendarDate } from '../../platform/dates';
 import type { Services } from '../../platform/services';
-import { type Sql, sql } from '../../platform/sql';
+import { empty, type Sql, sql } from '../../platform/sql';
 import { type Availability, availabilityTo } from '../goods/goods';
+import { LIVE_OFFER } from '../offers/offer-record';
 import type { CheckoutRecord, Line } from './checkout-record';
 
 export async function termOn(
@@ -29,12 +30,16 @@ function obstacleTo(line: Line, listing: Availability): CheckoutEnding | null {
   return listing.revision === line.listingRevision ? null : 'details_changed';
 }
 
-function listingsOf({ buyer, lines }: CheckoutRecord): Sql {
+function listingsOf({ buyer, lines }: CheckoutRecord, moreColumns = empty): Sql {
   const ids = lines.map(({ listingId }) => listingId);
-  return sql`SELECT ${availabilityTo(buyer)} FROM listings l WHERE l.id = ANY (ARRAY(SELECT unnest(${ids}::uuid[])))`;
+  return sql`SELECT ${availabilityTo(buyer)} ${moreColumns}
+    FROM listings l WHERE l.id = ANY (ARRAY(SELECT unnest(${ids}::uuid[])))`;
 }
 
-function judged({ lines }: CheckoutRecord, listings: Availability[]): Line[] {
+function judged<Found extends Availability>(
+  { lines }: CheckoutRecord,
+  listings: Found[],
+): (Line & { listing: Found })[] {
   return lines.map((line) => {
     const listing = listings.find(({ id }) => id === line.listingId)!;
     return { ...line, listing, ending: obstacleTo(line, listing) };
@@ -53,8 +58,17 @@ export async function checkLines(services: Services, checkout: CheckoutRecord): 
   });
 }
 
+interface Locked extends Availability {
+  hasOffers: boolean;
+  inBag: boolean;
+}
+
+export type LockedLine = Line & { listing: Locked };
+
 /** The last word on each line. Locking in the order of the ids keeps overlapping bags from deadlocking. */
-export async function lockLines(services: Services, tx: Tx, checkout: CheckoutRecord): Promise<Line[]> {
-  const locking = sql`${listingsOf(checkout)} ORDER BY l.id FOR NO KEY UPDATE`;
-  return judged(checkout, await services.rows<Availability>(locking, tx));
+export async function lockLines(services: Services, tx: Tx, checkout: CheckoutRecord): Promise<LockedLine[]> {
+  const looseEnds = sql`, EXISTS (SELECT FROM offers o WHERE o.listing_id = l.id AND ${LIVE_OFFER}) AS "hasOffers",
+    EXISTS (SELECT FROM bag_items WHERE user_id = ${checkout.buyerId}::uuid AND listing_id = l.id) AS "inBag"`;
+  const locking = sql`${listingsOf(checkout, looseEnds)} ORDER BY l.id FOR NO KEY UPDATE`;
+  return judged(checkout, await services.rows<Locked>(locking, tx));
 }

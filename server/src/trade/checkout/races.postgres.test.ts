@@ -1,7 +1,8 @@
+import fc from 'fast-check';
 import { beforeAll, expect, test } from 'vitest';
 import { setLimitLifted } from '../../access/limit-lifts';
 import { approvedCheckout, place, read, useMarket } from '../../testing/market';
-import { buy } from '../../testing/trade';
+import { approvedBag, buy, giveCredit } from '../../testing/trade';
 
 const market = useMarket();
 let servers;
@@ -45,6 +46,67 @@ test('50 buyers on one item over two processes, 20 rounds: one order, and 49 wit
   expect([captures.length - refunds.length, new Set(refunds)]).toEqual([20, new Set([5000])]);
   expect(await world.services.db.order.count({ where: { campusId: campus.id } })).toBe(20);
 }, 300_000);
+
+test('50 buyers with overlapping bags, credit and offers over two processes: each item sold once, and no cent wrong', async () => {
+  const { world } = market;
+  const { campus, seller, buyer: secondSeller, moved } = await market.stall();
+  const buyers = (await Promise.all(Array.from({ length: 50 }, () => world.student(campus)))).map(onEither);
+  const sellerOf = (index) => [seller, secondSeller][index % 2];
+  const listings = await Promise.all(
+    Array.from({ length: 30 }, (_, index) =>
+      world.listing(sellerOf(index), { priceCents: 301 + 137 * index }),
+    ),
+  );
+  const picks = fc.sample(fc.shuffledSubarray([...listings.keys()], { minLength: 2, maxLength: 6 }), {
+    seed: 1,
+    numRuns: 50,
+  });
+  const checkouts = await Promise.all(
+    buyers.map(async (buyer, index) => {
+      const bag = picks[index].map((at) => listings[at]);
+      if (index % 5 === 0) await giveCredit(world, buyer, 1000);
+      if (index % 3 === 0) {
+        const cents = bag[0].priceCents - 99;
+        const { body: offer } = await buyer.post('/offers', { listingId: bag[0].id, cents });
+        await sellerOf(picks[index][0]).post(`/offers/${offer.id}/accept`, { cents });
+      }
+      return approvedBag(buyer, bag);
+    }),
+  );
+  await world.faults({ captureDelayMs: 300 });
+  const replies = await Promise.all(buyers.map((buyer, index) => place(buyer, checkouts[index])));
+  // A deadlock would show as a 500.
+  expect(new Set(replies.map(({ status }) => (status === 200 ? 201 : status)))).toEqual(new Set([201, 409]));
+
+  const { db } = world.services;
+  const orders = await db.order.findMany({ where: { campusId: campus.id } });
+  expect(orders.map(({ listingId }) => listingId).sort()).toEqual(listings.map(({ id }) => id).sort());
+  const total = (cents) => cents.reduce((sum, each) => sum + each, 0);
+  await eventually(
+    async () => {
+      const { captures, refunds } = await moved();
+      return total(captures) - total(refunds);
+    },
+    total(orders.map(({ chargedCents }) => chargedCents)),
+  );
+
+  const ledger = await world.ledger();
+  for (const [index, buyer] of buyers.entries()) {
+    const own = orders.filter(({ buyerId }) => buyerId === buyer.id);
+    const { captureId, buyer: wallet } = await db.checkout.findUnique({
+      where: { id: checkouts[index].id },
+      include: { buyer: true },
+    });
+    const paid = ledger.captures.find(({ id }) => id === captureId)?.cents ?? 0;
+    const back = total(
+      ledger.refunds.filter((refund) => refund.captureId === captureId).map(({ cents }) => cents),
+    );
+    expect(paid - back + (index % 5 === 0 ? 1000 : 0) - wallet.creditCents).toBe(
+      total(own.map(({ itemCents }) => itemCents)),
+    );
+  }
+  expect(await db.refund.count({ where: { lineId: { not: null }, orderId: null } })).toBeGreaterThan(0);
+}, 120_000);
 
 test('cancel against confirm over two processes always has one winner', async () => {
   const { buyer, seller, moved } = await market.stall();

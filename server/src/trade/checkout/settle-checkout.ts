@@ -6,13 +6,15 @@ import { CURRENCY } from '../../platform/paypal/amounts';
 import type { Capture } from '../../platform/paypal/payments';
 import type { Services } from '../../platform/services';
 import { returnCredit } from '../../rewards/ledger';
+import { takeOutOfBag } from '../bag/bag';
+import { endOffersOnSale } from '../offers/end-offers';
 import { createOrders } from '../orders/create-order';
 import { startRefund } from '../refunds/start-refund';
 import { type CheckoutRecord, type Line, lockCheckout, readCheckout } from './checkout-record';
 import { allEnded, closeCheckout } from './close-checkout';
 import { linesLost } from './events';
 import { asItStands, type Finish } from './finish';
-import { lockLines } from './obstacles';
+import { type LockedLine, lockLines } from './obstacles';
 
 /** What PayPal finally said about the charge, or `credit` when there was nothing to charge. */
 type Payment = Capture | 'credit' | 'declined';
@@ -59,6 +61,14 @@ async function undoLostLines(services: Services, tx: Tx, closed: CheckoutRecord)
   return checkout;
 }
 
+async function sell(services: Services, tx: Tx, checkout: CheckoutRecord, won: LockedLine[]): Promise<void> {
+  await createOrders(services, tx, checkout, won);
+  const ids = won.map(({ listingId }) => listingId);
+  if (won.some(({ listing }) => listing.hasOffers))
+    await endOffersOnSale(services, tx, ids, checkout.buyerId);
+  if (won.some(({ listing }) => listing.inBag)) await takeOutOfBag(services, tx, checkout.buyerId, ids);
+}
+
 /** Turns a known payment into an order for each line that can be had, and gives back the rest. */
 export async function settleIn(
   services: Services,
@@ -73,7 +83,8 @@ export async function settleIn(
   if (found.status !== 'capturing' && !isLateMoney) return asItStands(await readCheckout(services, id, tx));
 
   const ending = found.ending ?? faultOf(payment, found);
-  const lines = ending ? allEnded(found, ending) : await lockLines(services, tx, found);
+  const locked = ending ? [] : await lockLines(services, tx, found);
+  const lines = ending ? allEnded(found, ending) : locked;
   const taken = capture && {
     captureId: capture.id,
     capturedCents: capture.cents,
@@ -81,8 +92,8 @@ export async function settleIn(
   };
   const closed = await closeCheckout(services, found, { lines, ...taken }, tx);
 
-  const won = lines.filter((line) => !line.ending);
-  if (won.length > 0) await createOrders(services, tx, closed, won);
+  const won = locked.filter((line) => !line.ending);
+  if (won.length > 0) await sell(services, tx, closed, won);
   return {
     outcome: won.length > 0 ? 'ordered' : 'ended',
     checkout: await undoLostLines(services, tx, closed),

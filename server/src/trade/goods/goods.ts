@@ -38,6 +38,9 @@ const DETAILS = Object.keys(itemDetailsSchema.shape).map(
 export const ITEM = sql`jsonb_build_object('type', l.mode, 'title', l.title, 'photos', l.photos,
   'details', jsonb_build_object(${raw(DETAILS.join(', '))}))`;
 
+/** Of the offer aliased `o`. Any edit but of the price ends an offer. */
+export const STILL_AS_OFFERED = sql`(o.listing_revision = l.revision OR o.item = ${ITEM})`;
+
 /** The columns of an `Availability`, from the listing aliased `l`. */
 export function availabilityTo(shopper: Shopper): Sql {
   return sql`l.id, l.status, l.price_cents AS "priceCents", l.revision,
@@ -45,20 +48,26 @@ export function availabilityTo(shopper: Shopper): Sql {
 }
 
 /** The columns of `Goods`, from the listing aliased `l`. */
-export function goodsFor(buyer: Buyer): Sql {
-  return sql`${availabilityTo(buyer)}, l.seller_id AS "sellerId", ${ITEM} AS item, NULL::int AS "agreedCents",
+export function goodsFor(buyer: Buyer, now: Date): Sql {
+  return sql`${availabilityTo(buyer)}, l.seller_id AS "sellerId", ${ITEM} AS item,
+    (SELECT o.cents FROM offers o WHERE o.listing_id = l.id AND o.buyer_id = ${buyer.id}::uuid
+       AND o.status = 'agreed' AND o.expires_at > ${now} AND ${STILL_AS_OFFERED}) AS "agreedCents",
     (SELECT checkout_id FROM checkout_lines WHERE open_for = ${buyer.id}::uuid AND listing_id = l.id) AS "checkoutId"`;
 }
 
 /** In the order asked for. A listing of another campus does not exist. */
 export async function readGoods(services: Services, buyer: Buyer, ids: string[], tx?: Tx): Promise<Goods[]> {
   const goods = await services.rows<Goods>(
-    sql`SELECT ${goodsFor(buyer)} FROM listings l
+    sql`SELECT ${goodsFor(buyer, services.clock.now())} FROM listings l
         WHERE l.id = ANY (ARRAY(SELECT unnest(${ids}::uuid[]))) AND l.campus_id = ${buyer.campusId}::uuid`,
     tx,
   );
   if (goods.length < ids.length) throw notFound('listing');
   return goods.sort((one, other) => ids.indexOf(one.id) - ids.indexOf(other.id));
+}
+
+export async function readOneGoods(services: Services, buyer: Buyer, id: string, tx?: Tx): Promise<Goods> {
+  return (await readGoods(services, buyer, [id], tx))[0]!;
 }
 
 /** Why this buyer can neither buy it, bag it nor make an offer, if so. */
