@@ -14,7 +14,8 @@ test('search suggests as you type, mends a typo, shelves a course and remembers'
   await newListing(seller, { ...book, priceCents: 4500 });
   const rental = await newListing(seller, { ...book, mode: 'rent', priceCents: 2000 });
   await newListing(seller, { photos, title: 'Walnut bookshelf' });
-  const page = await open(await newStudent(domain));
+  const buyer = await newStudent(domain);
+  const page = await open(buyer);
   const box = page.getByRole('searchbox');
 
   await page.getByRole('button', { name: /^Search items/ }).click();
@@ -28,6 +29,16 @@ test('search suggests as you type, mends a typo, shelves a course and remembers'
   await box.fill('bookshlef');
   await box.press('Enter');
   await expect(page.getByText('Showing results for “bookshelf”')).toBeVisible();
+  await page.getByRole('button', { name: "Tell me when it's listed" }).click();
+  await expect
+    .poll(() => buyer.call('GET', '/saved-searches'))
+    .toMatchObject({ items: [{ q: 'bookshlef' }] });
+  await page.getByText('Search for “bookshlef” instead').click();
+  await expect(page.getByText('Nothing for “bookshlef” yet')).toBeVisible();
+
+  await box.fill('tall pine bookshelf');
+  await expect(page.getByRole('heading', { name: 'Close matches' })).toBeVisible();
+  await expect(page.getByRole('link', { name: /^Walnut bookshelf/ })).toBeVisible();
 
   await box.fill('math-151');
   await expect(page.getByRole('heading', { name: 'MATH 151 shelf' })).toBeVisible();
@@ -73,6 +84,7 @@ test('an empty search is watched, sellers see the demand, and a match is told', 
   await expect(page.getByRole('button', { name: /^Alert is on/ })).toBeVisible();
   await page.getByRole('button', { name: 'Back' }).click();
   await expectAccessible(page);
-  await page.getByRole('button', { name: /^Delete the search/ }).click();
+  await page.getByRole('button', { name: /^Delete the search/ }).dblclick();
   await expect(page.getByText('No saved searches')).toBeVisible();
+  expect(await page.getByText('not found').count()).toBe(0);
 });

@@ -1,5 +1,7 @@
 import type { Category, TradeMode } from './listing-labels';
 
+export const MAX_AREA_FILTER_LENGTH = 100;
+
 /** What narrows a list of listings: in the app's links, in the feed's query and in a saved search. */
 export interface Filters {
   category?: Category;

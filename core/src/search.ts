@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { id } from './common';
-import type { Filters } from './filters';
+import { type Filters, MAX_AREA_FILTER_LENGTH } from './filters';
 import { CATEGORIES, CONDITIONS, MAX_SEARCH_LENGTH, SORTS, TRADE_MODES } from './listing-labels';
 import { cardPageSchema, listingCardSchema } from './listings';
 
@@ -31,7 +31,7 @@ const filtersSchema = z.object({
   size: filter(z.string().trim().max(20)),
   minCents: filter(cents),
   maxCents: filter(cents),
-  area: filter(z.string().trim().max(100)),
+  area: filter(z.string().trim().max(MAX_AREA_FILTER_LENGTH)),
 } satisfies { [Name in keyof Filters]-?: z.ZodType<Filters[Name]> });
 
 export const feedQuerySchema = filtersSchema.extend({

@@ -1,24 +1,30 @@
 import type { ListingCard as Card } from '@campus-market/core/listings';
 import type { FlashListRef } from '@shopify/flash-list';
-import type { ReactElement, ReactNode, Ref } from 'react';
+import { type ReactElement, type ReactNode, type Ref, useEffect, useRef } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { messageOf } from '@/platform/api-error';
+import { useOnline } from '@/platform/online';
+import { timeAgo } from '@/platform/time-ago';
+import { useNow } from '@/platform/use-now';
 import type { CardList } from '@/queries/cards';
+import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { RecyclingList } from '@/ui/recycling-list';
 import { ErrorState, LoadingState } from '@/ui/states';
 import { Text } from '@/ui/text';
 import { space, useColors } from '@/ui/theme';
+import { CardGrid, HALF_GAP } from './card-grid';
 import { CardSkeleton, ListingCard } from './listing-card';
 
-const HALF_GAP = space.md / 2;
 const SKELETONS = [0, 1, 2, 3, 4, 5];
 
 interface CardListViewProps {
   list: CardList;
   /** Shown only once the server has said that there is nothing. */
-  empty: ReactElement;
+  empty: ReactElement | null;
   header?: ReactNode;
+  footer?: ReactNode;
+  onScroll?: (offset: number) => void;
   /** Draws full-width rows in place of the two-column grid. */
   renderRow?: (card: Card) => ReactElement;
   onOpen?: () => void;
@@ -27,13 +33,11 @@ interface CardListViewProps {
 
 function GridSkeleton(): ReactElement {
   return (
-    <View role="progressbar" aria-label="Loading listings" style={styles.skeletons}>
+    <CardGrid role="progressbar" aria-label="Loading listings">
       {SKELETONS.map((index) => (
-        <View key={index} style={[styles.cell, styles.half]}>
-          <CardSkeleton />
-        </View>
+        <CardSkeleton key={index} />
       ))}
-    </View>
+    </CardGrid>
   );
 }
 
@@ -58,17 +62,37 @@ function ListEnd({ list: { query, loadMore } }: { list: CardList }): ReactElemen
   );
 }
 
+/** A page that could not be fetched offline is fetched once the connection is back. */
+function useResumedPaging({ query, loadMore }: CardList, online: boolean): void {
+  const stalled = useRef(false);
+  useEffect(() => {
+    if (!online && query.isFetchNextPageError) stalled.current = true;
+    if (!online || !stalled.current || query.isFetching) return;
+    stalled.current = false;
+    loadMore();
+  });
+}
+
+function NotRefreshed({ updatedAt }: { updatedAt: number }): ReactElement {
+  const age = timeAgo(updatedAt, useNow().getTime());
+  return <Banner tone="warning" message={`Couldn't refresh. Updated ${age}.`} style={styles.notice} />;
+}
+
 export function CardListView({
   list,
   empty,
   header,
+  footer,
+  onScroll,
   renderRow,
   onOpen,
   ref,
 }: CardListViewProps): ReactElement {
   const { query } = list;
+  const online = useOnline();
+  useResumedPaging(list, online);
 
-  function withoutCards(): ReactElement {
+  function withoutCards(): ReactElement | null {
     if (query.isError) return <ErrorState error={query.error} onRetry={() => void query.refetch()} />;
     if (query.data && !query.isPlaceholderData) return empty;
     return renderRow ? <LoadingState /> : <GridSkeleton />;
@@ -85,9 +109,22 @@ export function CardListView({
           {renderRow ? renderRow(item) : <ListingCard card={item} onOpen={onOpen} />}
         </View>
       )}
-      ListHeaderComponent={<View style={styles.header}>{header}</View>}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          {online && query.isRefetchError && !query.isFetching && (
+            <NotRefreshed updatedAt={query.dataUpdatedAt} />
+          )}
+          {header}
+        </View>
+      }
       ListEmptyComponent={withoutCards()}
-      ListFooterComponent={<ListEnd list={list} />}
+      ListFooterComponent={
+        <>
+          <ListEnd list={list} />
+          {footer}
+        </>
+      }
+      onScroll={onScroll && ((event) => onScroll(event.nativeEvent.contentOffset.y))}
       onEndReached={() => !query.isFetchNextPageError && list.loadMore()}
       onEndReachedThreshold={1.5}
       refreshing={list.refreshing}
@@ -102,8 +139,7 @@ export function CardListView({
 const styles = StyleSheet.create({
   content: { paddingHorizontal: space.gutter - HALF_GAP, paddingBottom: space.lg },
   header: { paddingHorizontal: HALF_GAP },
+  notice: { marginVertical: HALF_GAP },
   cell: { flexGrow: 1, padding: HALF_GAP },
-  half: { width: '50%' },
-  skeletons: { flexDirection: 'row', flexWrap: 'wrap' },
   end: { alignItems: 'center', justifyContent: 'center', gap: space.sm, minHeight: 76, padding: space.lg },
 });

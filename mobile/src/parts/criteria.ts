@@ -1,4 +1,4 @@
-import { FILTER_NAMES, type Filters, UNFILTERED } from '@campus-market/core/filters';
+import { FILTER_NAMES, type Filters, MAX_AREA_FILTER_LENGTH, UNFILTERED } from '@campus-market/core/filters';
 import {
   CATEGORIES,
   type Category,
@@ -25,6 +25,8 @@ export const MODE_FILTER_LABELS: Record<TradeMode, string> = { sale: 'For sale',
 /** What the student is looking for. It lives in the URL. */
 export interface Criteria extends Filters {
   q: string;
+  /** Takes the words as typed, with no spelling corrected. */
+  exact?: 'true';
   /** Only what the student's credit pays for in full. */
   credit: boolean;
   /** Unset for the usual order. */
@@ -82,12 +84,14 @@ export function readCriteria(params: Record<string, unknown>): Criteria {
   const sort = oneOf('sort', SORTS);
   return {
     q,
+    exact: q ? oneOf('exact', ['true'] as const) : undefined,
     category,
     mode: hasRentals(category) ? oneOf('mode', TRADE_MODES) : undefined,
     condition: conditionsOf({ condition: text('condition') }).join(',') || undefined,
     size: (hasSizes(category) && text('size', MAX_SIZE_LENGTH)) || undefined,
     minCents: cents('minCents'),
     maxCents: cents('maxCents'),
+    area: text('area', MAX_AREA_FILTER_LENGTH) || undefined,
     credit: text('credit') === '1',
     sort: sort === usualSort(q) || sort === 'relevance' ? undefined : sort,
   };
@@ -97,6 +101,7 @@ export function readCriteria(params: Record<string, unknown>): Criteria {
 export function writeCriteria(criteria: Criteria): Record<string, string | undefined> {
   return {
     q: criteria.q || undefined,
+    exact: criteria.exact,
     ...Object.fromEntries(FILTER_NAMES.map((name) => [name, criteria[name]?.toString()])),
     credit: criteria.credit ? '1' : undefined,
     sort: criteria.sort,
@@ -120,7 +125,7 @@ function priceRange({ minCents, maxCents }: Criteria): string | undefined {
 
 /** What the filter sheet has set, in the order that its chips are shown. */
 export function activeFilters(criteria: Criteria): ActiveFilter[] {
-  const { sort, mode, size, credit } = criteria;
+  const { sort, mode, size, area, credit } = criteria;
   const all: [string | undefined, Partial<Criteria>][] = [
     [credit ? CREDIT_LABEL : undefined, { credit: false }],
     [sort && SORT_LABELS[sort], { sort: undefined }],
@@ -131,6 +136,7 @@ export function activeFilters(criteria: Criteria): ActiveFilter[] {
       toggledCondition(criteria, condition),
     ]),
     [size && `Size ${size}`, { size: undefined }],
+    [area, { area: undefined }],
   ];
   return all.flatMap(([label, removal]) => (label ? [{ label, removal }] : []));
 }

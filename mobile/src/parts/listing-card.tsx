@@ -2,6 +2,7 @@ import { CONDITION_LABELS } from '@campus-market/core/listing-labels';
 import type { ListingCard as Card } from '@campus-market/core/listings';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { useMe } from '@/platform/me';
 import { openListing } from '@/queries/listings';
 import { Badge } from '@/ui/badge';
 import { Photo } from '@/ui/photo';
@@ -10,7 +11,7 @@ import { Text } from '@/ui/text';
 import { radius, space, themedStyles } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
 import { FavouriteButton } from './favourite-button';
-import { spokenCard, STATUS_LABELS } from './listing-wording';
+import { leavingWords, spokenCard, STATUS_LABELS } from './listing-wording';
 import { ModeBadge } from './mode-badge';
 import { Price } from './price';
 
@@ -23,6 +24,7 @@ export function ListingCard({ card, onOpen }: ListingCardProps): ReactElement {
   const styles = useStyles();
   const [cover] = card.photos;
   const gone = card.status !== 'active';
+  const leaving = leavingWords(card, useMe().campus.timeZone);
 
   function handleOpen(): void {
     onOpen?.();
@@ -31,8 +33,8 @@ export function ListingCard({ card, onOpen }: ListingCardProps): ReactElement {
 
   return (
     <View style={styles.card}>
-      <Touchable role="link" aria-label={spokenCard(card)} onPress={handleOpen} style={styles.fill}>
-        <View style={styles.square}>
+      <Touchable role="link" aria-label={spokenCard(card, leaving)} onPress={handleOpen} style={styles.fill}>
+        <View style={styles.frame}>
           {cover && (
             <Photo
               url={cover.thumbUrl}
@@ -45,6 +47,7 @@ export function ListingCard({ card, onOpen }: ListingCardProps): ReactElement {
             {gone && <Badge label={STATUS_LABELS[card.status]} tone="ink" />}
             {card.mine && <Badge label="Yours" tone="ink" icon="person" />}
           </View>
+          {leaving ? <Badge label={leaving} tone="warning" style={styles.leaving} /> : null}
         </View>
         <View style={styles.words}>
           <Price listing={card} />
@@ -71,7 +74,7 @@ export function CardSkeleton(): ReactElement {
   const styles = useStyles();
   return (
     <View style={styles.card}>
-      <Skeleton style={[styles.square, styles.flat]} />
+      <Skeleton style={[styles.frame, styles.flat]} />
       <View style={[styles.words, styles.bones]}>
         <Skeleton style={{ width: '35%', height: 20 }} />
         <Skeleton />
@@ -92,11 +95,12 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   fill: { flexGrow: 1 },
-  square: { width: '100%', aspectRatio: 1 },
+  frame: { width: '100%', aspectRatio: 1.2 },
   flat: { borderRadius: 0 },
   faded: { opacity: 0.45 },
   marks: { position: 'absolute', top: space.sm, left: space.sm, gap: space.xs },
-  words: { flexGrow: 1, gap: 2, padding: 10, paddingTop: space.sm },
+  leaving: { position: 'absolute', bottom: space.sm, left: space.sm, maxWidth: '90%' },
+  words: { flexGrow: 1, paddingHorizontal: 10, paddingTop: 6, paddingBottom: space.sm },
   bones: { gap: 10 },
   terms: {
     flexDirection: 'row',
@@ -104,6 +108,6 @@ const useStyles = themedStyles((colors) => ({
     alignItems: 'center',
     gap: 6,
     marginTop: 'auto',
-    paddingTop: 6,
+    paddingTop: space.xs,
   },
 }));

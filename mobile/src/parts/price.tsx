@@ -5,7 +5,7 @@ import { Text } from '@/ui/text';
 import { shortPrice } from './listing-wording';
 
 interface PriceProps {
-  listing: Pick<ListingCard, 'priceCents' | 'mode'>;
+  listing: Pick<ListingCard, 'priceCents' | 'previousPriceCents' | 'mode'>;
   large?: boolean;
 }
 
@@ -13,6 +13,18 @@ export function Price({ listing, large }: PriceProps): ReactElement {
   return (
     <Text variant={large ? 'figure' : 'section'} color="success">
       {shortPrice(listing.priceCents)}
+      {listing.previousPriceCents ? (
+        <>
+          {' '}
+          <Text
+            variant={large ? 'section' : 'caption'}
+            color="secondary"
+            style={[styles.unit, styles.struck]}
+          >
+            {shortPrice(listing.previousPriceCents)}
+          </Text>
+        </>
+      ) : null}
       {listing.mode === 'rent' && (
         <Text variant={large ? 'body' : 'caption'} color="secondary" style={styles.unit}>
           {' / semester'}
@@ -23,5 +35,6 @@ export function Price({ listing, large }: PriceProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  struck: { textDecorationLine: 'line-through' },
   unit: { fontWeight: '400' },
 });

@@ -20,7 +20,10 @@ export function SaveSearchButton({ request, small }: SaveSearchButtonProps): Rea
 
   function handlePress(): void {
     if (saved) forget.mutate(saved.id, { onSuccess: () => toast('Alert turned off') });
-    else save.mutate(request, { onSuccess: () => toast("We'll tell you when it's listed") });
+    else
+      save.mutate(request, {
+        onSuccess: () => toast(`We'll tell you when ${request.q ? `“${request.q}”` : 'a match'} is listed`),
+      });
   }
 
   return (

@@ -36,8 +36,10 @@ http.interceptors.response.use(
     const sentWith = failure.config?.headers.Authorization;
     if (isCancel(failure)) throw failure;
     const error = toApiError(failure, Date.now() >= (deadlines.get(failure.config ?? {}) ?? Infinity));
+    // A failure that our server did not word comes from a proxy that cannot reach it.
+    const unreached = error.code === 'offline' || (error.code === 'unexpected' && error.status >= 500);
     if (error.code === 'timeout') void checkConnection();
-    else setOnline(error.code !== 'offline');
+    else setOnline(!unreached);
     // A late 401 for an earlier sign-in must not end the present one.
     if (error.status === 401 && sentWith === bearer()) await endSession();
     throw error;

@@ -1,7 +1,8 @@
 import NetInfo from '@react-native-community/netinfo';
 import { onlineManager } from '@tanstack/react-query';
-import axios from 'axios';
+import axios, { type AxiosError } from 'axios';
 import { useSyncExternalStore } from 'react';
+import { toApiError } from './api-error';
 import { apiUrl } from './api-url';
 
 const RECHECK_MS = 3_000;
@@ -28,8 +29,9 @@ export async function checkConnection(): Promise<void> {
   try {
     await axios.get(apiUrl('/health'), { timeout: HEALTH_TIMEOUT_MS });
     setOnline(true);
-  } catch {
-    setOnline(false);
+  } catch (failure) {
+    // Stalled jobs are the operator's concern: the server still answers.
+    setOnline(toApiError(failure as AxiosError<undefined>, false).code === 'work_stalled');
   }
 }
 

@@ -87,9 +87,21 @@ export function useCardList<Path extends CardsPath>(
   return { query, cards: cardsOf(query.data?.pages ?? []), refreshing, refresh, loadMore };
 }
 
+/** What this device holds of the whole feed. */
+export function savedFeed(): { cards: ListingCard[]; updatedAt: number } | undefined {
+  const state = queryClient.getQueryState<Pages>([...cardListKey('/listings'), {}]);
+  return state?.data && { cards: cardsOf(state.data.pages), updatedAt: state.dataUpdatedAt };
+}
+
 /** Changes one card wherever it is listed, or takes it out, without fetching any list again. */
 export function replaceCard(id: string, replacement: ListingCard | null): void {
-  const replace = (card: ListingCard): ListingCard | [] => (card.id === id ? (replacement ?? []) : card);
+  function replace(card: ListingCard): ListingCard | [] {
+    if (card.id !== id) return card;
+    if (!replacement) return [];
+    const previousPriceCents =
+      card.priceCents === replacement.priceCents ? card.previousPriceCents : undefined;
+    return { ...card, previousPriceCents, ...replacement };
+  }
   for (const list of queryClient.getQueryCache().findAll({ queryKey: CARD_LISTS_KEY })) {
     const data = queryClient.getQueryData<Pages>(list.queryKey);
     if (!data?.pages.some((page) => page.items.some((card) => card.id === id))) continue;

@@ -2,16 +2,16 @@ import { FILTER_NAMES } from '@campus-market/core/filters';
 import type { FeedQuery, SavedSearch } from '@campus-market/core/search';
 import { useMutation, type UseMutationResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { api } from '@/platform/api';
-import { messageOf } from '@/platform/api-error';
+import { isApiError, messageOf } from '@/platform/api-error';
 import { queryClient } from '@/platform/query-client';
 import { toast } from '@/ui/toast';
 
-const KEY = ['saved-searches'];
+export const SAVED_SEARCHES_KEY = ['saved-searches'];
 const TERMS = ['q', ...FILTER_NAMES] as const;
 
 function update(change: (searches: SavedSearch[]) => SavedSearch[]): void {
-  queryClient.setQueryData<SavedSearch[]>(KEY, (known = []) => change(known));
-  void queryClient.invalidateQueries({ queryKey: KEY });
+  queryClient.setQueryData<SavedSearch[]>(SAVED_SEARCHES_KEY, (known = []) => change(known));
+  void queryClient.invalidateQueries({ queryKey: SAVED_SEARCHES_KEY });
 }
 
 export function isSameSearch(saved: SavedSearch, request: FeedQuery): boolean {
@@ -24,7 +24,7 @@ export function isSameSearch(saved: SavedSearch, request: FeedQuery): boolean {
 
 export function useSavedSearches(): UseQueryResult<SavedSearch[]> {
   return useQuery({
-    queryKey: KEY,
+    queryKey: SAVED_SEARCHES_KEY,
     queryFn: async ({ signal }) => (await api('GET /saved-searches', { signal })).items,
     meta: { persist: 'recent' },
   });
@@ -32,7 +32,7 @@ export function useSavedSearches(): UseQueryResult<SavedSearch[]> {
 
 export function useSaveSearch(): UseMutationResult<SavedSearch, Error, FeedQuery> {
   return useMutation({
-    mutationFn: ({ sort, ...body }) => api('POST /saved-searches', { body }),
+    mutationFn: ({ sort, exact, ...body }) => api('POST /saved-searches', { body }),
     onSuccess: (saved) => update((known) => [saved, ...known.filter(({ id }) => id !== saved.id)]),
     onError: (error) => toast(messageOf(error)),
   });
@@ -40,7 +40,11 @@ export function useSaveSearch(): UseMutationResult<SavedSearch, Error, FeedQuery
 
 export function useForgetSearch(): UseMutationResult<unknown, Error, string> {
   return useMutation({
-    mutationFn: (id) => api('DELETE /saved-searches/:id', { params: { id } }),
+    mutationFn: (id) =>
+      api('DELETE /saved-searches/:id', { params: { id } }).catch((error: unknown) => {
+        // It is gone already, which is what was asked for.
+        if (!isApiError(error, 'not_found')) throw error;
+      }),
     onSuccess: (_reply, forgotten) => update((known) => known.filter(({ id }) => id !== forgotten)),
     onError: (error) => toast(messageOf(error)),
   });

@@ -1,5 +1,6 @@
+import { onlineManager } from '@tanstack/react-query';
 import { Image, type ImageProps } from 'expo-image';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { apiUrl } from '@/platform/api-url';
 import { themedStyles } from './theme';
 
@@ -13,8 +14,21 @@ interface PhotoProps extends Omit<ImageProps, 'source' | 'alt'> {
 
 export function Photo({ url, alt, thumbhash, style, ...props }: PhotoProps): ReactElement {
   const styles = useStyles();
+  const [failedUrl, setFailedUrl] = useState<string>();
+  const [attempt, setAttempt] = useState(0);
+  useEffect(() => {
+    if (failedUrl !== url) return undefined;
+    return onlineManager.subscribe((online) => {
+      if (!online) return;
+      setFailedUrl(undefined);
+      setAttempt((made) => made + 1);
+    });
+  }, [failedUrl, url]);
+
   return (
     <Image
+      // A photo that failed is asked for again once the connection is back.
+      key={attempt}
       source={{ uri: apiUrl(url) }}
       // A recycled list cell must never show the previous card's photo.
       recyclingKey={url}
@@ -23,6 +37,10 @@ export function Photo({ url, alt, thumbhash, style, ...props }: PhotoProps): Rea
       accessibilityLabel={alt}
       draggable={false}
       {...props}
+      onError={(event) => {
+        setFailedUrl(url);
+        props.onError?.(event);
+      }}
       style={[styles.photo, style]}
     />
   );

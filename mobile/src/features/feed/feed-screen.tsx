@@ -1,17 +1,17 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { InboxButton } from '@/features/notices/inbox-button';
 import { CardListView } from '@/parts/card-list-view';
 import { CREDIT_LABEL } from '@/parts/criteria';
 import { useMe } from '@/platform/me';
+import { Button } from '@/ui/button';
 import { Chip } from '@/ui/chip';
 import { Icon } from '@/ui/icon';
 import { IconButton } from '@/ui/icon-button';
-import { ListHeading } from '@/ui/list-heading';
 import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { Touchable } from '@/ui/touchable';
+import { FeedHeader, useFolding } from './feed-header';
 import { FilterChips } from './filter-chips';
 import { FilterButton } from './filter-sheet';
 import { NewListingsPill } from './new-listings-pill';
@@ -22,10 +22,11 @@ import { useSteadyList } from './use-steady-list';
 
 export function FeedScreen(): ReactElement {
   const searchBoxStyles = useSearchBoxStyles();
-  const { campus, creditCents } = useMe();
+  const { creditCents } = useMe();
   const browse = useSteadyList(useBrowse());
   const { criteria, change, list } = browse;
   const listRef = useListAtTop(browse.request);
+  const { folded, follow } = useFolding();
 
   function showNewest(): void {
     listRef.current?.scrollToTop({ animated: false });
@@ -39,46 +40,42 @@ export function FeedScreen(): ReactElement {
   return (
     <Screen
       title="Campus Market"
-      subtitle={campus.name}
       scroll={false}
-      updatedAt={list.query.dataUpdatedAt}
-      actions={
-        <>
-          <IconButton icon="heart-outline" label="Saved" onPress={() => router.push('/saved')} />
-          <InboxButton />
-        </>
-      }
+      updatedAt={browse.updatedAt}
+      header={<FeedHeader folded={folded} />}
     >
       <View style={searchBoxStyles.row}>
         <Touchable aria-label={SEARCH_HINT} onPress={openSearch} style={searchBoxStyles.box}>
           <Icon name="search" color="secondary" />
           <Text color="secondary" numberOfLines={1} style={styles.fill}>
-            {SEARCH_HINT}
+            Search
           </Text>
         </Touchable>
+        <Button
+          label="Courses"
+          spokenLabel="My courses"
+          icon="school-outline"
+          variant="secondary"
+          small
+          onPress={() => router.push('/courses')}
+          style={styles.courses}
+        />
         <FilterButton browse={browse} />
       </View>
-      <FilterChips browse={browse} />
-      <View style={styles.fill}>
-        <CardListView
-          ref={listRef}
-          list={list}
-          empty={<NoListings browse={browse} />}
-          header={
-            <ListHeading title={criteria.sort ? 'By price' : 'Just listed'}>
-              {creditCents > 0 && !criteria.credit && (
-                <Chip label={CREDIT_LABEL} onPress={() => change({ credit: true })} />
-              )}
-              <IconButton
-                icon="refresh"
-                label="Refresh"
-                variant="plain"
-                disabled={list.refreshing}
-                onPress={showNewest}
-              />
-            </ListHeading>
-          }
+      <FilterChips browse={browse}>
+        {creditCents > 0 && !criteria.credit && (
+          <Chip label={CREDIT_LABEL} onPress={() => change({ credit: true })} />
+        )}
+        <IconButton
+          icon="refresh"
+          label="Refresh"
+          variant="plain"
+          disabled={list.refreshing}
+          onPress={showNewest}
         />
+      </FilterChips>
+      <View style={styles.fill}>
+        <CardListView ref={listRef} list={list} empty={<NoListings browse={browse} />} onScroll={follow} />
         <NewListingsPill browse={browse} onPress={showNewest} />
       </View>
     </Screen>
@@ -87,4 +84,5 @@ export function FeedScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  courses: { alignSelf: 'stretch', gap: 6, paddingHorizontal: 10 },
 });

@@ -21,7 +21,13 @@ function Strip({ children }: { children: ReactNode }): ReactElement {
 }
 
 /** The categories, and under them whatever filters are on. */
-export function FilterChips({ browse: { criteria, change } }: { browse: Browse }): ReactElement {
+export function FilterChips({
+  browse: { criteria, change },
+  children,
+}: {
+  browse: Browse;
+  children?: ReactNode;
+}): ReactElement {
   const filters = activeFilters(criteria);
   return (
     <>
@@ -34,6 +40,7 @@ export function FilterChips({ browse: { criteria, change } }: { browse: Browse }
             onPress={() => change({ category })}
           />
         ))}
+        {children}
       </Strip>
       {filters.length > 0 && (
         <Strip>

@@ -33,6 +33,7 @@ import { AMOUNT_INPUT } from '@/ui/keyboards';
 import { SwitchRow } from '@/ui/row';
 import { Sheet } from '@/ui/sheet';
 import { space } from '@/ui/theme';
+import { AreaField } from './area-field';
 import type { Browse } from './use-browse';
 
 const COMMON_SIZES = ['XS', 'S', 'M', 'L', 'XL'];
@@ -129,6 +130,7 @@ function FilterSheet({ criteria, onApply, onClose }: FilterSheetProps): ReactEle
           ))}
         </ChipRow>
       </Field>
+      <AreaField area={draft.area} onChange={(area) => change({ area })} />
       {hasRentals(criteria.category) && (
         <Field label="Sale or rent">
           <ChipRow>

@@ -16,6 +16,16 @@ import { Text } from '@/ui/text';
 import { space, TOUCH_TARGET } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
 
+const DOUBLE_TAP_MS = 500;
+let lastTapAt = 0;
+
+/** The second half of a double tap would land on the bin of the row that has just moved up. */
+function isSecondTap(): boolean {
+  const since = performance.now() - lastTapAt;
+  lastTapAt += since;
+  return since < DOUBLE_TAP_MS;
+}
+
 function SavedSearchRow({ search }: { search: SavedSearch }): ReactElement {
   const online = useOnline();
   const forget = useForgetSearch();
@@ -42,7 +52,7 @@ function SavedSearchRow({ search }: { search: SavedSearch }): ReactElement {
         variant="plain"
         color="secondary"
         disabled={!online || forget.isPending}
-        onPress={() => forget.mutate(search.id)}
+        onPress={() => isSecondTap() || forget.mutate(search.id)}
       />
     </Card>
   );

@@ -4,49 +4,33 @@ import { FilterChips } from '@/features/feed/filter-chips';
 import { FilterButton } from '@/features/feed/filter-sheet';
 import { NoListings } from '@/features/feed/no-listings';
 import { useSearchBoxStyles } from '@/features/feed/search-box-styles';
-import { type Browse, useBrowse, useListAtTop } from '@/features/feed/use-browse';
+import { useBrowse, useListAtTop } from '@/features/feed/use-browse';
 import { CardListView } from '@/parts/card-list-view';
-import { SaveSearchButton } from '@/parts/save-search-button';
-import { counted } from '@/platform/counted';
 import { goBack } from '@/platform/navigation';
+import { useShelf } from '@/queries/search';
 import { IconButton } from '@/ui/icon-button';
-import { ListHeading } from '@/ui/list-heading';
 import { Screen } from '@/ui/screen';
-import { Text } from '@/ui/text';
-import { space } from '@/ui/theme';
-import { CourseShelf } from './course-shelf';
+import { BookShelf } from './book-shelf';
+import { CloseMatches } from './close-matches';
 import { rememberSearch } from './recent-searches';
+import { ResultsHeading } from './results-heading';
 import { SearchBox } from './search-box';
 import { RecentSearches, SearchSuggestions } from './search-ideas';
 
 const TYPING_PAUSE_MS = 250;
 
-function ResultsHeading({ browse: { criteria, list, request } }: { browse: Browse }): ReactElement | null {
-  if (list.cards.length === 0) return null;
-  if (!criteria.q) return <ListHeading title="On campus now" />;
-  const corrected = list.query.isPlaceholderData ? undefined : list.query.data?.pages[0]?.correctedQuery;
-  const count = list.query.hasNextPage
-    ? `${list.cards.length}+ results`
-    : counted(list.cards.length, 'result');
-  return (
-    <View aria-live="polite" style={styles.results}>
-      {corrected ? (
-        <Text color="secondary">
-          Showing results for <Text variant="strong">“{corrected}”</Text>
-        </Text>
-      ) : null}
-      <ListHeading title={count}>
-        <SaveSearchButton request={{ ...request, q: corrected ?? request.q }} small />
-      </ListHeading>
-    </View>
-  );
-}
-
 export function SearchScreen(): ReactElement {
   const searchBoxStyles = useSearchBoxStyles();
   const browse = useBrowse();
   const { criteria, change, list } = browse;
-  const { q, category } = criteria;
+  const { q } = criteria;
+  const pages = list.query.data?.pages;
+  const close = pages?.at(-1)?.closeMatches ?? [];
+  // "Black" names some book too, but a shelf belongs only above a search for books.
+  const seeksBooks =
+    pages && !list.query.isPlaceholderData && (list.cards[0]?.category ?? 'books') === 'books';
+  const shelf = useShelf({ ...browse.request, q: seeksBooks ? (pages[0]?.correctedQuery ?? q) : '' });
+  const hasOthers = close.length > 0 || Boolean(shelf?.label);
   const listRef = useListAtTop(browse.request);
   /** What is being typed, which runs ahead of the URL. Null once the search is settled on. */
   const [typed, setTyped] = useState<string | null>(null);
@@ -86,13 +70,14 @@ export function SearchScreen(): ReactElement {
         ref={listRef}
         list={list}
         onOpen={remember}
-        empty={<NoListings browse={browse} />}
+        empty={hasOthers ? null : <NoListings browse={browse} />}
+        footer={<CloseMatches cards={close} onOpen={remember} />}
         header={
           <>
             {!q && <RecentSearches onPick={settleOn} />}
             {q && typed !== null ? <SearchSuggestions q={q} onPick={settleOn} /> : null}
-            {(category ?? 'books') === 'books' && <CourseShelf q={q} onOpen={remember} />}
-            <ResultsHeading browse={browse} />
+            {shelf?.label ? <BookShelf key={shelf.label} shelf={shelf} onOpen={remember} /> : null}
+            <ResultsHeading browse={browse} hasOthers={hasOthers} />
           </>
         }
       />
@@ -102,5 +87,4 @@ export function SearchScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   bar: { paddingTop: 10 },
-  results: { gap: space.xs, paddingVertical: space.xs },
 });

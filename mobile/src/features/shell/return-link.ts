@@ -1,20 +1,33 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useLinkingURL } from 'expo-linking';
 import { type Href, router } from 'expo-router';
-import { useEffect } from 'react';
-import { currentSession } from '@/platform/session';
+import { useEffect, useRef } from 'react';
+import { queryClient } from '@/platform/query-client';
+import { useSession } from '@/platform/session';
 import { screenOf } from './links';
 
 // Stored, because the app may be restarted while the student fetches the code.
 const KEY = 'return-link';
 
-/** Notes a link that was opened while signed out. */
+/** Notes a link that was opened while signed out, or with a sign-in that then turns out to have ended. */
 export function useRememberLink(): void {
   const url = useLinkingURL();
+  const signedOut = useSession() === null;
+  const unanswered = useRef<string>(undefined);
+
   useEffect(() => {
-    const screen = url && screenOf(url);
-    if (screen && currentSession() === null) void AsyncStorage.setItem(KEY, screen);
+    unanswered.current = (url && screenOf(url)) || undefined;
+    return queryClient.getQueryCache().subscribe((event) => {
+      const isAnswer = event.type === 'updated' && event.action.type === 'success' && !event.action.manual;
+      if (isAnswer) unanswered.current = undefined;
+    });
   }, [url]);
+
+  useEffect(() => {
+    if (!signedOut || !unanswered.current) return;
+    void AsyncStorage.setItem(KEY, unanswered.current);
+    unanswered.current = undefined;
+  }, [url, signedOut]);
 }
 
 async function followLink(): Promise<void> {

@@ -5,6 +5,7 @@ export const SIGNED_IN_ROUTES = [
   '(tabs)',
   'search',
   'saved',
+  'courses',
   'listing/[id]',
   'edit/[id]',
   'checkout/[listingId]',

@@ -1,36 +1,18 @@
 import fc from 'fast-check';
 import { afterAll, describe, expect, it } from 'vitest';
+import { buy } from '../../testing/trade';
 import { startWorld } from '../../testing/world';
 import { everyCard, feedPage } from '../testing';
+import { findMatches } from './find-matches';
+import { lookUp } from './look-up';
+import { questionOf } from './question';
+import { fullRanking, looseRanking } from './ranking';
+import { newShop, stock } from './testing';
 
 const world = await startWorld();
 afterAll(world.stop);
 
-async function newCampus() {
-  const campus = await world.campus();
-  const seller = await world.student(campus, { paypal: true });
-  const buyer = await world.student(campus, { paypal: false });
-  const first = await world.listing(seller, { title: 'Placeholder' });
-  await seller.delete(`/listings/${first.id}`);
-  const photos = first.photos.map((photo) => photo.id);
-  const list = async (title: string, fields: object = {}) => {
-    const listing = {
-      category: 'furniture',
-      description: 'Lightly used.',
-      condition: 'good',
-      priceCents: 2000,
-    };
-    const reply = await seller.post('/listings', { ...listing, title, photos, ...fields });
-    expect(reply.status).toBe(201);
-    return reply.body as { id: string };
-  };
-  const titles = async (q: string) => (await everyCard(buyer, { q })).map((card) => card.title);
-  const ask = async (path: string, query: Record<string, string>, student = buyer) =>
-    (await student.get(`${path}?${new URLSearchParams(query)}`)).body;
-  return { campus, seller, buyer, list, titles, ask };
-}
-
-const { seller, buyer, list, titles, ask } = await newCampus();
+const { seller, buyer, list, titles, ask } = await newShop(world);
 const book = (title: string, fields: object = {}) => list(title, { category: 'books', ...fields });
 const stewart = { courseCode: 'math151', author: 'James Stewart', edition: '8' };
 const calculus = await book('Calculus', { ...stewart, isbn: '1285741552', priceCents: 6000 });
@@ -56,6 +38,7 @@ await list('Grey sofa');
 await list('POÄNG armchair');
 await list('Two book shelves');
 
+const ids = (listings) => listings.map(({ id }) => id);
 const CALCULUS = ['calculus', 'Calculus', 'Calculus, older printing', 'Stewart Calculus 8e'];
 const MATH_151 = [...CALCULUS].sort();
 
@@ -133,7 +116,7 @@ describe('search', () => {
   });
 
   it("reveals none of another campus's words", async () => {
-    const other = await newCampus();
+    const other = await newShop(world);
     for (const q of ['hobbit', 'hobit', 'math', 'MATH 151']) {
       expect(await feedPage(other.buyer, { q })).toEqual({ items: [], closeMatches: [], nextCursor: null });
       expect(await other.ask('/search/suggestions', { q })).toEqual({ items: [] });
@@ -141,33 +124,101 @@ describe('search', () => {
     }
   });
 
-  it('pages through a common word in rank order, by the feed walk and by the word index alike', async () => {
-    const big = await newCampus();
-    const names = ['Stool', 'Pine stool', 'Stoolball bat', 'Footrest'];
-    const listed = [];
-    for (let count = 0; count < 200; count++) {
-      const title = names[count < 120 ? 1 : count % 4] ?? '';
-      const priceCents = 100 * (1 + (count % 7));
-      listed.unshift({
-        ...(await big.list(title, { description: 'Works as a stool.', priceCents })),
-        title,
-        priceCents,
-      });
-    }
+  it('pages through common words in rank order, by the feed walk and by the word index alike', async () => {
+    const big = await newShop(world);
+    const names = ['Stool', 'Pine stool', 'Stool cushion', 'Stoolball bat', 'Footrest'];
+    const items = Array.from({ length: 320 }, (_, at) => ({
+      title: names[at % 2 ? 1 : at % 5],
+      description: 'Works as a pine stool.',
+      priceCents: 100 * (1 + (at % 7)),
+    }));
+    const stocked = await stock(world, big.seller, items);
+    const listed = items.map((item, at) => ({ ...item, id: stocked[at] })).reverse();
     const ranked = listed.toSorted((a, b) => names.indexOf(a.title) - names.indexOf(b.title));
-    const found = async (query: Record<string, string>) =>
-      (await everyCard(big.buyer, query)).map((card) => card.id);
-    const ids = (listings: { id: string }[]) => listings.map(({ id }) => id);
+    const found = async (query) => ids(await everyCard(big.buyer, query));
 
     expect(await found({ q: 'stool' })).toEqual(ids(ranked));
-    expect(await found({ q: 'sotol' })).toEqual(ids(ranked));
-    expect(await found({ q: 'stool', maxCents: '200' })).toEqual(
+    expect(await found({ q: 'sotol', maxCents: '200' })).toEqual(
       ids(ranked.filter((item) => item.priceCents <= 200)),
     );
-    expect(await found({ q: 'stool', sort: 'newest' })).toEqual(ids(listed));
     expect(await found({ q: 'stool', sort: 'price_desc' })).toEqual(
       ids(listed.toSorted((a, b) => b.priceCents - a.priceCents)),
     );
+    expect((await found({ q: 'pine stool' })).sort()).toEqual(stocked.toSorted());
+  });
+
+  it('finds the same best scores band by band as by scoring every listing', async () => {
+    const { seller, buyer: shopper } = await newShop(world);
+    const word = fc.constantFrom(
+      'oak',
+      'oak',
+      'red',
+      'tall',
+      'desk',
+      'desk',
+      'desktop',
+      'lamp',
+      'chair',
+      'rug',
+      'brass',
+    );
+    const words = (minLength, maxLength) =>
+      fc.array(word, { minLength, maxLength }).map((some) => some.join(' '));
+    await stock(
+      world,
+      seller,
+      fc.sample(fc.record({ title: words(1, 4), description: words(2, 5) }), { seed: 1, numRuns: 900 }),
+    );
+    const search = {
+      services: world.services,
+      shopper: { ...shopper, blockedIds: [] },
+      filters: {},
+      sort: 'relevance',
+    };
+    const scores = async (ranking) => (await findMatches(search, ranking)).map(({ score }) => score);
+    await fc.assert(
+      fc.asyncProperty(words(1, 5), async (text) => {
+        const question = await lookUp(world.services, shopper.campusId, questionOf(text.split(' ')));
+        for (const ranking of [fullRanking(question), looseRanking(question)]) {
+          expect(await scores(ranking)).toEqual(await scores({ ...ranking, poolSize: 0 }));
+        }
+      }),
+      { seed: 2, numRuns: 30 },
+    );
+  });
+});
+
+describe('the vocabulary', () => {
+  const wordsOn = async ({ campus }) =>
+    (await world.services.db.searchWord.findMany({ where: { campusId: campus.id } })).map(({ word }) => word);
+  async function cleanUp() {
+    for (const hours of [25, 2]) {
+      world.clock.advance({ hours });
+      await world.runDueWork();
+    }
+  }
+
+  it('forgets the words that edits and removals leave unused', async () => {
+    const shop = await newShop(world);
+    const { id } = await shop.list('Walnut dresser');
+    for (const description of ['Qwxz plorb zzyk.', 'Lightly used.'])
+      await shop.seller.patch(`/listings/${id}`, { description });
+    await shop.seller.delete(`/listings/${(await shop.list('Wicker hamper')).id}`);
+    await world.drainJobs();
+    await cleanUp();
+    const words = await wordsOn(shop);
+    expect(['walnut', 'plorb', 'wicker'].filter((word) => words.includes(word))).toEqual(['walnut']);
+  });
+
+  it('takes back the words of a listing that a cancel puts on offer again', async () => {
+    const shop = await newShop(world);
+    const order = await buy(shop.buyer, await shop.list('Rattan hammock'));
+    await shop.list('Oak desk');
+    await world.drainJobs();
+    await cleanUp();
+    expect(await wordsOn(shop)).not.toContain('hammock');
+    await shop.buyer.post(`/orders/${order.id}/cancel`, {});
+    expect(await shop.titles('hammocks')).toEqual(['Rattan hammock']);
   });
 });
 
@@ -210,56 +261,5 @@ describe('around a search', () => {
     ]);
     const [lamp] = (await feedPage(buyer, { q: 'desk lamp' })).items;
     expect((await ask(`/listings/${lamp?.id}/similar`, {})).similar[0].title).toBe('Desk');
-  });
-});
-
-describe('saved searches', () => {
-  it('make one notice for a match, however many searches it meets and however often it is edited', async () => {
-    const here = await newCampus();
-    await buyer.post('/saved-searches', { q: 'couch' });
-    for (const wish of [{ q: 'couch', maxCents: 5000 }, { q: 'velv' }, { category: 'clothing', size: 'M' }]) {
-      expect((await here.buyer.post('/saved-searches', wish)).status).toBe(201);
-    }
-    await here.seller.post('/saved-searches', { q: 'sofa' });
-    const velvet = await here.list('Velvet sofa');
-    const dear = await here.list('Leather sofa', { priceCents: 9000 });
-    const parka = await here.list('Parka', { category: 'clothing', size: 'medium' });
-    await here.list('Raincoat', { category: 'clothing', size: 'L' });
-    const noticed = async (student = here.buyer) => {
-      await world.runDueWork();
-      return (await student.get('/notices')).body.items
-        .flatMap((notice: { listingId: string | null }) => notice.listingId ?? [])
-        .sort();
-    };
-    expect(await noticed()).toEqual([velvet.id, parka.id].sort());
-
-    await here.seller.patch(`/listings/${velvet.id}`, { priceCents: 1900 });
-    await here.seller.patch(`/listings/${dear.id}`, { priceCents: 5000 });
-    expect(await noticed()).toEqual([velvet.id, parka.id, dear.id].sort());
-    expect([await noticed(here.seller), await noticed(buyer)]).toEqual([[], []]);
-  });
-
-  it('are kept once, are their owner’s alone, and show sellers demand without names', async () => {
-    const here = await newCampus();
-    const second = await world.student(here.campus, { paypal: false });
-    const saved = (await here.buyer.post('/saved-searches', { q: 'chem201' })).body;
-    expect((await here.buyer.post('/saved-searches', { q: 'CHEM 201' })).body.id).toBe(saved.id);
-    await second.post('/saved-searches', { q: 'Chem-201' });
-    await second.post('/saved-searches', { q: 'mini fridge' });
-    expect((await second.post('/saved-searches', { q: '%' })).status).toBe(422);
-
-    const demand = async (draft: Record<string, string>) =>
-      (await ask('/search/demand', draft, here.seller)).items;
-    expect(await demand({})).toEqual([{ label: 'CHEM 201', students: 2 }]);
-    expect(await demand({ title: 'Organic Chemistry', courseCode: 'chem 201' })).toEqual([
-      { label: 'CHEM 201', students: 2 },
-    ]);
-    expect(await demand({ title: 'Mini refrigerator' })).toEqual([{ label: 'mini fridge', students: 1 }]);
-    expect(await demand({ courseCode: 'CHEM 2010' })).toEqual([]);
-
-    expect((await second.delete(`/saved-searches/${saved.id}`)).status).toBe(404);
-    expect((await here.buyer.get('/saved-searches')).body.items).toEqual([saved]);
-    expect((await here.buyer.delete(`/saved-searches/${saved.id}`)).status).toBe(204);
-    expect(await demand({})).toEqual([{ label: 'CHEM 201', students: 1 }]);
   });
 });

@@ -1,5 +1,7 @@
 import { v7 as uuid } from 'uuid';
+import { bodyOf } from '../../testing/client';
 import { derivedColumns } from '../feed/derived-columns';
+import { everyCard } from '../testing';
 import { reindexListings } from './reindex';
 import { recountWords } from './vocabulary';
 
@@ -39,4 +41,21 @@ export async function stock({ services }, seller, listings) {
   await reindexListings(services);
   await recountWords(services, seller.campusId);
   return data.map(({ id }) => id);
+}
+
+/** A campus of its own, with a seller and a buyer. */
+export async function newShop(world) {
+  const campus = await world.campus();
+  const [seller, buyer] = [await world.student(campus), await world.student(campus)];
+  const list = (title, fields = {}, by = seller) =>
+    world.listing(by, { title, description: 'Lightly used.', priceCents: 2000, ...fields });
+  const titles = async (q, filters = {}) =>
+    (await everyCard(buyer, { q, ...filters })).map((card) => card.title);
+  const ask = async (path, query = {}, student = buyer) =>
+    bodyOf(await student.get(`${path}?${new URLSearchParams(query)}`));
+  async function alerts(kind = 'search_match', student = buyer) {
+    await world.drainJobs();
+    return (await ask('/notices', {}, student)).items.filter((notice) => notice.kind === kind);
+  }
+  return { campus, seller, buyer, list, titles, ask, alerts };
 }

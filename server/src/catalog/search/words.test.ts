@@ -55,10 +55,11 @@ describe('spelling', () => {
 
 describe('sizes', () => {
   it.each([
-    ['m', ['M', 'medium', 'Size M', ' Med ']],
+    ['m', ['M', 'medium', 'Size M', ' Med ', "Men's M", 'Women’s medium']],
     ['xl', ['XL', 'X-Large', 'extra large']],
     ['xxl', ['2XL', 'XXL']],
-    ['32x30', ['32 x 30', '32×30']],
+    ['32x30', ['32 x 30', '32×30', '32/30', '32W 30L', 'W32 L30', '32W x 30L']],
+    ['9.5', ['9 1/2', '9½', 'US 9.5', '9,5']],
     ['10.5', ['10.5', 'size 10.5']],
   ])('reads every spelling of %s', (key, spellings) => {
     expect(new Set(spellings.map(sizeKeyOf))).toEqual(new Set([key]));

@@ -1,15 +1,16 @@
 import type { Shelf } from '@campus-market/core/search';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { shortPrice } from '@/parts/listing-wording';
 import { counted } from '@/platform/counted';
-import { useShelf } from '@/queries/search';
 import { Icon } from '@/ui/icon';
 import { Photo } from '@/ui/photo';
 import { Text } from '@/ui/text';
 import { radius, space, themedStyles } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
+
+const SHOWN_AT_FIRST = 3;
 
 type Edition = Shelf['editions'][number];
 
@@ -77,11 +78,11 @@ function EditionRow({ edition, onOpen }: { edition: Edition; onOpen: () => void 
   );
 }
 
-/** The copies of a course's or an ISBN's books by edition, with the lowest price to buy and to rent. */
-export function CourseShelf({ q, onOpen }: { q: string; onOpen: () => void }): ReactElement | null {
+/** The books that a search names, by edition, with the lowest price to buy and to rent. */
+export function BookShelf({ shelf, onOpen }: { shelf: Shelf; onOpen: () => void }): ReactElement {
   const styles = useStyles();
-  const shelf = useShelf(q);
-  if (!shelf?.editions.length) return null;
+  const [shown, setShown] = useState(SHOWN_AT_FIRST);
+  const hidden = shelf.editions.length - shown;
   return (
     <View style={styles.shelf}>
       <View style={styles.line}>
@@ -93,9 +94,16 @@ export function CourseShelf({ q, onOpen }: { q: string; onOpen: () => void }): R
           {counted(shelf.editions.length, 'edition')}
         </Text>
       </View>
-      {shelf.editions.map((edition) => (
+      {shelf.editions.slice(0, shown).map((edition) => (
         <EditionRow key={(edition.buy ?? edition.rent)?.listingId} edition={edition} onOpen={onOpen} />
       ))}
+      {hidden > 0 && (
+        <Touchable onPress={() => setShown(Infinity)} style={[styles.offer, styles.noOffer]}>
+          <Text variant="control" color="accentOnHero">
+            Show {hidden} more
+          </Text>
+        </Touchable>
+      )}
     </View>
   );
 }

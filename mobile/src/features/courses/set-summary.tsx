@@ -1,0 +1,32 @@
+import type { BookSet, MyCourses } from '@campus-market/core/my-courses';
+import type { ReactElement } from 'react';
+import { shortPrice } from '@/parts/listing-wording';
+import { counted } from '@/platform/counted';
+import { HeroCard } from '@/ui/hero-card';
+import { Text } from '@/ui/text';
+
+export function SetSummary({
+  set,
+  mine: { booksNeeded, bestSeller },
+}: {
+  set: BookSet;
+  mine: MyCourses;
+}): ReactElement {
+  const found = set.copies.length;
+  const rented = set.copies.filter(({ mode }) => mode === 'rent').length;
+  const facts = [counted(set.meetups, 'meet-up'), rented > 0 && `${rented} rented for the term`];
+  return (
+    <HeroCard
+      label={found < booksNeeded ? `${found} of your ${booksNeeded} books` : counted(found, 'book')}
+      figure={shortPrice(set.totalCents)}
+    >
+      <Text color="mutedOnHero">{facts.filter(Boolean).join(' · ')}</Text>
+      {bestSeller && bestSeller.books > 1 && (
+        <Text variant="strong" color="accentOnHero">
+          One seller has {bestSeller.books < booksNeeded ? `${bestSeller.books} of your` : 'all'}{' '}
+          {booksNeeded}
+        </Text>
+      )}
+    </HeroCard>
+  );
+}
