@@ -13,7 +13,11 @@ export type ChatMessage = z.infer<typeof chatMessageSchema>;
 
 export const messagePageSchema = pageOf(chatMessageSchema);
 
-export const unreadMessagesSchema = z.object({ total: z.int(), byOrder: z.record(id, z.int()) });
+export const unreadMessagesSchema = z.object({
+  total: z.int(),
+  selling: z.int().describe('How many of them are from buyers'),
+  byOrder: z.record(id, z.int()).describe("By each hand-off's chatId"),
+});
 export type UnreadMessages = z.infer<typeof unreadMessagesSchema>;
 
 export const clientFrameSchema = z.discriminatedUnion('type', [
@@ -33,7 +37,14 @@ export type ClientFrame = z.infer<typeof clientFrameSchema>;
 export type ChatErrorCode = 'blocked' | 'read_only' | 'too_long' | 'rate_limited' | 'invalid';
 
 export type ServerFrame =
-  | { type: 'history'; messages: ChatMessage[]; nextCursor: string | null; readOnly: boolean }
+  | {
+      type: 'history';
+      messages: ChatMessage[];
+      nextCursor: string | null;
+      readOnly: boolean;
+      /** The position of the first message that this side has not read. */
+      firstUnread?: number;
+    }
   | ({ type: 'message' } & ChatMessage)
   | { type: 'error'; code: ChatErrorCode; message: string; clientId?: string }
   | { type: 'read' }

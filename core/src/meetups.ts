@@ -9,10 +9,25 @@ export const MEETUP_MAX_DAYS_AHEAD = 180;
 const MEETUP_STATES = ['proposed', 'agreed', 'missed'] as const;
 export type MeetupState = (typeof MEETUP_STATES)[number];
 
-/** A slot is missed once it is over, whether or not it was agreed. */
+const MINUTE_MS = 60_000;
+const LATE_ACCEPT_MINUTES = 5;
+const NO_SHOW_MINUTES = 15;
+
+/** An agreed slot is missed once it is over, and any other soon after it begins. */
 export function meetupState(startsAt: Date, agreed: boolean, now: Date): MeetupState {
-  if (now.getTime() > startsAt.getTime() + MEETUP_MINUTES * 60_000) return 'missed';
+  const minutesLate = (now.getTime() - startsAt.getTime()) / MINUTE_MS;
+  if (minutesLate > (agreed ? MEETUP_MINUTES : LATE_ACCEPT_MINUTES)) return 'missed';
   return agreed ? 'agreed' : 'proposed';
+}
+
+/** Within an hour of a meet-up, before or after. */
+export function isNear(startsAt: Date, now: Date): boolean {
+  return Math.abs(startsAt.getTime() - now.getTime()) <= MEETUP_REMINDER_MINUTES * MINUTE_MS;
+}
+
+/** Until this moment the other side is only late. */
+export function noShowFrom(startsAt: Date): Date {
+  return new Date(startsAt.getTime() + NO_SHOW_MINUTES * MINUTE_MS);
 }
 
 export const proposeMeetupSchema = z.object({
@@ -31,6 +46,15 @@ export const meetupSchema = z.object({
   startsAt: z.iso.datetime(),
   state: z.enum(MEETUP_STATES),
   proposedByMe: z.boolean(),
+  proposedAt: z.iso.datetime(),
   revision: z.int(),
+  /** From when either side may say that the other did not come. Null with nothing agreed, and once it is said. */
+  noShowFrom: z.iso.datetime().nullable(),
 });
 export type Meetup = z.infer<typeof meetupSchema>;
+
+export const noShowSchema = z.object({
+  reportedByMe: z.boolean(),
+  at: z.iso.datetime(),
+  contested: z.boolean(),
+});

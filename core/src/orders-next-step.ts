@@ -1,5 +1,6 @@
+import type { Excuse } from './cancelling';
 import type { MeetupState } from './meetups';
-import { statusAfter, type OrderFacts, type OrderRole } from './orders-table';
+import { type OrderFacts, type OrderRole, statusAfter } from './orders-table';
 
 const NEEDS_ME = {
   propose_meetup: true,
@@ -7,6 +8,12 @@ const NEEDS_ME = {
   await_meetup_answer: false,
   meet: false,
   reschedule: true,
+  /** The other side has waited a day for an answer. */
+  reply: true,
+  /** The other side has gone silent, so a cancel is offered. */
+  give_up: true,
+  /** A rented book was not handed over in its term, so a cancel is offered. */
+  term_ended: true,
   /** The other side has confirmed the hand-off. */
   confirm: true,
   await_confirmation: false,
@@ -36,6 +43,8 @@ export interface OrderOutlook {
   payoutWaits: boolean;
   refundOwed: boolean;
   dueSoon: boolean;
+  owesReply: boolean;
+  excuse: Excuse | null;
 }
 
 function meetupStep({ state, proposedByMe }: NonNullable<OrderOutlook['meetup']>): NextStep {
@@ -44,12 +53,19 @@ function meetupStep({ state, proposedByMe }: NonNullable<OrderOutlook['meetup']>
   return proposedByMe ? 'await_meetup_answer' : 'answer_meetup';
 }
 
-function handOffStep(order: OrderFacts, role: OrderRole, { meetup }: OrderOutlook): NextStep {
+function handOffStep(
+  order: OrderFacts,
+  role: OrderRole,
+  { meetup, owesReply, excuse }: OrderOutlook,
+): NextStep {
   const mayConfirm = statusAfter(order, role === 'buyer' ? 'confirm_pickup' : 'confirm_dropoff', role);
   if (mayConfirm && (order.sellerConfirmed || order.buyerConfirmed)) return 'confirm';
+  if (excuse === 'term_ended') return 'term_ended';
   if (order.status === 'disputed') return 'await_review';
   if (!mayConfirm) return 'await_confirmation';
-  return meetup ? meetupStep(meetup) : 'propose_meetup';
+  if (excuse === 'no_reply') return 'give_up';
+  const step = meetup ? meetupStep(meetup) : 'propose_meetup';
+  return owesReply && !NEEDS_ME[step] ? 'reply' : step;
 }
 
 function loanStep(order: OrderFacts, role: OrderRole, { meetup, dueSoon }: OrderOutlook): NextStep {

@@ -1,9 +1,10 @@
 import * as z from 'zod';
+import { CANCEL_REASONS, EXCUSES } from './cancelling';
 import { cursorQuery, id } from './common';
 import { plainDigits } from './digits';
 import { CATEGORIES, CONDITIONS, TRADE_MODES } from './listing-labels';
 import { photoSchema } from './listings';
-import { meetupSchema } from './meetups';
+import { meetupSchema, noShowSchema } from './meetups';
 import { NEXT_STEPS } from './orders-next-step';
 import {
   DISPUTE_REASONS,
@@ -107,6 +108,12 @@ export const orderSchema = z.object({
   handoffCode: z.string().nullable(),
   codeAttemptsLeft: z.int(),
   meetup: meetupSchema.nullable(),
+  /** The latest report of one in this hand-off. */
+  noShow: noShowSchema.nullable(),
+  /** Why a cancel now would not count against this side. */
+  excuse: z.enum(EXCUSES).nullable(),
+  /** Since when a rental's talk belongs in its return chat. */
+  returnChatFrom: instant.nullable(),
   /** The card's share of a cancelled order. Credit comes back at once and has no refund. */
   refund: refundSchema.nullable(),
   /** Only for the seller; null when nothing will be paid. */
@@ -117,7 +124,10 @@ export const orderSchema = z.object({
 });
 export type Order = z.infer<typeof orderSchema>;
 
-export const ordersQuerySchema = cursorQuery.extend({ role: z.enum(['buying', 'selling']).optional() });
+export const ordersQuerySchema = cursorQuery.extend({
+  role: z.enum(['buying', 'selling']).optional(),
+  listingId: id.optional(),
+});
 export type OrdersQuery = z.infer<typeof ordersQuerySchema>;
 
 export const confirmOrderSchema = z.object({
@@ -129,12 +139,20 @@ export const confirmOrderSchema = z.object({
 });
 export type ConfirmOrder = z.infer<typeof confirmOrderSchema>;
 
+export const cancelOrderSchema = z.object({ reason: z.enum(CANCEL_REASONS).optional() });
+
 export const returnOrderSchema = z.object({ relist: z.boolean() });
 export type ReturnOrder = z.infer<typeof returnOrderSchema>;
 
 /** How many orders wait for this student. */
 export const ordersBadgeSchema = z.object({ count: z.int(), buying: z.int(), selling: z.int() });
 export type OrdersBadge = z.infer<typeof ordersBadgeSchema>;
+
+/** What a phone should show by itself, since nothing can be pushed to a closed app. */
+export const remindersSchema = z.object({
+  items: z.array(z.object({ orderId: id, title: z.string(), body: z.string(), at: instant })),
+});
+export type Reminder = z.infer<typeof remindersSchema>['items'][number];
 
 export const earningsSchema = z.object({ paidOutCents: z.int(), pendingCents: z.int(), paidOrders: z.int() });
 export type Earnings = z.infer<typeof earningsSchema>;

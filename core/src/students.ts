@@ -35,6 +35,8 @@ export const studentPageSchema = z.object({
   thumbsUp: z.int(),
   thumbsDown: z.int(),
   tags: z.array(z.object({ tag, count: z.int() })),
+  noShows: z.int().describe('Reported by different students, and not contested'),
+  replyMinutes: z.int().nullable().describe('The usual wait for their first answer in an order'),
   activeThisWeek: z.boolean(),
   blocked: z.boolean().describe('Whether I have blocked them'),
 });

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { messagePageSchema, unreadMessagesSchema } from '../chat';
 import { cursorQuery } from '../common';
+import { cancelItemsSchema, confirmItemsSchema, handOffOrdersSchema, handOffSchema } from '../hand-offs';
 import { acceptMeetupSchema, proposeMeetupSchema } from '../meetups';
 import { confirmOrderSchema, orderSchema } from '../orders';
 import type { Endpoints } from './endpoint';
@@ -13,6 +14,22 @@ export const HAND_OFF_ENDPOINTS = {
     body: confirmOrderSchema,
     replies: { 200: orderSchema },
     refusals: { not_allowed: 422, wrong_code: BAD_CODE, code_locked: BAD_CODE },
+  },
+  'GET /orders/:id/hand-off': {
+    summary: 'Read an order with the others that share its chat and meet-up',
+    replies: { 200: handOffSchema },
+  },
+  'POST /orders/:id/hand-off/confirm': {
+    summary: 'Confirm several orders of a hand-off, all or none',
+    body: confirmItemsSchema,
+    replies: { 200: handOffOrdersSchema },
+    refusals: { not_allowed: 422, wrong_code: BAD_CODE, code_locked: BAD_CODE },
+  },
+  'POST /orders/:id/hand-off/cancel': {
+    summary: 'Cancel several orders of a hand-off, all or none',
+    body: cancelItemsSchema,
+    replies: { 200: handOffOrdersSchema },
+    refusals: { not_allowed: 422 },
   },
   'GET /chat/unread': {
     summary: 'Unread messages, in all and for each order',
@@ -34,6 +51,16 @@ export const HAND_OFF_ENDPOINTS = {
     body: acceptMeetupSchema,
     replies: { 200: orderSchema },
     refusals: { not_allowed: 422, meetup_changed: 412 },
+  },
+  'POST /orders/:id/no-show': {
+    summary: 'Say that the other side did not come to the agreed meet-up',
+    replies: { 200: orderSchema },
+    refusals: { not_allowed: 422 },
+  },
+  'POST /orders/:id/no-show/contest': {
+    summary: 'Contest a no-show reported of me, which then does not count',
+    replies: { 200: orderSchema },
+    refusals: { not_allowed: 422 },
   },
   'GET /orders/:id/meetup.ics': {
     summary: 'Download the meet-up as a calendar file',

@@ -1,5 +1,7 @@
 import type { Me } from '@campus-market/core/accounts';
+import type { UnreadMessages } from '@campus-market/core/chat';
 import type { Listing } from '@campus-market/core/listings';
+import type { Meetup } from '@campus-market/core/meetups';
 import type { Notice } from '@campus-market/core/notices';
 import type { Order } from '@campus-market/core/orders';
 import type { OwnListing } from '@campus-market/core/selling';
@@ -39,7 +41,9 @@ const UPGRADES = [
 
   shape<Notice>('readAt', () => ({})),
 
-  shape<Order>('handoffCode', () => ({})),
+  shape<Order>('handoffCode', () => ({ noShow: null, excuse: null, returnChatFrom: null })),
+  shape<Meetup>('proposedByMe', () => ({ proposedAt: new Date().toISOString(), noShowFrom: null })),
+  shape<UnreadMessages>('byOrder', () => ({ selling: 0 })),
 ];
 
 /** Reads what this or an earlier release saved of the server's replies. */

@@ -12,7 +12,7 @@ export interface Thread {
 
 export const UNREAD_KEY = ['chat', 'unread'] as const;
 
-const NONE_UNREAD: UnreadMessages = { total: 0, byOrder: {} };
+const NONE_UNREAD: UnreadMessages = { total: 0, selling: 0, byOrder: {} };
 
 const threadKey = (orderId: string): string[] => ['chat', 'thread', orderId];
 

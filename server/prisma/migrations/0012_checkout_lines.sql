@@ -48,7 +48,7 @@ ALTER TABLE checkouts
   ADD COLUMN from_bag boolean NOT NULL DEFAULT false,
   ADD COLUMN refusal text;
 
-ALTER TABLE orders DROP CONSTRAINT orders_checkout_id_key, DROP CONSTRAINT IF EXISTS orders_chat_id_key;
+ALTER TABLE orders DROP CONSTRAINT orders_checkout_id_key;
 CREATE INDEX orders_checkout_id_idx ON orders (checkout_id);
 
 -- An earlier refund keeps its request id and gets no invoice id: it asked for the whole capture, and goes on doing so.

@@ -37,7 +37,8 @@ model Order {
   payoutCents        Int           @map("payout_cents")
   paymentRef         String        @map("payment_ref")
   payoutRef          String?       @map("payout_ref")
-  chatId             String        @map("chat_id")
+  /// The first order of this hand-off: of its checkout with its seller.
+  chatId             String        @map("chat_id") @db.Uuid
   handoffCode        String        @map("handoff_code")
   wrongCodes         Int           @default(0) @map("wrong_codes")
   sellerDroppedAt    DateTime?     @map("seller_dropped_at") @db.Timestamptz(3)
@@ -49,6 +50,8 @@ model Order {
   completedAt        DateTime?     @map("completed_at") @db.Timestamptz(3)
   cancelledAt        DateTime?     @map("cancelled_at") @db.Timestamptz(3)
   cancelledById      String?       @map("cancelled_by_id") @db.Uuid
+  cancelReason       String?       @map("cancel_reason")
+  cancelExcused      Boolean       @default(false) @map("cancel_excused")
   /// The next reminder: of the hand-off, then of a rental's return.
   remindAt           DateTime?     @map("remind_at") @db.Timestamptz(3)
   reviewAt           DateTime      @map("review_at") @db.Timestamptz(3)
@@ -70,7 +73,9 @@ model Order {
   payouts            Payout[]
   disputes           Dispute[]
   refund             Refund?
-  meetup             Meetup?
+  meetups            Meetup[]
+  chat               Chat?
+  noShows            NoShow[]
   pointsEntries      PointsEntry[]
   creditEntries      CreditEntry[]
   messages           Message[]
@@ -82,6 +87,7 @@ model Order {
   @@index([sellerId, status])
   @@index([checkoutId])
   @@index([listingId])
+  @@index([chatId])
   @@index([status, reviewAt])
   @@index([remindAt])
   @@index([payoutDueAt])

@@ -20,7 +20,7 @@ function mentionsOf({ id, campusId }: User): Mentions[] {
     {
       table: 'messages',
       columns: ['text'],
-      rows: sql`order_id IN (SELECT id FROM orders WHERE buyer_id = ${id}::uuid OR seller_id = ${id}::uuid)`,
+      rows: sql`chat_id IN (SELECT id FROM orders WHERE buyer_id = ${id}::uuid OR seller_id = ${id}::uuid)`,
     },
     { table: 'reports', columns: ['text'] },
     { table: 'disputes', columns: ['text'] },

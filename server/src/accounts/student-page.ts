@@ -6,6 +6,7 @@ import type { Student } from '../platform/http/route';
 import type { Services } from '../platform/services';
 import { sql } from '../platform/sql';
 import { lifetimePoints } from '../rewards/lifetime-points';
+import { meetingRecord } from '../trade/hand-offs/meeting-record';
 import { publicRatings } from '../trade/ratings/public-ratings';
 
 type TradeCounts = Pick<StudentPage, 'trades' | 'partners'>;
@@ -27,16 +28,18 @@ export async function studentPage(
 ): Promise<StudentPage> {
   const { db, clock } = services;
   const { id, earlierIds, lastSeenAt } = await classmateNamed(db, viewer, username);
-  const [points, trades, ratings] = await Promise.all([
+  const [points, trades, ratings, meetings] = await Promise.all([
     lifetimePoints(db, id),
     tradeCounts(services, id),
     publicRatings(services, [id, ...earlierIds]),
+    meetingRecord(services, [id, ...earlierIds]),
   ]);
   return {
     username,
     level: levelOf(points),
     ...trades,
     ...ratings,
+    ...meetings,
     activeThisWeek: lastSeenAt !== null && lastSeenAt > daysAfter(clock.now(), -7),
     blocked:
       viewer.blockedIds.includes(id) &&

@@ -42,7 +42,9 @@ const MEETUP = {
   place: 'Library steps',
   startsAt: '2099-03-02T23:30:00.000Z',
   proposedByMe: false,
+  proposedAt: AT,
   revision: 3,
+  noShowFrom: null,
 } as const;
 
 const show = (order: Order, changes: Partial<Order> = {}) =>

@@ -21,12 +21,12 @@ export async function chatEvidence(
   orderId: string,
   request: Request,
 ): Promise<ChatEvidence | null> {
-  const flagged = await db.order.count({
+  const flagged = await db.order.findFirst({
     where: { id: orderId, OR: [{ reports: { some: {} } }, { disputes: { some: {} } }] },
   });
   if (!flagged) return null;
   const rows = await db.message.findMany({
-    where: { orderId, position: { lt: parseInput(chatQuery, request.query).before } },
+    where: { chatId: flagged.chatId, position: { lt: parseInput(chatQuery, request.query).before } },
     include: { sender: { select: { username: true } } },
     orderBy: { position: 'desc' },
     take: MESSAGES_SHOWN + 1,

@@ -57,7 +57,7 @@ function buyerStatement(purchase: Purchase, since: Date): Sql {
       EXISTS (SELECT FROM chargebacks WHERE buyer_id = ANY (${ids}) AND closed_at IS NULL) AS "hasChargeback",
       (SELECT json_agg(json_build_object(
           'checkoutId', o.checkout_id, 'at', o.cancelled_at,
-          'own', o.cancelled_by_id = o.buyer_id AND o.buyer_id = ANY (${ids}),
+          'own', o.cancelled_by_id = o.buyer_id AND NOT o.cancel_excused AND o.buyer_id = ANY (${ids}),
           'seller', (SELECT min(s.username) FROM users s WHERE s.id = ANY (${purchase.sellerIds}::uuid[])
                        AND s.id || s.earlier_ids && ARRAY[o.buyer_id, o.seller_id])
         ) ORDER BY o.cancelled_at DESC)

@@ -10,7 +10,7 @@ export async function alertIfKeepsCancelling(services: Services, tx: Tx, buyerId
   const [buyer] = await services.rows<{ username: string; payments: number }>(
     sql`SELECT u.username, count(DISTINCT o.checkout_id)::int AS payments
         FROM users u JOIN orders o ON o.buyer_id = ANY (u.id || u.earlier_ids)
-        WHERE u.id = ${buyerId}::uuid AND o.status = 'cancelled' AND o.cancelled_by_id = o.buyer_id
+        WHERE u.id = ${buyerId}::uuid AND o.status = 'cancelled' AND o.cancelled_by_id = o.buyer_id AND NOT o.cancel_excused
           AND o.cancelled_at > ${daysAfter(services.clock.now(), -LIMIT_DAYS)} GROUP BY u.id`,
     tx,
   );

@@ -1,6 +1,10 @@
+import type { CancelReason } from '@campus-market/core/cancelling';
+import type { CancelItems } from '@campus-market/core/hand-offs';
+import type { OrderRole } from '@campus-market/core/orders-table';
 import { setListingStatus } from '../../catalog/listings/listing-status';
+import { pauseListingsOf } from '../../catalog/listings/pausing';
 import { emit } from '../../notices/emit';
-import type { Tx } from '../../platform/database';
+import { lockRow, type Tx } from '../../platform/database';
 import type { ListingStatus } from '../../platform/generated/client';
 import { ApiError } from '../../platform/http/errors';
 import type { Services } from '../../platform/services';
@@ -9,8 +13,10 @@ import { refundHold } from '../records/order-doubts';
 import { startRefund } from '../refunds/start-refund';
 import { alertIfKeepsCancelling } from './cancel-limit';
 import { orderCancelled } from './events';
+import { excuseOf } from './excuses';
+import { asOne, lockHandOff, orderAmong, ordersAmong } from './hand-off-record';
 import { holdsListing } from './listing-claim';
-import { lockOrder, type OrderRecord, roleIn } from './order-record';
+import { type OrderRecord, roleIn } from './order-record';
 import { assertAllowed, type Move, takeStep } from './take-step';
 
 /** An item that may have changed hands is not offered again behind its seller's back. */
@@ -39,7 +45,6 @@ export async function undoOrder(
     );
   }
 
-  await tx.meetup.deleteMany({ where: { orderId: order.id } });
   if (holdsListing(order))
     await setListingStatus(services, tx, order.listingId, listingAfterUndo(order, move));
   if (order.completedAt) await reverseTradePoints(services, tx, order);
@@ -53,19 +58,47 @@ export async function undoOrder(
   });
 }
 
-export function cancelOrder(services: Services, userId: string, orderId: string): Promise<OrderRecord> {
-  return services.db.$transaction(async (tx) => {
-    const found = await lockOrder(tx, orderId);
-    const role = roleIn(found, userId);
-    if (found.cancelledAt) return found;
+async function cancelOne(
+  services: Services,
+  tx: Tx,
+  found: OrderRecord,
+  role: OrderRole,
+  reason?: CancelReason,
+): Promise<OrderRecord> {
+  const excuse = excuseOf(found, role, services.clock.now());
+  const order = await undoOrder(services, tx, found, {
+    step: 'cancel',
+    actor: role,
+    changes: {
+      cancelledById: found[`${role}Id`],
+      cancelReason: reason ?? excuse,
+      cancelExcused: excuse !== null,
+    },
+  });
+  if (role === 'seller' && reason === 'unavailable')
+    await pauseListingsOf(services, tx, order.sellerId, 'seller', [order.listingId]);
+  return order;
+}
 
-    const order = await undoOrder(services, tx, found, {
-      step: 'cancel',
-      actor: role,
-      changes: { cancelledById: userId },
-    });
+/** Cancels the named orders of a hand-off, all or none. */
+export function cancelOrders(
+  services: Services,
+  userId: string,
+  orderId: string,
+  { orderIds, reason }: CancelItems,
+): Promise<void> {
+  return services.db.$transaction(async (tx) => {
+    const handOff = await lockHandOff(tx, orderId);
+    const role = roleIn(orderAmong(handOff, orderId), userId);
+    const live = ordersAmong(handOff, orderIds).filter(({ cancelledAt }) => !cancelledAt);
+    if (live.length === 0) return;
+    // All the listings before the buyer's credit, as a checkout takes them.
+    if (live.length > 1) for (const { listingId } of live) await lockRow(tx, 'listings', listingId);
+
+    const cancelled = [];
+    for (const found of live) cancelled.push(await cancelOne(services, tx, found, role, reason));
+    const order = asOne(cancelled);
     await emit(services, tx, orderCancelled(order, role));
-    if (role === 'buyer') await alertIfKeepsCancelling(services, tx, userId);
-    return order;
+    if (role === 'buyer' && !order.cancelExcused) await alertIfKeepsCancelling(services, tx, userId);
   });
 }

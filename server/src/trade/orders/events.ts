@@ -49,10 +49,11 @@ export function orderCancelled(order: OrderRecord, by: OrderRole): MarketEvent {
   });
 }
 
-export function handOffOverdue(order: OrderRef): MarketEvent {
+export function handOffOverdue(order: OrderRecord): MarketEvent {
   return orderEvent(order, {
     to: 'both',
     kind: 'reminder',
+    dedupeKey: `reminder:${order.chatId}`,
     title: `Still to hand off: ${order.title}`,
     body: `It was paid for ${HANDOFF_REMINDER_DAYS} days ago. Meet up and confirm the hand-off, or an admin will review the order on day ${HANDOFF_REVIEW_DAYS}.`,
     mail: 'now',
@@ -67,7 +68,7 @@ export function loanDue(order: OrderRecord, due: Date, now: Date): MarketEvent {
       to: 'buyer',
       kind: 'rental_due',
       title: `${order.title} is due back on ${day}`,
-      body: 'Arrange the return with the meet-up card in the order.',
+      body: 'Arrange it in the order’s return chat.',
       mail: 'now',
     });
   }

@@ -1,79 +1,73 @@
-import { id, PAGE_SIZE, type Page } from '@campus-market/core/common';
+import { id, type Page, PAGE_SIZE } from '@campus-market/core/common';
 import type { Earnings, Order, OrdersBadge, OrdersQuery } from '@campus-market/core/orders';
+import type { OrderRole } from '@campus-market/core/orders-table';
 import * as z from 'zod';
-import type { Prisma } from '../../platform/generated/client';
-import { decodeCursor, encodeCursor, newestFirst, olderThan } from '../../platform/paging';
+import { decodeCursor, encodeCursor } from '../../platform/paging';
 import type { Services } from '../../platform/services';
-import { sql } from '../../platform/sql';
-import { ORDER_RECORD, partyTo, UNFINISHED_ORDER } from './order-record';
+import { empty, raw, sql, type Sql } from '../../platform/sql';
+import { IS_UNFINISHED, readOrders } from './order-record';
 import { orderView } from './order-view';
 
-/** Whether the last order shown needed the student, then its time and id. */
-const cursorSchema = z.tuple([z.boolean(), z.int(), id]);
+const [MEETING, WAITING, OTHER] = [2, 1, 0];
 
-function ordersOf(userId: string, role: OrdersQuery['role']): Prisma.OrderWhereInput {
-  if (!role) return partyTo(userId);
-  return role === 'buying' ? { buyerId: userId } : { sellerId: userId };
+/** An order's place in the list: its group, a time and its id. The greatest comes first. */
+const placeSchema = z.tuple([z.int(), z.int().min(-Date.UTC(9999, 0)).max(Date.UTC(9999, 0)), id]);
+type Place = z.infer<typeof placeSchema>;
+
+function placeOf({ id, createdAt, meetup, needsMe }: Order): Place {
+  if (meetup?.state === 'agreed') return [MEETING, -Date.parse(meetup.startsAt), id];
+  return [needsMe ? WAITING : OTHER, Date.parse(createdAt), id];
 }
 
-async function findOrders(
-  services: Services,
-  userId: string,
-  filters: Prisma.OrderWhereInput[],
-  take?: number,
-): Promise<Order[]> {
-  const rows = await services.db.order.findMany({
-    where: { AND: filters },
-    include: ORDER_RECORD,
-    orderBy: newestFirst,
-    take,
-  });
-  const now = services.clock.now();
-  return rows.map((row) => orderView(row, userId, now));
+function compare(one: Place, other: Place): number {
+  return other[0] - one[0] || other[1] - one[1] || Number(other[2] > one[2]) - Number(other[2] < one[2]);
 }
 
-/** Newest first, as the database sorts them. */
-function byAge(one: Order, other: Order): number {
-  return one.createdAt + one.id < other.createdAt + other.id ? 1 : -1;
+export function ordersOf(userId: string, role?: OrdersQuery['role']): Sql {
+  const sides = { buying: sql`buyer_id = ${userId}::uuid`, selling: sql`seller_id = ${userId}::uuid` };
+  return role ? sides[role] : sql`(${sides.buying} OR ${sides.selling})`;
 }
 
-/** The orders that need the student, newest first, and then the rest, newest first. */
+/** The next meet-ups, soonest first; then the orders that need the student, and then the rest, newest first. */
 export async function listOrders(
   services: Services,
   userId: string,
-  { role, cursor }: OrdersQuery,
+  { role, cursor, listingId }: OrdersQuery,
 ): Promise<Page<Order>> {
-  const [amongWaiting, time, lastId] = cursor ? decodeCursor(cursorSchema, cursor) : [true, Infinity, ''];
-  const isPastCursor = ({ createdAt, id }: Order): boolean =>
-    Date.parse(createdAt) < time || (Date.parse(createdAt) === time && id < lastId);
-  const mine = ordersOf(userId, role);
-  const older = amongWaiting ? {} : olderThan(encodeCursor([time, lastId]));
+  const after = cursor ? decodeCursor(placeSchema, cursor) : undefined;
+  const mine = sql`${ordersOf(userId, role)} ${listingId ? sql`AND listing_id = ${listingId}::uuid` : empty}`;
+  const older =
+    after?.[0] === OTHER
+      ? sql`AND (created_at, id) < (${new Date(Math.max(0, after[1])).toISOString()}::timestamptz, ${after[2]}::uuid)`
+      : empty;
   // Who must act depends on the clock, so it is worked out here, over the few orders that are unfinished.
-  const unfinished = await findOrders(services, userId, [mine, UNFINISHED_ORDER]);
-  const finished = await findOrders(
-    services,
-    userId,
-    [mine, { NOT: UNFINISHED_ORDER }, older],
-    PAGE_SIZE + 1,
+  const records = await readOrders(
+    services.db,
+    sql`o.id = ANY (ARRAY(
+      SELECT id FROM orders o WHERE ${mine} AND ${IS_UNFINISHED}
+      UNION ALL (SELECT id FROM orders o WHERE ${mine} AND NOT ${IS_UNFINISHED} ${older}
+                 ORDER BY created_at DESC, id DESC LIMIT ${raw(String(PAGE_SIZE + 1))})))`,
   );
-  // An order that finished between the two reads is in both.
-  const open = unfinished.filter(({ id }) => !finished.some((order) => order.id === id));
-
-  const first = open.filter((order) => order.needsMe && amongWaiting && isPastCursor(order));
-  const idle = open.filter((order) => !order.needsMe && (amongWaiting || isPastCursor(order)));
-  const orders = [...first, ...[...idle, ...finished].sort(byAge)];
-  const last = orders.length > PAGE_SIZE ? orders[PAGE_SIZE - 1] : undefined;
+  const now = services.clock.now();
+  const placed = records
+    .map((record) => orderView(record, userId, now))
+    .map((order) => ({ order, place: placeOf(order) }))
+    .filter(({ place }) => !after || compare(after, place) < 0)
+    .sort((one, other) => compare(one.place, other.place));
   return {
-    items: orders.slice(0, PAGE_SIZE),
-    nextCursor: last ? encodeCursor([first.includes(last), Date.parse(last.createdAt), last.id]) : null,
+    items: placed.slice(0, PAGE_SIZE).map(({ order }) => order),
+    nextCursor: placed.length > PAGE_SIZE ? encodeCursor(placed[PAGE_SIZE - 1]?.place) : null,
   };
 }
 
 export async function ordersBadge(services: Services, userId: string): Promise<OrdersBadge> {
-  const unfinished = await findOrders(services, userId, [partyTo(userId), UNFINISHED_ORDER]);
-  const waiting = unfinished.filter((order) => order.needsMe);
-  const buying = waiting.filter((order) => order.role === 'buyer').length;
-  return { count: waiting.length, buying, selling: waiting.length - buying };
+  const unfinished = await readOrders(services.db, sql`${ordersOf(userId)} AND ${IS_UNFINISHED}`);
+  const now = services.clock.now();
+  const waiting = unfinished.map((record) => orderView(record, userId, now)).filter((order) => order.needsMe);
+  const handOffsAs = (role: OrderRole): number =>
+    new Set(waiting.filter((order) => order.role === role).map((order) => order.chatId)).size;
+  const [buying, selling] = [handOffsAs('buyer'), handOffsAs('seller')];
+  return { count: buying + selling, buying, selling };
 }
 
 export async function earningsOf(services: Services, sellerId: string): Promise<Earnings> {

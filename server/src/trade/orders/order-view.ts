@@ -1,4 +1,6 @@
-import { type Meetup, meetupState } from '@campus-market/core/meetups';
+import { NUDGE_HOURS } from '@campus-market/core/cancelling';
+import { returnChatFrom } from '@campus-market/core/chat-rules';
+import { type Meetup, meetupState, noShowFrom } from '@campus-market/core/meetups';
 import type { ItemDetails, Order, PayoutView } from '@campus-market/core/orders';
 import { needsMe, nextStep } from '@campus-market/core/orders-next-step';
 import {
@@ -12,6 +14,7 @@ import { daysUntil, RETURN_NOTICE_DAYS } from '@campus-market/core/rentals';
 import { privatePhotoOf } from '../../catalog/photos/photo-urls';
 import { calendarDate } from '../../platform/dates';
 import { refundView } from '../refunds/refund-view';
+import { excuseOf, hoursSilent, unreportedMeetup } from './excuses';
 import { factsOf, type OrderRecord, otherSide, roleIn } from './order-record';
 import { timelineOf } from './timeline';
 
@@ -39,15 +42,29 @@ function payoutView(order: OrderRecord, facts: OrderFacts): PayoutView | null {
   };
 }
 
-function meetupView({ meetup, handedOffAt }: OrderRecord, userId: string, now: Date): Meetup | null {
+function meetupView(order: OrderRecord, userId: string, now: Date): Meetup | null {
+  const { meetup } = order;
+  const unreported = unreportedMeetup(order);
   return (
     meetup && {
-      purpose: handedOffAt ? 'return' : 'handoff',
+      purpose: meetup.purpose,
       place: meetup.place,
       startsAt: meetup.startsAt.toISOString(),
       state: meetupState(meetup.startsAt, meetup.agreed, now),
       proposedByMe: meetup.proposedById === userId,
+      proposedAt: meetup.proposedAt.toISOString(),
       revision: meetup.revision,
+      noShowFrom: iso(unreported && noShowFrom(unreported)),
+    }
+  );
+}
+
+function noShowView({ noShow }: OrderRecord, userId: string): Order['noShow'] {
+  return (
+    noShow && {
+      reportedByMe: noShow.reporterId === userId,
+      at: noShow.createdAt.toISOString(),
+      contested: noShow.contestedAt !== null,
     }
   );
 }
@@ -71,8 +88,11 @@ export function orderView(order: OrderRecord, userId: string, now: Date): Order 
   const rentalDueDate = order.rentalDueDate && calendarDate(order.rentalDueDate);
   const meetup = actions.includes('arrange_meetup') ? meetupView(order, userId, now) : null;
   const refund = refundView(order.refund);
+  const excuse = actions.includes('cancel') ? excuseOf(order, role, now) : null;
   const step = nextStep(facts, role, {
     meetup,
+    excuse,
+    owesReply: hoursSilent(order, role, now) >= NUDGE_HOURS,
     payoutUnclaimed: order.payouts[0]?.status === 'unclaimed',
     payoutWaits: order.payoutWait !== null,
     refundOwed: order.refund?.finishedAt === null,
@@ -120,6 +140,9 @@ export function orderView(order: OrderRecord, userId: string, now: Date): Order 
     handoffCode: showsCode ? order.handoffCode : null,
     codeAttemptsLeft: facts.codeAttemptsLeft,
     meetup,
+    noShow: noShowView(order, userId),
+    excuse,
+    returnChatFrom: iso(returnChatFrom(order, now)),
     refund,
     payout: role === 'seller' ? payoutView(order, facts) : null,
     dispute: disputeView(order, userId),

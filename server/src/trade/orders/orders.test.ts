@@ -309,9 +309,9 @@ describe('rentals', () => {
   });
 
   test.each([
-    [true, 'active'],
-    [false, 'removed'],
-  ])('a return with relist %s leaves the listing %s', async (relist, status) => {
+    [true, 1],
+    [false, 0],
+  ])('a return with relist %s leaves %s in the feed', async (relist, inFeed) => {
     const { buyer, seller, order, path, listing, listingStatus, moved } = await market.sale(BOOK);
     expect(refusal(await seller.post(`${path}/return`, { relist }))).toEqual([422, 'not_allowed']);
     expect(await handOff(market.world, order, buyer, seller)).toMatchObject({
@@ -327,7 +327,7 @@ describe('rentals', () => {
       actions: [],
     });
     await seller.post(`${path}/return`, { relist: !relist });
-    expect(await listingStatus()).toBe(status);
+    expect((await read(buyer, '/listings')).items).toHaveLength(inFeed);
     if (relist) expect((await buy(buyer, listing)).status).toBe('paid');
     else expect((await buyer.delete('/me')).status).toBe(204);
   });

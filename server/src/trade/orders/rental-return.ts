@@ -1,6 +1,7 @@
 import type { ReturnOrder } from '@campus-market/core/orders';
 import { assertMayTrade } from '../../access/standing';
 import { setListingStatus } from '../../catalog/listings/listing-status';
+import { pauseListingsOf } from '../../catalog/listings/pausing';
 import { emit } from '../../notices/emit';
 import type { Tx } from '../../platform/database';
 import type { Student } from '../../platform/http/route';
@@ -9,19 +10,22 @@ import { bookReturned } from './events';
 import { lockOrder, type OrderRecord, roleIn } from './order-record';
 import { type Move, takeStep } from './take-step';
 
-/** Ends a loan, returned or lost. A book that is listed again goes to the top of the feed. */
+/** Ends a loan, returned or lost. A book that is listed again goes to the top of the feed, and one that is kept is paused. */
 export async function endLoan(
   services: Services,
   tx: Tx,
   order: OrderRecord,
   { relist, ...move }: Move & ReturnOrder,
 ): Promise<OrderRecord> {
-  await tx.meetup.deleteMany({ where: { orderId: order.id } });
   const ended = await takeStep(services, tx, order, {
     ...move,
     changes: { ...move.changes, remindAt: null },
   });
-  await setListingStatus(services, tx, order.listingId, relist ? 'active' : 'removed', { afresh: relist });
+  if (!relist && !ended.lostAt)
+    await pauseListingsOf(services, tx, order.sellerId, 'seller', [order.listingId]);
+  await setListingStatus(services, tx, order.listingId, ended.lostAt ? 'removed' : 'active', {
+    afresh: relist,
+  });
   return ended;
 }
 

@@ -6,14 +6,16 @@ import {
   statusAfter,
   type Step,
 } from '@campus-market/core/orders-table';
+import { v7 as uuid } from 'uuid';
 import { emit } from '../../notices/emit';
+import { atCommit } from '../../platform/at-commit';
 import type { Tx } from '../../platform/database';
 import type { Prisma } from '../../platform/generated/client';
 import { ApiError } from '../../platform/http/errors';
 import type { Services } from '../../platform/services';
 import { type Grounds, keepDisputeInStep } from './dispute-rows';
 import { orderEvent } from './order-event';
-import { factsOf, ORDER_RECORD, type OrderRecord } from './order-record';
+import { factsOf, type OrderRecord, readOrder } from './order-record';
 
 export interface Move {
   step: Step;
@@ -54,7 +56,7 @@ export function assertAllowed(order: OrderRecord, { step, actor }: Move, now: Da
   return status;
 }
 
-/** The only writer of an order's status. The caller holds the order's lock. */
+/** The only writer of an order's status. The caller holds the order's lock. Payouts and the refund are not read again. */
 export async function takeStep(
   services: Services,
   tx: Tx,
@@ -66,7 +68,15 @@ export async function takeStep(
   const status = assertAllowed(order, move, now);
 
   await keepDisputeInStep(tx, order, { ...move, status, now });
-  await tx.orderEvent.create({ data: { orderId: order.id, kind: step, actor, status, createdAt: now } });
+  const event = { id: uuid(), orderId: order.id, kind: step, actor, status, createdAt: now };
+  await atCommit(
+    tx,
+    'order-events',
+    { stage: 'records', flush: (data) => tx.orderEvent.createMany({ data }) },
+    [event],
+  );
   await emit(services, tx, orderEvent(order));
-  return tx.order.update({ where: { id: order.id }, data: { ...changes, status }, include: ORDER_RECORD });
+  const changed = await tx.order.update({ where: { id: order.id }, data: { ...changes, status } });
+  const { disputes } = [order.status, status].includes('disputed') ? await readOrder(tx, order.id) : order;
+  return { ...order, ...changed, disputes, events: [...order.events, event] };
 }

@@ -1,3 +1,4 @@
+import { CANCEL_REASON_LABELS, type CancelReason } from '@campus-market/core/cancelling';
 import { formatCents } from '@campus-market/core/money';
 import type { TimelineEntry } from '@campus-market/core/orders';
 import {
@@ -20,6 +21,7 @@ function wording(
 ): Record<EventKind, string | null> {
   const other = reader === 'buyer' ? order.seller : order.buyer;
   const who = actor === reader ? 'You' : other.username;
+  const why = order.cancelReason !== 'other' && CANCEL_REASON_LABELS[order.cancelReason as CancelReason];
   const selling = reader === 'seller';
   const reported = (reason: DisputeReason): string =>
     `${who} reported a problem: ${DISPUTE_REASON_LABELS[reason].toLowerCase()}`;
@@ -29,7 +31,7 @@ function wording(
     confirm_pickup: `${who} confirmed pick-up`,
     enter_code: `${who} entered the hand-off code`,
     hand_off: selling ? 'Handed off' : 'Picked up',
-    cancel: `${who} cancelled the order`,
+    cancel: `${who} cancelled the order${why ? `: ${why.toLowerCase()}` : ''}`,
     payout_succeeded: selling ? `${formatCents(order.payoutCents)} paid to your PayPal` : 'Order completed',
     payout_failed: selling ? 'PayPal could not deliver the payout' : null,
     confirm_return: `${who} confirmed the return`,

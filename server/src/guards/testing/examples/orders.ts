@@ -3,6 +3,7 @@ import { ofOrder, plain } from '../reach';
 export const examples = {
   'GET /orders': plain,
   'GET /orders/badge': plain,
+  'GET /orders/reminders': plain,
   'GET /orders/earnings': () => ({ as: 'seller' }),
   'GET /orders/:id': ofOrder,
   'POST /orders/:id/cancel': ofOrder,

@@ -114,7 +114,7 @@ describe('a chat', () => {
     const sentAt = world.clock.now();
     await world.services.db.message.createMany({
       data: Array.from({ length: 203 }, (_, index) => ({
-        orderId: order.id,
+        chatId: order.id,
         position: index + 1,
         senderId: buyer.id,
         recipientId: seller.id,
@@ -141,7 +141,7 @@ describe('a chat', () => {
       code: 'rate_limited',
       clientId: 'c',
     });
-    expect(await world.services.db.message.count({ where: { orderId: order.id } })).toBe(1);
+    expect(await world.services.db.message.count({ where: { chatId: order.id } })).toBe(1);
   });
 
   test('closes the socket of a student who signs out, and only that one', async () => {
@@ -166,8 +166,12 @@ describe('unread messages', () => {
       await buying.say(text);
       await world.runDueWork();
     }
-    expect((await seller.get('/chat/unread')).body).toEqual({ total: 3, byOrder: { [order.id]: 3 } });
-    expect((await buyer.get('/chat/unread')).body).toEqual({ total: 0, byOrder: {} });
+    expect((await seller.get('/chat/unread')).body).toEqual({
+      total: 3,
+      selling: 3,
+      byOrder: { [order.id]: 3 },
+    });
+    expect((await buyer.get('/chat/unread')).body).toEqual({ total: 0, selling: 0, byOrder: {} });
     expect(await notices()).toMatchObject([{ body: 'Hello?', orderId: order.id, readAt: null }]);
 
     const selling = await join(seller);

@@ -1,17 +1,22 @@
 import {
-  clientFrameSchema,
   type ChatErrorCode,
   type ChatMessage,
   type ClientFrame,
+  clientFrameSchema,
   type ServerFrame,
 } from '@campus-market/core/chat';
-import { CHAT_ERRORS, isChatReadOnly, MESSAGES_PER_MINUTE } from '@campus-market/core/chat-rules';
+import {
+  CHAT_ERRORS,
+  type ChatPurpose,
+  chatRefusal,
+  MESSAGES_PER_MINUTE,
+} from '@campus-market/core/chat-rules';
 import type { RawData } from 'ws';
 import { ApiError } from '../../../platform/http/errors';
 import { enforceSharedLimit } from '../../../platform/limits';
 import type { Services } from '../../../platform/services';
 import type { Peer } from '../../../platform/sockets/peer';
-import { chatOrder, markRead, messagePage } from './messages';
+import { firstUnread, markRead, messagePage, seatIn } from './messages';
 import { MESSAGE_POSTED, type MessagePosted, postMessage } from './post-message';
 
 const MAX_WAITING_FRAMES = 2 * MESSAGES_PER_MINUTE;
@@ -43,7 +48,8 @@ export class ChatConnection {
   constructor(
     private readonly services: Services,
     private readonly peer: Peer,
-    private readonly orderId: string,
+    private readonly chatId: string,
+    private readonly purpose: ChatPurpose,
   ) {
     peer.socket.on('message', (data) => this.receive(parseFrame(data)));
     this.catchUp();
@@ -72,7 +78,7 @@ export class ChatConnection {
       else if (frame.type === 'ping') this.send({ type: 'pong' });
       else if (frame.type === 'message') await this.post(frame);
       else {
-        await markRead(this.services, this.peer.student.id, this.orderId, frame.position);
+        await markRead(this.services, this.peer.student.id, this.chatId, frame.position);
         this.send({ type: 'read' });
       }
     });
@@ -93,12 +99,12 @@ export class ChatConnection {
   private async sendHistory(): Promise<void> {
     const heldBack = (this.heldBack ??= []);
     if (!(await this.peer.stillSignedIn())) return;
-    const { orderId } = this;
+    const { chatId } = this;
     const { student } = this.peer;
-    const order = await chatOrder(this.services.db, orderId, student.id);
-    const { items: messages, nextCursor } = await messagePage(this.services, orderId);
-    const readOnly = isChatReadOnly(order, this.services.clock.now());
-    this.send({ type: 'history', messages, nextCursor, readOnly });
+    const { readOnly } = await seatIn(this.services, chatId, student, this.purpose);
+    const { items: messages, nextCursor } = await messagePage(this.services, chatId);
+    const unread = await firstUnread(this.services, student.id, chatId);
+    this.send({ type: 'history', messages, nextCursor, readOnly, firstUnread: unread });
 
     this.heldBack = null;
     this.historyEnd = messages.at(-1)?.position ?? 0;
@@ -107,7 +113,7 @@ export class ChatConnection {
 
   private async post(draft: { text: string; clientId?: string }): Promise<void> {
     if (!(await this.peer.stillSignedIn())) return;
-    const { orderId } = this;
+    const { chatId } = this;
     const { student } = this.peer;
     try {
       await enforceSharedLimit(this.services, MESSAGE_LIMIT, student.id);
@@ -115,12 +121,12 @@ export class ChatConnection {
       if (!(error instanceof ApiError)) throw error;
       return this.refuse('rate_limited', draft.clientId);
     }
-    const outcome = await postMessage(this.services, student, orderId, draft);
-    if ('refused' in outcome) return this.refuse(outcome.refused, draft.clientId);
+    const outcome = await postMessage(this.services, student, chatId, { ...draft, purpose: this.purpose });
+    if ('refused' in outcome) return this.refuse(outcome.refused, draft.clientId, draft.text);
     this.sendMessage(outcome.stored);
     // A repeat is announced too: the process that stored it may have died before it could.
     await this.services.bus.publish(MESSAGE_POSTED, {
-      orderId,
+      chatId,
       message: outcome.stored,
     } satisfies MessagePosted);
   }
@@ -130,8 +136,8 @@ export class ChatConnection {
     this.send({ type: 'message', ...message });
   }
 
-  private refuse(code: ChatErrorCode, clientId?: string): void {
-    this.send({ type: 'error', code, message: CHAT_ERRORS[code], clientId });
+  private refuse(code: ChatErrorCode, clientId?: string, text?: string): void {
+    this.send({ type: 'error', code, message: chatRefusal(code, text), clientId });
   }
 
   private send(frame: ServerFrame): void {

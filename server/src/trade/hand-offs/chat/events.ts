@@ -1,5 +1,7 @@
+import { isNear } from '@campus-market/core/meetups';
+import type { OrderRole } from '@campus-market/core/orders-table';
 import type { MarketEvent } from '../../../notices/event';
-import type { Message } from '../../../platform/generated/client';
+import { type OrderRecord, otherSide } from '../../orders/order-record';
 
 const PREVIEW_LENGTH = 120;
 
@@ -8,21 +10,23 @@ function preview(text: string): string {
   return letters.slice(0, PREVIEW_LENGTH).join('') + (letters.length > PREVIEW_LENGTH ? '…' : '');
 }
 
-export function messageSent(message: Message, sender: string, item: string): MarketEvent {
-  const { orderId, recipientId } = message;
+export function messageSent(order: OrderRecord, by: OrderRole, text: string, now: Date): MarketEvent {
+  const { chatId, meetup, title } = order;
+  const recipientId = order[`${otherSide(by)}Id`];
   return {
     type: 'message',
-    orderId,
+    orderId: chatId,
     students: [recipientId],
     notices: [
       {
         to: recipientId,
         kind: 'message',
         topic: 'messages',
-        title: `${sender} wrote about “${item}”`,
-        body: preview(message.text),
+        title: `${order[by].username} wrote about “${title}”`,
+        body: preview(text),
         mail: 'if-unread',
-        thread: orderId,
+        thread: chatId,
+        urgent: meetup !== null && !order.cancelledAt && isNear(meetup.startsAt, now),
       },
     ],
   };

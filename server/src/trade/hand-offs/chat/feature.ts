@@ -1,6 +1,6 @@
 import type { Feature } from '../../../platform/feature';
 import { route } from '../../../platform/http/route';
-import { chatOrder, messagePage, unreadMessages } from './messages';
+import { messagePage, seatIn, unreadMessages } from './messages';
 import { chatSocket } from './socket-server';
 
 export const chatFeature: Feature = {
@@ -8,8 +8,8 @@ export const chatFeature: Feature = {
   routes: [
     route('GET /chat/unread', ({ services, student }) => unreadMessages(services, student.id)),
     route('GET /chat/:id/messages', async ({ services, student, params, query }) => {
-      await chatOrder(services.db, params.id, student.id);
-      return messagePage(services, params.id, query.cursor);
+      const { order } = await seatIn(services, params.id, student);
+      return messagePage(services, order.chatId, query.cursor);
     }),
   ],
 };

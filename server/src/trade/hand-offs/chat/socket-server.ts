@@ -5,14 +5,14 @@ import type { Services } from '../../../platform/services';
 import { Groups } from '../../../platform/sockets/groups';
 import type { SocketEndpoint } from '../../../platform/sockets/serve-sockets';
 import { ChatConnection } from './connection';
-import { chatOrder } from './messages';
+import { seatIn } from './messages';
 import { MESSAGE_POSTED, type MessagePosted } from './post-message';
 
 export function chatSocket(services: Services): SocketEndpoint {
   const rooms = new Groups<ChatConnection>();
   const subscriptions = [
-    services.bus.subscribe<MessagePosted>(MESSAGE_POSTED, ({ orderId, message }) => {
-      for (const connection of rooms.of(orderId)) connection.deliver(message);
+    services.bus.subscribe<MessagePosted>(MESSAGE_POSTED, ({ chatId, message }) => {
+      for (const connection of rooms.of(chatId)) connection.deliver(message);
     }),
     services.bus.subscribe(BUS_RECONNECTED, () => {
       for (const connection of rooms.everyone()) connection.catchUp();
@@ -20,15 +20,15 @@ export function chatSocket(services: Services): SocketEndpoint {
   ];
 
   return {
-    path: /^\/chat\/([^/]+)$/,
-    async admit(student, [param]) {
+    path: /^\/chat\/([^/]+)(\/return)?$/,
+    async admit(student, [param, forReturn]) {
       const orderId = id.safeParse(param).data?.toLowerCase();
       if (!orderId) throw notFound('order');
-      await chatOrder(services.db, orderId, student.id);
+      const { chatId } = (await seatIn(services, orderId, student)).order;
       return (peer) => {
-        const connection = new ChatConnection(services, peer, orderId);
-        rooms.add(orderId, connection);
-        peer.socket.on('close', () => rooms.remove(orderId, connection));
+        const connection = new ChatConnection(services, peer, chatId, forReturn ? 'return' : 'handoff');
+        rooms.add(chatId, connection);
+        peer.socket.on('close', () => rooms.remove(chatId, connection));
       };
     },
     async stop() {

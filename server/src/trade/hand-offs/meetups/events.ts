@@ -1,3 +1,4 @@
+import { isNear } from '@campus-market/core/meetups';
 import type { OrderRole } from '@campus-market/core/orders-table';
 import { TZDate } from '@date-fns/tz';
 import { format } from 'date-fns';
@@ -18,7 +19,9 @@ export function meetupProposed(order: OrderRecord, meetup: Meetup, by: OrderRole
     kind: 'meetup_proposed',
     title: `${order[by].username} proposed a meet-up`,
     body: `${whenAndWhere(meetup, order)}, for ${order.title}. Accept it or suggest another.`,
-    ...(isCounter ? { mail: 'if-unread', thread: order.chatId } : { mail: 'now' }),
+    ...(isCounter
+      ? { mail: 'if-unread', thread: order.chatId, urgent: isNear(meetup.startsAt, meetup.proposedAt) }
+      : { mail: 'now' }),
   });
 }
 
@@ -39,5 +42,25 @@ export function meetupSoon(order: OrderRecord, meetup: Meetup): MarketEvent {
     title: `Meet-up soon: ${order.title}`,
     body: `${whenAndWhere(meetup, order)}.`,
     mail: 'now',
+  });
+}
+
+export function noShowReported(order: OrderRecord, by: OrderRole): MarketEvent {
+  return orderEvent(order, {
+    to: otherSide(by),
+    kind: 'no_show',
+    title: `${order[by].username} says you didn’t show`,
+    body: `If that’s wrong, contest it in the order for ${order.title}, and it won’t count.`,
+    mail: 'now',
+  });
+}
+
+export function noShowContested(order: OrderRecord, by: OrderRole): MarketEvent {
+  return orderEvent(order, {
+    to: otherSide(by),
+    kind: 'no_show_contested',
+    title: `${order[by].username} contested the no-show`,
+    body: `The missed meet-up for ${order.title} counts against neither of you.`,
+    mail: 'never',
   });
 }
