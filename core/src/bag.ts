@@ -16,6 +16,9 @@ const termsSchema = itemDetailsSchema.omit({ coverThumbhash: true }).extend({
   type: z.enum(TRADE_MODES),
   title: z.string(),
   photos: z.array(photoSchema),
+  floor: z.int().nullable(),
+  lift: z.boolean(),
+  helpsCarry: z.boolean(),
   cents: z.int(),
 });
 export type Terms = z.infer<typeof termsSchema>;

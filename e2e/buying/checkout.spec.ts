@@ -67,7 +67,7 @@ test('a cancelled, declined or unanswered payment can be tried again, and the ca
 
   await setFaults({ capture: 'declined' });
   await payByCard(page, 'Pay $50.00');
-  await expect(page.getByRole('alert')).toContainText('Your card was declined');
+  await expect(page.getByRole('alert')).toContainText('Your payment was declined');
   await expectAccessible(page);
   expect(await statusOf(desk, buyer)).toBe('active');
 
@@ -91,13 +91,13 @@ test('a listing repriced or deleted while the card page is open charges nothing'
   await goToCardPage(page, 'Pay $30.00');
   await seller.call('PATCH', `/listings/${desk.id}`, { priceCents: 4500 });
   await button(page, 'Pay').click();
-  await expect(shown(page, /It was \$30\.00 and is now \$45\.00/)).toBeVisible();
+  await expect(shown(page, 'The price changed from $30.00 to $45.00')).toBeVisible();
   await expectAccessible(page);
 
   await goToCardPage(page, 'Pay $45.00');
   await seller.call('DELETE', `/listings/${desk.id}`);
   await button(page, 'Pay').click();
-  await expect(shown(page, 'No longer listed')).toBeVisible();
+  await expect(shown(page, 'The seller removed this listing')).toBeVisible();
   await expect(shown(page, 'You haven’t been charged.')).toBeVisible();
   await expectAccessible(page);
   expect(await cards()).toEqual({ captured: [], refunded: [] });

@@ -43,11 +43,13 @@ type BodyOf<Described, File> = Described extends z.ZodType
     : void;
 
 /** The body of a success; or `{ status, body }`, where an endpoint can succeed in several ways. */
-export type Reply<Key extends EndpointKey, File = string> = ValueOf<{
-  [Status in keyof Replies<Key>]: keyof Replies<Key> extends Status
-    ? BodyOf<Replies<Key>[Status], File>
-    : { status: Status; body: BodyOf<Replies<Key>[Status], File> };
-}>;
+export type Reply<Key extends EndpointKey, File = string> = Key extends EndpointKey
+  ? ValueOf<{
+      [Status in keyof Replies<Key>]: keyof Replies<Key> extends Status
+        ? BodyOf<Replies<Key>[Status], File>
+        : { status: Status; body: BodyOf<Replies<Key>[Status], File> };
+    }>
+  : never;
 
 type Listed<Group> = Group extends object
   ? ValueOf<{

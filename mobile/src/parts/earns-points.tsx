@@ -6,12 +6,12 @@ import { Text } from '@/ui/text';
 
 const WHEN = { buyer: 'after pick-up', seller: 'after drop-off' };
 
-export function EarnsPoints({ role }: { role: keyof typeof WHEN }): ReactElement {
+export function EarnsPoints({ role, items = 1 }: { role: keyof typeof WHEN; items?: number }): ReactElement {
   return (
     <View style={styles.line}>
       <Icon name="sparkles" size={16} color="accent" />
       <Text variant="control" color="accent" style={styles.words}>
-        Earn {POINTS_PER_TRADE} points {WHEN[role]}
+        Earn {POINTS_PER_TRADE * items} points {WHEN[role]}
       </Text>
     </View>
   );

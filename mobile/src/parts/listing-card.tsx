@@ -1,6 +1,6 @@
 import { CONDITION_LABELS } from '@campus-market/core/listing-labels';
 import type { ListingCard as Card } from '@campus-market/core/listings';
-import type { ReactElement } from 'react';
+import { type ReactElement, use } from 'react';
 import { View } from 'react-native';
 import { useMe } from '@/platform/me';
 import { openListing } from '@/queries/listings';
@@ -10,6 +10,7 @@ import { Skeleton } from '@/ui/skeleton';
 import { Text } from '@/ui/text';
 import { radius, space, themedStyles } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
+import { BagToggle, FillingBag } from './bag-buttons';
 import { FavouriteButton } from './favourite-button';
 import { leavingWords, spokenCard, STATUS_LABELS } from './listing-wording';
 import { ModeBadge } from './mode-badge';
@@ -22,6 +23,7 @@ interface ListingCardProps {
 
 export function ListingCard({ card, onOpen }: ListingCardProps): ReactElement {
   const styles = useStyles();
+  const fillingBag = use(FillingBag);
   const [cover] = card.photos;
   const gone = card.status !== 'active';
   const leaving = leavingWords(card, useMe().campus.timeZone);
@@ -65,7 +67,12 @@ export function ListingCard({ card, onOpen }: ListingCardProps): ReactElement {
           </View>
         </View>
       </Touchable>
-      {!card.mine && <FavouriteButton listing={card} onPhoto />}
+      {!card.mine &&
+        (fillingBag ? (
+          <BagToggle listing={card} style={styles.bag} />
+        ) : (
+          <FavouriteButton listing={card} onPhoto />
+        ))}
     </View>
   );
 }
@@ -97,6 +104,7 @@ const useStyles = themedStyles((colors) => ({
   fill: { flexGrow: 1 },
   frame: { width: '100%', aspectRatio: 1.2 },
   flat: { borderRadius: 0 },
+  bag: { position: 'absolute', top: 6, right: 6 },
   faded: { opacity: 0.45 },
   marks: { position: 'absolute', top: space.sm, left: space.sm, gap: space.xs },
   leaving: { position: 'absolute', bottom: space.sm, left: space.sm, maxWidth: '90%' },

@@ -2,10 +2,14 @@ import { router, useFocusEffect } from 'expo-router';
 
 let orderToOpen: string | null = null;
 
+export function showPurchases(): void {
+  router.dismissTo('/orders?role=buying');
+}
+
 /** Leaves the checkout for Orders with this order open on top, so that Back never returns to Pay. */
 export function showOrder(orderId: string): void {
   orderToOpen = orderId;
-  router.dismissTo('/orders?role=buying');
+  showPurchases();
 }
 
 function openOrder(): void {

@@ -18,7 +18,7 @@ export class ApiError extends Error {
   readonly status: number;
   readonly code: FailureCode;
   readonly fields: Record<string, string>;
-  readonly details: Record<string, unknown>;
+  readonly details: object;
 
   constructor(status: number, { code, message, fields = {}, ...details }: Refusal) {
     super(message);

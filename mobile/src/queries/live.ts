@@ -4,12 +4,14 @@ import { useEffect } from 'react';
 import { openLastingSocket } from '@/platform/lasting-socket';
 import { checkConnection, useOnline } from '@/platform/online';
 import { queryClient } from '@/platform/query-client';
+import { BAG_KEY, baggedIds } from './bag';
 import { CARD_LISTS_KEY, cardListKey, NEW_COUNT_KEY } from './cards';
 import { UNREAD_KEY } from './chat';
 import { CHECKOUTS_KEY, PAYMENT_KEY } from './checkouts';
 import { LISTING_KEY, SIMILAR_KEY } from './listings';
 import { ME_KEY } from './me';
 import { NOTICES_KEY } from './notices';
+import { haggledIds, OFFERS_KEY } from './offers';
 import { ORDERS_KEY } from './orders';
 import { POINTS_KEY } from './points';
 import { SHELF_KEY } from './search';
@@ -19,17 +21,22 @@ import { RATINGS_KEY, STUDENTS_KEY } from './students';
 const GATHER_MS = 60;
 
 function listingKeys({ listingId, listingIds = listingId ? [listingId] : undefined }: LiveEvent): QueryKey[] {
-  return listingIds?.map((id) => [...LISTING_KEY, id]) ?? [LISTING_KEY];
+  const touches = (ids: string[]): boolean => ids.some((id) => listingIds?.includes(id) ?? true);
+  return [
+    ...(listingIds?.map((id) => [...LISTING_KEY, id]) ?? [LISTING_KEY]),
+    ...(touches(baggedIds()) ? [BAG_KEY] : []),
+    ...(touches(haggledIds()) ? [OFFERS_KEY] : []),
+  ];
 }
 
 /** The queries that each event outdates. The server spreads a campus's news over several seconds. */
 const OUTDATED_BY: Record<LiveEventType, (event: LiveEvent) => QueryKey[]> = {
-  order: () => [ORDERS_KEY, POINTS_KEY, RATINGS_KEY, STUDENTS_KEY],
+  order: () => [ORDERS_KEY, PAYMENT_KEY, POINTS_KEY, RATINGS_KEY, STUDENTS_KEY],
   message: () => [UNREAD_KEY],
   notice: () => [NOTICES_KEY],
   checkout: () => [CHECKOUTS_KEY, PAYMENT_KEY],
-  offer: (event) => listingKeys(event),
-  bag: () => [],
+  offer: () => [OFFERS_KEY, BAG_KEY],
+  bag: () => [BAG_KEY],
   wallet: () => [POINTS_KEY, ME_KEY],
   account: () => [ME_KEY],
   listing: (event) => [...listingKeys(event), cardListKey('/me/listings')],

@@ -28,6 +28,7 @@ export async function deleteAccount(services: Services, userId: string): Promise
     }
     // An order cancelled since the first pass has put its listing back.
     await removeListings(services, tx, { sellerId: userId });
+    await tx.timetable.deleteMany({ where: { userId } });
     await takeOutOfBag(services, tx, userId);
     await hidePhotosOf(services, tx, userId);
 

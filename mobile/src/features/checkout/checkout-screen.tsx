@@ -1,30 +1,17 @@
 import type { Checkout } from '@campus-market/core/checkout';
 import type { Listing } from '@campus-market/core/listings';
 import type { UseQueryResult } from '@tanstack/react-query';
-import { useIsFocused, useLocalSearchParams } from 'expo-router';
-import { type ReactElement, useEffect } from 'react';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
 import { showOrder } from '@/parts/show-order';
 import { isApiError } from '@/platform/api-error';
-import { haptics } from '@/platform/haptics';
 import { useListing } from '@/queries/listings';
 import { Screen } from '@/ui/screen';
 import { EmptyState, ErrorState, LoadingState } from '@/ui/states';
-import { toast } from '@/ui/toast';
 import { CheckoutForm } from './checkout-form';
 import { type GoneReason, ItemGone } from './item-gone';
-import { usePaymentOutcome, useStartPayment } from './payment';
+import { useLeaveWhenPaid, usePaymentOutcome, useStartPayment } from './payment';
 import { PaymentProgress } from './payment-progress';
-
-function useShowOrderOnce(orderId: string | undefined): void {
-  // Android also delivers the return link, which can put a second checkout above this one.
-  const focused = useIsFocused();
-  useEffect(() => {
-    if (!orderId || !focused) return;
-    haptics.success();
-    toast('Payment received');
-    showOrder(orderId);
-  }, [orderId, focused]);
-}
 
 function whyGone(
   { data, error }: UseQueryResult<Listing>,
@@ -34,20 +21,18 @@ function whyGone(
     return previous.ending;
   }
   if (data?.status === 'removed' || (isApiError(error) && error.status === 404)) return 'removed';
-  return data && data.status !== 'active' ? 'sold' : null;
+  if (!data || data.available) return null;
+  return data.status === 'active' ? 'seller_unavailable' : 'sold';
 }
 
 export function CheckoutScreen(): ReactElement {
   const { listingId, checkoutId } = useLocalSearchParams<{ listingId: string; checkoutId?: string }>();
   const listingQuery = useListing(listingId);
   const start = useStartPayment();
-  const { data: outcome, errorUpdateCount } = usePaymentOutcome(checkoutId);
-  useShowOrderOnce(outcome?.kind === 'ordered' ? outcome.order.id : undefined);
-
-  if (checkoutId && outcome?.kind !== 'no_order') {
-    if (outcome?.kind === 'pending') return <PaymentProgress stage="pending" />;
-    return <PaymentProgress stage={!outcome && errorUpdateCount > 0 ? 'unreachable' : 'checking'} />;
-  }
+  const { outcome, waiting } = usePaymentOutcome(checkoutId);
+  const order = outcome?.kind === 'ordered' ? outcome.order : undefined;
+  useLeaveWhenPaid(order, showOrder);
+  if (waiting || order) return <PaymentProgress stage={waiting ?? 'checking'} />;
 
   const previous = outcome?.kind === 'no_order' ? outcome.checkout : undefined;
   const listing = listingQuery.data;

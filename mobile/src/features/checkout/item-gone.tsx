@@ -1,4 +1,5 @@
 import type { Checkout } from '@campus-market/core/checkout';
+import { CHECKOUT_ENDINGS } from '@campus-market/core/checkout-endings';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -12,16 +13,13 @@ import { Screen } from '@/ui/screen';
 import { EmptyState, LoadingState } from '@/ui/states';
 import { moneyAfter } from './setbacks';
 
-const REASONS = {
-  sold: { icon: 'hourglass-outline', title: 'Item just sold', message: 'Another student paid for it first.' },
-  removed: {
-    icon: 'eye-off-outline',
-    title: 'No longer listed',
-    message: 'This item was taken off the feed.',
-  },
+const ICONS = {
+  sold: 'hourglass-outline',
+  removed: 'eye-off-outline',
+  seller_unavailable: 'time-outline',
 } as const;
 
-export type GoneReason = keyof typeof REASONS;
+export type GoneReason = keyof typeof ICONS;
 
 interface ItemGoneProps {
   listingId: string;
@@ -65,7 +63,11 @@ export function ItemGone({ listingId, reason, checkout }: ItemGoneProps): ReactE
       footer={<Button label="Keep browsing" onPress={() => router.dismissTo('/')} />}
     >
       <View>
-        <EmptyState {...REASONS[reason]} />
+        <EmptyState
+          icon={ICONS[reason]}
+          title={CHECKOUT_ENDINGS[reason].title}
+          message={CHECKOUT_ENDINGS[reason].advice}
+        />
       </View>
       <Banner
         tone={refund ? REFUND_BADGES[refund.status].tone : 'success'}
@@ -77,7 +79,7 @@ export function ItemGone({ listingId, reason, checkout }: ItemGoneProps): ReactE
               : REFUND_BADGES[refund.status].label
             : undefined
         }
-        message={moneyAfter(checkout) + (checkout?.creditAppliedCents ? ' Your credit is still yours.' : '')}
+        message={moneyAfter(checkout)}
       />
       <SimilarListings listingId={listingId} />
     </Screen>

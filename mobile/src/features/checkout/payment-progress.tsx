@@ -20,7 +20,9 @@ const STAGES = {
   },
 };
 
-export function PaymentProgress({ stage }: { stage: keyof typeof STAGES }): ReactElement {
+export type PaymentStage = keyof typeof STAGES;
+
+export function PaymentProgress({ stage }: { stage: PaymentStage }): ReactElement {
   const colors = useColors();
   const { title, message } = STAGES[stage];
   return (

@@ -1,27 +1,37 @@
 import type { StartCheckout } from '@campus-market/core/checkout';
+import type { Order } from '@campus-market/core/orders';
 import {
   type QueryKey,
   skipToken,
   useMutation,
   type UseMutationResult,
   useQuery,
-  type UseQueryResult,
 } from '@tanstack/react-query';
-import { router } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
+import { useEffect } from 'react';
 import { isApiError } from '@/platform/api-error';
 import { haptics } from '@/platform/haptics';
 import { queryClient } from '@/platform/query-client';
-import { PAYMENT_KEY, type PaymentOutcome, placeOrder, startCheckout } from '@/queries/checkouts';
+import { refreshBag } from '@/queries/bag';
+import {
+  PAYMENT_KEY,
+  type PaymentOutcome,
+  placeOrder,
+  startCheckout,
+  UNTIL_KNOWN,
+} from '@/queries/checkouts';
 import { refreshListing } from '@/queries/listings';
+import { refreshOffers } from '@/queries/offers';
 import { refreshOrders, storeOrder } from '@/queries/orders';
 import { refreshRewards } from '@/queries/points';
+import { toast } from '@/ui/toast';
 import { RETURN_TO, visitCardPage } from './card-page';
+import type { PaymentStage } from './payment-progress';
 import { forgetCheckout, rememberCheckout } from './pending-checkout';
 
-const POLL_MS = 2_000;
 const START_KEY = ['start-payment'];
 
-export type Purchase = Omit<StartCheckout, 'returnTo'> & { listingId: string };
+export type Purchase = Omit<StartCheckout, 'returnTo'>;
 
 function outcomeKey(checkoutId: string | undefined): QueryKey {
   return [...PAYMENT_KEY, checkoutId];
@@ -31,8 +41,14 @@ function isPaying(): boolean {
   return queryClient.isMutating({ mutationKey: START_KEY }) > 0;
 }
 
-function refreshTrade(listingId: string): Promise<unknown> {
-  return Promise.all([refreshListing(listingId), refreshRewards()]);
+/** All that the form prices a purchase from. */
+function refreshTrade(listingId: string | undefined): Promise<unknown> {
+  return Promise.all([
+    listingId && refreshListing(listingId),
+    refreshBag(),
+    refreshOffers(),
+    refreshRewards(),
+  ]);
 }
 
 async function learnOutcome(checkoutId: string): Promise<PaymentOutcome> {
@@ -49,22 +65,35 @@ async function learnOutcome(checkoutId: string): Promise<PaymentOutcome> {
   return outcome;
 }
 
-function isSettled(outcome: PaymentOutcome | undefined): boolean {
-  return (
-    outcome?.kind === 'ordered' ||
-    (outcome?.kind === 'no_order' && outcome.checkout?.refund?.status !== 'pending')
-  );
-}
-
-/** Only our server knows how a payment went. Asking is safe to repeat, so this asks until it is settled. */
-export function usePaymentOutcome(checkoutId: string | undefined): UseQueryResult<PaymentOutcome> {
-  return useQuery({
+/** Only our server knows how a payment went. `waiting` is set until it has said. */
+export function usePaymentOutcome(checkoutId: string | undefined): {
+  outcome?: PaymentOutcome;
+  waiting?: PaymentStage;
+} {
+  const { data: outcome, errorUpdateCount } = useQuery({
     queryKey: outcomeKey(checkoutId),
     queryFn: checkoutId === undefined ? skipToken : () => learnOutcome(checkoutId),
-    gcTime: 0,
-    retry: false,
-    refetchInterval: ({ state }) => !isSettled(state.data) && POLL_MS,
+    ...UNTIL_KNOWN,
   });
+  if (outcome) return outcome.kind === 'pending' ? { waiting: 'pending' } : { outcome };
+  if (!checkoutId) return {};
+  return { waiting: errorUpdateCount > 0 ? 'unreachable' : 'checking' };
+}
+
+/** Says what became of a paid order, which may have been cancelled while the app was closed, and leaves. */
+export function useLeaveWhenPaid(order: Order | undefined, leave: (orderId: string) => void): void {
+  // Android also delivers the return link, which can put a second checkout above this one.
+  const focused = useIsFocused();
+  const [id, status, title] = [order?.id, order?.status, order?.listing.title];
+  useEffect(() => {
+    if (!id || !focused) return;
+    if (status === 'cancelled') toast(`Your order for ${title} was cancelled`);
+    if (status === 'paid') {
+      haptics.success();
+      toast('Payment received');
+    }
+    leave(id);
+  }, [id, status, title, focused, leave]);
 }
 
 async function startPayment(purchase: Purchase): Promise<void> {

@@ -1,11 +1,12 @@
+import { checkoutPath } from '@campus-market/core/purchase';
 import { router, usePathname } from 'expo-router';
 import { useEffect, useState } from 'react';
-import { checkoutPath, rememberedCheckout } from './pending-checkout';
+import { rememberedCheckout } from './pending-checkout';
 
 async function pickUp(openedAt: string): Promise<void> {
   const pending = await rememberedCheckout();
   if (!pending) return;
-  if (openedAt === `/checkout/${pending.listingId}`) router.setParams({ checkoutId: pending.id });
+  if (checkoutPath(pending).startsWith(`${openedAt}?`)) router.setParams({ checkoutId: pending.id });
   else router.push(checkoutPath(pending));
 }
 

@@ -5,16 +5,14 @@ import { useMe } from '@/platform/me';
 import { Banner } from '@/ui/banner';
 import { CheckRow } from '@/ui/check-row';
 import { FactCard } from '@/ui/fact-card';
-import { Text } from '@/ui/text';
 
 interface RentalTermsProps {
   term: RentalTerm;
   accepted: boolean;
   onAccept: (accepted: boolean) => void;
-  error?: string;
 }
 
-export function RentalTerms({ term, accepted, onAccept, error }: RentalTermsProps): ReactElement {
+export function RentalTerms({ term, accepted, onAccept }: RentalTermsProps): ReactElement {
   const { termName } = useMe().campus;
   if (term.ended) {
     return (
@@ -37,11 +35,6 @@ export function RentalTerms({ term, accepted, onAccept, error }: RentalTermsProp
           checked={accepted}
           onChange={onAccept}
         />
-      )}
-      {error && (
-        <Text role="alert" variant="caption" color="danger">
-          {error}
-        </Text>
       )}
     </FactCard>
   );

@@ -1,38 +1,38 @@
 import type { Checkout } from '@campus-market/core/checkout';
+import { checkoutPath } from '@campus-market/core/purchase';
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { ItemSummary } from '@/parts/item-summary';
-import { discardCheckout, useUnfinishedCheckouts } from '@/queries/checkouts';
+import { discardCheckout, useKnownUnpaid, useUnfinishedCheckouts } from '@/queries/checkouts';
 import { Badge } from '@/ui/badge';
 import { Button } from '@/ui/button';
 import { ButtonRow } from '@/ui/button-row';
 import { Card } from '@/ui/card';
 import { ErrorBanner } from '@/ui/error-banner';
 import { space } from '@/ui/theme';
-import { checkoutPath } from './pending-checkout';
 
 function UnfinishedCheckout({ checkout }: { checkout: Checkout }): ReactElement {
   const discard = useMutation({ mutationFn: () => discardCheckout(checkout.id) });
-  const open = checkout.status === 'open';
+  const unpaid = useKnownUnpaid(checkout);
   return (
     <Card style={styles.card}>
       <ItemSummary
         title={checkout.title}
-        caption={open ? 'Not held for you until you pay' : 'No need to pay again'}
+        caption={unpaid ? 'Not held for you until you pay' : 'If you paid, don’t pay again'}
         photo={checkout.photo}
       >
-        <Badge tone="warning" label={open ? 'Not paid yet' : 'Payment processing'} />
+        <Badge tone="warning" label={unpaid ? 'Not paid yet' : 'Checking your payment'} />
       </ItemSummary>
       <ButtonRow>
         <Button
-          label={open ? 'Finish checkout' : 'Check payment'}
+          label={unpaid ? 'Finish checkout' : 'Check payment'}
           small
           needsNetwork
           onPress={() => router.push(checkoutPath(checkout))}
         />
-        {open && (
+        {unpaid && (
           <Button
             label="Discard"
             variant="secondary"

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 import { InboxButton } from '@/features/notices/inbox-button';
+import { BagIcon } from '@/parts/bag-buttons';
 import { useMe } from '@/platform/me';
 import { IconButton } from '@/ui/icon-button';
 import { Text } from '@/ui/text';
@@ -54,6 +55,7 @@ export function FeedHeader({ folded }: { folded: boolean }): ReactElement {
             {campus.name}
           </Text>
         </View>
+        <BagIcon />
         <IconButton icon="heart-outline" label="Saved" onPress={() => router.push('/saved')} />
         <InboxButton />
       </Animated.View>

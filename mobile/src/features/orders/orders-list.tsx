@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { UnfinishedCheckouts } from '@/features/checkout/unfinished-checkouts';
+import { LiveOffers } from '@/features/offers/offer-card';
 import { useUnreadMessages } from '@/queries/chat';
 import { type OrderSide, refreshOrders, type useOrders } from '@/queries/orders';
 import { Button } from '@/ui/button';
@@ -71,7 +72,10 @@ export function OrdersList({ side, query }: OrdersListProps): ReactElement {
       onRefresh={refreshOrders}
       contentContainerStyle={styles.content}
       ListHeaderComponent={
-        <View style={styles.top}>{side === 'buying' ? <UnfinishedCheckouts /> : <EarningsCard />}</View>
+        <View style={styles.top}>
+          {side === 'buying' ? <UnfinishedCheckouts /> : <EarningsCard />}
+          <LiveOffers side={side} />
+        </View>
       }
       ListFooterComponent={<ListEnd side={side} query={query} />}
     />

@@ -1,11 +1,14 @@
 import { formatCents } from '@campus-market/core/money';
 import { creditFor, formatPoints, POINTS_PER_REWARD, rewardsIn } from '@campus-market/core/points';
+import type { Balances } from '@campus-market/core/wallet';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
+import { isApiError } from '@/platform/api-error';
 import { haptics } from '@/platform/haptics';
 import { useMe } from '@/platform/me';
 import { newId } from '@/platform/new-id';
 import { useRedeem } from '@/queries/points';
+import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { ErrorBanner } from '@/ui/error-banner';
@@ -32,7 +35,10 @@ function Change({ name, before, after }: Record<'name' | 'before' | 'after', str
 
 export function RedeemSheet({ visible, onClose }: { visible: boolean; onClose: () => void }): ReactElement {
   const styles = useStyles();
-  const { pointsBalance, creditCents } = useMe();
+  const me = useMe();
+  // After a lost reply the balances may move, and the sheet must go on showing what was asked for.
+  const [askedFrom, setAskedFrom] = useState<Balances | null>(null);
+  const { pointsBalance, creditCents } = askedFrom ?? me;
   const redeem = useRedeem();
   const [chosen, setChosen] = useState(Infinity);
   // Kept until the sheet closes, so that trying again after a lost reply cannot redeem twice.
@@ -43,7 +49,10 @@ export function RedeemSheet({ visible, onClose }: { visible: boolean; onClose: (
   const points = rewards * POINTS_PER_REWARD;
   const credit = formatCents(creditFor(points));
 
+  const wentThrough = redeem.isError && me.creditCents >= creditCents + creditFor(points);
+
   function close(): void {
+    setAskedFrom(null);
     setChosen(Infinity);
     setAttempt(newId());
     redeem.reset();
@@ -55,15 +64,17 @@ export function RedeemSheet({ visible, onClose }: { visible: boolean; onClose: (
     setChosen(rewards + by);
   }
 
-  function submit(amount: number): void {
+  function submit(): void {
+    setAskedFrom({ pointsBalance, creditCents });
     redeem.mutate(
-      { points: amount, idempotencyKey: `${attempt}:${amount}` },
+      { points, idempotencyKey: attempt },
       {
         onSuccess: () => {
           haptics.success();
           close();
-          toast(`${formatCents(creditFor(amount))} credit added`);
+          toast(`${credit} credit added`);
         },
+        onError: (error) => isApiError(error, 'cannot_redeem') && setAskedFrom(null),
       },
     );
   }
@@ -74,18 +85,27 @@ export function RedeemSheet({ visible, onClose }: { visible: boolean; onClose: (
       title="Redeem points"
       onClose={close}
       footer={
-        <Button
-          label={`Redeem for ${credit}`}
-          onPress={() => submit(points)}
-          loading={redeem.isPending}
-          disabled={most === 0}
-          needsNetwork
-        />
+        wentThrough ? (
+          <Button label="Done" onPress={close} />
+        ) : (
+          <Button
+            label={`Redeem for ${credit}`}
+            onPress={submit}
+            loading={redeem.isPending}
+            disabled={most === 0}
+            needsNetwork
+          />
+        )
       }
     >
       <View style={styles.picker}>
         {most > 1 && (
-          <IconButton icon="remove" label="Fewer points" disabled={rewards === 1} onPress={() => step(-1)} />
+          <IconButton
+            icon="remove"
+            label="Fewer points"
+            disabled={rewards === 1 || askedFrom !== null}
+            onPress={() => step(-1)}
+          />
         )}
         <View aria-live="polite" style={styles.amount}>
           <Text variant="label" color="mutedOnHero" center>
@@ -99,7 +119,12 @@ export function RedeemSheet({ visible, onClose }: { visible: boolean; onClose: (
           </Text>
         </View>
         {most > 1 && (
-          <IconButton icon="add" label="More points" disabled={rewards === most} onPress={() => step(1)} />
+          <IconButton
+            icon="add"
+            label="More points"
+            disabled={rewards === most || askedFrom !== null}
+            onPress={() => step(1)}
+          />
         )}
       </View>
       {most > 0 && (
@@ -117,7 +142,15 @@ export function RedeemSheet({ visible, onClose }: { visible: boolean; onClose: (
           />
         </Card>
       )}
-      <ErrorBanner error={redeem.error} onRetry={() => submit(redeem.variables?.points ?? points)} />
+      {wentThrough ? (
+        <Banner
+          tone="success"
+          title="That went through"
+          message={`The reply was lost, but ${credit} of credit was added.`}
+        />
+      ) : (
+        <ErrorBanner error={redeem.error} onRetry={submit} />
+      )}
       <Text variant="subtitle" center>
         Credit comes off your next purchase and never expires. It can’t be turned back into points or paid
         out.

@@ -9,6 +9,8 @@ export const SIGNED_IN_ROUTES = [
   'listing/[id]',
   'edit/[id]',
   'checkout/[listingId]',
+  'bag',
+  'offer/[id]',
   'order/[id]',
   'dispute/[id]',
   'listings',

@@ -3,6 +3,7 @@ import { Tabs } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useUnreadMessages } from '@/queries/chat';
+import { useLiveOffers } from '@/queries/offers';
 import { useWaitingOrders } from '@/queries/orders';
 import { Icon } from '@/ui/icon';
 import { themedStyles, useColors } from '@/ui/theme';
@@ -27,7 +28,8 @@ export function TabsLayout(): ReactElement {
   const colors = useColors();
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
-  const waiting = useWaitingOrders().count + useUnreadMessages().total;
+  const offers = useLiveOffers().filter(({ needsMe }) => needsMe);
+  const waiting = useWaitingOrders().count + useUnreadMessages().total + offers.length;
   return (
     <Tabs
       screenLayout={({ children }) => <Scene>{children}</Scene>}

@@ -26,7 +26,7 @@ async function findingsAfter(damage, order) {
   const client = await market.world.services.sql.connect();
   try {
     await client.query(`BEGIN; ${damage.replaceAll('$order', `'${order.id}'`)}`);
-    return await auditBooks({ query: async (text, values) => (await client.query(text, values)).rows });
+    return await auditBooks({ rows: async ({ text, values }) => (await client.query(text, values)).rows });
   } finally {
     await client.query('ROLLBACK');
     client.release();

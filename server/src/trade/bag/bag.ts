@@ -14,7 +14,7 @@ import { type Buyer, type Goods, goodsFor, readGoods, refusalOf } from '../goods
 type BagRow = Goods & Pick<BagItem, 'seen' | 'sellerUsername' | 'pickup'>;
 
 function termsOf({
-  item: { type, title, photos, details },
+  item: { type, title, photos, details, carrying },
   revision,
   priceCents,
   agreedCents,
@@ -22,6 +22,7 @@ function termsOf({
   const { coverThumbhash: _placeholder, ...described } = details;
   return {
     ...described,
+    ...carrying,
     revision,
     type,
     title,

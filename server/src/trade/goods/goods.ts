@@ -15,6 +15,7 @@ export interface Item {
   title: string;
   photos: string[];
   details: ItemDetails;
+  carrying: Pick<Listing, 'floor' | 'lift' | 'helpsCarry'>;
 }
 
 export interface Availability extends Pick<Listing, 'id' | 'status' | 'priceCents' | 'revision'> {
@@ -36,6 +37,7 @@ const DETAILS = Object.keys(itemDetailsSchema.shape).map(
 
 /** The `Item` of the listing aliased `l`. */
 export const ITEM = sql`jsonb_build_object('type', l.mode, 'title', l.title, 'photos', l.photos,
+  'carrying', jsonb_build_object('floor', l.floor, 'lift', l.lift, 'helpsCarry', l.helps_carry),
   'details', jsonb_build_object(${raw(DETAILS.join(', '))}))`;
 
 /** Of the offer aliased `o`. Any edit but of the price ends an offer. */

@@ -1,0 +1,39 @@
+import type { Offer } from '@campus-market/core/offers';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useLiveOffers } from '@/queries/offers';
+import { Card } from '@/ui/card';
+import { space } from '@/ui/theme';
+import { Touchable } from '@/ui/touchable';
+import { OfferActions } from './offer-actions';
+import { OfferItem } from './offer-item';
+import { OfferStanding } from './offer-standing';
+import { openOffer } from './open-offer';
+
+export function OfferCard({ offer, onListing }: { offer: Offer; onListing?: boolean }): ReactElement {
+  return (
+    <Card style={styles.stack}>
+      <Touchable role="link" onPress={() => openOffer(offer)} style={styles.stack}>
+        {!onListing && <OfferItem offer={offer} />}
+        <OfferStanding offer={offer} />
+      </Touchable>
+      {offer.needsMe && <OfferActions offer={offer} small withoutPay={onListing} />}
+    </Card>
+  );
+}
+
+/** For the top of Orders. */
+export function LiveOffers({ side }: { side: 'buying' | 'selling' }): ReactElement {
+  const offers = useLiveOffers().filter(({ role }) => (role === 'buyer') === (side === 'buying'));
+  return (
+    <>
+      {offers.map((offer) => (
+        <OfferCard key={offer.id} offer={offer} />
+      ))}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  stack: { gap: space.md },
+});

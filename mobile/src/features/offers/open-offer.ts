@@ -1,0 +1,5 @@
+import { router } from 'expo-router';
+
+export function openOffer({ id }: { id: string }): void {
+  router.push(`/offer/${id}`);
+}
