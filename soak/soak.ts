@@ -3,13 +3,17 @@ import { formatCents } from '@campus-market/core/money';
 import type { Ledger } from '@campus-market/sandbox/paypal/ledger';
 import pLimit from 'p-limit';
 import { createClosers } from '../server/src/platform/closers';
+import { totalOf } from '../server/src/trade/chargebacks/taken-back';
 import { createClient, type Client } from './client';
 import { deploy, type Deployment } from './deployment';
 import { createDisturbances } from './disturbances';
+import type { Ended } from './endings';
+import { closeUnowedRefunds, decideHeldOrders } from './operator';
 import { FULL, planTrades, SHORT } from './plan';
-import { settle } from './settle';
-import { enrol } from './students';
-import { trade, type Acknowledged } from './trade';
+import { tradeAcrossRestore } from './restore';
+import { settle, skipWaits, UNFINISHED_JOBS } from './settle';
+import { enrol, signUp, type Student } from './students';
+import { type Cast, trade, type Traded } from './trade';
 import { judge } from './verdict';
 
 const TRADES_AT_ONCE = 16;
@@ -21,23 +25,37 @@ const { values: options } = parseArgs({
 const size = options.short ? SHORT : FULL;
 const closers = createClosers();
 
-const totalOf = (rows: { cents: number }[]): number => rows.reduce((sum, { cents }) => sum + cents, 0);
 const secondsSince = (start: number): number => Math.round((Date.now() - start) / 1000);
 
-async function tradeThroughFaults(deployment: Deployment, client: Client): Promise<Acknowledged[]> {
-  const students = await Promise.all(
-    Array.from({ length: size.students }, (_, number) => enrol(client, deployment.sandbox.url, number)),
+async function tradeThroughFaults(
+  deployment: Deployment,
+  client: Client,
+  students: Student[],
+): Promise<Traded[]> {
+  const plans = planTrades(size, Number(options.seed));
+  const casts = await Promise.all(
+    plans.map(async ({ story, cast }, number): Promise<Cast> => {
+      const [buyer, rival, ...sellers] = cast.map((place) => students[place]) as [
+        Student,
+        Student,
+        ...Student[],
+      ];
+      // An open case stops its buyer's card, so each has a buyer of its own.
+      const cheat =
+        story.startsWith('chargeback') && (await signUp(client, deployment.sandbox.url, `cheat${number}`));
+      return { buyer: cheat || buyer, rival, sellers };
+    }),
   );
   const disturb = createDisturbances(deployment, size);
   const inTurn = pLimit(TRADES_AT_ONCE);
   const started = Date.now();
 
-  const trades = planTrades(size, Number(options.seed)).map(async (plan, number) => {
+  const trades = plans.map(async (plan, number) => {
     const { running } = await inTurn(async () => {
-      if (number % (size.trades / 10) === 0)
+      if (number % (size.trades / 8) === 0)
         console.log(`  trade ${number} of ${size.trades}, ${secondsSince(started)} s`);
       await disturb(number);
-      const running = trade(client, students, plan);
+      const running = trade(client, deployment, casts[number]!, plan);
       // A buyer with a closed app may wait a minute for the sweeper, and should not hold up the rest.
       if (plan.story !== 'app_closed') await running;
       return { running };
@@ -47,37 +65,72 @@ async function tradeThroughFaults(deployment: Deployment, client: Client): Promi
   return Promise.all(trades);
 }
 
-async function soak(): Promise<boolean> {
-  const { trades: count, kills, databaseRestarts, outages } = size;
-  console.log(
-    `${count} trades, ${kills} kills, ${databaseRestarts} database restarts, ${outages} outages; seed ${options.seed}`,
-  );
-  const deployment = await deploy(closers);
-  const client = createClient(deployment.servers.map(({ url }) => url));
-
-  const started = Date.now();
-  const trades = await tradeThroughFaults(deployment, client);
-  console.log(
-    `Traded for ${secondsSince(started)} s: ${client.tally.answered} calls, ${client.tally.repeated} repeats.`,
-  );
-  const calm = Date.now();
-  const unfinished = await settle(deployment, { hurry: options.short ?? false });
-  console.log(`Settled ${secondsSince(calm)} s later.`);
-
-  const ledger = (await (await fetch(`${deployment.sandbox.url}/ledger.json`)).json()) as Ledger;
-  for (const [kind, rows] of Object.entries<{ cents: number }[]>({ ...ledger })) {
-    console.log(`  ${rows.length} ${kind}: ${formatCents(totalOf(rows))}`);
+async function report({ rows }: Deployment, orders: Ended[], ledger: Ledger): Promise<void> {
+  for (const [kind, lines] of Object.entries<{ cents: number }[]>({ ...ledger })) {
+    console.log(`  ${lines.length} ${kind}: ${formatCents(totalOf(lines))}`);
   }
-  const cancelled = trades.filter(({ outcome }) => outcome === 'cancelled').length;
-  const withCredit = trades.filter(({ order }) => order.creditAppliedCents > 0).length;
-  console.log(`  ${count - cancelled} orders completed, ${cancelled} cancelled; ${withCredit} used credit`);
-  const [stored] = await deployment.rows<{ bytes: string }>(
+  const captured = new Map(ledger.captures.map(({ id, cents }) => [id, cents]));
+  const partial = ledger.refunds.filter(({ captureId, cents }) => cents !== captured.get(captureId)).length;
+  const cancelled = orders.filter(({ status }) => status === 'cancelled').length;
+  const withCredit = orders.filter(({ order }) => order.creditAppliedCents > 0).length;
+  console.log(`  ${partial} of the refunds were for part of a payment`);
+  console.log(
+    `  ${orders.length - cancelled} orders completed, ${cancelled} cancelled; ${withCredit} used credit`,
+  );
+  const [stored] = await rows<{ bytes: string }>(
     `SELECT sum(pg_total_relation_size(relid)) AS bytes FROM pg_stat_user_tables WHERE schemaname = 'public'`,
   );
-  console.log(`  ${(Number(stored?.bytes) / count / 1000).toFixed(1)} KB of tables and indexes a trade`);
+  console.log(
+    `  ${(Number(stored?.bytes) / orders.length / 1000).toFixed(1)} KB of tables and indexes an order`,
+  );
+}
 
+async function soak(): Promise<boolean> {
+  const { trades: count, kills, databaseRestarts, silences, outages } = size;
+  console.log(
+    `${count} trades, ${kills} kills, ${databaseRestarts} database restarts, ${silences} silences, ${outages} outages; seed ${options.seed}`,
+  );
+  const deployment = await deploy(closers);
+  closers.add(skipWaits(deployment, { hurry: options.short ?? false }));
+  const client = createClient(deployment.servers.map(({ url }) => url));
+  const students = await Promise.all(
+    Array.from({ length: size.students }, (_, number) => enrol(client, deployment.sandbox.url, number)),
+  );
+
+  const started = Date.now();
+  const say = (text: string): void => console.log(`${secondsSince(started)} s: ${text}`);
+  const trades = await tradeThroughFaults(deployment, client, students);
+  const orders = trades.flatMap((traded) => traded.orders);
+  say(`traded, with ${client.tally.answered} calls and ${client.tally.repeated} repeats`);
+
+  async function operate(): Promise<string[]> {
+    const held = await decideHeldOrders(deployment, orders);
+    const left = await settle(deployment);
+    await closeUnowedRefunds(deployment);
+    say(`settled, once the admin had decided ${held} held orders`);
+    return left;
+  }
+
+  await settle(deployment);
+  for (const { id, winner } of trades.flatMap(({ openCase }) => openCase ?? [])) {
+    await deployment.control('POST', `/chargebacks/${id}/decision`, { winner });
+  }
+  await operate();
+  orders.push(...(await tradeAcrossRestore(client, deployment, students, size.ordersAcrossRestore)));
+  say('restored a backup');
+  const unfinished = await operate();
+  // A killed server's jobs are handed out again only after two minutes.
+  if (!options.short) unfinished.push(...(await settle(deployment, UNFINISHED_JOBS)));
+
+  const ledger = await deployment.control<Ledger>('GET', '/ledger.json');
+  await report(deployment, orders, ledger);
   const checks = [
-    ...(await judge(deployment, trades, ledger)),
+    ...(await judge(
+      deployment,
+      orders,
+      trades.flatMap(({ messageIds }) => messageIds),
+      ledger,
+    )),
     { name: 'Nothing is stuck', problems: unfinished },
   ];
   for (const { name, problems } of checks) {

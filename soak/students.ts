@@ -5,8 +5,11 @@ import sharp from 'sharp';
 import type { Client } from './client';
 import { CAMPUS_DOMAIN } from './deployment';
 
-export interface Student {
+export interface Buyer {
   token: string;
+}
+
+export interface Student extends Buyer {
   paypalEmail: string;
   photoId: string;
 }
@@ -16,13 +19,17 @@ async function codeMailedTo(sandboxUrl: string, address: string): Promise<string
   return mail?.text.match(/\d{6}/)?.[0];
 }
 
-/** Signs up by mail, links PayPal and uploads a photo, as a student would. */
-export async function enrol({ call }: Client, sandboxUrl: string, number: number): Promise<Student> {
-  const email = `student${number}@${CAMPUS_DOMAIN}`;
+export async function signUp({ call }: Client, sandboxUrl: string, name: string): Promise<Buyer> {
+  const email = `${name}@${CAMPUS_DOMAIN}`;
   await call('/auth/start', { body: { email } });
   const code = await codeMailedTo(sandboxUrl, email);
-  const { token } = (await call<SignedIn>('/auth/verify', { body: { email, code } })).body;
+  return (await call<SignedIn>('/auth/verify', { body: { email, code } })).body;
+}
 
+/** Signs up by mail, links PayPal and uploads a photo, as a student would. */
+export async function enrol(client: Client, sandboxUrl: string, number: number): Promise<Student> {
+  const { call } = client;
+  const { token } = await signUp(client, sandboxUrl, `student${number}`);
   const paypalEmail = `student${number}@paypal.example`;
   await call('/me/paypal', { method: 'PUT', token, body: { email: paypalEmail } });
   await call('/me/paypal/verify', { token, body: { code: await codeMailedTo(sandboxUrl, paypalEmail) } });

@@ -1,108 +1,120 @@
 import { randomUUID } from 'node:crypto';
-import type { Checkout } from '@campus-market/core/checkout';
-import type { Listing } from '@campus-market/core/listings';
-import type { Order } from '@campus-market/core/orders';
-import { until, type Client } from './client';
+import { buy, haggle, list, type Manner, type Sale } from './buying';
+import type { Client } from './client';
+import type { Deployment } from './deployment';
+import {
+  bothConfirm,
+  cancel,
+  cancelled,
+  completed,
+  type Ended,
+  handOff,
+  handOffByCode,
+  raceCancelAndConfirm,
+} from './endings';
 import type { Story, TradePlan } from './plan';
-import type { Student } from './students';
+import type { Buyer, Student } from './students';
 
-/** What the servers told the students. Afterwards, all of it must still be true. */
-export interface Acknowledged {
-  order: Order;
-  receiver: string;
-  outcome: 'completed' | 'cancelled';
+export interface Cast {
+  buyer: Buyer;
+  rival: Buyer;
+  sellers: Student[];
+}
+
+export interface Traded {
+  orders: Ended[];
   messageIds: string[];
+  /** A case at PayPal, which is decided once the trading is over. */
+  openCase?: { id: string; winner: 'buyer' | 'seller' };
 }
 
-async function list({ call }: Client, { token, photoId }: Student, priceCents: number): Promise<string> {
-  const details = { title: 'Oak desk', description: 'Sturdy, with two drawers.', condition: 'good' };
-  const body = { ...details, category: 'furniture', priceCents, photos: [photoId], draftId: randomUUID() };
-  return (await call<Listing>('/listings', { token, body })).body.id;
-}
+const MANNERS: Partial<Record<Story, Manner>> = {
+  declined_first: { declinedFirst: true },
+  app_closed: { closesApp: true, cardOnly: true },
+  refunded_outside: { cardOnly: true },
+  chargeback_lost: { cardOnly: true },
+  chargeback_won: { cardOnly: true },
+};
 
-async function answerCardPage({ approveUrl }: Checkout, outcome: 'approve' | 'decline'): Promise<void> {
-  if (!approveUrl) return;
-  await (
-    await fetch(approveUrl, { method: 'POST', body: new URLSearchParams({ outcome }), redirect: 'manual' })
-  ).text();
-}
+const DISCOUNT_CENTS = 50;
 
-/** Null when another buyer got the item. A declined card or spent credit starts a fresh checkout. */
-async function buy(client: Client, buyer: Student, listingId: string, story: Story): Promise<Order | null> {
-  const { call } = client;
-  const { token } = buyer;
-  await call('/points/redeem', {
-    token,
-    body: {},
-    headers: { 'Idempotency-Key': randomUUID() },
-    expected: [422],
-  });
-  const body = { listingId, useCredit: story !== 'app_closed' };
-  const { status, body: checkout } = await call<Checkout>('/checkouts', { token, body, expected: [409] });
-  if (status === 409) return null;
-  await answerCardPage(checkout, story === 'declined_first' ? 'decline' : 'approve');
+async function sell(
+  client: Client,
+  { buyer, rival, sellers }: Cast,
+  { story, prices }: TradePlan,
+): Promise<Sale[]> {
+  const items = await Promise.all(
+    prices.map((cents, at) => list(client, sellers[at % sellers.length]!, cents)),
+  );
+  const agreedCents = prices[0]! - DISCOUNT_CENTS;
+  if (story === 'offer') await haggle(client, buyer, items[0]!, agreedCents);
 
-  // With the app closed, only a webhook or the sweeper can finish the checkout.
-  if (story === 'app_closed') {
-    await until(async () => (await call<Checkout>(`/checkouts/${checkout.id}`, { token })).body.orderId);
+  const purchases = [buy(client, buyer, items, MANNERS[story])];
+  if (story === 'two_buyers' || story === 'bag') purchases.push(buy(client, rival, items.slice(0, 1)));
+  const sales = (await Promise.all(purchases)).flat();
+  for (const { listingId } of items) {
+    const times = sales.filter(({ order }) => order.listingId === listingId).length;
+    if (times !== 1) throw new Error(`Listing ${listingId} was sold ${times} times`);
   }
-  const placed = await until(async () => {
-    const reply = await call<Order>('/orders', {
-      token,
-      body: { checkoutId: checkout.id },
-      expected: [402, 409, 412],
-    });
-    return reply.status === 202 ? null : reply;
-  });
-  if (placed.status < 300) return placed.body;
-  return placed.status === 409 ? null : buy(client, buyer, listingId, 'both_confirm');
+  const { id, itemCents } = sales[0]!.order;
+  if (story === 'offer' && itemCents !== agreedCents)
+    throw new Error(`Order ${id} is not at the agreed price`);
+  return sales;
 }
 
 async function finish(
-  { call }: Client,
+  client: Client,
+  { control }: Deployment,
   story: Story,
-  { order, buyer, seller }: { order: Order; buyer: Student; seller: Student },
-): Promise<Acknowledged['outcome']> {
-  const act = async ({ token }: Student, action: string, body = {}): Promise<boolean> =>
-    (await call(`/orders/${order.id}/${action}`, { token, body, expected: [422] })).status === 200;
-  const must = async (...steps: Promise<boolean>[]): Promise<void> => {
-    if ((await Promise.all(steps)).includes(false))
-      throw new Error(`Order ${order.id} refused a step of "${story}"`);
-  };
+  sales: Sale[],
+): Promise<Omit<Traded, 'messageIds'>> {
+  const captureId = sales[0]!.order.paymentRef;
+  const each = async (end: (client: Client, sale: Sale) => Promise<Ended>): Promise<{ orders: Ended[] }> => ({
+    orders: await Promise.all(sales.map((sale) => end(client, sale))),
+  });
+  // The students carry on as if nothing had happened, as they would when the webhook is lost.
+  const tryToHandOff = (): Promise<boolean[]> => Promise.all(sales.map((sale) => bothConfirm(client, sale)));
 
-  if (story === 'cancelled') {
-    await must(act(seller, 'cancel'));
-    return 'cancelled';
+  switch (story) {
+    case 'cancelled':
+      return each(cancel);
+    case 'cancel_races_confirm':
+      return each(raceCancelAndConfirm);
+    case 'handoff_code':
+      return each(handOffByCode);
+    case 'bag':
+      return each((_, sale) => (sale === sales[1] ? cancel : handOff)(client, sale));
+    case 'refunded_outside':
+      await control('POST', '/outside-refunds', { captureId });
+      await tryToHandOff();
+      return { orders: sales.map(cancelled) };
+    case 'chargeback_lost':
+    case 'chargeback_won': {
+      const { dispute_id: id } = await control<{ dispute_id: string }>('POST', '/chargebacks', { captureId });
+      await tryToHandOff();
+      const won = story === 'chargeback_won';
+      return {
+        orders: sales.map(won ? completed : cancelled),
+        openCase: { id, winner: won ? 'seller' : 'buyer' },
+      };
+    }
+    default:
+      return each(handOff);
   }
-  if (story === 'cancel_races_confirm') {
-    const [cancelled, confirmed] = await Promise.all([act(seller, 'cancel'), act(buyer, 'confirm')]);
-    if (cancelled === confirmed)
-      throw new Error(`Order ${order.id}: cancel and confirm both gave ${cancelled}`);
-    if (cancelled) return 'cancelled';
-  }
-  if (story === 'handoff_code') await must(act(seller, 'confirm', { code: order.handoffCode }));
-  else await must(act(seller, 'confirm'), act(buyer, 'confirm'));
-  return 'completed';
 }
 
-/** One trade from listing to hand-off or cancel, with a chat message each way. */
-export async function trade(client: Client, students: Student[], plan: TradePlan): Promise<Acknowledged> {
-  const { story } = plan;
-  const [seller, ...shoppers] = plan.cast.map((place) => students[place]) as [Student, Student, Student];
-  const listingId = await list(client, seller, plan.priceCents);
-
-  const attempts = shoppers.slice(0, story === 'two_buyers' ? 2 : 1).map(async (buyer) => {
-    const order = await buy(client, buyer, listingId, story);
-    return order ? [{ order, buyer }] : [];
-  });
-  const [sale, second] = (await Promise.all(attempts)).flat();
-  if (!sale || second) throw new Error(`Listing ${listingId} was sold ${sale ? 'twice' : 'to nobody'}`);
-
-  const { order, buyer } = sale;
+/** One trade from listing to its end, with a chat message each way. */
+export async function trade(
+  client: Client,
+  deployment: Deployment,
+  cast: Cast,
+  plan: TradePlan,
+): Promise<Traded> {
+  const sales = await sell(client, cast, plan);
+  const { order, buyer, seller } = sales[0]!;
   const messageIds = [
     await client.say(buyer.token, order.id, 'Library steps at noon?', randomUUID()),
     await client.say(seller.token, order.id, 'See you there.', randomUUID()),
   ];
-  const outcome = await finish(client, story, { order, buyer, seller });
-  return { order, receiver: seller.paypalEmail, outcome, messageIds };
+  return { messageIds, ...(await finish(client, deployment, plan.story, sales)) };
 }

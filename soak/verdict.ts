@@ -1,8 +1,8 @@
-import { spawnSync } from 'node:child_process';
+import { execFile } from 'node:child_process';
 import type { Ledger } from '@campus-market/sandbox/paypal/ledger';
 import type { Deployment } from './deployment';
+import type { Ended } from './endings';
 import { COMMAND } from './supervisor';
-import type { Acknowledged } from './trade';
 
 interface Check {
   name: string;
@@ -19,65 +19,80 @@ function differences(expected: string[], actual: string[]): string[] {
   );
 }
 
-function audit({ environment }: Deployment): string[] {
-  const options = { cwd: environment.DATA_DIR, env: environment, encoding: 'utf8' } as const;
-  const { status, stdout, stderr } = spawnSync(process.execPath, [COMMAND, 'audit'], options);
-  return status === 0 ? [] : `${stdout}${stderr}`.split('\n');
+/** A line for each capture whose amounts do not cancel out. */
+function totals(name: string, amounts: { captureId: string; cents: number }[]): string[] {
+  const sums = new Map<string, number>();
+  for (const { captureId, cents } of amounts) sums.set(captureId, (sums.get(captureId) ?? 0) + cents);
+  return [...sums].flatMap(([captureId, cents]) => (cents === 0 ? [] : `${name} ${captureId} ${cents}`));
+}
+
+function audit({ environment }: Deployment): Promise<string[]> {
+  return new Promise((resolve) => {
+    execFile(
+      process.execPath,
+      [COMMAND, 'audit'],
+      { cwd: environment.DATA_DIR, env: environment },
+      (error, out, err) =>
+        resolve(!error && out.includes('Compared with PayPal') ? [] : `${out}${err}`.split('\n')),
+    );
+  });
 }
 
 /** Holds three accounts of the run against each other: the students', the database's and the sandbox's. */
 export async function judge(
   deployment: Deployment,
-  trades: Acknowledged[],
+  orders: Ended[],
+  messageIds: string[],
   ledger: Ledger,
 ): Promise<Check[]> {
   const lines = async (sql: string): Promise<string[]> =>
     (await deployment.rows<{ line: string }>(sql)).map(({ line }) => line);
-  const completed = trades.filter(({ outcome }) => outcome === 'completed');
+  const sold = orders.filter(({ sellerPaid }) => sellerPaid);
+  const captures = ledger.captures.map(({ id, cents }) => ({ captureId: id, cents }));
   const payouts = ledger.payouts.map(({ receiver, cents }) => `payout ${receiver} ${cents}`);
-  const moved = [
-    ...ledger.captures.map(({ id, cents }) => `capture ${id} ${cents}`),
-    ...ledger.refunds.map(({ captureId, cents }) => `refund ${captureId} ${cents}`),
-    ...payouts,
-  ];
+  const moved = [...totals('capture', captures), ...totals('back', ledger.refunds), ...payouts];
   const booked = await lines(`
     SELECT 'capture ' || capture_id || ' ' || captured_cents AS line FROM checkouts WHERE captured_cents IS NOT NULL
-    UNION ALL SELECT 'refund ' || capture_id || ' ' || cents FROM refunds WHERE status = 'refunded'
-    UNION ALL SELECT 'payout ' || receiver || ' ' || cents FROM payouts WHERE status = 'succeeded'`);
-  const refunded = new Set(ledger.refunds.map(({ captureId }) => captureId));
+    UNION ALL SELECT 'back ' || capture_id || ' ' || sum(cents) FROM (
+      SELECT capture_id, cents FROM refunds WHERE status = 'refunded'
+      UNION ALL SELECT capture_ids[1], refunded_cents FROM chargebacks WHERE refunded_cents > 0) back GROUP BY capture_id
+    UNION ALL SELECT 'payout ' || receiver || ' ' || cents FROM payouts WHERE status = 'succeeded'
+    UNION ALL SELECT 'payout ' || u.paypal_email || ' ' || d.cents
+      FROM discrepancies d JOIN orders o ON o.id = d.order_id JOIN users u ON u.id = o.seller_id`);
 
   return [
-    { name: 'The audit is clean', problems: audit(deployment) },
+    { name: "The audit is clean, against PayPal's statement too", problems: await audit(deployment) },
     { name: "The books agree with the sandbox's ledger, line by line", problems: differences(moved, booked) },
     {
-      name: 'Buyers were charged for their completed orders and nothing else',
+      name: 'Buyers paid for what they got and nothing else',
       problems: differences(
-        completed
-          .filter(({ order }) => order.chargedCents > 0)
-          .map(({ order }) => `${order.paymentRef} ${order.chargedCents}`),
-        ledger.captures.filter(({ id }) => !refunded.has(id)).map(({ id, cents }) => `${id} ${cents}`),
+        totals(
+          'kept',
+          sold.map(({ order }) => ({ captureId: order.paymentRef, cents: order.chargedCents })),
+        ),
+        totals('kept', [
+          ...captures,
+          ...ledger.refunds.map((refund) => ({ ...refund, cents: -refund.cents })),
+        ]),
       ),
     },
     {
-      name: 'Sellers were paid once for each completed order',
+      name: 'Sellers were paid once for each thing that they handed over',
       problems: differences(
-        completed.map(({ receiver, order }) => `payout ${receiver} ${order.payoutCents}`),
+        sold.map(({ seller, order }) => `payout ${seller.paypalEmail} ${order.payoutCents}`),
         payouts,
       ),
     },
     {
       name: 'Every acknowledged order is there, and ended as acknowledged',
       problems: differences(
-        trades.map(({ order, outcome }) => `${order.id} ${outcome}`),
+        orders.map(({ order, status }) => `${order.id} ${status}`),
         await lines(`SELECT id || ' ' || status AS line FROM orders`),
       ),
     },
     {
       name: 'Every acknowledged message is there, once',
-      problems: differences(
-        trades.flatMap(({ messageIds }) => messageIds),
-        await lines('SELECT id AS line FROM messages'),
-      ),
+      problems: differences(messageIds, await lines('SELECT id AS line FROM messages')),
     },
     { name: 'No server crashed by itself', problems: deployment.servers.flatMap(({ crashes }) => crashes) },
   ];
