@@ -63,6 +63,7 @@ export const updateMeSchema = notificationSettings
   .extend({
     pushToken: z.string().max(500).nullable(),
     pickup: pickupFormSchema.nullable(),
+    pickupAsked: z.literal(true),
     awayUntil: z.iso.date('Give the day that you are back, like 2027-05-14.').nullable(),
   })
   .partial();

@@ -17,7 +17,7 @@ const WEEKS = [
 /** Most classmates say where and when they are free, and a few are moving out. */
 export async function givePickupDetails(classmates: SampleStudent[], now: Date): Promise<void> {
   for (const [index, student] of classmates.entries()) {
-    const { campus } = await student.call<Me>('PATCH', '/me', { pickup: null });
+    const { campus } = await student.call<Me>('PATCH', '/me', { pickupAsked: true });
     if (index % 9 === 8) continue;
     const lastDay = index % 5 === 0 ? format(addDays(now, 20 + index), 'yyyy-MM-dd') : null;
     await student.call('PATCH', '/me', {

@@ -1,4 +1,5 @@
 import type { PaypalCodes } from '@campus-market/core/accounts';
+import { emit } from '../notices/emit';
 import { queueMail } from '../notices/mail-job';
 import type { User } from '../platform/generated/client';
 import { invalidField } from '../platform/http/errors';
@@ -52,6 +53,7 @@ export async function linkPaypalAddress(
       data: { paypalEmail: address },
     });
     if (spent.count === 0 || linked.count === 0) throw spentCode();
+    await emit(services, tx, { type: 'account', students: [owner] });
     if (!replaces(user, address)) return;
     await queueMail(services, tx, {
       to: user.email,

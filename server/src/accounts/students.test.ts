@@ -1,7 +1,7 @@
 import { afterAll, describe, expect, test } from 'vitest';
 import { givePoints } from '../rewards/testing';
 import { bodyOf } from '../testing/client';
-import { read, refusal } from '../testing/market';
+import { approvedCheckout, place, read, refusal } from '../testing/market';
 import { buy, handOff } from '../testing/trade';
 import { startWorld } from '../testing/world';
 import { startOver } from './testing';
@@ -38,7 +38,7 @@ describe('pick-up details', () => {
       ],
       lastDay: null,
     });
-    expect(bodyOf(await seller.patch('/me', { notifyAlerts: false })).pickup.area).toBe('North Halls');
+    expect(bodyOf(await seller.patch('/me', { pickupAsked: true })).pickup.area).toBe('North Halls');
     for (const student of [seller, skipper])
       expect(bodyOf(await student.patch('/me', { pickup: null }))).toMatchObject({
         pickup: null,
@@ -148,6 +148,37 @@ describe('a rating', () => {
 });
 
 describe('a block', () => {
+  test('hides and closes each one’s listings to the other, and lets open orders end', async () => {
+    const [one, other] = await pair();
+    const [toFinish, toCancel] = [
+      await buy(one, await world.listing(other)),
+      await buy(other, await world.listing(one)),
+    ];
+    const stalls = [];
+    for (const [seller, shopper] of [
+      [one, other],
+      [other, one],
+    ]) {
+      const listing = await world.listing(seller, { title: 'Paisley beanbag' });
+      stalls.push({ seller, shopper, listing, checkout: await approvedCheckout(shopper, listing) });
+    }
+    const { captures } = await world.ledger();
+    await one.put(`/blocks/${other.username}`);
+
+    for (const { seller, shopper, listing, checkout } of stalls) {
+      for (const query of ['', 'q=beanbag', `seller=${seller.username}`])
+        expect(JSON.stringify(await read(shopper, `/listings?${query}`))).not.toContain(listing.id);
+      expect((await place(shopper, checkout)).status).toBeGreaterThanOrEqual(400);
+      expect(refusal(await shopper.post('/checkouts', { listingId: listing.id }))).toEqual([
+        422,
+        'seller_unavailable',
+      ]);
+    }
+    expect((await world.ledger()).captures).toEqual(captures);
+    expect((await handOff(world, toFinish, one, other)).status).toBe('completed');
+    expect(bodyOf(await other.post(`/orders/${toCancel.id}/cancel`)).status).toBe('cancelled');
+  });
+
   test('is known to its maker alone, follows a new account, and can be lifted', async () => {
     const [blocker, pest] = await pair();
     const before = await pageOf(blocker, pest);

@@ -6,6 +6,7 @@ import { daysUntil } from '@campus-market/core/rentals';
 import { pickupOf } from '../access/pickup';
 import { setAwayUntil } from '../catalog/listings/absences';
 import { resumeListingsOf } from '../catalog/listings/pausing';
+import { emit } from '../notices/emit';
 import type { Tx } from '../platform/database';
 import { invalidField } from '../platform/http/errors';
 import type { Services } from '../platform/services';
@@ -45,5 +46,6 @@ export function updateMe(
     if (awayUntil !== undefined) await setAwayUntil(services, tx, id, awayUntil);
     if (pickup !== undefined) await savePickup(services, tx, id, pickup);
     await tx.user.updateMany({ where: { id, deleted: false }, data: settings });
+    await emit(services, tx, { type: 'account', students: [id] });
   });
 }

@@ -11,7 +11,7 @@ import { FactCard } from '@/ui/fact-card';
 /** Asks a seller for pick-up details until they have given or skipped them, on any device. */
 export function PickupPrompt(): ReactElement | null {
   const { pickupAsked } = useMe();
-  const skip = useMutation({ mutationFn: () => updateMe({ pickup: null }) });
+  const skip = useMutation({ mutationFn: () => updateMe({ pickupAsked: true }) });
   if (pickupAsked) return null;
   return (
     <FactCard

@@ -10,6 +10,7 @@ import { IconLine } from '@/ui/icon-line';
 import { Text } from '@/ui/text';
 import { space, themedStyles } from '@/ui/theme';
 import { NameCard } from './name-card';
+import { replyWords } from './wording';
 
 function Tally({ icon, count, name }: { icon: IconName; count: number; name: string }): ReactElement {
   const styles = useStyles();
@@ -30,7 +31,7 @@ function Tally({ icon, count, name }: { icon: IconName; count: number; name: str
 
 export function StudentRecord({ student }: { student: StudentPage }): ReactElement {
   const styles = useStyles();
-  const { level, partners, tags } = student;
+  const { level, partners, tags, replyMinutes, noShows } = student;
   return (
     <View style={styles.record}>
       <NameCard username={student.username} icon="ribbon" line={levelTitle(level)}>
@@ -57,8 +58,15 @@ export function StudentRecord({ student }: { student: StudentPage }): ReactEleme
         ) : (
           <IconLine icon="moon-outline" words="Not seen this week" color="secondary" />
         )}
+        {replyMinutes !== null && <IconLine icon="chatbubble-outline" words={replyWords(replyMinutes)} />}
         {partners > 0 && (
           <IconLine icon="people-outline" words={`Has traded with ${counted(partners, 'student')}`} />
+        )}
+        {noShows > 0 && (
+          <IconLine icon="alert-circle-outline" words={counted(noShows, 'no-show')} color="warning" />
+        )}
+        {noShows === 0 && partners > 0 && (
+          <IconLine icon="checkmark-circle-outline" words="No missed meet-ups" />
         )}
       </View>
     </View>
@@ -69,13 +77,12 @@ const useStyles = themedStyles((colors) => ({
   record: { gap: space.lg, paddingVertical: space.sm },
   tallies: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
-    gap: space.md,
+    gap: space.xs,
     paddingTop: space.lg,
     borderTopWidth: 1,
     borderTopColor: colors.trackOnHero,
   },
-  tally: { flexGrow: 1 },
+  tally: { flexGrow: 1, flexBasis: 0 },
   figure: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   tags: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   habits: { gap: space.sm },
