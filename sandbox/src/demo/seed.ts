@@ -1,6 +1,7 @@
 import { addMinutes, subDays, subMinutes } from 'date-fns';
 import pLimit from 'p-limit';
 import { SAMPLE_DOMAIN } from './campuses';
+import { startHaggling } from './haggling';
 import { renderPicture } from './pictures/render';
 import { pick } from './pictures/svg';
 import { givePickupDetails, rateEachOther } from './reputations';
@@ -142,6 +143,7 @@ export async function seedDemo(options: SeedOptions): Promise<void> {
   await options.settle();
   for (const [index, q] of WANTED.entries())
     await pick(cast.classmates, index).call('POST', '/saved-searches', { q });
+  await startHaggling(cast.demo, cast.classmates);
   await cast.demo.call('POST', '/notices/read');
   await cast.demo.call('PATCH', '/me', { notifyByEmail: true });
   await send(`${options.sandboxUrl}/inbox`, { method: 'DELETE' });

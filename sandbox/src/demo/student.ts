@@ -29,7 +29,7 @@ export class SampleStudent {
     readonly email: string,
   ) {}
 
-  async call<Reply = void>(method: string, path: string, body: object = {}): Promise<Reply> {
+  async call<Reply = void>(method: string, path: string, body?: object): Promise<Reply> {
     const isForm = body instanceof FormData;
     const reply = await send(this.addresses.apiUrl + path, {
       method,

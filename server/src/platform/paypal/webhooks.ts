@@ -119,6 +119,11 @@ function readEvent(text: string): WebhookEvent | null {
   }
 }
 
+/** What a request that looks like PayPal's says it is about. Unverified, so fit only for deciding to ignore it. */
+export function claimedSubject(headers: IncomingHttpHeaders, body: Buffer): WebhookSubject | undefined {
+  return signatureHeaders.safeParse(headers).success ? readEvent(body.toString('utf8'))?.subject : undefined;
+}
+
 export function createWebhooks(send: Send, webhookId: string): Webhooks {
   return {
     async getWebhook() {

@@ -4,7 +4,7 @@ import { ApiError } from '../../platform/http/errors';
 import { route } from '../../platform/http/route';
 import { defineJob, onJob } from '../../platform/jobs';
 import { localLimit } from '../../platform/limits';
-import type { WebhookEvent } from '../../platform/paypal/webhooks';
+import { claimedSubject, type WebhookEvent, type WebhookSubject } from '../../platform/paypal/webhooks';
 import type { Services } from '../../platform/services';
 import { sql } from '../../platform/sql';
 import { paypalUnavailable } from '../checkout/checkout-view';
@@ -23,13 +23,13 @@ const forgeries = localLimit({
 
 const eventJob = defineJob<WebhookEvent>('paypal-event', 'money');
 
-/** Most events trail a purchase that the buyer's own request has already finished. */
-async function isNews({ rows }: Services, { subject }: WebhookEvent): Promise<boolean> {
-  if (subject.kind !== 'order') return subject.kind !== 'other';
+/** Most events trail a purchase that the buyer's own request has finished. Verifying those would be two of its five calls to PayPal. */
+async function isOldNews({ rows }: Services, subject: WebhookSubject | undefined): Promise<boolean> {
+  if (subject?.kind !== 'order' || subject.orderId.includes('\0')) return false;
   const completed = await rows(
     sql`SELECT FROM checkouts WHERE paypal_order_id = ${subject.orderId} AND status = 'completed'`,
   );
-  return completed.length === 0;
+  return completed.length > 0;
 }
 
 function queueOnce(services: Services, event: WebhookEvent): Promise<void> {
@@ -46,13 +46,14 @@ export const webhooksFeature: Feature = {
   routes: [
     route('POST /paypal/webhook', async ({ services, request }) => {
       const bytes = Buffer.isBuffer(request.body) ? request.body : Buffer.alloc(0);
+      if (await isOldNews(services, claimedSubject(request.headers, bytes))) return;
       const sender = request.ip ?? '';
       await forgeries.enforce(sender);
       const verified = await services.paypal.verifyWebhook(request.headers, bytes);
       if (verified.kind === 'unknown' || verified.value) await forgeries.refund(sender);
       if (verified.kind === 'unknown') throw paypalUnavailable();
       if (!verified.value) throw new ApiError(400, 'invalid_signature', 'PayPal did not sign this event.');
-      if (await isNews(services, verified.value)) await queueOnce(services, verified.value);
+      if (verified.value.subject.kind !== 'other') await queueOnce(services, verified.value);
     }),
   ],
   jobs: [onJob(eventJob, handleEvent)],
