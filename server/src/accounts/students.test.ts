@@ -168,6 +168,10 @@ describe('a block', () => {
     for (const { seller, shopper, listing, checkout } of stalls) {
       for (const query of ['', 'q=beanbag', `seller=${seller.username}`])
         expect(JSON.stringify(await read(shopper, `/listings?${query}`))).not.toContain(listing.id);
+      expect(refusal(await shopper.post('/offers', { listingId: listing.id, cents: 4000 }))).toEqual([
+        422,
+        'seller_unavailable',
+      ]);
       expect((await place(shopper, checkout)).status).toBeGreaterThanOrEqual(400);
       expect(refusal(await shopper.post('/checkouts', { listingId: listing.id }))).toEqual([
         422,
