@@ -1,34 +1,19 @@
-import { expect, type Page } from '@playwright/test';
-import { expectAccessible } from './support/accessibility';
+import { expect } from '@playwright/test';
 import { test } from './support/fixtures';
-import { codeMailedTo, ledger, mailTo } from './support/sandbox';
+import { expectUsable, OPERATOR, signInAsOperator } from './support/operator';
+import { ledger } from './support/sandbox';
 import { newStudent } from './support/students';
 import { buy, newListing } from './support/trades';
 
-const OPERATOR = 'journeys-admin@state.edu';
-const LAPTOP = { width: 1280, height: 800 };
-const SMALL_PHONE = { width: 320, height: 640 };
-
-async function expectUsable(page: Page): Promise<void> {
-  await expectAccessible(page);
-  await page.setViewportSize(SMALL_PHONE);
-  expect(await page.evaluate('document.documentElement.scrollWidth')).toBeLessThanOrEqual(SMALL_PHONE.width);
-  await page.setViewportSize(LAPTOP);
-}
-
-test('an operator takes a new campus from nothing to a resolved dispute', async ({ page }) => {
+test('an operator takes a new campus from nothing to a resolved dispute', async ({ page, open }) => {
   const domain = `river${Date.now()}.edu`;
   const openSection = (name: string) =>
     page.getByRole('navigation', { name: 'Sections' }).getByRole('link', { name }).click();
 
   await test.step('sign in by mailed code', async () => {
-    const earlier = (await mailTo(OPERATOR)).length;
     await page.goto('/admin');
     await expectUsable(page);
-    await page.getByLabel('Admin email').fill(OPERATOR);
-    await page.getByRole('button', { name: 'Send code' }).click();
-    await page.getByLabel('Code').fill(await codeMailedTo(OPERATOR, earlier));
-    await page.getByRole('button', { name: 'Sign in' }).click();
+    await signInAsOperator(page);
     await expect(page.getByRole('heading', { name: 'Overview' })).toBeVisible();
   });
 
@@ -75,7 +60,7 @@ test('an operator takes a new campus from nothing to a resolved dispute', async 
 
     await page.getByLabel('Refund the buyer').check();
     await page.getByLabel('Note for the log').fill('The listing did not mention the leg.');
-    await page.getByRole('button', { name: 'Resolve dispute' }).click();
+    await page.getByRole('button', { name: 'Resolve dispute' }).dblclick();
     await expect(page.getByRole('status')).toHaveText(`Refunded the buyer of "${title}".`);
   });
 
@@ -87,6 +72,20 @@ test('an operator takes a new campus from nothing to a resolved dispute', async 
   await expect
     .poll(async () => (await ledger()).refunds)
     .toContainEqual({ captureId: paymentRef, cents: 5000 });
+
+  await test.step('find the seller, and suspend them', async () => {
+    await page.getByRole('searchbox').fill(seller.email);
+    await page.keyboard.press('Enter');
+    await page.getByRole('link', { name: seller.username }).click();
+    await expectUsable(page);
+    await page.getByLabel('Reason').fill('Hid a missing leg');
+    await page.getByRole('button', { name: 'Suspend' }).dblclick();
+    await expect(page.getByRole('status')).toHaveText(`Suspended ${seller.username}.`);
+
+    const phone = await open(seller, '/sell');
+    await expect(phone.getByText('Hid a missing leg')).toBeVisible();
+    await expect(phone.getByRole('textbox')).toHaveCount(0);
+  });
 
   await openSection('Log');
   await expect(page.getByRole('link', { name: 'The listing did not mention the leg.' })).toContainText(

@@ -82,6 +82,7 @@ export const meSchema = notificationSettings.extend({
   awayUntil: z.iso.date().nullable().describe('Your listings are hidden until this day'),
   pickupAsked: z.boolean().describe('Whether pick-up details were ever given or skipped'),
   suspended: z.boolean(),
+  suspensionNote: z.string().optional().describe('Why, and whom to ask'),
   createdAt: z.iso.datetime(),
   campus: campusSchema,
 });

@@ -50,6 +50,12 @@ export const campusFormSchema = z.object({
   status: campusStatus,
   termName: typedText('Term name', 2, 40),
   semesterEndDate: z.string().trim().pipe(z.iso.date('Give the last day of term as YYYY-MM-DD.')),
+  nextTermName: typedText("The next term's name", 0, 40).optional(),
+  nextTermEndDate: z
+    .string()
+    .trim()
+    .pipe(z.union([z.literal(''), z.iso.date()], 'Give its last day as YYYY-MM-DD.'))
+    .optional(),
   timeZone: typedText('Time zone', 1, 64).transform(canonicalTimeZone),
   meetupSpots: pastedList(/\n/, (spot) => spot.trim()).pipe(
     z.array(typedText('A meet-up spot', 2, 80)).max(20, 'A campus can have at most 20 meet-up spots.'),

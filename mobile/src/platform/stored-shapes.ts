@@ -39,7 +39,7 @@ const UPGRADES = [
     pickup: null,
   })),
 
-  shape<Notice>('readAt', () => ({})),
+  shape<Notice>('readAt', ({ orderId }) => ({ link: orderId && `/order/${orderId}` })),
 
   shape<Order>('handoffCode', () => ({ noShow: null, excuse: null, returnChatFrom: null })),
   shape<Meetup>('proposedByMe', () => ({ proposedAt: new Date().toISOString(), noShowFrom: null })),

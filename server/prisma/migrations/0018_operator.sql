@@ -36,3 +36,7 @@ ALTER TABLE reports ADD COLUMN listing_copy jsonb;
 ALTER TABLE admin_actions ADD COLUMN submission text;
 CREATE UNIQUE INDEX admin_actions_submission_key ON admin_actions (submission);
 CREATE INDEX admin_actions_path_idx ON admin_actions (path);
+
+ALTER TABLE users ADD COLUMN suspended_reason text;
+
+ALTER TABLE campuses ADD COLUMN next_term_name text, ADD COLUMN next_term_end_date date;

@@ -13,6 +13,7 @@ model User {
   notifyAlerts   Boolean       @default(true) @map("notify_alerts")
   notifyByEmail  Boolean       @default(true) @map("notify_by_email")
   suspended      Boolean       @default(false)
+  suspendedReason String?      @map("suspended_reason")
   deleted        Boolean       @default(false)
   /// Deleted accounts that used one of this one's addresses, and whose record counts as its own.
   earlierIds     String[]      @default([]) @map("earlier_ids") @db.Uuid

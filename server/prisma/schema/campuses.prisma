@@ -12,6 +12,9 @@ model Campus {
   status          CampusStatus
   semesterEndDate DateTime     @map("semester_end_date") @db.Date
   termName        String       @map("term_name")
+  /// The term that starts when this one ends.
+  nextTermName    String?      @map("next_term_name")
+  nextTermEndDate DateTime?    @map("next_term_end_date") @db.Date
   timeZone        String       @map("time_zone")
   meetupSpots     String[]     @map("meetup_spots")
   /// The parts of campus that sellers choose from.

@@ -1,9 +1,12 @@
 import { type Campus as CampusView, type CampusForm, domainsOf } from '@campus-market/core/campuses';
+import { isOverdue } from '@campus-market/core/rentals';
 import type { Db, Tx } from '../platform/database';
 import { calendarDate } from '../platform/dates';
 import type { Campus } from '../platform/generated/client';
 import { invalidField, notFound } from '../platform/http/errors';
 import type { Services } from '../platform/services';
+
+const NO_NEXT_TERM = { nextTermName: null, nextTermEndDate: null };
 
 export function campusView({
   id,
@@ -47,6 +50,35 @@ async function assertDomainsFree(tx: Tx, domains: string[], ownId: string | unde
   throw invalidField('emailDomains', `${taken} already belongs to ${owner.name}.`, 'domain_taken');
 }
 
+function nextTermOf({
+  nextTermName,
+  nextTermEndDate,
+  semesterEndDate,
+}: CampusForm): Pick<Campus, 'nextTermName' | 'nextTermEndDate'> {
+  if (!nextTermName && !nextTermEndDate) return NO_NEXT_TERM;
+  if (!nextTermName) throw invalidField('nextTermName', 'Give the next term a name too.');
+  if (!nextTermEndDate) throw invalidField('nextTermEndDate', "Give the next term's last day too.");
+  if (nextTermEndDate <= semesterEndDate)
+    throw invalidField('nextTermEndDate', 'The next term must end after this one.');
+  return { nextTermName, nextTermEndDate: new Date(nextTermEndDate) };
+}
+
+/** Moves each campus whose term is over on to its queued one, and gives those campuses. */
+export async function startQueuedTerms(tx: Tx, now: Date): Promise<Campus[]> {
+  const started: Campus[] = [];
+  const queued = await tx.campus.findMany({
+    where: { nextTermName: { not: null }, semesterEndDate: { lte: now } },
+  });
+  for (const { id, semesterEndDate, timeZone, nextTermName, nextTermEndDate } of queued) {
+    if (!nextTermName || !nextTermEndDate || !isOverdue(calendarDate(semesterEndDate), timeZone, now))
+      continue;
+    const where = { id, semesterEndDate, nextTermName, nextTermEndDate };
+    const data = { termName: nextTermName, semesterEndDate: nextTermEndDate, ...NO_NEXT_TERM };
+    started.push(...(await tx.campus.updateManyAndReturn({ where, data })));
+  }
+  return started;
+}
+
 /** Adds a campus, or edits the one with `id`. `record` runs in the same transaction. */
 export function saveCampus(
   services: Services,
@@ -54,7 +86,7 @@ export function saveCampus(
   id?: string,
   record?: (tx: Tx, campus: Campus) => Promise<unknown>,
 ): Promise<Campus> {
-  const data = { ...form, semesterEndDate: new Date(form.semesterEndDate) };
+  const data = { ...form, ...nextTermOf(form), semesterEndDate: new Date(form.semesterEndDate) };
   return services.db.$transaction(async (tx) => {
     await assertDomainsFree(tx, form.emailDomains, id);
     if (id && !(await tx.campus.count({ where: { id } }))) throw notFound('campus');

@@ -53,7 +53,7 @@ export async function takeOverStanding(
     where: { id: user.id },
     data: {
       earlierIds: [...new Set([...user.earlierIds, ...older, ...found.map(({ id }) => id)])],
-      ...(suspended && { suspended: true }),
+      ...(suspended && { suspended: true, suspendedReason: suspended.suspendedReason }),
     },
   });
   await passOnBlocks(

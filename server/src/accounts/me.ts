@@ -4,8 +4,9 @@ import { pickupOf } from '../access/pickup';
 import { calendarDate } from '../platform/dates';
 import type { Services } from '../platform/services';
 import { lifetimePoints } from '../rewards/lifetime-points';
+import { suspensionWords } from './suspension';
 
-export async function readMe({ db }: Services, id: string): Promise<Me> {
+export async function readMe({ settings, db }: Services, id: string): Promise<Me> {
   const [user, earned] = await Promise.all([
     db.user.findUniqueOrThrow({ where: { id }, include: { campus: true } }),
     lifetimePoints(db, id),
@@ -13,6 +14,7 @@ export async function readMe({ db }: Services, id: string): Promise<Me> {
   // Parsing drops the columns that are not the student's to see.
   return meSchema.parse({
     ...user,
+    suspensionNote: user.suspended ? suspensionWords(user.suspendedReason, settings.supportEmail) : undefined,
     lifetimePoints: earned,
     pickup: pickupOf(user),
     awayUntil: user.awayUntil && calendarDate(user.awayUntil),

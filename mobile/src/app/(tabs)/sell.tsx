@@ -1,1 +1,4 @@
-export { SellScreen as default } from '@/features/sell/sell-screen';
+import { SellScreen } from '@/features/sell/sell-screen';
+import { forTraders } from '@/parts/standing';
+
+export default forTraders(SellScreen, { title: 'Sell' });

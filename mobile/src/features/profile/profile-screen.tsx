@@ -3,9 +3,9 @@ import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { InboxButton } from '@/features/notices/inbox-button';
 import { NameCard } from '@/features/students/name-card';
+import { StandingBanner } from '@/parts/standing';
 import { useMe } from '@/platform/me';
 import { Badge } from '@/ui/badge';
-import { Banner } from '@/ui/banner';
 import { Icon } from '@/ui/icon';
 import { SettingsRow } from '@/ui/row';
 import { RowGroup } from '@/ui/row-group';
@@ -28,13 +28,7 @@ export function ProfileScreen(): ReactElement {
           trailing={<Icon name="chevron-forward" size={18} color="mutedOnHero" />}
         />
       </Touchable>
-      {(me.suspended || me.campus.status !== 'active') && (
-        <Banner
-          tone="warning"
-          title={me.suspended ? 'Your account is suspended' : 'Trading is paused on your campus'}
-          message="You can finish your open orders, but not list or buy."
-        />
-      )}
+      <StandingBanner />
       <RowGroup>
         <SettingsRow icon="pricetags-outline" label="My listings" onPress={() => router.push('/listings')} />
         <SettingsRow icon="heart-outline" label="Saved" onPress={() => router.push('/saved')} />

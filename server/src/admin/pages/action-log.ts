@@ -1,9 +1,11 @@
 import { PAGE_SIZE } from '@campus-market/core/common';
 import type { AdminCall } from '../../access/admin-call';
 import type { Tx } from '../../platform/database';
+import type { AdminAction } from '../../platform/generated/client';
 import { newestFirst, olderThan, toPage } from '../../platform/paging';
 import { listQueryOf } from './forms';
 import type { AdminRoute, Outcome, Visit } from './page';
+import { assertFresh, submissionOf } from './submissions';
 
 interface Action {
   summary: string;
@@ -14,12 +16,21 @@ interface Action {
 
 /** Writes the action to the log, and leads back to its page, which then confirms it. */
 export async function logAction(
-  { services, adminEmail }: Visit,
+  visit: Visit,
   tx: Tx,
   { summary, note = '', path }: Action,
 ): Promise<Outcome> {
+  const { services, adminEmail, request } = visit;
+  await assertFresh(visit, tx, path);
   const { id } = await tx.adminAction.create({
-    data: { adminEmail, summary, note, path, createdAt: services.clock.now() },
+    data: {
+      adminEmail,
+      summary,
+      note,
+      path,
+      submission: submissionOf(request),
+      createdAt: services.clock.now(),
+    },
   });
   return { goTo: `${path}?done=${id}` };
 }
@@ -38,6 +49,10 @@ export async function logged(
     },
   });
   return outcome;
+}
+
+export function historyOf(db: Tx, path: string): Promise<AdminAction[]> {
+  return db.adminAction.findMany({ where: { path }, orderBy: newestFirst, take: PAGE_SIZE });
 }
 
 export const logRoutes: AdminRoute[] = [

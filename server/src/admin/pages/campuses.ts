@@ -1,15 +1,17 @@
 import { campusFormSchema } from '@campus-market/core/campuses';
 import { id, PAGE_SIZE } from '@campus-market/core/common';
+import { assertCollegeDomains, lockedOutBy } from '../../access/campus-domains';
 import { saveCampus } from '../../access/campuses';
 import { calendarDate } from '../../platform/dates';
 import type { Campus } from '../../platform/generated/client';
-import { notFound } from '../../platform/http/errors';
+import { invalidField, notFound } from '../../platform/http/errors';
 import { decodeCursor, encodeCursor } from '../../platform/paging';
 import { logAction } from './action-log';
 import { formOf, idOf, listQueryOf, refused } from './forms';
 import type { AdminRoute, Outcome, Screen, Visit } from './page';
 import { termWarning } from './terms';
 
+const NAMES_SHOWN = 10;
 const TIME_ZONES = Intl.supportedValuesOf('timeZone');
 
 function formScreen({ services }: Visit, campus?: Campus): Screen {
@@ -20,6 +22,7 @@ function formScreen({ services }: Visit, campus?: Campus): Screen {
         meetupSpots: campus.meetupSpots.join('\n'),
         areas: campus.areas.join('\n'),
         semesterEndDate: calendarDate(campus.semesterEndDate),
+        nextTermEndDate: campus.nextTermEndDate && calendarDate(campus.nextTermEndDate),
       }
     : { status: 'active' };
   const warning = campus && termWarning(campus, services.clock.now());
@@ -42,11 +45,29 @@ function verbFor(before: Campus | undefined, after: Campus): string {
   return after.status === 'active' ? 'Activated' : 'Deactivated';
 }
 
+function lockOutWarning({ request }: Visit, screen: Screen, usernames: string[]): Screen {
+  const count = usernames.length;
+  const names =
+    usernames.slice(0, NAMES_SHOWN).join(', ') +
+    (count > NAMES_SHOWN ? ` and ${count - NAMES_SHOWN} more` : '');
+  const warning = `${count} ${count === 1 ? 'student' : 'students'} could no longer sign in: ${names}.`;
+  return refused(
+    { ...screen, data: { ...screen.data, lockedOut: count } },
+    request,
+    invalidField('emailDomains', warning),
+  );
+}
+
 async function save(visit: Visit, before?: Campus): Promise<Outcome> {
   const { services, request } = visit;
   let outcome: Outcome = { goTo: '/campuses' };
   try {
-    await saveCampus(services, formOf(campusFormSchema, request), before?.id, async (tx, campus) => {
+    const form = formOf(campusFormSchema, request);
+    await assertCollegeDomains(form.emailDomains);
+    const lockedOut = before ? await lockedOutBy(services.db, before, form.emailDomains) : [];
+    const agreed = Number((request.body as { lockOut?: string }).lockOut) || 0;
+    if (lockedOut.length > agreed) return lockOutWarning(visit, formScreen(visit, before), lockedOut);
+    await saveCampus(services, form, before?.id, async (tx, campus) => {
       outcome = await logAction(visit, tx, {
         summary: `${verbFor(before, campus)} ${campus.name}`,
         note: `${campus.emailDomains.join(', ')}; ${campus.termName} ends ${calendarDate(campus.semesterEndDate)}`,

@@ -11,17 +11,23 @@ import type { Services } from '../../platform/services';
 import { logRoutes } from './action-log';
 import { campusRoutes } from './campuses';
 import { COURSE_LIST_PATH, courseListRoutes, receiveCourseFile } from './course-list';
+import { exportRoutes } from './exports';
+import { findRoutes } from './find';
 import { flagRoutes } from './flags';
+import { listingRoutes } from './listings';
 import { orderRoutes } from './orders';
 import { overviewRoutes } from './overview';
-import { ADMIN_ROOT, type AdminRoute, show } from './page';
+import { ADMIN_ROOT, type AdminRoute, sendSpreadsheet, show } from './page';
 import { paymentRoutes } from './payments';
+import { paypalRoutes } from './paypal';
 import { reportRoutes } from './reports';
-import { cookieOptions, sessionKeyOf, signedInAdmin } from './sessions';
+import { rulingRoutes } from './rulings';
+import { askToSignIn, cookieOptions, referringPage, sessionKeyOf, signedInAdmin } from './sessions';
 import { signInRoutes } from './sign-in';
 import { stuckPaymentRoutes } from './stuck-payments';
-import { suspensionRoutes } from './suspensions';
-import { termWarningSweep } from './terms';
+import { studentRoutes } from './students';
+import { handleOnce, stampFor } from './submissions';
+import { nextTermSweep, termWarningSweep } from './terms';
 import { textRoutes } from './texts';
 
 const ROUTES = [
@@ -30,10 +36,15 @@ const ROUTES = [
   courseListRoutes,
   reportRoutes,
   orderRoutes,
+  rulingRoutes,
   stuckPaymentRoutes,
   paymentRoutes,
+  paypalRoutes,
   flagRoutes,
-  suspensionRoutes,
+  studentRoutes,
+  listingRoutes,
+  findRoutes,
+  exportRoutes,
   textRoutes,
   logRoutes,
 ].flat();
@@ -59,9 +70,14 @@ function forgeryGuard(services: Services): RequestHandler {
     'This form is out of date, so nothing was changed. Reload its page and try again.',
   );
   return (request, response, next) => {
-    doubleCsrfProtection(request, response, (error?: unknown) =>
-      next(error === invalidCsrfTokenError ? stale : error),
-    );
+    doubleCsrfProtection(request, response, (error?: unknown) => {
+      if (error !== invalidCsrfTokenError) return next(error);
+      // Signing out in another tab spoils this one's forms too.
+      signedInAdmin(services, request).then(
+        (admin) => (admin ? next(stale) : askToSignIn(services, response)),
+        next,
+      );
+    });
   };
 }
 
@@ -74,28 +90,33 @@ async function confirmation({ db }: Services, request: Request): Promise<string 
 function signedIn(services: Services, handle: AdminRoute['handle']): RequestHandler {
   return async (request, response) => {
     const adminEmail = await signedInAdmin(services, request);
-    if (!adminEmail) {
-      const comeBack = request.method === 'GET' && request.path !== '/';
-      return response.redirect(
-        303,
-        `${ADMIN_ROOT}/sign-in${comeBack ? `?next=${encodeURIComponent(request.path)}` : ''}`,
-      );
-    }
-    Object.assign(response.locals, { adminEmail, done: await confirmation(services, request) });
-    const outcome = await handle({ services, adminEmail, request });
+    if (!adminEmail) return askToSignIn(services, response);
+    const visit = { services, adminEmail, request };
+    Object.assign(response.locals, {
+      adminEmail,
+      stamp: await stampFor(visit),
+      done: await confirmation(services, request),
+    });
+    const outcome = await handleOnce(visit, handle);
     if ('goTo' in outcome) response.redirect(303, ADMIN_ROOT + outcome.goTo);
+    else if ('rows' in outcome) await sendSpreadsheet(response, outcome);
     else show(response, outcome);
   };
 }
 
-const errorPage: ErrorRequestHandler = (error: unknown, _request, response, next): void => {
+const errorPage: ErrorRequestHandler = (error: unknown, request, response, next): void => {
   if (!(error instanceof ApiError)) return next(error);
   const { status, message } = error;
+  const { text, reason, note } = (request.body ?? {}) as Record<string, unknown>;
   show(response, {
     view: 'error',
     title: status === 404 ? 'Not found' : 'That did not work',
     status,
-    data: { problem: message },
+    data: {
+      problem: message,
+      typed: [text, reason, note].filter(Boolean),
+      from: request.method === 'POST' ? referringPage(request) : '',
+    },
   });
 };
 
@@ -125,5 +146,5 @@ function pages(services: Services): Router {
 
 export const adminFeature: Feature = {
   router: (services) => Router().use(ADMIN_ROOT, pages(services)),
-  sweeps: [termWarningSweep],
+  sweeps: [nextTermSweep, termWarningSweep],
 };

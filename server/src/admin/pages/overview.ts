@@ -3,6 +3,7 @@ import { finances } from './finances';
 import { openFlags } from './flags';
 import type { AdminRoute, Screen, Visit } from './page';
 import { REFUNDS_OWED, STUCK_PAYOUTS } from './payments';
+import { paypalQueues } from './paypal';
 import { stuckPayments } from './stuck-payments';
 import { endingTerms } from './terms';
 
@@ -18,10 +19,12 @@ async function overview({ services }: Visit): Promise<Screen> {
     },
     { label: 'Stuck payouts', path: '/payouts', count: await db.order.count({ where: STUCK_PAYOUTS }) },
     { label: 'Refunds owed', path: '/refunds', count: await db.refund.count({ where: REFUNDS_OWED }) },
+    ...(await paypalQueues(services)),
     { label: 'Flags', path: '/flags', count: (await openFlags(services)).length },
   ];
   const data = {
     queues,
+    failing: services.alarms.recent(),
     ...(await finances(db)),
     campuses: await rewardsLiability(services),
     endingTerms: await endingTerms(services),

@@ -1,3 +1,4 @@
+import { pipeline } from 'node:stream/promises';
 import {
   type CategoryField,
   type Condition,
@@ -8,6 +9,7 @@ import { formatCents } from '@campus-market/core/money';
 import { DISPUTE_REASON_LABELS } from '@campus-market/core/orders-table';
 import { formatDueDate } from '@campus-market/core/rentals';
 import { REPORT_REASON_LABELS } from '@campus-market/core/reports';
+import { stringify } from 'csv-stringify';
 import { Eta } from 'eta';
 import type { Request, Response } from 'express';
 import { photoOf } from '../../catalog/photos/photo-urls';
@@ -30,8 +32,13 @@ export interface Screen {
   data: object;
 }
 
+export interface Spreadsheet {
+  fileName: string;
+  rows: AsyncIterable<string[]>;
+}
+
 /** A page shows a screen. A form that succeeds names where to go next, relative to the admin's root. */
-export type Outcome = Screen | { goTo: string };
+export type Outcome = Screen | Spreadsheet | { goTo: string };
 
 export interface AdminRoute {
   method: 'get' | 'post';
@@ -50,6 +57,10 @@ const HELPERS = {
   itemFacts,
   money: formatCents,
   photoOf,
+  studentLink: ({ id, username }: { id: string; username: string }): object => ({
+    text: username,
+    page: `/students/${id}`,
+  }),
   day: formatDueDate,
   reasons: { ...DISPUTE_REASON_LABELS, ...REPORT_REASON_LABELS },
   words: (name: string): string => name.charAt(0).toUpperCase() + name.slice(1).replaceAll('_', ' '),
@@ -70,4 +81,15 @@ export function show(response: Response, { view, title, status = 200, data }: Sc
   const values = { ...HELPERS, ...response.locals, ...data, path, title, csrf: csrfToken?.() };
   const body = templates.render(view, values);
   response.status(status).send(templates.render('layout', { ...values, body }));
+}
+
+/** The byte-order mark makes Excel read UTF-8, and a cell that looks like a formula gets a leading quote. */
+export function sendSpreadsheet(response: Response, { fileName, rows }: Spreadsheet): Promise<void> {
+  const csv = stringify({
+    bom: true,
+    escape_formulas: true,
+    record_delimiter: 'windows',
+    quoted_match: /[;\t\r\n]/,
+  });
+  return pipeline(rows, csv, response.attachment(fileName));
 }

@@ -10,7 +10,9 @@ import { logged } from './action-log';
 import { formOf, idOf, listQueryOf, noteForm } from './forms';
 import type { AdminRoute, Outcome, Screen, Visit } from './page';
 
-export const STUCK_PAYOUTS = { payoutStuckAt: { not: null } } satisfies Prisma.OrderWhereInput;
+export const STUCK_PAYOUTS = {
+  OR: [{ payoutStuckAt: { not: null } }, { status: 'payout_failed' }],
+} satisfies Prisma.OrderWhereInput;
 export const REFUNDS_OWED = { status: { in: ['pending', 'review'] } } satisfies Prisma.RefundWhereInput;
 
 const PAYOUT_ACTIONS = { retry: 'Retried', paid: 'Marked as paid', not_paid: 'Marked as not paid' };

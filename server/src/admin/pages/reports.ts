@@ -1,50 +1,49 @@
-import { PAGE_SIZE } from '@campus-market/core/common';
+import { PAGE_SIZE, typedText } from '@campus-market/core/common';
+import { REPORT_REASON_LABELS, type ReportReason } from '@campus-market/core/reports';
 import * as z from 'zod';
 import { isParty } from '../../access/admin-call';
 import { answeringAccount } from '../../accounts/kept-standing';
-import { removeListings } from '../../catalog/listings/remove-listing';
-import { emit } from '../../notices/emit';
+import { suspend } from '../../accounts/suspension';
 import type { Tx } from '../../platform/database';
 import type { Report } from '../../platform/generated/client';
 import { ApiError, notFound } from '../../platform/http/errors';
 import { newestFirst, olderThan, toPage } from '../../platform/paging';
 import type { Services } from '../../platform/services';
+import { closeReports, removeListing } from '../reports/outcomes';
 import { logAction } from './action-log';
 import { chatEvidence } from './chat-evidence';
-import { listingTakenDown } from './events';
 import { formOf, idOf, listQueryOf, noteForm } from './forms';
 import { refuseOwnCase } from './impartiality';
 import type { AdminRoute, Outcome, Screen, Visit } from './page';
-import { suspend } from './suspensions';
 
 const REPORTER = { select: { username: true, campus: { select: { name: true, timeZone: true } } } };
 
 const decisionForm = noteForm.extend({
   decision: z.enum(['close', 'remove_listing', 'suspend'], 'Choose what to do.'),
+  reason: typedText('The reason', 0, 300).default(''),
 });
 
-async function removeListing(
+/** Gives the line for the log. */
+async function carryOut(
   services: Services,
   tx: Tx,
-  { listingId, reportedId, title }: Report,
+  report: Report,
+  form: z.infer<typeof decisionForm>,
 ): Promise<string> {
-  if (!listingId || !(await removeListings(services, tx, { id: listingId }))) {
-    throw new ApiError(422, 'listing_not_active', 'Only a listing that is still on offer can be removed.');
+  const { id, listingId, reportedId, title } = report;
+  const reason = form.reason || REPORT_REASON_LABELS[report.reason as ReportReason];
+  const outcome = ({ close: 'reviewed', remove_listing: 'removed', suspend: 'suspended' } as const)[
+    form.decision
+  ];
+  if (!(await closeReports(services, tx, { id }, outcome))) {
+    throw new ApiError(422, 'already_closed', 'This report has already been closed.');
   }
-  await emit(services, tx, listingTakenDown(reportedId, title));
-  await tx.report.updateMany({ where: { reportedId, listingId }, data: { status: 'closed' } });
+  if (outcome === 'reviewed') return `Closed the report on "${title}"`;
+  if (outcome === 'suspended') return `Suspended ${await suspend(services, tx, reportedId, reason)}`;
+  if (!listingId) throw new ApiError(422, 'not_allowed', 'This report is not about a listing.');
+  await removeListing(services, tx, listingId, reason);
   return `Removed the listing "${title}"`;
 }
-
-/** Each carries out a decision and gives its line for the log. */
-const DECISIONS: Record<
-  z.infer<typeof decisionForm>['decision'],
-  (services: Services, tx: Tx, report: Report) => Promise<string>
-> = {
-  close: async (_services, _tx, { title }) => `Closed the report on "${title}"`,
-  remove_listing: removeListing,
-  suspend: (services, tx, { reportedId }) => suspend(services, tx, reportedId),
-};
 
 async function list({ services, request }: Visit): Promise<Screen> {
   const { cursor, status } = listQueryOf(request);
@@ -70,7 +69,7 @@ async function detail(visit: Visit): Promise<Screen> {
     (await services.db.user.findUniqueOrThrow({ where: { id: reportedId } }));
   const data = {
     report,
-    reported: { username, suspended },
+    reported: { id, username, suspended },
     timesReported: await services.db.report.count({ where: { reportedId: { in: [id, ...earlierIds] } } }),
     chat: orderId && (await chatEvidence(services, orderId, request)),
     ownCase: await isParty(services.db, visit.adminEmail, [reportedId, reporterId]),
@@ -81,18 +80,13 @@ async function detail(visit: Visit): Promise<Screen> {
 async function decide(visit: Visit): Promise<Outcome> {
   const { services, request } = visit;
   const id = idOf(request);
-  const { decision, note } = formOf(decisionForm, request);
+  const form = formOf(decisionForm, request);
   const report = await services.db.report.findUnique({ where: { id } });
   if (!report) throw notFound('report');
   await refuseOwnCase(visit, [report.reportedId, report.reporterId]);
   return services.db.$transaction(async (tx) => {
-    const { count } = await tx.report.updateMany({
-      where: { id, status: 'open' },
-      data: { status: 'closed' },
-    });
-    if (!count) throw new ApiError(422, 'already_closed', 'This report has already been closed.');
-    const summary = await DECISIONS[decision](services, tx, report);
-    return logAction(visit, tx, { summary, note, path: `/reports/${id}` });
+    const summary = await carryOut(services, tx, report, form);
+    return logAction(visit, tx, { summary, note: form.note, path: `/reports/${id}` });
   });
 }
 

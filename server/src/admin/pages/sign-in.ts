@@ -1,11 +1,12 @@
 import { signInCodeSchema, signInLinkSchema, startSignInSchema } from '@campus-market/core/accounts';
-import { Router } from 'express';
+import { type Request, Router } from 'express';
+import { LRUCache } from 'lru-cache';
 import { mailCode, redeemCode, redeemLink } from '../../accounts/email-codes';
 import { ApiError, invalidField } from '../../platform/http/errors';
 import type { Services } from '../../platform/services';
 import { formOf, refused } from './forms';
 import { ADMIN_ROOT, type Screen, show } from './page';
-import { endSession, startSession } from './sessions';
+import { endSession, startSession, takeEndedNotice } from './sessions';
 
 const EMAIL_SCREEN: Screen = { view: 'sign-in', title: 'Sign in', data: {} };
 const CODE_SCREEN: Screen = { view: 'code', title: 'Enter your code', data: {} };
@@ -26,9 +27,20 @@ async function mailAdminCode(services: Services, email: string): Promise<void> {
 }
 
 export function signInRoutes(services: Services): Router {
+  // A double click sends the code twice, and the browser keeps only the second reply.
+  const justSent = new LRUCache<string, Promise<unknown>>({ max: 100, ttl: 5000 });
+  function spendOnce<Result>({ body }: Request, spend: () => Promise<Result>): Promise<Result> {
+    const key = JSON.stringify(body);
+    if (!justSent.has(key)) justSent.set(key, spend());
+    return justSent.get(key, { allowStale: true }) as Promise<Result>;
+  }
+
   return Router()
     .get('/sign-in', (request, response) => {
-      show(response, { ...EMAIL_SCREEN, data: { values: { next: request.query.next } } });
+      show(response, {
+        ...EMAIL_SCREEN,
+        data: { values: { next: request.query.next }, problem: takeEndedNotice(services, response) },
+      });
     })
     .post('/sign-in', async (request, response) => {
       try {
@@ -42,12 +54,14 @@ export function signInRoutes(services: Services): Router {
     .post('/code', async (request, response) => {
       try {
         const { email, code } = formOf(signInCodeSchema, request);
-        await redeemCode(services, { purpose: 'admin', owner: email }, code).catch((error: unknown) => {
-          // "Tries left" would show that this address is an admin's.
-          throw error instanceof ApiError
-            ? invalidField('code', 'That code is not right, or has expired.')
-            : error;
-        });
+        await spendOnce(request, () => redeemCode(services, { purpose: 'admin', owner: email }, code)).catch(
+          (error: unknown) => {
+            // "Tries left" would show that this address is an admin's.
+            throw error instanceof ApiError
+              ? invalidField('code', 'That code is not right, or has expired.')
+              : error;
+          },
+        );
         await startSession(services, response, email);
         response.redirect(303, destination((request.body as { next?: unknown }).next));
       } catch (error) {
@@ -61,7 +75,11 @@ export function signInRoutes(services: Services): Router {
     .post('/link', async (request, response) => {
       try {
         const { linkToken } = formOf(signInLinkSchema, request);
-        await startSession(services, response, await redeemLink(services, 'admin', linkToken));
+        await startSession(
+          services,
+          response,
+          await spendOnce(request, () => redeemLink(services, 'admin', linkToken)),
+        );
         response.redirect(303, ADMIN_ROOT);
       } catch (error) {
         show(response, refused(EMAIL_SCREEN, request, error));

@@ -1,5 +1,6 @@
 import { daysUntil, formatDueDate } from '@campus-market/core/rentals';
 import { addDays } from 'date-fns';
+import { startQueuedTerms } from '../../access/campuses';
 import { alertAdmins } from '../../notices/alert-admins';
 import { calendarDate } from '../../platform/dates';
 import type { Campus } from '../../platform/generated/client';
@@ -11,7 +12,7 @@ const WARNING_DAYS = 21;
 export function termWarning(campus: Campus, now: Date): string | undefined {
   const endDate = calendarDate(campus.semesterEndDate);
   const daysLeft = daysUntil(endDate, campus.timeZone, now);
-  if (campus.status !== 'active' || daysLeft > WARNING_DAYS) return undefined;
+  if (campus.status !== 'active' || campus.nextTermName || daysLeft > WARNING_DAYS) return undefined;
   const term = `${campus.termName} at ${campus.name}`;
   return daysLeft < 0
     ? `${term} ended on ${formatDueDate(endDate)}. Nobody can rent a book until you set the next term.`
@@ -42,4 +43,17 @@ export const termWarningSweep: Sweep = {
       });
     }
   },
+};
+
+export const nextTermSweep: Sweep = {
+  name: 'start-queued-terms',
+  every: 'minute',
+  run: ({ db, clock }) =>
+    db.$transaction(async (tx) => {
+      const createdAt = clock.now();
+      for (const { id, name, termName } of await startQueuedTerms(tx, createdAt)) {
+        const action = { summary: `Started ${termName} at ${name}`, note: '', path: `/campuses/${id}` };
+        await tx.adminAction.create({ data: { ...action, adminEmail: 'Automatic', createdAt } });
+      }
+    }),
 };

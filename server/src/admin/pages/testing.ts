@@ -28,6 +28,20 @@ export function adminBrowser(world) {
       body.set('file', new Blob([content]), 'upload.csv');
       return visit(`/admin${path}`, { method: 'POST', body });
     },
+    /** Opens a page, and gives what sends its first form with such an action, hidden fields included. */
+    async form(path, pattern) {
+      const { html } = await visit(`/admin${path}`);
+      const forms = [...html.matchAll(/<form[^>]* action="([^"]+)"(.*?)<\/form>/gs)];
+      const [, action, inside] = forms.find((form) => pattern.test(form[1]));
+      const hidden = [...inside.matchAll(/type="hidden" name="(\w+)" value="([^"]*)"/g)].map((field) =>
+        field.slice(1),
+      );
+      return (fields = {}) =>
+        visit(action, {
+          method: 'POST',
+          body: new URLSearchParams({ ...Object.fromEntries(hidden), ...fields }),
+        });
+    },
     get: (path) => visit(`/admin${path}`),
     post: (path, fields = {}) =>
       visit(`/admin${path}`, { method: 'POST', body: new URLSearchParams({ csrf, ...fields }) }),

@@ -15,7 +15,9 @@ a { color: var(--accent); font-weight: 600; }
 header { background: #000; color: var(--muted-on-ink); }
 .bar, .bar form { display: flex; align-items: center; justify-content: space-between; gap: 14px; }
 .bar, .sections, main { width: var(--page); margin-inline: auto; }
-.bar { min-height: 64px; }
+.bar { flex-wrap: wrap; row-gap: 0; padding-block: 10px; }
+.bar [role='search'] { flex: 0 1 380px; }
+.bar input { flex: 1; width: 0; min-height: 44px; padding-inline: 16px; border: 0; border-radius: 22px; background: var(--surface); font: inherit; font-size: 16px; }
 .wordmark { padding-block: 10px; color: #fff; font-weight: 300; letter-spacing: 2px; text-decoration: none; }
 .wordmark strong { font-weight: 800; }
 .wordmark em { color: var(--accent-on-ink); font-size: 11px; font-style: normal; font-weight: 700; }
@@ -35,14 +37,14 @@ main.narrow { max-width: 420px; padding-top: 48px; }
 a.card { color: inherit; font-weight: inherit; text-decoration: none; }
 a.card:hover { border-color: #000; }
 .row { display: flex; flex-wrap: wrap; align-items: center; gap: 8px; }
-.row > div { flex: 1 1 220px; min-width: 0; }
+.row > div { flex: 1 1 180px; min-width: 0; }
 .badge { padding: 4px 8px; border-radius: 6px; background: #fff; color: #555; font-size: 12px; font-weight: 700; }
 .banner a { color: inherit; }
 .success { background: #e8f8ee; color: #154a22; }
 .warning { background: #fff4e5; color: #c64600; }
 .info { background: #e3f2fd; color: #176ec5; }
 .danger { background: #ffebee; color: #c62828; }
-.card.warning p:not(.quiet) { color: #000; }
+.card:is(.warning, .info) p:not(.quiet) { color: #000; }
 .empty { padding: 56px 20px; text-align: center; }
 
 .hero { display: grid; grid-template-columns: repeat(auto-fit, minmax(140px, 1fr)); gap: 20px; padding: 20px; border-radius: 16px; background: #000; color: var(--muted-on-ink); font-size: 13px; }
@@ -87,4 +89,5 @@ legend { margin-bottom: 10px; padding: 0; }
 .choice strong { display: block; }
 
 @media (min-width: 800px) { .columns { grid-template-columns: 1fr 1fr; gap: 32px; } }
-@media (max-width: 600px) { .who { display: none; } }
+@media (max-width: 600px) { .bar [role='search'] { flex-basis: 100%; order: 1; } }
+@media (max-width: 900px) { .who { display: none; } }

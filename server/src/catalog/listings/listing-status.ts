@@ -1,6 +1,7 @@
 import { emit } from '../../notices/emit';
 import type { Tx } from '../../platform/database';
 import type { ListingStatus } from '../../platform/generated/client';
+import { ApiError } from '../../platform/http/errors';
 import type { Services } from '../../platform/services';
 import { empty, sql } from '../../platform/sql';
 import { releasePhotos } from '../photos/photo-use';
@@ -8,26 +9,45 @@ import { listingSavedJob } from '../saved/jobs';
 import { recallWords } from '../search/listing-terms';
 import { listingChanged, listingOffered, type ListingRef } from './events';
 
-type Moved = ListingRef & { photos: string[] };
+type Moved = ListingRef & { photos: string[]; status: ListingStatus };
 
-/** Moves a listing along with its order. `afresh` puts it at the top of the feed, as if newly listed. */
+/**
+ * Moves a listing along with its order, unless an admin has taken it down.
+ * `afresh` puts it at the top of the feed, as if newly listed.
+ */
 export async function setListingStatus(
   services: Services,
   tx: Tx,
   id: string,
-  status: ListingStatus,
+  wanted: ListingStatus,
   { afresh = false }: { afresh?: boolean } = {},
 ): Promise<void> {
   const now = sql`${services.clock.now().toISOString()}::timestamptz`;
   const [listing] = (await services.rows<Moved>(
-    sql`UPDATE listings SET status = ${status}::listing_status, updated_at = ${now}
+    sql`UPDATE listings SET updated_at = ${now},
+          status = CASE WHEN taken_down_at IS NULL THEN ${wanted}::listing_status ELSE 'removed' END
           ${afresh ? sql`, created_at = ${now}, revision = revision + 1` : empty}
-        WHERE id = ${id}::uuid RETURNING id, photos::text[], seller_id AS "sellerId", campus_id AS "campusId"`,
+        WHERE id = ${id}::uuid
+        RETURNING id, status::text, photos::text[], seller_id AS "sellerId", campus_id AS "campusId"`,
     tx,
   )) as [Moved];
+  const { status } = listing;
+  if (afresh && status !== wanted) {
+    throw new ApiError(422, 'not_allowed', 'An admin removed this listing, so it cannot be listed again.');
+  }
   if (status === 'removed') await releasePhotos(services, tx, listing.photos);
   if (status !== 'active') return emit(services, tx, listingChanged(listing));
   await recallWords(services, tx, listing);
   await services.queue.send(tx, listingSavedJob, { listingId: id });
   await emit(services, tx, listingOffered(listing));
+}
+
+/** Removes a listing for good, whatever its status. False if that was done already. An order for it carries on. */
+export async function takeDownListing(services: Services, tx: Tx, id: string): Promise<boolean> {
+  const { count } = await tx.listing.updateMany({
+    where: { id, takenDownAt: null },
+    data: { takenDownAt: services.clock.now(), revision: { increment: 1 } },
+  });
+  if (count > 0) await setListingStatus(services, tx, id, 'removed');
+  return count > 0;
 }

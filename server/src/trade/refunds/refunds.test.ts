@@ -51,15 +51,20 @@ test.each(['lost_reply', 'pending'])('a refund that meets %s is paid once', asyn
 });
 
 test.each([
-  ['retries', retryRefund, [5000]],
-  ['settles', settleRefund, []],
-])('a refund refused for good goes to the admin, who %s it', async (_, operation, refunds) => {
-  const { order, status, moved, call } = await cancelled({ refund: 'refused' });
+  ['retries', retryRefund, [5000], 'refunded'],
+  ['settles', settleRefund, [], 'settled'],
+])('a refund refused for good goes to the admin, who %s it', async (_, operation, refunds, ending) => {
+  const { buyer, order, status, moved, call } = await cancelled({ refund: 'refused' });
   await market.world.faults({});
   await market.later({ hours: 2 });
   expect([await status(), (await market.alertsAbout(order.paymentRef)).length]).toEqual(['review', 1]);
   await operation(market.world.services, call);
   await market.world.drainJobs();
-  expect([await status(), (await moved()).refunds]).toEqual(['refunded', refunds]);
+  expect([await status(), (await moved()).refunds]).toEqual([ending, refunds]);
+  const told = [
+    (await buyer.get(`/orders/${order.id}`)).body,
+    (await buyer.get('/notices')).body.items[0].body,
+  ];
+  expect(JSON.stringify(told).includes('your card')).toBe(ending === 'refunded');
   await expect(operation(market.world.services, call)).rejects.toMatchObject({ code: 'already_resolved' });
 });
