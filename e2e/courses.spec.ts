@@ -34,6 +34,8 @@ test('a pasted timetable becomes a priced set of books in two taps', async ({ op
 
   await page.getByRole('radio', { name: 'Fewest meet-ups' }).click();
   await expect(page.getByText('$70', { exact: true })).toBeVisible();
+  await page.getByRole('button', { name: 'Add this set to bag' }).click();
+  await expect(page.getByRole('button', { name: 'View bag (2)' })).toBeVisible();
 
   async function expectAuthorOnScreen(): Promise<void> {
     const box = await page.getByText(author).filter({ visible: true }).first().boundingBox();

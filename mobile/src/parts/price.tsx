@@ -27,7 +27,7 @@ export function Price({ listing, large }: PriceProps): ReactElement {
       ) : null}
       {listing.mode === 'rent' && (
         <Text variant={large ? 'body' : 'caption'} color="secondary" style={styles.unit}>
-          {' / semester'}
+          {' /\u00a0semester'}
         </Text>
       )}
     </Text>

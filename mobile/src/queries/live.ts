@@ -8,6 +8,7 @@ import { BAG_KEY, baggedIds } from './bag';
 import { CARD_LISTS_KEY, cardListKey, NEW_COUNT_KEY } from './cards';
 import { UNREAD_KEY } from './chat';
 import { CHECKOUTS_KEY, PAYMENT_KEY } from './checkouts';
+import { COURSES_KEY } from './courses';
 import { LISTING_KEY, SIMILAR_KEY } from './listings';
 import { ME_KEY } from './me';
 import { NOTICES_KEY } from './notices';
@@ -40,8 +41,15 @@ const OUTDATED_BY: Record<LiveEventType, (event: LiveEvent) => QueryKey[]> = {
   wallet: () => [POINTS_KEY, ME_KEY],
   account: () => [ME_KEY],
   listing: (event) => [...listingKeys(event), cardListKey('/me/listings')],
-  listings_added: () => [NEW_COUNT_KEY, SHELF_KEY],
-  listings_changed: (event) => [...listingKeys(event), CARD_LISTS_KEY, NEW_COUNT_KEY, SHELF_KEY, SIMILAR_KEY],
+  listings_added: () => [NEW_COUNT_KEY, SHELF_KEY, COURSES_KEY],
+  listings_changed: (event) => [
+    ...listingKeys(event),
+    CARD_LISTS_KEY,
+    NEW_COUNT_KEY,
+    SHELF_KEY,
+    COURSES_KEY,
+    SIMILAR_KEY,
+  ],
 };
 
 const gathered = new Set<QueryKey>();

@@ -1,5 +1,7 @@
 import type { MyCourses } from '@campus-market/core/my-courses';
+import { MAX_LINES } from '@campus-market/core/purchase';
 import { type ReactElement, useState } from 'react';
+import { BagButton } from '@/parts/bag-buttons';
 import { messageOf } from '@/platform/api-error';
 import { useMyCourses, useSetCourses } from '@/queries/courses';
 import { Button } from '@/ui/button';
@@ -47,11 +49,24 @@ export function CoursesScreen(): ReactElement {
 
   const differ = mine.cheapest?.totalCents !== mine.fewestMeetups?.totalCents;
   const set = mine[differ ? wanted : 'fewestMeetups'];
+  const bagged = set?.copies.slice(0, MAX_LINES).map(({ listingId }) => listingId) ?? [];
   return (
     <Screen
       title="My courses"
       back
       updatedAt={dataUpdatedAt}
+      footer={
+        set && (
+          <BagButton
+            listingIds={bagged}
+            label={
+              bagged.length < set.copies.length
+                ? `Add the first ${bagged.length} to bag`
+                : 'Add this set to bag'
+            }
+          />
+        )
+      }
       actions={<Button label="Edit" variant="plain" small onPress={() => setEditing(true)} />}
     >
       {differ && <Choice label="Which set of books" options={SETS} value={wanted} onChange={setWanted} />}

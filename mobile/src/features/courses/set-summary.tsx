@@ -7,13 +7,16 @@ import { Text } from '@/ui/text';
 
 export function SetSummary({
   set,
-  mine: { booksNeeded, bestSeller },
+  mine: { courses, booksNeeded, bestSeller },
 }: {
   set: BookSet;
   mine: MyCourses;
 }): ReactElement {
   const found = set.copies.length;
   const rented = set.copies.filter(({ mode }) => mode === 'rent').length;
+  const isEditionOpen = courses
+    .flatMap(({ books }) => books)
+    .some(({ key, edition }) => !edition && set.copies.some((copy) => copy.bookKey === key && copy.edition));
   const facts = [counted(set.meetups, 'meet-up'), rented > 0 && `${rented} rented for the term`];
   return (
     <HeroCard
@@ -21,6 +24,7 @@ export function SetSummary({
       figure={shortPrice(set.totalCents)}
     >
       <Text color="mutedOnHero">{facts.filter(Boolean).join(' · ')}</Text>
+      {isEditionOpen && <Text color="mutedOnHero">Check the editions against your syllabus.</Text>}
       {bestSeller && bestSeller.books > 1 && (
         <Text variant="strong" color="accentOnHero">
           One seller has {bestSeller.books < booksNeeded ? `${bestSeller.books} of your` : 'all'}{' '}

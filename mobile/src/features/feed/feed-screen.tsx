@@ -10,6 +10,7 @@ import { Icon } from '@/ui/icon';
 import { IconButton } from '@/ui/icon-button';
 import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
+import { space } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
 import { FeedHeader, useFolding } from './feed-header';
 import { FilterChips } from './filter-chips';
@@ -72,6 +73,7 @@ export function FeedScreen(): ReactElement {
           variant="plain"
           disabled={list.refreshing}
           onPress={showNewest}
+          style={styles.refresh}
         />
       </FilterChips>
       <View style={styles.fill}>
@@ -84,5 +86,6 @@ export function FeedScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  refresh: { marginLeft: -space.sm, alignItems: 'flex-start', paddingLeft: space.sm },
   courses: { alignSelf: 'stretch', gap: 6, paddingHorizontal: 10 },
 });

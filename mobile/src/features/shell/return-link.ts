@@ -19,7 +19,8 @@ export function useRememberLink(): void {
     unanswered.current = (url && screenOf(url)) || undefined;
     return queryClient.getQueryCache().subscribe((event) => {
       const isAnswer = event.type === 'updated' && event.action.type === 'success' && !event.action.manual;
-      if (isAnswer) unanswered.current = undefined;
+      // What is kept for offline use came from the server, which has therefore accepted the sign-in.
+      if (isAnswer && event.query.meta?.persist) unanswered.current = undefined;
     });
   }, [url]);
 
