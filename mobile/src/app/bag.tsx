@@ -1,1 +1,4 @@
-export { BagScreen as default } from '@/features/bag/bag-screen';
+import { BagScreen } from '@/features/bag/bag-screen';
+import { forTraders } from '@/parts/standing';
+
+export default forTraders(BagScreen, { title: 'Bag', back: true });

@@ -7,6 +7,7 @@ import { pick } from './pictures/svg';
 import { givePickupDetails, rateEachOther } from './reputations';
 import { currentStock, type Sample, tradedStock } from './stock/samples';
 import { type Addresses, SampleStudent, send } from './student';
+import { leaveTroubles } from './troubles';
 
 export interface SeedOptions extends Addresses {
   /** Sets the server's clock. */
@@ -139,6 +140,7 @@ export async function seedDemo(options: SeedOptions): Promise<void> {
   await listStock(options, stock, now);
 
   await options.travelTo(now);
+  await leaveTroubles(pick(cast.classmates, 17), pick(cast.classmates, 18), pick(traded, 0));
   await givePickupDetails(cast.classmates, now);
   await options.settle();
   for (const [index, q] of WANTED.entries())

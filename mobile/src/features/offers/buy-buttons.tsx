@@ -5,6 +5,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { BagButton } from '@/parts/bag-buttons';
 import { shortPrice } from '@/parts/listing-wording';
+import { StandingBanner, useMayTrade } from '@/parts/standing';
 import { useMe } from '@/platform/me';
 import { useListingOffers } from '@/queries/offers';
 import { Button } from '@/ui/button';
@@ -15,6 +16,7 @@ import { MakeOfferButton } from './make-offer-button';
 export function BuyButtons({ listing }: { listing: ListingCard & { revision?: number } }): ReactElement {
   const { campus } = useMe();
   const agreed = useListingOffers(listing.id)?.items.find(({ status }) => status === 'agreed');
+  if (!useMayTrade()) return <StandingBanner />;
   const forRent = listing.mode === 'rent';
   const termEnded = forRent && rentalTerm(campus, new Date()).ended;
   const label = forRent ? `Rent for ${campus.termName}` : 'Buy now';

@@ -5,6 +5,7 @@ import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { shortPrice } from '@/parts/listing-wording';
+import { StandingBanner, useMayTrade } from '@/parts/standing';
 import { haptics } from '@/platform/haptics';
 import { answerOffer } from '@/queries/offers';
 import { Button } from '@/ui/button';
@@ -43,7 +44,7 @@ function CounterSheet({ offer, onClose }: { offer: Offer; onClose: () => void })
   );
 }
 
-export function OfferActions({ offer, small, withoutPay }: OfferActionsProps): ReactElement {
+export function OfferActions({ offer, small, withoutPay }: OfferActionsProps): ReactElement | null {
   const { id, listingId, cents, status, role, needsMe } = offer;
   const [countered, setCountered] = useState<Offer | null>(null);
   const pay = (): void => router.push(`/checkout/${listingId}`);
@@ -55,6 +56,7 @@ export function OfferActions({ offer, small, withoutPay }: OfferActionsProps): R
       if (role === 'buyer') pay();
     },
   });
+  if (!useMayTrade()) return withoutPay ? null : <StandingBanner />;
   const minor = { variant: 'secondary', small, needsNetwork: true, disabled: answer.isPending } as const;
 
   return (

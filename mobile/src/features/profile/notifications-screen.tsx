@@ -18,7 +18,7 @@ const SETTINGS = [
   {
     name: 'notifyByEmail',
     label: 'Email copies',
-    detail: 'Money events and reminders',
+    detail: 'Orders, and messages and alerts that you have not read',
   },
 ] as const satisfies { name: keyof Me; label: string; detail: string }[];
 

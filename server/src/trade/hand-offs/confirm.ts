@@ -4,6 +4,7 @@ import { emit } from '../../notices/emit';
 import type { Tx } from '../../platform/database';
 import { ApiError } from '../../platform/http/errors';
 import type { Services } from '../../platform/services';
+import { amendOrder } from '../orders/amend-order';
 import { asOne, lockHandOff, orderAmong, ordersAmong } from '../orders/hand-off-record';
 import { factsOf, type OrderRecord, roleIn } from '../orders/order-record';
 import { assertAllowed, type Move, takeStep } from '../orders/take-step';
@@ -38,7 +39,7 @@ async function checkCode(tx: Tx, { order, role, code }: Confirmation, now: Date)
   assertAllowed(order, { step: 'enter_code', actor: role }, now);
   if (code === order.handoffCode) return null;
 
-  await tx.order.update({ where: { id: order.id }, data: { wrongCodes: { increment: 1 } } });
+  await amendOrder(tx, order.id, { wrongCodes: { increment: 1 } });
   const attemptsLeft = codeAttemptsLeft - 1;
   const message = `That is not the buyer's code for ${order.title}. ${attemptsLeft} ${attemptsLeft === 1 ? 'try' : 'tries'} left.`;
   return new ApiError(422, 'wrong_code', message, { attemptsLeft, fields: { code: message } });

@@ -61,7 +61,7 @@ describe('hand-off', () => {
       paidOrders: 1,
     });
     expect((await market.world.mail(seller.email)).map(({ subject }) => subject)).toEqual([
-      'You were paid $45.75',
+      'You were paid $45.75: Oak desk',
       'Sold: Oak desk',
     ]);
     expect(JSON.stringify(await read(buyer, path))).not.toContain('@');

@@ -2,6 +2,7 @@ import { type AdminCall, assertImpartial } from '../../access/admin-call';
 import type { Tx } from '../../platform/database';
 import { ApiError } from '../../platform/http/errors';
 import type { Services } from '../../platform/services';
+import { amendOrder } from '../orders/amend-order';
 import { lockOrder, type OrderRecord } from '../orders/order-record';
 import { payoutJob } from './payout-job';
 import { recordResult, UNREADABLE, unsettledPayout } from './payout-results';
@@ -28,9 +29,10 @@ export function retryPayout(services: Services, call: PayoutCall): Promise<void>
       throw new ApiError(422, 'payout_in_flight', message);
     }
     if (!unsettled) {
-      await tx.order.update({
-        where: { id: order.id },
-        data: { payoutFailures: 0, payoutStuckAt: null, payoutDueAt: services.clock.now() },
+      await amendOrder(tx, order.id, {
+        payoutFailures: 0,
+        payoutStuckAt: null,
+        payoutDueAt: services.clock.now(),
       });
     }
     await services.queue.send(tx, payoutJob, { orderId: order.id });

@@ -6,6 +6,7 @@ import type { Payout } from '../../platform/generated/client';
 import type { Services } from '../../platform/services';
 import { dropDiscrepancies } from '../chargebacks/discrepancies';
 import { holdForPayment } from '../chargebacks/hold-orders';
+import { amendOrder } from '../orders/amend-order';
 import { lockOrder, type OrderRecord } from '../orders/order-record';
 import type { Clearance } from './clearance';
 import type { PayoutRun } from './payout-job';
@@ -108,7 +109,7 @@ async function maySend(
   if (wait) await makeWait(services, tx, order, wait);
   // Only PayPal's answer can end a wait for the platform's account.
   else if (order.payoutWait && order.payoutWait !== 'platform') {
-    await tx.order.updateMany({ where: { id: order.id }, data: { payoutWait: null, payoutStuckAt: null } });
+    await amendOrder(tx, order.id, { payoutWait: null, payoutStuckAt: null });
   }
   return wait === null;
 }

@@ -13,7 +13,6 @@ export function paidOut(order: OrderRecord, payout: Payout): MarketEvent {
     {
       to: 'seller',
       kind: 'paid_out',
-      item: undefined,
       title: `You were paid ${formatCents(payout.cents)}`,
       body: `Your payout for ${order.title} is in your PayPal account. ${points}`,
       mail: 'now',

@@ -5,11 +5,12 @@ import { ApiError } from '../../platform/http/errors';
 import type { Services } from '../../platform/services';
 import { explainDiscrepancies } from '../chargebacks/discrepancies';
 import { type Claim, claimsOn } from '../chargebacks/taken-back';
+import { amendOrder } from '../orders/amend-order';
 import { lockOrder, type OrderRecord } from '../orders/order-record';
 import { payoutJob } from './payout-job';
 
 async function override(tx: Tx, orderId: string, keys: string[]): Promise<void> {
-  await tx.order.updateMany({ where: { id: orderId }, data: { payoutOverrides: { push: keys } } });
+  await amendOrder(tx, orderId, { payoutOverrides: { push: keys } });
 }
 
 /** What would leave the platform paying this order's seller from its own pocket. */

@@ -8,6 +8,7 @@ import { nextCheck, SLOW_AFTER_DAYS } from '../../platform/due-work';
 import type { Payout, PayoutStatus } from '../../platform/generated/client';
 import type { Services } from '../../platform/services';
 import { awardTradePoints } from '../../rewards/ledger';
+import { amendOrder } from '../orders/amend-order';
 import { type OrderRecord, UNSETTLED_PAYOUT } from '../orders/order-record';
 import { takeStep } from '../orders/take-step';
 import { paidOut, payoutFailed, payoutUnclaimed } from './events';
@@ -44,7 +45,7 @@ export function isPlatformFault(issue: string | null | undefined): boolean {
 
 export async function flagStuck(services: Services, tx: Tx, order: OrderRecord, why: string): Promise<void> {
   if (order.payoutStuckAt) return;
-  await tx.order.update({ where: { id: order.id }, data: { payoutStuckAt: services.clock.now() } });
+  await amendOrder(tx, order.id, { payoutStuckAt: services.clock.now() });
   const text = `The payout of ${formatCents(order.payoutCents)} for order ${order.id} (${order.title}) ${why}.`;
   await alertAdmins(services, tx, 'A payout is stuck', text);
 }
@@ -122,12 +123,9 @@ async function wait(
   { status }: PayoutResult,
 ): Promise<void> {
   const now = services.clock.now();
-  await tx.order.updateMany({
-    where: { id: order.id },
-    data: {
-      payoutDueAt: nextCheck(payout.createdAt, now),
-      payoutWait: status === 'unclaimed' ? null : undefined,
-    },
+  await amendOrder(tx, order.id, {
+    payoutDueAt: nextCheck(payout.createdAt, now),
+    payoutWait: status === 'unclaimed' ? null : undefined,
   });
   if (status === 'unclaimed') await emit(services, tx, payoutUnclaimed(order, payout));
   const waitsForSeller = status === 'unclaimed' && payout.receiver === order.seller.paypalEmail;
@@ -152,11 +150,11 @@ export async function recordResult(
     case 'refused':
       return (isPlatformFault(result.detail) ? waitForPlatform : fail)(services, tx, attempt, result);
     case 'cancelled':
-      await tx.order.update({ where: { id: order.id }, data: { payoutDueAt: services.clock.now() } });
+      await amendOrder(tx, order.id, { payoutDueAt: services.clock.now() });
       await services.queue.send(tx, payoutJob, { orderId: order.id });
       return;
     case 'review':
-      await tx.order.update({ where: { id: order.id }, data: { payoutDueAt: null } });
+      await amendOrder(tx, order.id, { payoutDueAt: null });
       return flagStuck(
         services,
         tx,

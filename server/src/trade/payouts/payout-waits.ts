@@ -4,6 +4,7 @@ import { emit } from '../../notices/emit';
 import type { Tx } from '../../platform/database';
 import type { PayoutWait, Prisma } from '../../platform/generated/client';
 import type { Services } from '../../platform/services';
+import { amendOrder } from '../orders/amend-order';
 import type { OrderRecord } from '../orders/order-record';
 import { payoutWaits } from './events';
 
@@ -46,13 +47,10 @@ export async function makeWait(services: Services, tx: Tx, order: OrderRecord, w
   const isNew = order.payoutWait !== reason;
   // A check needs the admin only once PayPal has refused it, or has been silent for long.
   const becomesStuck = reason === 'checking' && cause !== undefined && !order.payoutStuckAt;
-  await tx.order.updateMany({
-    where: { id: order.id },
-    data: {
-      payoutWait: reason,
-      payoutDueAt: dueAt,
-      payoutStuckAt: becomesStuck ? services.clock.now() : undefined,
-    },
+  await amendOrder(tx, order.id, {
+    payoutWait: reason,
+    payoutDueAt: dueAt,
+    payoutStuckAt: becomesStuck ? services.clock.now() : undefined,
   });
   if (isNew) await emit(services, tx, payoutWaits(order, reason));
   if ((reason === 'checking' ? becomesStuck : isNew) && (await isFirstToWait(tx, order, reason))) {
