@@ -142,10 +142,11 @@ describe('deleting an account', () => {
     const order = await buy(buyer, await world.listing(seller));
     const chat = await joinChat(world.url, buyer, order.id);
     await chat.say(`Hi ${seller.username.toUpperCase()}`);
+    await chat.say('Are you there?');
     chat.socket.close();
     await handOff(world, order, buyer, seller);
     await buyer.post('/reports', { orderId: order.id, reason: 'other', text: `${seller.username} was rude` });
-    await admin.post(`/students/${seller.id}/suspend`, { reason: 'Rude to a buyer' });
+    await admin.post(`/students/${seller.id}/suspend`, { reason: `${seller.username} was rude` });
     expect(await tablesWith(seller.username)).toEqual(
       expect.arrayContaining(['admin_actions', 'messages', 'notices', 'reports']),
     );

@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { InboxButton } from '@/features/notices/inbox-button';
 import { NameCard } from '@/features/students/name-card';
+import { SiteLinks } from '@/parts/site-links';
 import { StandingBanner } from '@/parts/standing';
 import { useMe } from '@/platform/me';
 import { Badge } from '@/ui/badge';
@@ -11,8 +12,8 @@ import { SettingsRow } from '@/ui/row';
 import { RowGroup } from '@/ui/row-group';
 import { Screen } from '@/ui/screen';
 import { Touchable } from '@/ui/touchable';
-import { AboutSection } from './about-section';
 import { DeleteAccountSheet } from './delete-account-sheet';
+import { InstallRow } from './install-row';
 import { confirmSignOut } from './sign-out';
 
 export function ProfileScreen(): ReactElement {
@@ -65,12 +66,13 @@ export function ProfileScreen(): ReactElement {
           detail="Blocked students, other devices"
           onPress={() => router.push('/safety')}
         />
+        <InstallRow />
       </RowGroup>
-      <AboutSection />
       <RowGroup>
         <SettingsRow icon="log-out-outline" label="Sign out" detail={me.email} onPress={confirmSignOut} />
         <SettingsRow icon="trash-outline" label="Delete account" danger onPress={() => setDeleting(true)} />
       </RowGroup>
+      <SiteLinks />
       <DeleteAccountSheet visible={deleting} onClose={() => setDeleting(false)} />
     </Screen>
   );

@@ -17,7 +17,7 @@ export function PickupPrompt(): ReactElement | null {
     <FactCard
       icon="location-outline"
       title="Where and when can you meet?"
-      detail="Say it once, and buyers see it on all your listings."
+      detail="Say it once, for all your listings."
     >
       <ErrorBanner error={skip.error} />
       <ButtonRow>
