@@ -35,7 +35,7 @@ export const DISPUTE_REASON_LABELS: Record<DisputeReason, string> = {
   not_as_described: 'Not as described',
   buyer_wont_confirm: "Buyer won't confirm",
   not_returned: 'Not returned',
-  chargeback: 'Payment disputed with PayPal',
+  chargeback: 'Payment in question at PayPal',
   no_handoff: 'No hand-off in time',
   scam: 'Reported as a scam',
   admin_hold: 'Held by an admin',

@@ -13,12 +13,13 @@ Commands:
   demo     Run the server on this machine with a PayPal stand-in, a mail inbox and sample data
              --phone <ip>   also let phones reach it at this address of the machine
   serve    Run the real service
-  audit    Check that the books balance; exit 1 and name each record that does not
+  audit    Check the books, also against PayPal; exit 1 and name each record at fault, or 2 if PayPal is silent
   doctor   Try the settings of "serve": database, photo store, mail and PayPal; exit 1 and name what is wrong
 
 Settings, from the environment or .env:
   PORT (3000), HOST (127.0.0.1), DATA_DIR (./data), SANDBOX_PORT (3001, demo only)
   ADMIN_EMAILS, PAYPAL_PAYOUT_FEE_CENTS (25), TRUST_PROXY (0), LOG_LEVEL (info), DATABASE_POOL_SIZE (10)
+  WEEKLY_CARD_CENTS (400000), WEEKLY_CARD_PAYMENTS (60), WEEKLY_CANCELS (5), WEEKLY_PAYOUT_CENTS (200000)
   S3_ENDPOINT, S3_BUCKET, S3_ACCESS_KEY, S3_SECRET_KEY, S3_REGION (photos; unset: DATA_DIR)
   SUPPORT_EMAIL (MAIL_FROM); APP_ID, APPLE_TEAM_ID, ANDROID_CERT_SHA256 (links that open the phone app)
 

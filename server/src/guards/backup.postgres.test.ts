@@ -4,10 +4,10 @@ import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { expect, it, onTestFinished } from 'vitest';
 import { startPostgres } from '../../../scripts/postgres';
-import { auditBooks } from '../admin/audit/audit';
 import { readSettings } from '../platform/settings';
 import { startService } from '../service';
 import { bodyOf } from '../testing/client';
+import { runCommand } from '../testing/server-process';
 import { buy, handOff } from '../testing/trade';
 import { startWorld } from '../testing/world';
 import { setScene } from './testing/scene';
@@ -45,8 +45,8 @@ it('restores a backup on an empty PostgreSQL, and repeats no payout or refund ma
   expect([moved.payouts.length, moved.refunds.length]).toEqual([2, 1]);
 
   await run('pg_restore', '--no-owner', '--single-transaction', `--dbname=${spare.url}`, dump);
-  const settings = readSettings({ ...world.environment, DATABASE_URL: spare.url, DATA_DIR: backup });
-  const restored = await startService(settings, { workers: false });
+  const environment = { ...world.environment, DATABASE_URL: spare.url, DATA_DIR: backup };
+  const restored = await startService(readSettings(environment), { workers: false });
   onTestFinished(restored.stop);
   const [sellerAgain, buyerAgain] = [seller.on(restored.url), buyer.on(restored.url)];
   expect(await screens(buyerAgain)).toEqual(atBackup);
@@ -57,5 +57,12 @@ it('restores a backup on an empty PostgreSQL, and repeats no payout or refund ma
   expect(again.status).toBe('completed');
   expect(bodyOf(await buyerAgain.get(`/orders/${unwanted.id}`)).refund.status).toBe('refunded');
   expect(await world.ledger()).toEqual(moved);
-  expect(await auditBooks(restored.services)).toEqual([]);
+
+  const audit = () => runCommand(['audit'], environment);
+  expect(await audit()).toMatchObject({
+    code: 0,
+    out: expect.stringMatching(/^Compared with PayPal.*\nThe books balance/),
+  });
+  await world.faults({ paypal: 'down' });
+  expect(await audit()).toMatchObject({ code: 2, out: expect.stringMatching(/^Could not ask PayPal.*503/) });
 });

@@ -4,13 +4,9 @@ import type { Tx } from '../platform/database';
 import type { Order } from '../platform/generated/client';
 import type { Services } from '../platform/services';
 import { rewardReady } from './events';
-import { lockWallet, record } from './wallet';
+import { lockWallet, lockWallets, record } from './wallet';
 
 type Trade = Pick<Order, 'id' | 'buyerId' | 'sellerId'>;
-
-function partiesInLockOrder(order: Trade): string[] {
-  return [order.buyerId, order.sellerId].sort();
-}
 
 async function announceReward(
   services: Services,
@@ -28,9 +24,10 @@ async function announceReward(
 
 /** Gives both sides of a completed order their points, once. */
 export async function awardTradePoints(services: Services, tx: Tx, order: Trade): Promise<void> {
-  for (const userId of partiesInLockOrder(order)) {
-    const wallet = await lockWallet(services, tx, userId);
-    if (await tx.pointsEntry.count({ where: { orderId: order.id, userId } })) continue;
+  const wallets = await lockWallets(services, tx, [order.buyerId, order.sellerId]);
+  if (await tx.pointsEntry.count({ where: { orderId: order.id } })) return;
+  for (const wallet of wallets) {
+    const { userId } = wallet;
     const reason = userId === order.buyerId ? 'buy' : 'sell';
     const { pointsBalance } = await record(services, tx, wallet, {
       points: { orderId: order.id, delta: POINTS_PER_TRADE, reason },
@@ -43,10 +40,9 @@ export async function awardTradePoints(services: Services, tx: Tx, order: Trade)
 
 /** Takes back what an order earned, once. A balance may go below zero. */
 export async function reverseTradePoints(services: Services, tx: Tx, order: Trade): Promise<void> {
-  for (const userId of partiesInLockOrder(order)) {
-    const wallet = await lockWallet(services, tx, userId);
+  for (const wallet of await lockWallets(services, tx, [order.buyerId, order.sellerId])) {
     const { _sum: earned } = await tx.pointsEntry.aggregate({
-      where: { orderId: order.id, userId },
+      where: { orderId: order.id, userId: wallet.userId },
       _sum: { delta: true },
     });
     if (!earned.delta) continue;

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import type { WalletEntry } from '@campus-market/core/wallet';
 import { afterAll, afterEach, describe, expect, test } from 'vitest';
+import { report } from '../testing/market';
 import { approve, buy, giveCredit, handOff } from '../testing/trade';
 import { startWorld } from '../testing/world';
 import { resolveDispute } from '../trade/decisions/resolve-dispute';
-import { openDispute } from '../trade/disputes/open-dispute';
 import { earningsByMonth } from './earnings';
 import { farmingFlags } from './farming';
 import { awardTradePoints, returnCredit, reverseTradePoints } from './ledger';
@@ -43,14 +43,7 @@ async function startCheckout(buyer: Student, priceCents: number) {
 
 async function refundByAdmin(orderId: string, buyer: Student) {
   const { services } = world;
-  await services.db.$transaction((tx) =>
-    openDispute(services, tx, {
-      orderId,
-      userId: buyer.id,
-      reason: 'not_as_described',
-      text: 'It is broken.',
-    }),
-  );
+  await report(buyer, { id: orderId }, 'not_as_described');
   const dispute = await services.db.dispute.findFirstOrThrow({ where: { orderId } });
   await resolveDispute(services, {
     disputeId: dispute.id,

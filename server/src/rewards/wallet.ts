@@ -1,9 +1,10 @@
 import type { Balances } from '@campus-market/core/wallet';
+import { v7 as uuid } from 'uuid';
 import { emit } from '../notices/emit';
 import type { Tx } from '../platform/database';
 import type { CreditEntry, PointsEntry } from '../platform/generated/client';
 import type { Services } from '../platform/services';
-import { sql } from '../platform/sql';
+import { join, sql } from '../platform/sql';
 import { walletChanged } from './events';
 
 /** A student's balances, held under the lock of the user row until the transaction ends. */
@@ -20,28 +21,21 @@ interface Movement {
   };
 }
 
-export async function lockWallet({ rows }: Services, tx: Tx, userId: string): Promise<LockedWallet> {
+/** In the order of their ids, so that two transactions cannot wait for each other. */
+export function lockWallets({ rows }: Services, tx: Tx, userIds: string[]): Promise<LockedWallet[]> {
   // NO KEY: a plain FOR UPDATE would deadlock with transactions that only reference the user.
-  const [wallet] = await rows<LockedWallet>(
+  return rows<LockedWallet>(
     sql`
     SELECT id AS "userId", points_balance AS "pointsBalance", credit_cents AS "creditCents"
-    FROM users WHERE id = ${userId}::uuid FOR NO KEY UPDATE`,
+    FROM users WHERE id = ANY (${userIds}::uuid[]) ORDER BY id FOR NO KEY UPDATE`,
     tx,
   );
-  if (!wallet) throw new Error(`No user ${userId} to hold a wallet`);
-  return wallet;
 }
 
-async function nextPosition({ rows }: Services, tx: Tx, userId: string): Promise<number> {
-  const [last] = await rows<{ position: number | null }>(
-    sql`
-    SELECT greatest(
-      (SELECT max(position) FROM points_entries WHERE user_id = ${userId}::uuid),
-      (SELECT max(position) FROM credit_entries WHERE user_id = ${userId}::uuid)
-    ) AS position`,
-    tx,
-  );
-  return (last?.position ?? 0) + 1;
+export async function lockWallet(services: Services, tx: Tx, userId: string): Promise<LockedWallet> {
+  const [wallet] = await lockWallets(services, tx, [userId]);
+  if (!wallet) throw new Error(`No user ${userId} to hold a wallet`);
+  return wallet;
 }
 
 /** The only writer of the two ledgers and of the balances, which therefore always move together. */
@@ -51,25 +45,32 @@ export async function record(
   wallet: LockedWallet,
   { points, credit }: Movement,
 ): Promise<Balances> {
-  const { userId } = wallet;
-  const line = {
-    userId,
-    position: await nextPosition(services, tx, userId),
-    createdAt: services.clock.now(),
-  };
+  const user = sql`${wallet.userId}::uuid`;
   const after: Balances = {
     pointsBalance: wallet.pointsBalance + (points?.delta ?? 0),
     creditCents: wallet.creditCents + (credit?.deltaCents ?? 0),
   };
-  if (points) {
-    await tx.pointsEntry.create({ data: { ...line, ...points, balanceAfter: after.pointsBalance } });
-  }
-  if (credit) {
-    await tx.creditEntry.create({
-      data: { ...line, ...credit, balanceAfterCents: after.creditCents },
-    });
-  }
-  await tx.user.update({ where: { id: userId }, data: after, select: { id: true } });
-  await emit(services, tx, walletChanged(userId));
+  const line = sql`${user}, ${services.clock.now()}, 1 + greatest(0,
+    (SELECT max(position) FROM points_entries WHERE user_id = ${user}),
+    (SELECT max(position) FROM credit_entries WHERE user_id = ${user}))`;
+  const entries = [
+    points &&
+      sql`points AS (
+        INSERT INTO points_entries (id, user_id, created_at, position, order_id, delta, balance_after, reason, request_key)
+        VALUES (${uuid()}::uuid, ${line}, ${points.orderId ?? null}::uuid, ${points.delta}, ${after.pointsBalance},
+                ${points.reason}::points_reason, ${points.requestKey ?? null}))`,
+    credit &&
+      sql`credit AS (
+        INSERT INTO credit_entries (id, user_id, created_at, position, order_id, checkout_id, line_id, delta_cents,
+                                    balance_after_cents, reason)
+        VALUES (${uuid()}::uuid, ${line}, ${credit.orderId ?? null}::uuid, ${credit.checkoutId ?? null}::uuid,
+                ${credit.lineId ?? null}::uuid, ${credit.deltaCents}, ${after.creditCents}, ${credit.reason}::credit_reason))`,
+  ].flatMap((entry) => entry ?? []);
+  await services.rows(
+    sql`WITH ${join(entries)}
+        UPDATE users SET points_balance = ${after.pointsBalance}, credit_cents = ${after.creditCents} WHERE id = ${user}`,
+    tx,
+  );
+  await emit(services, tx, walletChanged(wallet.userId));
   return after;
 }

@@ -119,9 +119,9 @@ function readEvent(text: string): WebhookEvent | null {
   }
 }
 
-/** What a request that looks like PayPal's says it is about. Unverified, so fit only for deciding to ignore it. */
-export function claimedSubject(headers: IncomingHttpHeaders, body: Buffer): WebhookSubject | undefined {
-  return signatureHeaders.safeParse(headers).success ? readEvent(body.toString('utf8'))?.subject : undefined;
+/** What a request that looks like PayPal's says. Unverified, so fit only for deciding to ignore it. */
+export function claimedEvent(headers: IncomingHttpHeaders, body: Buffer): WebhookEvent | null {
+  return signatureHeaders.safeParse(headers).success ? readEvent(body.toString('utf8')) : null;
 }
 
 export function createWebhooks(send: Send, webhookId: string): Webhooks {

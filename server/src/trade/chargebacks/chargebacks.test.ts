@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
-import { read, refusal, useMarket } from '../../testing/market';
-import { handOff } from '../../testing/trade';
+import { place, read, refusal, useMarket } from '../../testing/market';
+import { approvedBag, handOff } from '../../testing/trade';
 import { payoutSteps } from '../payouts/testing';
 import { handleEvent } from '../webhooks/handle-event';
 
@@ -47,6 +47,26 @@ describe('a refund made outside the app', () => {
     await refundOutside(order, 100);
     await market.world.drainJobs();
     expect(await read(seller, path)).toMatchObject(HELD);
+  });
+
+  test('holds all that is left of a bag, which our own refund of one item does not', async () => {
+    const { buyer, seller, listing, moved } = await market.stall();
+    const others = await Promise.all(
+      [1200, 1200, 900].map((priceCents) => market.world.listing(seller, { priceCents })),
+    );
+    const checkout = await approvedBag(buyer, [listing, ...others]);
+    await place(buyer, checkout);
+    const { lines } = await read(buyer, `/checkouts/${checkout.id}`);
+    const [sold, unwanted, ...rest] = lines.map(({ orderId }) => ({ id: orderId }));
+    await buyer.post(`/orders/${unwanted.id}/cancel`);
+    await market.world.drainJobs();
+    const paid = await handOff(market.world, sold, buyer, seller);
+    expect(paid.status).toBe('completed');
+
+    await refundOutside(paid, 1200);
+    await handOff(market.world, rest[0], buyer, seller);
+    for (const { id } of rest) expect(await read(seller, `/orders/${id}`)).toMatchObject(HELD);
+    expect(await moved()).toEqual({ captures: [8300], refunds: [1200, 1200], payouts: [4575] });
   });
 
   test('is looked for again before each retry of a failed payout', async () => {

@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { expect, onTestFinished, test } from 'vitest';
 import { setLimitLifted } from '../../access/limit-lifts';
 import { startOver } from '../../accounts/testing';
-import { refusal, useMarket } from '../../testing/market';
+import { approvedCheckout, place, refusal, useMarket } from '../../testing/market';
 import { buy, giveCredit, handOff } from '../../testing/trade';
 
 const market = useMarket();
@@ -35,6 +35,19 @@ test('$4,000 a week, refunded or not, outlasts a deleted account, names its last
   expect(message).toContain(formatDueDate(campusDate(campus.timeZone, new Date(until))));
   await lift(again, 'card_payments');
   expect((await open(again, listing)).status).toBe(201);
+});
+
+test('of ten $2,000 card pages opened beforehand and paid together, two are charged and one is paid out', async () => {
+  const { buyer, seller, moved } = await market.stall();
+  const checkouts = await Promise.all(
+    Array.from({ length: 10 }, async () =>
+      approvedCheckout(buyer, await market.world.listing(seller, { priceCents: 200_000 })),
+    ),
+  );
+  const replies = await Promise.all(checkouts.map((checkout) => place(buyer, checkout)));
+  for (const { body } of replies.filter(({ status }) => status === 201))
+    await handOff(market.world, body, buyer, seller);
+  expect(await moved()).toEqual({ captures: [200_000, 200_000], refunds: [], payouts: [183_975] });
 });
 
 test('five cancels between two students, by either and in either direction, stop just that pair', async () => {

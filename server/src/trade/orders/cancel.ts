@@ -37,7 +37,7 @@ export async function undoOrder(
   const source = { checkoutId: order.checkoutId, orderId: order.id };
   assertAllowed(order, move, now);
   // A card's refund can wait by itself, but credit comes back at once.
-  if (order.creditAppliedCents > 0 && (await refundHold(services, order.id, tx))) {
+  if (order.creditAppliedCents > 0 && (await refundHold(services, { ...source, lineId: order.id }, tx))) {
     throw new ApiError(
       422,
       'not_allowed',

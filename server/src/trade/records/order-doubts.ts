@@ -1,5 +1,5 @@
 import type { Tx } from '../../platform/database';
-import type { DiscrepancyKind } from '../../platform/generated/client';
+import type { DiscrepancyKind, Refund } from '../../platform/generated/client';
 import { type Refused, type Unknown, unknown } from '../../platform/paypal/outcome';
 import type { Services } from '../../platform/services';
 import { sql } from '../../platform/sql';
@@ -15,15 +15,18 @@ export interface Doubts {
 export const DOUBTS = sql`${beforeGap(sql`c.created_at`)} AS "beforeGap",
   (SELECT max(kind)::text FROM discrepancies WHERE order_id = o.id AND closed_at IS NULL) AS discrepancy`;
 
-/** Stands in for PayPal's answer while an order's refund must not be sent: it waits, or goes to the admin. */
+/** Stands in for PayPal's answer while a line's refund, or a whole payment's, must not be sent. */
 export async function refundHold(
   { rows }: Services,
-  orderId: string,
+  { checkoutId, lineId }: Pick<Refund, 'checkoutId' | 'lineId'>,
   tx?: Tx,
 ): Promise<Refused | Unknown | null> {
+  // A line has its order's id, and is there even when a restore has lost the order.
   const [doubts] = await rows<Doubts>(
-    sql`SELECT ${DOUBTS} FROM orders o JOIN checkouts c ON c.id = o.checkout_id
-        WHERE o.id = ${orderId}::uuid AND o.completed_at IS NULL`,
+    sql`SELECT ${DOUBTS} FROM checkout_lines o JOIN checkouts c ON c.id = o.checkout_id
+        WHERE c.id = ${checkoutId}::uuid AND o.id = coalesce(${lineId}::uuid, o.id)
+          AND NOT EXISTS (SELECT FROM orders WHERE id = o.id AND completed_at IS NOT NULL)
+        ORDER BY discrepancy NULLS LAST LIMIT 1`,
     tx,
   );
   if (doubts?.discrepancy)

@@ -19,7 +19,7 @@ export async function askPayPal(services: Services, refund: Refund): Promise<Out
   const { db, paypal } = services;
   const { id, captureId, cents, invoiceId, attempt } = refund;
   if (refund.paypalRefundId) return paypal.getRefund(refund.paypalRefundId);
-  const hold = refund.orderId && (await refundHold(services, refund.orderId));
+  const hold = await refundHold(services, refund);
   if (hold) return hold;
   if (!invoiceId) return paypal.refundCapture(captureId, `refund-${id}-${attempt}`);
 

@@ -4,9 +4,9 @@ import { ApiError } from '../../platform/http/errors';
 import { route } from '../../platform/http/route';
 import { defineJob, onJob } from '../../platform/jobs';
 import { localLimit } from '../../platform/limits';
-import { claimedSubject, type WebhookEvent, type WebhookSubject } from '../../platform/paypal/webhooks';
+import { claimedEvent, type WebhookEvent } from '../../platform/paypal/webhooks';
 import type { Services } from '../../platform/services';
-import { sql } from '../../platform/sql';
+import { type Sql, sql } from '../../platform/sql';
 import { paypalUnavailable } from '../checkout/checkout-view';
 import { handleEvent } from './handle-event';
 
@@ -23,13 +23,20 @@ const forgeries = localLimit({
 
 const eventJob = defineJob<WebhookEvent>('paypal-event', 'money');
 
-/** Most events trail a purchase that the buyer's own request has finished. Verifying those would be two of its five calls to PayPal. */
-async function isOldNews({ rows }: Services, subject: WebhookSubject | undefined): Promise<boolean> {
-  if (subject?.kind !== 'order' || subject.orderId.includes('\0')) return false;
-  const completed = await rows(
-    sql`SELECT FROM checkouts WHERE paypal_order_id = ${subject.orderId} AND status = 'completed'`,
-  );
-  return completed.length > 0;
+/** Selects the record that already says what an event would. */
+function sameNews({ type, subject }: WebhookEvent): Sql | null {
+  if (subject.kind === 'order') {
+    return sql`SELECT FROM checkouts WHERE paypal_order_id = ${subject.orderId} AND status = 'completed'`;
+  }
+  return subject.kind === 'payout' && /\.(SUCCEEDED|SUCCESS|PROCESSING)$/.test(type)
+    ? sql`SELECT FROM payouts WHERE batch_id = ${subject.batchId} AND status = 'succeeded'`
+    : null;
+}
+
+/** Most events trail a purchase or payout that is already finished. Verifying each would be one more call to PayPal. */
+async function isOldNews({ rows }: Services, claimed: WebhookEvent | null): Promise<boolean> {
+  const known = claimed && sameNews(claimed);
+  return known !== null && !known.values.join().includes('\0') && (await rows(known)).length > 0;
 }
 
 function queueOnce(services: Services, event: WebhookEvent): Promise<void> {
@@ -46,7 +53,7 @@ export const webhooksFeature: Feature = {
   routes: [
     route('POST /paypal/webhook', async ({ services, request }) => {
       const bytes = Buffer.isBuffer(request.body) ? request.body : Buffer.alloc(0);
-      if (await isOldNews(services, claimedSubject(request.headers, bytes))) return;
+      if (await isOldNews(services, claimedEvent(request.headers, bytes))) return;
       const sender = request.ip ?? '';
       await forgeries.enforce(sender);
       const verified = await services.paypal.verifyWebhook(request.headers, bytes);
