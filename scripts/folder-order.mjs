@@ -43,6 +43,7 @@ const FOLDER_ORDER = {
   'mobile/src/features': [
     'shell',
     'profile',
+    'my-listings',
     'sell',
     'search',
     'courses',

@@ -1,1 +1,1 @@
-export { MyListingsScreen as default } from '@/features/profile/my-listings-screen';
+export { MyListingsScreen as default } from '@/features/my-listings/my-listings-screen';

@@ -18,17 +18,17 @@ import { CardSkeleton, ListingCard } from './listing-card';
 
 const SKELETONS = [0, 1, 2, 3, 4, 5];
 
-interface CardListViewProps {
-  list: CardList;
+interface CardListViewProps<Item extends Card> {
+  list: CardList<Item>;
   /** Shown only once the server has said that there is nothing. */
   empty: ReactElement | null;
   header?: ReactNode;
   footer?: ReactNode;
   onScroll?: (offset: number) => void;
   /** Draws full-width rows in place of the two-column grid. */
-  renderRow?: (card: Card) => ReactElement;
+  renderRow?: (card: Item) => ReactElement;
   onOpen?: () => void;
-  ref?: Ref<FlashListRef<Card>>;
+  ref?: Ref<FlashListRef<Item>>;
 }
 
 function GridSkeleton(): ReactElement {
@@ -78,7 +78,7 @@ function NotRefreshed({ updatedAt }: { updatedAt: number }): ReactElement {
   return <Banner tone="warning" message={`Couldn't refresh. Updated ${age}.`} style={styles.notice} />;
 }
 
-export function CardListView({
+export function CardListView<Item extends Card>({
   list,
   empty,
   header,
@@ -87,7 +87,7 @@ export function CardListView({
   renderRow,
   onOpen,
   ref,
-}: CardListViewProps): ReactElement {
+}: CardListViewProps<Item>): ReactElement {
   const { query } = list;
   const online = useOnline();
   useResumedPaging(list, online);

@@ -4,6 +4,7 @@ import { type CameraLibrary, loadCamera } from '@/platform/load-camera';
 import { PICK_REFUSALS, pickPhotos } from '@/platform/pick-photos';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
+import { OpenSettingsButton } from '@/ui/open-settings-button';
 import { Text } from '@/ui/text';
 import { radius, space, themedStyles, useColors } from '@/ui/theme';
 
@@ -72,7 +73,9 @@ export function Scanner({ type, hint, onScan, onUsePhoto }: ScannerProps): React
           tone="neutral"
           icon="videocam-off-outline"
           message="The camera is off or can't be used here. A photo of the code works too."
-        />
+        >
+          <OpenSettingsButton />
+        </Banner>
       ) : (
         <>
           <View style={styles.finder}>

@@ -35,7 +35,7 @@ export async function apiReply<Key extends EndpointKey>(
   const [method, path] = key.split(' ') as [string, string];
   const url = path.replace(/:(\w+)/g, (_match, name: string) => encodeURIComponent(params[name]!));
   const { status, data } = await (body instanceof FormData
-    ? http.postForm<unknown>(url, body, options)
+    ? http.postForm<unknown>(url, body, { ...options, params: query })
     : http.request<unknown>({ ...options, method, url, params: query, data: body }));
   return { status, body: data } as Answer<Key>;
 }

@@ -1,6 +1,7 @@
 import type { Me, SignedIn } from '@campus-market/core/accounts';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { eraseAccountStorage, openAccountStorage } from './account-storage';
+import { keptPhotos } from './kept-photos';
 import { openOfflineCache } from './offline-cache';
 import { createStore, useStore } from './store';
 import { readStored } from './stored-shapes';
@@ -56,5 +57,10 @@ export async function setMe(user: Me): Promise<void> {
 export async function endSession(): Promise<void> {
   session.set(null);
   closeCache?.();
-  await Promise.all([tokenVault.clear(), AsyncStorage.removeItem(USER_KEY), eraseAccountStorage()]);
+  await Promise.all([
+    tokenVault.clear(),
+    AsyncStorage.removeItem(USER_KEY),
+    eraseAccountStorage(),
+    keptPhotos.eraseAllBut([]),
+  ]);
 }

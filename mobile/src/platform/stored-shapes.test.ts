@@ -1,7 +1,7 @@
 import { ENDPOINTS } from '@campus-market/core/api/table';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createUnsent } from '@/features/chat/unsent';
-import { loadDraft } from '@/features/sell/draft';
+import { loadDrafts } from '@/features/sell/drafts';
 import '@/testing/render';
 import stored from '@/testing/stored-by-0.1.0.json';
 import { queryClient } from './query-client';
@@ -48,7 +48,7 @@ test.each([
 });
 
 test('the drafts of a listing and of a message are kept', async () => {
-  expect(await loadDraft()).toMatchObject({ title: 'Navy wool coat', price: '40', photos: [{}] });
+  expect(await loadDrafts()).toMatchObject([{ title: 'Navy wool coat', price: '40', photos: [{}] }]);
 
   const unsent = createUnsent(/chat-unsent:([\w-]+)/.exec(Object.keys(stored).join())![1]!);
   await unsent.restored;

@@ -31,12 +31,13 @@ const SOURCES = {
 >;
 
 type CardsPath = keyof typeof SOURCES;
+type CardOf<Path extends CardsPath> = Awaited<ReturnType<(typeof SOURCES)[Path]>>['items'][number];
 type Pages = InfiniteData<FeedPage>;
 type PagesOptions = UndefinedInitialDataInfiniteOptions<FeedPage, Error, Pages, QueryKey, string | undefined>;
 
-export interface CardList {
+export interface CardList<Card extends ListingCard = ListingCard> {
   query: UseInfiniteQueryResult<Pages>;
-  cards: ListingCard[];
+  cards: Card[];
   refreshing: boolean;
   /** Starts again from the first page. If that fails, what is shown stays. */
   refresh: () => Promise<void>;
@@ -57,7 +58,7 @@ export function useCardList<Path extends CardsPath>(
   path: Path,
   params?: Sent<`GET ${Path}`, 'query'>,
   extra: Partial<PagesOptions> = {},
-): CardList {
+): CardList<CardOf<Path>> {
   const [refreshing, setRefreshing] = useState(false);
   const options: PagesOptions = {
     queryKey: [...cardListKey(path), params ?? {}],
@@ -84,7 +85,7 @@ export function useCardList<Path extends CardsPath>(
     }
   }
 
-  return { query, cards: cardsOf(query.data?.pages ?? []), refreshing, refresh, loadMore };
+  return { query, cards: cardsOf(query.data?.pages ?? []) as CardOf<Path>[], refreshing, refresh, loadMore };
 }
 
 /** What this device holds of the whole feed. */
@@ -95,13 +96,8 @@ export function savedFeed(): { cards: ListingCard[]; updatedAt: number } | undef
 
 /** Changes one card wherever it is listed, or takes it out, without fetching any list again. */
 export function replaceCard(id: string, replacement: ListingCard | null): void {
-  function replace(card: ListingCard): ListingCard | [] {
-    if (card.id !== id) return card;
-    if (!replacement) return [];
-    const previousPriceCents =
-      card.priceCents === replacement.priceCents ? card.previousPriceCents : undefined;
-    return { ...card, previousPriceCents, ...replacement };
-  }
+  const replace = (card: ListingCard): ListingCard | [] =>
+    card.id === id ? (replacement ? { ...card, ...replacement } : []) : card;
   for (const list of queryClient.getQueryCache().findAll({ queryKey: CARD_LISTS_KEY })) {
     const data = queryClient.getQueryData<Pages>(list.queryKey);
     if (!data?.pages.some((page) => page.items.some((card) => card.id === id))) continue;

@@ -1,4 +1,10 @@
-import type { Listing, ListingCard, SimilarListings, ValidListing } from '@campus-market/core/listings';
+import type {
+  Listing,
+  ListingCard,
+  ListingChanges,
+  SimilarListings,
+  ValidListing,
+} from '@campus-market/core/listings';
 import { type QueryKey, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { api } from '@/platform/api';
@@ -33,7 +39,10 @@ function updateCards(listing: Listing): void {
     detail,
     thumbhash,
   };
-  replaceCard(id, status === 'removed' ? null : { ...card, photos });
+  replaceCard(
+    id,
+    status === 'removed' ? null : { ...card, photos, previousPriceCents: listing.previousPriceCents },
+  );
 }
 
 /** What a listing's own page learns, its cards show too. */
@@ -59,6 +68,10 @@ export function useListing(id: string): UseQueryResult<Listing> {
   return useQuery(listingQuery(id));
 }
 
+export function knownListing(id: string): Listing | undefined {
+  return queryClient.getQueryData(listingKey(id));
+}
+
 /** For after anything that changes a listing's status. */
 export function refreshListing(id: string): Promise<void> {
   return queryClient.prefetchQuery(listingQuery(id));
@@ -78,8 +91,8 @@ export async function publishListing(input: ValidListing): Promise<Listing> {
   return listing;
 }
 
-export async function changeListing(id: string, input: ValidListing): Promise<void> {
-  storeListing(await api('PATCH /listings/:id', { params: { id }, body: input }));
+export async function changeListing(id: string, body: ListingChanges): Promise<void> {
+  storeListing(await api('PATCH /listings/:id', { params: { id }, body }));
 }
 
 export async function deleteListing(id: string): Promise<void> {

@@ -1,14 +1,25 @@
 import { type ReactElement, type Ref, use, useEffect, useImperativeHandle, useRef } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 import { Field, type FieldProps, useInputStyles } from './field';
 import { SheetShown } from './sheet-shown';
 import { useColors } from './theme';
 
 export interface InputProps extends FieldProps, TextInputProps {
   ref?: Ref<TextInput>;
+  /** An icon button at the end of the box. */
+  trailing?: ReactElement;
 }
 
-export function Input({ label, hint, error, style, ref, autoFocus, ...props }: InputProps): ReactElement {
+export function Input({
+  label,
+  hint,
+  error,
+  style,
+  ref,
+  autoFocus,
+  trailing,
+  ...props
+}: InputProps): ReactElement {
   const colors = useColors();
   const inputStyles = useInputStyles();
   const input = useRef<TextInput>(null);
@@ -20,26 +31,33 @@ export function Input({ label, hint, error, style, ref, autoFocus, ...props }: I
   }, [autoFocus, sheetShown]);
   return (
     <Field label={label} hint={hint} error={error}>
-      <TextInput
-        ref={input}
-        autoFocus={autoFocus && sheetShown === null}
-        aria-label={label}
-        aria-invalid={Boolean(error)}
-        placeholderTextColor={colors.secondary}
-        // iOS brings a focused field above the keyboard only if the field does not scroll by itself.
-        scrollEnabled={!props.multiline}
-        {...props}
-        style={[
-          inputStyles.box,
-          props.multiline && styles.multiline,
-          error ? inputStyles.invalid : null,
-          style,
-        ]}
-      />
+      <View style={styles.frame}>
+        <TextInput
+          ref={input}
+          autoFocus={autoFocus && sheetShown === null}
+          aria-label={label}
+          aria-invalid={Boolean(error)}
+          placeholderTextColor={colors.secondary}
+          // iOS brings a focused field above the keyboard only if the field does not scroll by itself.
+          scrollEnabled={!props.multiline}
+          {...props}
+          style={[
+            inputStyles.box,
+            props.multiline && styles.multiline,
+            error ? inputStyles.invalid : null,
+            trailing && styles.shortened,
+            style,
+          ]}
+        />
+        {trailing && <View style={styles.trailing}>{trailing}</View>}
+      </View>
     </Field>
   );
 }
 
 const styles = StyleSheet.create({
+  frame: { justifyContent: 'center' },
+  shortened: { paddingRight: 52 },
+  trailing: { position: 'absolute', right: 4 },
   multiline: { minHeight: 120, paddingTop: 14, paddingBottom: 14, textAlignVertical: 'top' },
 });

@@ -1,9 +1,4 @@
-import {
-  CATEGORY_FIELDS,
-  CATEGORY_LABELS,
-  CONDITION_LABELS,
-  FIELD_LABELS,
-} from '@campus-market/core/listing-labels';
+import { CATEGORY_FIELDS, FIELD_LABELS } from '@campus-market/core/listing-labels';
 import type { Listing } from '@campus-market/core/listings';
 import { format } from 'date-fns/format';
 import { setStringAsync } from 'expo-clipboard';
@@ -11,6 +6,7 @@ import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { SellerCard } from '@/features/students/seller-card';
+import { PickupDetails } from '@/parts/pickup-details';
 import { IconButton } from '@/ui/icon-button';
 import { Section } from '@/ui/section';
 import { Text } from '@/ui/text';
@@ -43,8 +39,14 @@ async function copyIsbn(isbn: string): Promise<void> {
   toast('ISBN copied');
 }
 
-/** What only the full listing holds: its description, its category's fields and its seller. */
+function carryingOf({ floor, lift, helpsCarry }: Listing): string {
+  const level = floor !== null && (floor === 0 ? 'Ground floor' : `Floor ${floor}`);
+  return [level, lift && 'Elevator', helpsCarry && 'Seller helps carry'].filter(Boolean).join(' · ');
+}
+
+/** What only the full listing holds. Its condition and category stand above, so they are not repeated. */
 export function ListingFacts({ listing }: { listing: Listing }): ReactElement {
+  const carrying = carryingOf(listing);
   return (
     <>
       <Text selectable>{listing.description}</Text>
@@ -75,11 +77,15 @@ export function ListingFacts({ listing }: { listing: Listing }): ReactElement {
               </Fact>
             ) : null;
           })}
-          <Fact label="Condition" value={CONDITION_LABELS[listing.condition]} />
-          <Fact label="Category" value={CATEGORY_LABELS[listing.category]} />
+          {carrying ? <Fact label="Getting it out" value={carrying} /> : null}
           <Fact label="Listed" value={format(listing.createdAt, 'MMMM d, yyyy')} />
         </View>
       </Section>
+      {listing.available && listing.pickup && (
+        <Section title="Pick-up">
+          <PickupDetails pickup={listing.pickup} />
+        </Section>
+      )}
       <Section title={listing.mode === 'rent' ? 'Lender' : 'Seller'}>
         <SellerCard listing={listing} />
       </Section>
@@ -97,5 +103,5 @@ const useStyles = themedStyles((colors) => ({
     borderTopColor: colors.border,
   },
   name: { width: '30%' },
-  value: { flex: 1, paddingVertical: space.sm },
+  value: { flex: 1, minWidth: 0, paddingVertical: space.sm },
 }));

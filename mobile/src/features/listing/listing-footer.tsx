@@ -1,12 +1,8 @@
 import type { ListingStatus } from '@campus-market/core/listing-labels';
-import type { ListingCard } from '@campus-market/core/listings';
-import { rentalTerm } from '@campus-market/core/rentals';
-import { router } from 'expo-router';
+import type { Listing, ListingCard } from '@campus-market/core/listings';
 import type { ReactElement } from 'react';
-import { useMe } from '@/platform/me';
-import { goBack } from '@/platform/navigation';
+import { BuyButtons } from '@/features/offers/buy-buttons';
 import { Banner } from '@/ui/banner';
-import { Button } from '@/ui/button';
 import { OwnerActions } from './owner-actions';
 
 const GONE: Record<Exclude<ListingStatus, 'active'>, { title: string; message: string }> = {
@@ -20,18 +16,18 @@ const GONE: Record<Exclude<ListingStatus, 'active'>, { title: string; message: s
 };
 
 /** The one thing to do with a listing, or why there is none. */
-export function ListingFooter({ listing }: { listing: ListingCard }): ReactElement {
-  const { campus } = useMe();
+export function ListingFooter({ listing }: { listing: ListingCard & Partial<Listing> }): ReactElement {
   if (listing.status !== 'active')
     return <Banner tone="warning" icon="bag-check-outline" {...GONE[listing.status]} />;
-  if (listing.mine) return <OwnerActions listing={listing} onDeleted={goBack} />;
-  const forRent = listing.mode === 'rent';
-  return (
-    <Button
-      label={forRent ? `Rent for ${campus.termName}` : 'Buy now'}
-      needsNetwork
-      disabled={forRent && rentalTerm(campus, new Date()).ended}
-      onPress={() => router.push(`/checkout/${listing.id}`)}
-    />
-  );
+  if (listing.mine) return <OwnerActions listing={listing} />;
+  if (listing.available === false)
+    return (
+      <Banner
+        tone="warning"
+        icon="pause-circle-outline"
+        title="Not available right now"
+        message="Its seller can't hand it over at the moment."
+      />
+    );
+  return <BuyButtons listing={listing} />;
 }

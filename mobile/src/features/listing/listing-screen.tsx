@@ -2,6 +2,7 @@ import { CATEGORY_LABELS } from '@campus-market/core/listing-labels';
 import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useCallback } from 'react';
 import { StyleSheet } from 'react-native';
+import { ListingOffers } from '@/features/offers/listing-offers';
 import { PickupPrompt } from '@/features/students/pickup-prompt';
 import { FavouriteButton } from '@/parts/favourite-button';
 import { isMissing, ListingUnavailable } from '@/parts/listing-unavailable';
@@ -14,6 +15,7 @@ import { IconButton } from '@/ui/icon-button';
 import { Screen } from '@/ui/screen';
 import { shareLink } from '@/ui/share-link';
 import { Skeleton } from '@/ui/skeleton';
+import { AbsenceBanner } from './absence-banner';
 import { Gallery } from './gallery';
 import { ListingFacts } from './listing-facts';
 import { ListingFooter } from './listing-footer';
@@ -34,7 +36,8 @@ export function ListingScreen(): ReactElement {
       </Screen>
     );
   }
-  const available = listing.status === 'active';
+  const available = full?.available ?? listing.status === 'active';
+  const selling = listing.mine && listing.status === 'active';
   return (
     <Screen
       title={CATEGORY_LABELS[listing.category]}
@@ -55,9 +58,11 @@ export function ListingScreen(): ReactElement {
       }
     >
       {listing.mine && available && <PickupPrompt />}
-      <Gallery listing={listing} />
-      <ListingSummary listing={listing} />
-      {!available && <SimilarListings listingId={id} />}
+      {selling && !available && <AbsenceBanner />}
+      {listing.photos.length > 0 && <Gallery listing={listing} />}
+      <ListingSummary listing={listing} available={available} />
+      {available && <ListingOffers listing={listing} />}
+      {!available && !listing.mine && <SimilarListings listingId={id} />}
       {full && <ListingFacts listing={full} />}
       {!full && (error ? <ErrorBanner error={error} onRetry={reload} /> : <Skeleton style={styles.facts} />)}
       {available && <SimilarListings listingId={id} />}

@@ -29,9 +29,14 @@ function RentalNote(): ReactElement {
 }
 
 /** All of this comes with the card, so it shows before the listing itself has loaded. */
-export function ListingSummary({ listing }: { listing: ListingCard }): ReactElement {
+export function ListingSummary({
+  listing,
+  available,
+}: {
+  listing: ListingCard;
+  available: boolean;
+}): ReactElement {
   const { creditCents } = useMe();
-  const available = listing.status === 'active';
   const { chargedCents } = priceOrder({ itemCents: listing.priceCents, creditCents });
   return (
     <>
@@ -40,6 +45,9 @@ export function ListingSummary({ listing }: { listing: ListingCard }): ReactElem
           <ModeBadge mode={listing.mode} />
           <Badge label={CONDITION_LABELS[listing.condition]} />
           {listing.mine && <Badge label="Yours" tone="ink" icon="person" />}
+          {listing.mine && listing.status === 'active' && !available && (
+            <Badge label="Paused" tone="warning" />
+          )}
           <Text variant="caption" style={styles.age}>
             {timeAgo(listing.createdAt)}
           </Text>

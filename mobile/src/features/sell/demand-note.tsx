@@ -1,26 +1,27 @@
 import { MAX_SEARCH_LENGTH } from '@campus-market/core/listing-labels';
+import type { DemandQuery } from '@campus-market/core/search';
 import type { ReactElement } from 'react';
 import { counted } from '@/platform/counted';
 import { useDebounced } from '@/platform/use-debounced';
 import { useDemand } from '@/queries/search';
 import { Banner } from '@/ui/banner';
 import { type FormValues, shownValues } from './form-values';
+import { TYPING_PAUSE_MS } from './use-autofill';
 
-const TYPING_PAUSE_MS = 400;
-const MAX_SHOWN = 3;
 const ASKED_BY = ['title', 'courseCode', 'isbn', 'author', 'brand'] as const;
 
-/** Who is waiting for what is being typed, without names. Before any typing, the most wanted courses. */
+function MostWanted({ item }: { item: DemandQuery }): ReactElement | null {
+  const wanted = useDemand(item)?.items[0];
+  if (!wanted) return null;
+  const message = `${counted(wanted.students, 'student wants', 'students want')} ${wanted.label}`;
+  return <Banner tone="success" icon="trending-up" message={message} />;
+}
+
+/** Who is waiting for this very item, without names. */
 export function DemandNote({ values }: { values: FormValues }): ReactElement | null {
   const shown = shownValues(values);
   const typed = ASKED_BY.map((field) => [field, shown[field].trim().slice(0, MAX_SEARCH_LENGTH)]);
-  const asked = useDebounced(JSON.stringify(typed.filter(([, text]) => text)), TYPING_PAUSE_MS);
-  const params = Object.fromEntries(JSON.parse(asked) as [string, string][]);
-  const aboutBooks = values.category === '' || values.category === 'books';
-  const demand = useDemand(params);
-  if (!demand?.items.length || (!aboutBooks && Object.keys(params).length === 0)) return null;
-  const lines = demand.items
-    .slice(0, MAX_SHOWN)
-    .map(({ label, students }) => `${counted(students, 'student wants', 'students want')} ${label}`);
-  return <Banner tone="success" icon="trending-up" title="Wanted on campus" message={lines.join('\n')} />;
+  const settled = useDebounced(JSON.stringify(typed.filter(([, text]) => text)), TYPING_PAUSE_MS);
+  const entries = JSON.parse(settled) as [string, string][];
+  return entries.length > 0 ? <MostWanted item={Object.fromEntries(entries)} /> : null;
 }

@@ -1,8 +1,9 @@
-import type { Listing, ValidListing } from '@campus-market/core/listings';
+import type { Listing, ListingChanges, ValidListing } from '@campus-market/core/listings';
 import { useMutation } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { ListingUnavailable } from '@/parts/listing-unavailable';
+import { isApiError } from '@/platform/api-error';
 import { haptics } from '@/platform/haptics';
 import { goBack } from '@/platform/navigation';
 import { changeListing, useListing } from '@/queries/listings';
@@ -12,32 +13,46 @@ import { Screen } from '@/ui/screen';
 import { EmptyState } from '@/ui/states';
 import { toast } from '@/ui/toast';
 import { useAskBeforeLeaving } from '@/ui/use-ask-before-leaving';
-import { valuesOf } from './form-values';
+import { useDrafts } from './drafts';
+import { type FormValues, valuesOf } from './form-values';
 import { ListingFields } from './listing-fields';
 import { useListingForm } from './use-listing-form';
 
 const TITLE = 'Edit listing';
+const QUESTION = { title: 'Discard your changes?', message: 'The listing stays as it was.' };
+
+function differingFields<Values extends object>(before: Partial<Values>, after: Values): (keyof Values)[] {
+  const fields = Object.keys(after) as (keyof Values)[];
+  return fields.filter((field) => JSON.stringify(before[field]) !== JSON.stringify(after[field]));
+}
 
 function EditForm({ listing }: { listing: Listing }): ReactElement {
   const initial = valuesOf(listing);
   const listingForm = useListingForm(initial);
   const { values, submit, uploading } = listingForm;
+  const sentBefore = useRef<(keyof ValidListing)[]>([]);
   const save = useMutation({
-    mutationFn: (input: ValidListing) => changeListing(listing.id, input),
+    mutationFn: (changes: ListingChanges) => changeListing(listing.id, changes),
     onSuccess: () => {
       haptics.success();
       toast('Changes saved');
     },
     onError: listingForm.showRefusal,
   });
-  useAskBeforeLeaving(!save.isSuccess && JSON.stringify(values) !== JSON.stringify(initial), {
-    title: 'Discard your changes?',
-    message: 'The listing stays as it was.',
-  });
+  const edited = differingFields<FormValues>(initial, values).some((field) => field !== 'suggested');
+  useAskBeforeLeaving(edited && !save.isSuccess, QUESTION);
   // Leaving waits for the render in which there is nothing left to ask about.
   useEffect(() => {
     if (save.isSuccess) goBack();
   }, [save.isSuccess]);
+
+  /** Sends only what was changed here, so that a change made on another device stays. */
+  function handleSave(input: ValidListing): void {
+    const opened = { ...listing, photos: listing.photos.map(({ id }) => id) };
+    // A try whose reply was lost may have gone through, so its fields go again even if they were changed back.
+    sentBefore.current = [...sentBefore.current, ...differingFields(opened, input)];
+    save.mutate(Object.fromEntries(sentBefore.current.map((field) => [field, input[field]])));
+  }
 
   return (
     <Screen
@@ -46,17 +61,17 @@ function EditForm({ listing }: { listing: Listing }): ReactElement {
       scrollRef={listingForm.scrollRef}
       footer={
         <>
-          <ErrorBanner error={save.error} />
+          {!isApiError(save.error, 'photo_not_found') && <ErrorBanner error={save.error} />}
           <Button
             label={uploading ? 'Uploading photos…' : 'Save changes'}
             needsNetwork
             loading={uploading || save.isPending}
-            onPress={() => submit((changed) => save.mutate(changed))}
+            onPress={() => submit(handleSave)}
           />
         </>
       }
     >
-      <ListingFields {...listingForm} />
+      <ListingFields listingForm={listingForm} listingId={listing.id} />
     </Screen>
   );
 }
@@ -64,9 +79,11 @@ function EditForm({ listing }: { listing: Listing }): ReactElement {
 export function EditScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { data, error, isFetchedAfterMount, refetch } = useListing(id);
+  // Reading the drafts starts the uploads afresh, so it comes before any photo is picked here.
+  const drafts = useDrafts();
   // The form starts from a fresh copy, and no later one takes it away from under the typing.
   const [listing, setListing] = useState<Listing>();
-  if (!listing && data && isFetchedAfterMount) setListing(data);
+  if (!listing && data && isFetchedAfterMount && drafts) setListing(data);
 
   if (listing?.mine && listing.status === 'active') return <EditForm listing={listing} />;
   return (

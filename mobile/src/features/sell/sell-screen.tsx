@@ -1,73 +1,51 @@
-import { useMutation } from '@tanstack/react-query';
-import { router } from 'expo-router';
-import { type ReactElement, useEffect, useState } from 'react';
-import { isApiError } from '@/platform/api-error';
-import { haptics } from '@/platform/haptics';
+import { router, useLocalSearchParams } from 'expo-router';
+import { type ReactElement, useEffect } from 'react';
+import { AbsenceBanner } from '@/features/listing/absence-banner';
+import { counted } from '@/platform/counted';
 import { useMe } from '@/platform/me';
-import { publishListing } from '@/queries/listings';
+import { knownListing } from '@/queries/listings';
 import { Button } from '@/ui/button';
-import { confirm } from '@/ui/confirm';
 import { ErrorBanner } from '@/ui/error-banner';
+import { IconButton } from '@/ui/icon-button';
 import { SettingsRow } from '@/ui/row';
 import { Screen } from '@/ui/screen';
 import { LoadingState } from '@/ui/states';
-import { toast } from '@/ui/toast';
-import { loadDraft, saveDraft } from './draft';
-import { blankValues, type FormValues, isBlank } from './form-values';
+import { askToDeleteDraft, saveDraft, startDrafts, useDrafts } from './drafts';
+import { type Draft, isBlank, valuesLike } from './form-values';
 import { ListingFields } from './listing-fields';
+import { QuickStarts } from './quick-starts';
 import { useListingForm } from './use-listing-form';
+import { isShownElsewhere, usePublish } from './use-publish';
 
-const HEADER = { title: 'Sell', subtitle: 'Only students on your campus see it' };
+const TITLE = 'Sell';
 
-async function promptForPaypal(): Promise<void> {
-  const agreed = await confirm({
-    title: 'Link PayPal to publish',
-    message: "That's where your money goes after the hand-off. Your listing is kept here as a draft.",
-    confirmLabel: 'Link PayPal',
-    cancelLabel: 'Not now',
-  });
-  if (agreed) router.push('/paypal');
-}
-
-function SellForm({ draft, onStartOver }: { draft: FormValues; onStartOver: () => void }): ReactElement {
+function SellForm({ draft, waiting }: { draft: Draft; waiting: number }): ReactElement {
   const { paypalEmail } = useMe();
   const listingForm = useListingForm(draft);
   const { values, submit, uploading } = listingForm;
-  useEffect(() => void saveDraft(values), [values]);
-
-  const publish = useMutation({
-    mutationFn: publishListing,
-    onSuccess: (listing) => {
-      haptics.success();
-      toast('Your listing is live');
-      router.push(`/listing/${listing.id}`);
-      onStartOver();
-    },
-    onError: (error) =>
-      isApiError(error, 'paypal_required') ? void promptForPaypal() : listingForm.showRefusal(error),
-  });
-
-  async function handleClear(): Promise<void> {
-    const agreed = await confirm({
-      title: 'Clear this draft?',
-      message: 'Its photos and all that you typed will be gone.',
-      confirmLabel: 'Clear draft',
-      cancelLabel: 'Keep it',
-      danger: true,
-    });
-    if (agreed) onStartOver();
-  }
+  const publish = usePublish(listingForm);
+  useEffect(() => saveDraft(values), [values]);
 
   return (
     <Screen
-      {...HEADER}
+      title={TITLE}
+      subtitle={waiting > 0 ? `${counted(waiting, 'more draft')} waiting` : 'To students on your campus'}
       scrollRef={listingForm.scrollRef}
       actions={
-        !isBlank(values) && <Button label="Clear" variant="plain" small onPress={() => void handleClear()} />
+        <>
+          {!isBlank(values) && (
+            <Button label="Clear" variant="plain" small onPress={() => void askToDeleteDraft(values)} />
+          )}
+          <IconButton
+            icon={waiting > 0 ? 'albums-outline' : 'pricetags-outline'}
+            label={waiting > 0 ? 'Drafts' : 'My listings'}
+            onPress={() => router.push(waiting > 0 ? '/listings?tab=drafts' : '/listings')}
+          />
+        </>
       }
       footer={
         <>
-          {!isApiError(publish.error, 'paypal_required') && <ErrorBanner error={publish.error} />}
+          {!isShownElsewhere(publish.error) && <ErrorBanner error={publish.error} />}
           <Button
             label={uploading ? 'Uploading photos…' : 'Publish'}
             needsNetwork
@@ -77,6 +55,7 @@ function SellForm({ draft, onStartOver }: { draft: FormValues; onStartOver: () =
         </>
       }
     >
+      <AbsenceBanner />
       {!paypalEmail && (
         <SettingsRow
           icon="logo-paypal"
@@ -85,18 +64,30 @@ function SellForm({ draft, onStartOver }: { draft: FormValues; onStartOver: () =
           onPress={() => router.push('/paypal')}
         />
       )}
-      <ListingFields {...listingForm} />
+      <QuickStarts listingForm={listingForm} />
+      <ListingFields listingForm={listingForm} />
     </Screen>
   );
 }
 
+/** "List another" comes here as `?like=` and the id of the listing just published. */
+function useListAnother(ready: boolean): void {
+  const { like } = useLocalSearchParams<{ like?: string }>();
+  useEffect(() => {
+    if (!ready || !like) return;
+    const listing = knownListing(like);
+    if (listing) startDrafts(valuesLike(listing));
+    router.setParams({ like: undefined });
+  }, [ready, like]);
+}
+
 export function SellScreen(): ReactElement {
-  const [draft, setDraft] = useState<FormValues>();
-  useEffect(() => void loadDraft().then(setDraft), []);
-  if (draft)
-    return <SellForm key={draft.draftId} draft={draft} onStartOver={() => setDraft(blankValues())} />;
+  const drafts = useDrafts();
+  useListAnother(drafts !== undefined);
+
+  if (drafts) return <SellForm key={drafts[0].draftId} draft={drafts[0]} waiting={drafts.length - 1} />;
   return (
-    <Screen {...HEADER}>
+    <Screen title={TITLE}>
       <LoadingState />
     </Screen>
   );

@@ -40,7 +40,7 @@ export function pausedAsQuiet(sellerId: string, listings: Titled): MarketEvent {
     kind: 'listings_paused',
     title: listings.length > 1 ? 'Listings paused' : 'Listing paused',
     item: named(listings),
-    body: `We didn't hear from you about ${named(listings)}. Resume whatever you still have in My listings.`,
+    body: `We didn't hear from you about ${named(listings)}. Whatever you still have can be listed again with a tap.`,
   });
 }
 

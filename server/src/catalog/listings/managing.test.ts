@@ -21,12 +21,13 @@ async function pass(days) {
   await world.runDueWork();
 }
 
-it('sorts My listings into active and sold, with the saves of each', async () => {
+it('sorts My listings into active and sold, with the saves and offers of each', async () => {
   const { seller, buyer, list } = await newCampus(world);
   const [saved, bought] = [await list(), await list()];
   await buyer.put(`/favourites/${saved.id}`, {});
+  await buyer.post('/offers', { listingId: saved.id, cents: 4000 });
   await buy(buyer, bought);
-  expect(await own(seller)).toMatchObject([{ id: saved.id, saves: 1, pausedFor: [] }]);
+  expect(await own(seller)).toMatchObject([{ id: saved.id, saves: 1, offers: 1, pausedFor: [] }]);
   expect(await own(seller, 'sold')).toMatchObject([{ id: bought.id, saves: 0, status: 'reserved' }]);
 });
 

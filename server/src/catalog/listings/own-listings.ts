@@ -30,7 +30,8 @@ export async function ownListings(
   const rows = await services.rows<CardRow & Omit<OwnListing, keyof ListingCard>>(sql`
     SELECT ${CARD}, l.paused_for::text[] AS "pausedFor", ${ON_OFFER} AND ${ASKED} AS asked,
       (SELECT count(*)::int FROM favourites WHERE listing_id = l.id AND user_id <> l.seller_id) AS saves,
-      0 AS offers
+      (SELECT count(*)::int FROM offers WHERE listing_id = l.id AND l.status = 'active'
+        AND status IN ('open', 'agreed') AND expires_at > ${services.clock.now()}) AS offers
     FROM listings l WHERE ${where} ORDER BY ${orderBy('newest')} LIMIT ${size + 1}`);
   const last = rows.length > size ? rows[size - 1] : undefined;
   return {

@@ -1,30 +1,13 @@
-import type { Listing, ListingCard } from '@campus-market/core/listings';
-import { expect, type Locator, type Page } from '@playwright/test';
+import type { Listing } from '@campus-market/core/listings';
+import { expect } from '@playwright/test';
 import sharp from 'sharp';
-import { expectAccessible } from './support/accessibility';
-import { serverUrl } from './support/addresses';
-import { test } from './support/fixtures';
-import { codeMailedTo } from './support/sandbox';
-import { freshAddress, newStudent, type Student } from './support/students';
-import { newListing, samplePhoto } from './support/trades';
-
-const button = (page: Page, name: string): Locator => page.getByRole('button', { name, exact: true });
-const field = (page: Page, name: string): Locator => page.getByRole('textbox', { name, exact: true });
-const picker = (page: Page, name: string): Locator => page.getByRole('combobox', { name });
-
-async function listingsOf(student: Student): Promise<ListingCard[]> {
-  return (await student.call<{ items: ListingCard[] }>('GET', '/me/listings')).items;
-}
-
-async function choosePhotos(page: Page, buffers: Buffer[]): Promise<void> {
-  const [chooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    button(page, 'Choose photos').click(),
-  ]);
-  await chooser.setFiles(
-    buffers.map((buffer, index) => ({ name: `${index}.jpg`, mimeType: 'image/jpeg', buffer })),
-  );
-}
+import { expectAccessible } from '../support/accessibility';
+import { serverUrl } from '../support/addresses';
+import { test } from '../support/fixtures';
+import { codeMailedTo } from '../support/sandbox';
+import { freshAddress, newStudent } from '../support/students';
+import { newListing, samplePhoto } from '../support/trades';
+import { button, choosePhotos, field, listingsOf, picker } from './steps';
 
 test('acceptance 4: publishing without PayPal prompts to link it, and nothing typed is lost', async ({
   open,
@@ -57,6 +40,7 @@ test('acceptance 4: publishing without PayPal prompts to link it, and nothing ty
   await button(page, 'Send code').click();
   await page.getByRole('textbox', { name: /code/i }).fill(await codeMailedTo(address));
   await expect(field(page, 'Title')).toHaveValue('Oak writing desk');
+  await page.waitForURL(/\/sell$/);
   await page.reload();
   await button(page, 'Publish').click();
   await expect(button(page, 'Edit')).toBeVisible();
@@ -111,4 +95,27 @@ test('a listing is edited and deleted from My listings, and changes are not drop
   await button(page, 'Delete listing').click();
   await expect(page.getByText('No listings yet')).toBeVisible();
   expect(await listingsOf(seller)).toEqual([]);
+});
+
+test('listings are paused and hidden while away, and a buyer with one open sees that it is unavailable', async ({
+  open,
+}) => {
+  const [seller, buyer] = await Promise.all([newStudent(), newStudent()]);
+  const desk = await newListing(seller);
+  const [page, shop] = await Promise.all([open(seller, '/listings'), open(buyer, `/listing/${desk.id}`)]);
+  for (const [action, shown] of [
+    ['Pause', 'Not available right now'],
+    ['List again', 'Buy now'],
+  ] as const) {
+    await page.getByRole('checkbox', { name: `Select ${desk.title}` }).click();
+    await button(page, action).click();
+    await expect(shop.getByText(shown)).toBeVisible();
+  }
+
+  await button(page, 'Away until…').click();
+  await button(page, 'Hide my listings').click();
+  await expect(page.getByRole('link', { name: /Paused/ })).toBeVisible();
+  await button(page, "I'm back").click();
+  await expect(button(page, 'Share my sale')).toBeVisible();
+  expect(await listingsOf(seller)).toMatchObject([{ pausedFor: [] }]);
 });
