@@ -45,9 +45,12 @@ async function signedInAdmin(): Promise<APIRequestContext> {
   return admin;
 }
 
-/** Adds an empty campus through the admin's own form. `fields` override that form's. */
-export async function newCampus(fields: Record<string, string> = {}): Promise<Campus> {
-  const domain = `c${randomUUID().slice(0, 8)}.edu`;
+/** Sends the admin's own form for a campus. `fields` override that form's. */
+export async function saveCampus(
+  id: string,
+  domain: string,
+  fields: Record<string, string>,
+): Promise<Campus> {
   const form = {
     name: 'Lakeside College',
     emailDomains: domain,
@@ -59,8 +62,12 @@ export async function newCampus(fields: Record<string, string> = {}): Promise<Ca
     ...fields,
   };
   const admin = await signedInAdmin();
-  const page = await admin.get('/admin/campuses/new');
-  await submit(admin, await page.text(), '/admin/campuses/new', form);
+  const page = await admin.get(`/admin/campuses/${id}`);
+  await submit(admin, await page.text(), `/admin/campuses/${id}`, form);
   await admin.dispose();
   return { name: form.name, domain, termName: form.termName, semesterEndDate: form.semesterEndDate };
+}
+
+export function newCampus(fields: Record<string, string> = {}): Promise<Campus> {
+  return saveCampus('new', `c${randomUUID().slice(0, 8)}.edu`, fields);
 }

@@ -21,8 +21,8 @@ function whyGone(
     return previous.ending;
   }
   if (data?.status === 'removed' || (isApiError(error) && error.status === 404)) return 'removed';
-  if (!data || data.available) return null;
-  return data.status === 'active' ? 'seller_unavailable' : 'sold';
+  if (data && data.status !== 'active') return 'sold';
+  return data?.available === false ? 'seller_unavailable' : null;
 }
 
 export function CheckoutScreen(): ReactElement {

@@ -3,7 +3,7 @@ import type { Tx } from '../../platform/database';
 import type { ListingStatus } from '../../platform/generated/client';
 import { ApiError } from '../../platform/http/errors';
 import type { Services } from '../../platform/services';
-import { empty, sql } from '../../platform/sql';
+import { empty, fewIds, sql } from '../../platform/sql';
 import { releasePhotos } from '../photos/photo-use';
 import { listingSavedJob } from '../saved/jobs';
 import { recallWords } from '../search/listing-terms';
@@ -40,6 +40,16 @@ export async function setListingStatus(
   await recallWords(services, tx, listing);
   await services.queue.send(tx, listingSavedJob, { listingId: id });
   await emit(services, tx, listingOffered(listing));
+}
+
+/** Takes listings that have been paid for off the market. The caller holds their locks, and has seen them on offer. */
+export async function reserveListings(services: Services, tx: Tx, ids: string[]): Promise<void> {
+  const reserved = await services.rows<ListingRef>(
+    sql`UPDATE listings SET status = 'reserved', updated_at = ${services.clock.now()}
+        WHERE id = ANY (${fewIds(ids)}) RETURNING id, seller_id AS "sellerId", campus_id AS "campusId"`,
+    tx,
+  );
+  await emit(services, tx, ...reserved.map((listing) => listingChanged(listing)));
 }
 
 /** Removes a listing for good, whatever its status. False if that was done already. An order for it carries on. */

@@ -5,7 +5,7 @@ import { whyUnavailable } from '../../catalog/feed/visibility';
 import type { Tx } from '../../platform/database';
 import { calendarDate } from '../../platform/dates';
 import type { Services } from '../../platform/services';
-import { empty, type Sql, sql } from '../../platform/sql';
+import { empty, fewIds, type Sql, sql } from '../../platform/sql';
 import { type Availability, availabilityTo } from '../goods/goods';
 import { LIVE_OFFER } from '../offers/offer-record';
 import type { CheckoutRecord, Line } from './checkout-record';
@@ -33,7 +33,7 @@ function obstacleTo(line: Line, listing: Availability): CheckoutEnding | null {
 function listingsOf({ buyer, lines }: CheckoutRecord, moreColumns = empty): Sql {
   const ids = lines.map(({ listingId }) => listingId);
   return sql`SELECT ${availabilityTo(buyer)} ${moreColumns}
-    FROM listings l WHERE l.id = ANY (ARRAY(SELECT unnest(${ids}::uuid[])))`;
+    FROM listings l WHERE l.id = ANY (${fewIds(ids)})`;
 }
 
 function judged<Found extends Availability>(

@@ -5,7 +5,7 @@ import type { Tx } from '../../platform/database';
 import type { Listing, TradeMode } from '../../platform/generated/client';
 import { ApiError, notFound } from '../../platform/http/errors';
 import type { Services } from '../../platform/services';
-import { raw, type Sql, sql } from '../../platform/sql';
+import { fewIds, raw, type Sql, sql } from '../../platform/sql';
 
 export type Buyer = Shopper & { id: string };
 
@@ -61,7 +61,7 @@ export function goodsFor(buyer: Buyer, now: Date): Sql {
 export async function readGoods(services: Services, buyer: Buyer, ids: string[], tx?: Tx): Promise<Goods[]> {
   const goods = await services.rows<Goods>(
     sql`SELECT ${goodsFor(buyer, services.clock.now())} FROM listings l
-        WHERE l.id = ANY (ARRAY(SELECT unnest(${ids}::uuid[]))) AND l.campus_id = ${buyer.campusId}::uuid`,
+        WHERE l.id = ANY (${fewIds(ids)}) AND l.campus_id = ${buyer.campusId}::uuid`,
     tx,
   );
   if (goods.length < ids.length) throw notFound('listing');

@@ -92,8 +92,9 @@ export function cancelOrders(
     const role = roleIn(orderAmong(handOff, orderId), userId);
     const live = ordersAmong(handOff, orderIds).filter(({ cancelledAt }) => !cancelledAt);
     if (live.length === 0) return;
-    // All the listings before the buyer's credit, as a checkout takes them.
-    if (live.length > 1) for (const { listingId } of live) await lockRow(tx, 'listings', listingId);
+    // The listings by id, and all before the buyer's credit, as a checkout takes them.
+    const listingIds = live.map(({ listingId }) => listingId).sort();
+    if (live.length > 1) for (const id of listingIds) await lockRow(tx, 'listings', id);
 
     const cancelled = [];
     for (const found of live) cancelled.push(await cancelOne(services, tx, found, role, reason));

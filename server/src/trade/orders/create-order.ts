@@ -2,7 +2,7 @@ import { randomInt } from 'node:crypto';
 import { HANDOFF_REMINDER_DAYS, HANDOFF_REVIEW_DAYS } from '@campus-market/core/orders-table';
 import { sumOf, titleOfAll } from '@campus-market/core/purchase';
 import { v7 as uuid } from 'uuid';
-import { setListingStatus } from '../../catalog/listings/listing-status';
+import { reserveListings } from '../../catalog/listings/listing-status';
 import { emit } from '../../notices/emit';
 import type { Tx } from '../../platform/database';
 import { daysAfter } from '../../platform/dates';
@@ -58,7 +58,11 @@ export async function createOrders(
   const sellerIds = new Set(orders.map(({ sellerId }) => sellerId));
   const handOffs = [...sellerIds].map((id) => orders.filter(({ sellerId }) => sellerId === id));
 
-  for (const { listingId } of orders) await setListingStatus(services, tx, listingId, 'reserved');
+  await reserveListings(
+    services,
+    tx,
+    orders.map(({ listingId }) => listingId),
+  );
   await services.rows(insertion(checkout, handOffs, services.clock.now()), tx);
 
   for (const handOff of handOffs) {
