@@ -1,5 +1,7 @@
 import { expect, type Page, type WebSocketRoute } from '@playwright/test';
+import { joinChat } from '../server/src/trade/hand-offs/chat/testing';
 import { expectAccessible } from './support/accessibility';
+import { serverUrl } from './support/addresses';
 import { test } from './support/fixtures';
 import { newStudent } from './support/students';
 import { buy, newListing } from './support/trades';
@@ -50,6 +52,8 @@ test('two students talk live, and an unread message shows until the chat is open
   await expect(thread(selling)).toContainText('Hi! Is <b>today</b> any good?');
   await expect.poll(unread).toBe(0);
   await composer(selling).fill('Library steps at 4');
+  await composer(selling).dispatchEvent('keydown', { key: 'Enter', keyCode: 229 });
+  await expect(composer(selling)).toHaveValue('Library steps at 4');
   await composer(selling).press('Enter');
   await expect(thread(buying).getByText('Library steps at 4')).toBeInViewport();
   await expectAccessible(buying);
@@ -69,7 +73,8 @@ test('a message lost with the connection arrives once, and a draft survives goin
     });
   });
   await page.reload();
-  await expect(thread(page)).toContainText('No messages yet');
+  await expect(thread(page)).toContainText('You paid');
+  await expect(thread(page)).not.toContainText('Loading messages');
   await send(page, 'On my way');
   await expect.poll(stored).toEqual(['On my way']);
   await expect(thread(page).getByText('Sending…')).toHaveCount(0);
@@ -82,4 +87,30 @@ test('a message lost with the connection arrives once, and a draft survives goin
   await page.context().setOffline(false);
   await page.reload();
   await expect(composer(page)).toHaveValue('Running five minutes');
+});
+
+test('a long chat is counted on Selling, opens at its first unread message, and is read only as it is seen', async ({
+  open,
+}) => {
+  const { seller, buyer, path } = await paidOrder();
+  const [buyers, sellers] = await Promise.all(
+    [buyer, seller].map((student) => joinChat(serverUrl(), student, path.slice('/order/'.length))),
+  );
+  for (let number = 1; number <= 40; number++) await buyers!.say(`Line ${number}`);
+  sellers!.socket.send(JSON.stringify({ type: 'read', position: 15 }));
+  const unread = async () => (await seller.call<{ total: number }>('GET', '/chat/unread')).total;
+
+  const page = await open(seller, '/orders?role=buying');
+  await page.getByRole('radio', { name: 'Selling' }).filter({ hasText: '26' }).click();
+  await page.getByRole('button', { name: '25 new messages' }).click();
+  await expect(thread(page).getByText('Line 16')).toBeInViewport();
+  await expect(thread(page).getByText('Line 40')).not.toBeInViewport();
+  await expect.poll(unread).toBeLessThan(25);
+  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('button', { name: /1\d new messages/ }).click();
+
+  await page.getByRole('button', { name: /^\d+ new messages$/ }).click();
+  await expect(thread(page).getByText('Line 40')).toBeInViewport();
+  await expect.poll(unread).toBe(0);
+  for (const chat of [buyers, sellers]) chat!.socket.close();
 });

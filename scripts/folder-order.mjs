@@ -52,6 +52,8 @@ const FOLDER_ORDER = {
     'notices',
     'listing',
     'orders',
+    'hand-off',
+    'meetups',
     'reports',
     'disputes',
     'students',

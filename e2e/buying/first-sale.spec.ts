@@ -4,7 +4,7 @@ import { test } from '../support/fixtures';
 import { codeMailedTo } from '../support/sandbox';
 import { freshAddress } from '../support/students';
 import { samplePhoto } from '../support/trades';
-import { amount, button, confirmDropOff, payByCard, payoutsTo, shown } from './steps';
+import { button, confirmDropOff, payByCard, payoutsTo, shown } from './steps';
 
 const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
 const tab = (page: Page, name: string) => page.getByRole('tab', { name });
@@ -67,7 +67,7 @@ test('the first sale: two new students trade a $50 desk with nothing but the app
   await button(buyer, 'Confirm pick-up').click();
   await button(buyer, 'Confirm and pay the seller').click();
 
-  await expect(amount(seller, 'You got: $45.75')).toBeVisible();
+  await expect(shown(seller, '$45.75 paid to your PayPal')).toBeVisible();
   expect(await payoutsTo(paypal)).toEqual([4575]);
   for (const phone of [seller, buyer]) {
     await phone.getByRole('button', { name: 'You earned 10 points' }).click();

@@ -21,6 +21,7 @@ test('acceptance 5: renting a $30 book reserves it, opens the chat and is due at
   const [lender, renter] = await sellerAndBuyer(campus.domain);
   const book = await newListing(lender, BOOK);
   const due = `Due ${formatDueDate(campus.semesterEndDate)}`;
+  const dueBadge = due.replace(/(Due \w{3})\w*( \d+).*/, '$1$2');
 
   const renting = await open(renter, `/listing/${book.id}`, { timezoneId: 'Pacific/Honolulu' });
   await button(renting, `Rent for ${campus.termName}`).click();
@@ -29,7 +30,7 @@ test('acceptance 5: renting a $30 book reserves it, opens the chat and is due at
   await payByCard(renting, 'Pay $30.00');
 
   await expect(shown(renting, 'Paid')).toBeVisible();
-  await expect(shown(renting, due)).toBeVisible();
+  await expect(shown(renting, dueBadge)).toBeVisible();
   await expect(shown(renting, 'Don’t share personal information')).toBeVisible();
   await expect(renting.getByRole('textbox', { name: 'Message' })).toBeEditable();
   await expectAccessible(renting);
@@ -39,7 +40,7 @@ test('acceptance 5: renting a $30 book reserves it, opens the chat and is due at
 
   await handOff(order!, renter, lender);
   const lending = await open(lender, `/order/${order!.id}`, { timezoneId: 'Asia/Tokyo' });
-  await expect(shown(lending, due)).toBeVisible();
+  await expect(shown(lending, dueBadge)).toBeVisible();
   await expect(shown(lending, 'Completed')).toBeVisible();
   await expectAccessible(lending);
   await button(lending, 'Confirm return').click();

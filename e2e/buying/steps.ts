@@ -16,6 +16,12 @@ export const shown = (page: Page, text: string | RegExp): Locator =>
 export const amount = (page: Page, line: string): Locator =>
   page.getByRole('group', { name: line, exact: true });
 
+export async function expectOnReceipt(page: Page, line: string): Promise<void> {
+  await button(page, 'Details').click();
+  await expect(amount(page, line)).toBeVisible();
+  await button(page, 'Close').click();
+}
+
 export function sellerAndBuyer(domain = 'state.edu'): Promise<[Student, Student]> {
   return Promise.all([newStudent(domain), newStudent(domain, { paypal: false })]);
 }

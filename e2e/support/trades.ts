@@ -36,14 +36,14 @@ export async function newListing(seller: Student, fields: Record<string, unknown
   });
 }
 
-/** Pays for a listing on the sandbox's card page, and gives the order. */
+/** Pays for a listing or several on the sandbox's card page, and gives the first order. */
 export async function buy(
   buyer: Student,
-  listing: Listed,
+  listing: Listed | Listed[],
   { useCredit = false } = {},
 ): Promise<{ id: string }> {
   const checkout = await buyer.call<{ id: string; approveUrl: string | null }>('POST', '/checkouts', {
-    listingId: listing.id,
+    listingIds: [listing].flat().map(({ id }) => id),
     useCredit,
   });
   if (checkout.approveUrl) {

@@ -30,6 +30,20 @@ async function nameChannels(): Promise<void> {
     });
 }
 
+/** One list at a time, or an outdated one could add to its successor. */
+let scheduling = Promise.resolve();
+
+const replaceScheduled: NotificationCenter['schedule'] = async (messages) => {
+  await Notifications.cancelAllScheduledNotificationsAsync();
+  if (messages.length > 0) await nameChannels();
+  for (const { title, body, path, topic, at } of messages.filter(({ at }) => at > new Date())) {
+    await Notifications.scheduleNotificationAsync({
+      content: { title, body, data: { path } },
+      trigger: { type: Notifications.SchedulableTriggerInputTypes.DATE, date: at, channelId: topic },
+    });
+  }
+};
+
 export const notificationCenter: NotificationCenter = {
   async permission() {
     const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
@@ -46,6 +60,10 @@ export const notificationCenter: NotificationCenter = {
       content: { title, body, data: { path } },
       trigger: Platform.OS === 'android' ? { channelId: topic } : null,
     });
+  },
+  schedule(messages) {
+    scheduling = scheduling.catch(() => undefined).then(() => replaceScheduled(messages));
+    return scheduling;
   },
   onTap(open) {
     const follow = (response: Notifications.NotificationResponse | null): void => {

@@ -12,6 +12,8 @@ export const notificationCenter: NotificationCenter = {
     const worker = await navigator.serviceWorker.ready;
     await worker.showNotification(title, { body, data: { path } });
   },
+  // A browser cannot.
+  schedule: async () => undefined,
   // The service worker follows a tap: see public/notification-click.js.
   onTap: () => () => undefined,
 };

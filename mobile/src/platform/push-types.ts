@@ -21,5 +21,7 @@ export interface NotificationCenter {
   permission: () => Promise<'granted' | 'denied' | 'default'>;
   ask: () => Promise<void>;
   show: (message: PushMessage) => Promise<void>;
+  /** Replaces all that was scheduled before. These show even while the app is closed. */
+  schedule: (messages: (PushMessage & { at: Date })[]) => Promise<void>;
   onTap: (open: (path: string) => void) => () => void;
 }

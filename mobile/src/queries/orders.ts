@@ -1,5 +1,6 @@
 import type { Page } from '@campus-market/core/common';
-import type { Earnings, Order, OrdersBadge, OrdersQuery } from '@campus-market/core/orders';
+import type { HandOff } from '@campus-market/core/hand-offs';
+import type { Earnings, Order, OrdersBadge, OrdersQuery, Reminder } from '@campus-market/core/orders';
 import {
   type InfiniteData,
   type QueryKey,
@@ -19,6 +20,7 @@ type OrderPages = InfiniteData<Page<Order>>;
 
 export const ORDERS_KEY = ['orders'] as const;
 const NONE_WAITING: OrdersBadge = { count: 0, buying: 0, selling: 0 };
+const HAND_OFFS_KEY = [...ORDERS_KEY, 'hand-off'] as const;
 const LISTS_KEY = [...ORDERS_KEY, 'list'] as const;
 
 function orderKey(id: string): QueryKey {
@@ -44,42 +46,70 @@ export function useEarnings(): UseQueryResult<Earnings> {
   });
 }
 
-interface KnownOrder {
+/** The student's latest order of a listing that was not cancelled. */
+export function useOrderOf(listingId: string): Order | undefined {
+  const { data } = useQuery({
+    queryKey: [...ORDERS_KEY, 'of-listing', listingId],
+    queryFn: ({ signal }) => api('GET /orders', { query: { listingId }, signal }),
+  });
+  return data?.items.find((order) => !order.cancelledAt && !order.returnedAt);
+}
+
+/** The newest copy of an order, with the rest of its hand-off, that a list or a payment has left in the cache. */
+function cachedOrders(id: string): { orders: Order[]; updatedAt: number } | undefined {
+  const paid = queryClient.getQueryData<Order>(orderKey(id));
+  const lists = queryClient.getQueriesData<OrderPages>({ queryKey: LISTS_KEY });
+  return [
+    { key: orderKey(id), all: paid ? [paid] : [] },
+    ...lists.map(([key, list]) => ({ key, all: list?.pages.flatMap((page) => page.items) ?? [] })),
+  ]
+    .flatMap(({ key, all }) => {
+      const chatId = all.find((order) => order.id === id)?.chatId;
+      const updatedAt = queryClient.getQueryState(key)?.dataUpdatedAt ?? 0;
+      return chatId ? { orders: all.filter((order) => order.chatId === chatId), updatedAt } : [];
+    })
+    .sort((one, other) => other.updatedAt - one.updatedAt)[0];
+}
+
+interface KnownHandOff {
+  handOff: HandOff | undefined;
+  /** The one that was asked for. */
   order: Order | undefined;
   updatedAt: number;
+  query: UseQueryResult<HandOff>;
 }
 
-function listedOrder(id: string): KnownOrder | undefined {
-  return queryClient
-    .getQueryCache()
-    .findAll({ queryKey: LISTS_KEY })
-    .map(({ queryKey, state }) => ({
-      order: queryClient
-        .getQueryData<OrderPages>(queryKey)
-        ?.pages.flatMap((page) => page.items)
-        .find((order) => order.id === id),
-      updatedAt: state.dataUpdatedAt,
-    }))
-    .find(({ order }) => order);
-}
-
-/** Follows the other side's moves. It opens from the list's copy, so an order never opened is readable offline. */
-export function useOrder(id: string): KnownOrder & { query: UseQueryResult<Order> } {
-  const [listed] = useState(() => listedOrder(id));
+/** An order and its hand-off. It opens from the list's copy, so an order never opened is readable offline. */
+export function useOrder(id: string): KnownHandOff {
+  const [cached] = useState(() => cachedOrders(id));
   const query = useQuery({
-    queryKey: orderKey(id),
-    queryFn: ({ signal }) => api('GET /orders/:id', { params: { id }, signal }),
+    queryKey: [...HAND_OFFS_KEY, id],
+    queryFn: ({ signal }) => api('GET /orders/:id/hand-off', { params: { id }, signal }),
     subscribed: useIsFocused(),
     meta: { persist: 'recent' },
   });
-  const fetched = { order: query.data, updatedAt: query.dataUpdatedAt };
-  return { query, ...(listed && listed.updatedAt > fetched.updatedAt ? listed : fetched) };
+  const { data, dataUpdatedAt } = query;
+  const isBetter =
+    cached && cached.updatedAt > dataUpdatedAt && cached.orders.length >= (data?.orders.length ?? 0);
+  const handOff = isBetter
+    ? { pickup: null, slots: [], otherMeetups: [], ...data, orders: cached.orders }
+    : data;
+  const order = handOff?.orders.find((one) => one.id === id.toLowerCase());
+  return { query, handOff, order, updatedAt: isBetter ? cached.updatedAt : dataUpdatedAt };
 }
 
 /** Takes the server's reply to a change. A read that began earlier would bring the old state back. */
-export async function storeOrder(order: Order): Promise<void> {
-  await queryClient.cancelQueries({ queryKey: orderKey(order.id) });
-  queryClient.setQueryData(orderKey(order.id), order);
+export async function storeOrder(...changed: Order[]): Promise<void> {
+  await queryClient.cancelQueries({ queryKey: HAND_OFFS_KEY });
+  for (const order of changed) queryClient.setQueryData(orderKey(order.id), order);
+  queryClient.setQueriesData<HandOff>({ queryKey: HAND_OFFS_KEY }, (handOff) => {
+    if (!handOff || handOff.orders[0]?.chatId !== changed[0]?.chatId) return undefined;
+    return {
+      ...handOff,
+      orders: handOff.orders.map((order) => changed.find(({ id }) => id === order.id) ?? order),
+    };
+  });
+  void refreshOrders();
 }
 
 export function refreshOrders(): Promise<void> {
@@ -98,4 +128,11 @@ export function useWaitingOrders(): OrdersBadge {
 
 export function fetchCalendarFile(id: string): Promise<string> {
   return api('GET /orders/:id/meetup.ics', { params: { id } });
+}
+
+export function useReminders(): Reminder[] | undefined {
+  return useQuery({
+    queryKey: [...ORDERS_KEY, 'reminders'],
+    queryFn: ({ signal }) => api('GET /orders/reminders', { signal }),
+  }).data?.items;
 }

@@ -1,5 +1,5 @@
 import type { ChatErrorCode } from '@campus-market/core/chat';
-import { CHAT_ERRORS } from '@campus-market/core/chat-rules';
+import { chatRefusal } from '@campus-market/core/chat-rules';
 import type { ReactElement } from 'react';
 import { Platform, StyleSheet, TextInput, type TextInputKeyPressEvent, View } from 'react-native';
 import { useOnline } from '@/platform/online';
@@ -10,6 +10,8 @@ import { Text } from '@/ui/text';
 import { space, TOUCH_TARGET, useColors } from '@/ui/theme';
 
 const TALLEST_INPUT = 120;
+/** Safari ends a Chinese or Japanese word before it reports the Enter that confirmed it, under this key code. */
+const CONFIRMS_A_WORD = 229;
 
 interface ComposerProps {
   draft: string;
@@ -35,15 +37,15 @@ export function Composer({
 
   /** In a browser Enter sends, as in other chats there, and Shift+Enter starts a line. */
   function sendOnEnter(event: TextInputKeyPressEvent): void {
-    const { key, shiftKey, isComposing } = event.nativeEvent as Partial<KeyboardEvent>;
-    if (key !== 'Enter' || shiftKey || isComposing) return;
+    const { key, keyCode, shiftKey, isComposing } = event.nativeEvent as Partial<KeyboardEvent>;
+    if (key !== 'Enter' || shiftKey || isComposing || keyCode === CONFIRMS_A_WORD) return;
     event.preventDefault();
     if (canSend) onSend();
   }
 
   return (
     <>
-      {problem && <Banner tone="danger" message={CHAT_ERRORS[problem]} />}
+      {problem && <Banner tone="danger" message={chatRefusal(problem, draft)} />}
       {reconnecting && (
         <Text role="status" variant="caption" center>
           Reconnecting…

@@ -1,6 +1,7 @@
-import { format } from 'date-fns/format';
-import { Fragment, type ReactElement } from 'react';
+import { campusDate } from '@campus-market/core/rentals';
+import { Fragment, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { campusClock, campusDay, campusZoneNote } from '@/platform/campus-time';
 import { useMe } from '@/platform/me';
 import { useOnline } from '@/platform/online';
 import { type Thread, useEarlierMessages } from '@/queries/chat';
@@ -9,29 +10,70 @@ import { ErrorBanner } from '@/ui/error-banner';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/theme';
 import { Bubble } from './bubble';
+import { Divider } from './divider';
 import type { OutgoingMessage } from './unsent';
 
+/** Something that happened to the order, drawn among the messages at its time. */
+export interface Moment {
+  key: string;
+  at: string;
+  view: ReactNode;
+}
+
 interface MessageListProps {
-  orderId: string;
+  chatId: string;
   thread: Thread | undefined;
+  moments: Moment[];
   outbox: OutgoingMessage[];
+  firstUnread: number | undefined;
+  placeMessage: (position: number, view: View | null) => void;
 }
 
-const dayOf = (sentAt: string): string => format(sentAt, 'EEEE, MMM d');
-
-function emptyWords(thread: Thread | undefined, online: boolean): string {
-  if (!thread) return online ? 'Loading messages…' : 'Messages will load when you’re back online.';
-  return thread.readOnly
-    ? 'No messages were sent.'
-    : 'No messages yet. Say hi, and agree on a time and place.';
+/** Messages keep their own order, whatever the servers' clocks said. */
+function interleave(messages: Moment[], moments: Moment[]): Moment[] {
+  const waiting = [...moments].sort((one, other) => one.at.localeCompare(other.at));
+  const upTo = (at: string): Moment[] =>
+    waiting.splice(0, waiting.filter((moment) => moment.at <= at).length);
+  return [...messages.flatMap((message) => [...upTo(message.at), message]), ...waiting];
 }
 
-export function MessageList({ orderId, thread, outbox }: MessageListProps): ReactElement {
-  const { username } = useMe();
+export function MessageList({
+  chatId,
+  thread,
+  moments,
+  outbox,
+  firstUnread,
+  placeMessage,
+}: MessageListProps): ReactElement {
+  const {
+    username,
+    campus: { timeZone },
+  } = useMe();
   const online = useOnline();
-  const earlier = useEarlierMessages(orderId);
+  const earlier = useEarlierMessages(chatId);
   const { messages = [], nextCursor } = thread ?? {};
   const waiting = outbox.filter(({ clientId }) => !messages.some((sent) => sent.clientId === clientId));
+  const bubbles = messages.map(({ id, position, text, sentAt, senderUsername }) => ({
+    key: id,
+    at: sentAt,
+    view: (
+      <>
+        {position === firstUnread && <Divider label="New" />}
+        <View collapsable={false} ref={(view) => placeMessage(position, view)}>
+          <Bubble
+            text={text}
+            from={senderUsername === username ? undefined : senderUsername}
+            note={campusClock(sentAt, timeZone)}
+          />
+        </View>
+      </>
+    ),
+  }));
+  const entries = interleave(bubbles, moments).map((entry) => ({
+    ...entry,
+    day: campusDate(timeZone, new Date(entry.at)),
+  }));
+
   return (
     <View role="log" aria-label="Messages" style={styles.list}>
       {nextCursor ? (
@@ -45,28 +87,21 @@ export function MessageList({ orderId, thread, outbox }: MessageListProps): Reac
         />
       ) : null}
       <ErrorBanner error={earlier.error} />
-      {messages.length + waiting.length === 0 && (
-        <Text variant="subtitle" center style={styles.aside}>
-          {emptyWords(thread, online)}
+      {entries.map(({ key, at, day, view }, index) => (
+        <Fragment key={key}>
+          {day !== entries[index - 1]?.day && (
+            <Text variant="badge" color="secondary" center style={styles.aside}>
+              {campusDay(at, timeZone) + campusZoneNote(at, timeZone)}
+            </Text>
+          )}
+          {view}
+        </Fragment>
+      ))}
+      {!thread && (
+        <Text variant="caption" center style={styles.aside}>
+          {online ? 'Loading messages…' : 'Messages will load when you’re back online.'}
         </Text>
       )}
-      {messages.map(({ id, text, sentAt, senderUsername }, index) => {
-        const previous = messages[index - 1];
-        return (
-          <Fragment key={id}>
-            {(!previous || dayOf(previous.sentAt) !== dayOf(sentAt)) && (
-              <Text variant="caption" center style={styles.aside}>
-                {dayOf(sentAt)}
-              </Text>
-            )}
-            <Bubble
-              text={text}
-              from={senderUsername === username ? undefined : senderUsername}
-              note={format(sentAt, 'p')}
-            />
-          </Fragment>
-        );
-      })}
       {waiting.map(({ clientId, text }) => (
         <Bubble key={clientId} text={text} note={online ? 'Sending…' : 'Sends when you’re online'} />
       ))}
@@ -75,6 +110,6 @@ export function MessageList({ orderId, thread, outbox }: MessageListProps): Reac
 }
 
 const styles = StyleSheet.create({
-  list: { gap: 6 },
-  aside: { paddingVertical: space.sm },
+  list: { gap: space.sm },
+  aside: { paddingTop: space.sm },
 });

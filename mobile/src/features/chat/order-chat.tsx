@@ -1,77 +1,67 @@
-import { CHAT_ERRORS } from '@campus-market/core/chat-rules';
-import { type ReactElement, type ReactNode, useState } from 'react';
-import { ScrollView, View } from 'react-native';
-import { useMe } from '@/platform/me';
+import { CHAT_ERRORS, type ChatPurpose } from '@campus-market/core/chat-rules';
+import { type ReactElement, useRef, useState } from 'react';
+import { View } from 'react-native';
+import { useOnline } from '@/platform/online';
 import { useStore } from '@/platform/store';
-import { useThread, useUnreadMessages } from '@/queries/chat';
-import { Banner } from '@/ui/banner';
+import { useThread } from '@/queries/chat';
 import { Chip } from '@/ui/chip';
-import { Section } from '@/ui/section';
+import { ChipRow } from '@/ui/chip-row';
+import { Icon } from '@/ui/icon';
 import { Text } from '@/ui/text';
-import { space, themedStyles } from '@/ui/theme';
+import { space, themedStyles, useTone } from '@/ui/theme';
+import { ChatThread, type ThreadContent } from './chat-thread';
 import { Composer } from './composer';
-import { MessageList } from './message-list';
 import { createUnsent } from './unsent';
 import { useChat } from './use-chat';
-import { useThreadScroll } from './use-thread-scroll';
 
-interface OrderChatProps {
-  order: { id: string };
-  /** Scrolls with the chat, above it. */
-  header?: ReactNode;
+interface OrderChatProps extends ThreadContent {
+  purpose: ChatPurpose;
+  /** Sent in a tap. */
+  quickReplies?: string[];
 }
 
-function Chat({ order, header }: OrderChatProps): ReactElement {
+function PrivacyWarning(): ReactElement {
   const styles = useStyles();
-  const { username } = useMe();
-  const [unsent] = useState(() => createUnsent(order.id));
+  const { text, ground } = useTone('warning');
+  return (
+    <View role="note" style={[styles.warning, ground]}>
+      <Icon name="shield-checkmark-outline" size={15} color={text} />
+      <Text variant="caption" color={text} style={styles.shrink}>
+        Don’t share personal information
+      </Text>
+    </View>
+  );
+}
+
+/** Fills a screen: a hand-off's messages and moments, between the warning and the composer. */
+export function OrderChat({ purpose, quickReplies, ...content }: OrderChatProps): ReactElement {
+  const styles = useStyles();
+  const { chatId } = content;
+  const online = useOnline();
+  const [unsent] = useState(() => createUnsent(chatId));
   const { draft, outbox, problem } = useStore(unsent.state);
-  const thread = useThread(order.id);
-  const { reconnecting, sendDraft } = useChat(order.id, unsent);
-  const { scrollRef, scrollProps, endInView, showEnd } = useThreadScroll();
+  const readOnly = useThread(chatId)?.readOnly;
+  const chat = useChat(chatId, purpose, unsent);
+  const thread = useRef<{ showEnd: () => void }>(null);
 
-  const unread = useUnreadMessages().byOrder[order.id];
-  const newestReceived =
-    thread?.messages.filter((message) => message.senderUsername !== username).at(-1)?.position ?? 0;
-  // Null until the thread is known; what was read on an earlier visit then counts as seen.
-  const [seenUpTo, setSeenUpTo] = useState<number | null>(unread ? 0 : null);
-  const unseen = seenUpTo !== null && newestReceived > seenUpTo;
-  if (thread && (seenUpTo === null || (unseen && endInView))) setSeenUpTo(newestReceived);
-
-  function send(): void {
-    sendDraft();
-    showEnd();
+  function send(text?: string): void {
+    chat.send(text);
+    thread.current?.showEnd();
   }
 
   return (
     <View style={styles.fill}>
-      <View style={styles.fill}>
-        <ScrollView
-          ref={scrollRef}
-          {...scrollProps}
-          tabIndex={0}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.content}
-        >
-          {header}
-          <Section title="Chat">
-            <Banner
-              tone="warning"
-              icon="shield-checkmark-outline"
-              title="Don’t share personal information"
-              message="Keep phone numbers, emails and where you live out of this chat. Meet somewhere public."
-            />
-            <MessageList orderId={order.id} thread={thread} outbox={outbox} />
-          </Section>
-        </ScrollView>
-        {unseen && (
-          <View style={styles.jump}>
-            <Chip label="New messages" icon="arrow-down" onPress={showEnd} />
-          </View>
-        )}
-      </View>
+      <PrivacyWarning />
+      <ChatThread ref={thread} {...content} chat={chat} outbox={outbox} />
       <View style={styles.footer}>
-        {thread?.readOnly ? (
+        {quickReplies && !readOnly && (
+          <ChipRow>
+            {quickReplies.map((text) => (
+              <Chip key={text} label={text} disabled={!online} onPress={() => send(text)} />
+            ))}
+          </ChipRow>
+        )}
+        {readOnly ? (
           <Text variant="subtitle" center>
             {CHAT_ERRORS.read_only}
           </Text>
@@ -79,10 +69,10 @@ function Chat({ order, header }: OrderChatProps): ReactElement {
           <Composer
             draft={draft}
             problem={problem}
-            reconnecting={reconnecting}
+            reconnecting={chat.reconnecting}
             onEdit={unsent.edit}
-            onSend={send}
-            onFocus={showEnd}
+            onSend={() => send()}
+            onFocus={() => thread.current?.showEnd()}
           />
         )}
       </View>
@@ -90,17 +80,19 @@ function Chat({ order, header }: OrderChatProps): ReactElement {
   );
 }
 
-/** Fills a screen: the order's details and its messages scroll above a composer that stays in place. */
-export function OrderChat(props: OrderChatProps): ReactElement {
-  return <Chat key={props.order.id} {...props} />;
-}
-
 const useStyles = themedStyles((colors) => ({
   fill: { flex: 1 },
-  content: { gap: space.lg, padding: space.gutter, paddingTop: space.sm },
-  jump: { position: 'absolute', bottom: space.xs, alignSelf: 'center' },
+  shrink: { flexShrink: 1 },
+  warning: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    paddingHorizontal: space.gutter,
+    paddingVertical: 6,
+  },
   footer: {
-    gap: space.sm,
+    gap: space.xs,
     paddingHorizontal: space.gutter,
     paddingVertical: space.sm,
     borderTopWidth: 1,

@@ -1,7 +1,7 @@
 import type { ChatErrorCode } from '@campus-market/core/chat';
 import { messageProblem } from '@campus-market/core/chat-rules';
-import { randomUUID } from 'expo-crypto';
 import { accountStorage } from '@/platform/account-storage';
+import { newId } from '@/platform/new-id';
 import { createStore, type Store } from '@/platform/store';
 
 export interface OutgoingMessage {
@@ -23,12 +23,14 @@ export interface Unsent {
   edit: (draft: string) => void;
   /** Moves the draft to the outbox. A draft that may not be sent stays where it is, with the reason. */
   submit: () => OutgoingMessage | null;
+  /** Puts ready-made words in the outbox, and leaves the draft alone. */
+  queue: (text: string) => OutgoingMessage;
   acknowledge: (clientIds: (string | null)[]) => void;
   takeBack: (clientId: string | undefined, problem: ChatErrorCode) => void;
 }
 
-export function createUnsent(orderId: string): Unsent {
-  const key = `chat-unsent:${orderId}`;
+export function createUnsent(chatId: string): Unsent {
+  const key = `chat-unsent:${chatId}`;
   const state = createStore<UnsentState>({ draft: '', outbox: [], problem: null });
 
   async function restore(): Promise<void> {
@@ -52,16 +54,22 @@ export function createUnsent(orderId: string): Unsent {
     void restored.then(save);
   }
 
+  function queue(text: string): OutgoingMessage {
+    const message = { clientId: newId(), text };
+    update({ outbox: [...state.get().outbox, message] });
+    return message;
+  }
+
   return {
     state,
     restored,
     edit: (draft) => update({ draft, problem: null }),
+    queue,
     submit(): OutgoingMessage | null {
-      const { draft, outbox } = state.get();
-      const message = { clientId: randomUUID(), text: draft.trim() };
-      const problem = messageProblem(message.text);
-      update(problem ? { problem } : { draft: '', outbox: [...outbox, message], problem });
-      return problem ? null : message;
+      const text = state.get().draft.trim();
+      const problem = messageProblem(text);
+      update(problem ? { problem } : { draft: '', problem });
+      return problem ? null : queue(text);
     },
     acknowledge(clientIds): void {
       update({ outbox: state.get().outbox.filter(({ clientId }) => !clientIds.includes(clientId)) });

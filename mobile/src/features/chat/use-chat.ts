@@ -1,29 +1,33 @@
 import type { ChatMessage, ClientFrame, ServerFrame } from '@campus-market/core/chat';
+import type { ChatPurpose } from '@campus-market/core/chat-rules';
 import { focusManager } from '@tanstack/react-query';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useRef, useState, useSyncExternalStore } from 'react';
 import { haptics } from '@/platform/haptics';
 import { type LastingSocket, openLastingSocket } from '@/platform/lasting-socket';
-import { useMe } from '@/platform/me';
 import { useOnline } from '@/platform/online';
-import { queryClient } from '@/platform/query-client';
-import { addToThread, replaceThread, UNREAD_KEY } from '@/queries/chat';
-import { NOTICES_KEY } from '@/queries/notices';
+import { addToThread, replaceThread } from '@/queries/chat';
 import type { Unsent } from './unsent';
 
-interface LiveChat {
+export interface LiveChat {
   reconnecting: boolean;
-  sendDraft: () => void;
+  /** The first message that was unread as the chat opened. */
+  firstUnread: number | undefined;
+  readUpTo: number;
+  markSeen: (position: number) => void;
+  /** Sends these words, or else the draft. */
+  send: (text?: string) => void;
 }
 
 const isInForeground = (): boolean => focusManager.isFocused();
 
-/** Holds the chat's socket while the student can see it, so that only then do messages count as read. */
-export function useChat(orderId: string, unsent: Unsent): LiveChat {
-  const { username } = useMe();
+/** Holds the chat's socket while its screen is in front. */
+export function useChat(chatId: string, purpose: ChatPurpose, unsent: Unsent): LiveChat {
   const online = useOnline();
   const inForeground = useSyncExternalStore(focusManager.subscribe, isInForeground);
   const [dropped, setDropped] = useState(false);
+  const [firstUnread, setFirstUnread] = useState<number>();
+  const [readUpTo, setReadUpTo] = useState(Infinity);
   /** Set only once the outbox has gone out, so that a new message cannot overtake an older one. */
   const caughtUp = useRef<LastingSocket<ClientFrame> | null>(null);
 
@@ -32,8 +36,6 @@ export function useChat(orderId: string, unsent: Unsent): LiveChat {
       if (!online || !inForeground) return undefined;
 
       function noteArrival(messages: ChatMessage[]): void {
-        const last = messages.filter((message) => message.senderUsername !== username).at(-1);
-        if (last) socket.send({ type: 'read', position: last.position });
         void unsent.restored.then(() => unsent.acknowledge(messages.map((message) => message.clientId)));
       }
 
@@ -46,17 +48,17 @@ export function useChat(orderId: string, unsent: Unsent): LiveChat {
       function onFrame(frame: ServerFrame): void {
         if (frame.type === 'history') {
           setDropped(false);
-          replaceThread(orderId, frame);
+          setFirstUnread(frame.firstUnread);
+          setReadUpTo(frame.firstUnread ? frame.firstUnread - 1 : (frame.messages.at(-1)?.position ?? 0));
+          replaceThread(chatId, frame);
           noteArrival(frame.messages);
           void sendOutbox();
         } else if (frame.type === 'message') {
-          addToThread(orderId, [frame]);
+          addToThread(chatId, [frame]);
           noteArrival([frame]);
         } else if (frame.type === 'error') {
           unsent.takeBack(frame.clientId, frame.code);
-          if (frame.code === 'read_only') addToThread(orderId, [], { readOnly: true });
-        } else if (frame.type === 'read') {
-          for (const queryKey of [UNREAD_KEY, NOTICES_KEY]) void queryClient.invalidateQueries({ queryKey });
+          if (frame.code === 'read_only') addToThread(chatId, [], { readOnly: true });
         }
       }
 
@@ -65,19 +67,28 @@ export function useChat(orderId: string, unsent: Unsent): LiveChat {
         setDropped(true);
       }
 
-      const socket = openLastingSocket<ServerFrame, ClientFrame>(`/chat/${orderId}`, { onFrame, onDrop });
+      const socket = openLastingSocket<ServerFrame, ClientFrame>(
+        `/chat/${chatId}${purpose === 'return' ? '/return' : ''}`,
+        { onFrame, onDrop },
+      );
       return () => {
         caughtUp.current = null;
         socket.close();
       };
-    }, [orderId, unsent, username, online, inForeground]),
+    }, [chatId, purpose, unsent, online, inForeground]),
   );
 
-  function sendDraft(): void {
-    const message = unsent.submit();
+  function markSeen(position: number): void {
+    if (!caughtUp.current) return;
+    caughtUp.current.send({ type: 'read', position });
+    setReadUpTo((earlier) => Math.max(earlier, position));
+  }
+
+  function send(text?: string): void {
+    const message = text ? unsent.queue(text) : unsent.submit();
     if (message) caughtUp.current?.send({ type: 'message', ...message });
     else haptics.warning();
   }
 
-  return { reconnecting: dropped && online, sendDraft };
+  return { reconnecting: dropped && online, firstUnread, readUpTo, markSeen, send };
 }

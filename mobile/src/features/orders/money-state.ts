@@ -1,7 +1,8 @@
 import { formatCents } from '@campus-market/core/money';
 import type { Order, PayoutView } from '@campus-market/core/orders';
+import { PAYOUT_WAIT_TEXTS } from '@campus-market/core/payout-waits';
+import { otherSide } from '@/parts/order-words';
 import { refundSentence } from '@/parts/refund-words';
-import { otherSide } from './next-step-words';
 
 interface MoneyState {
   label: string;
@@ -15,7 +16,8 @@ interface MoneyState {
 const HELD = 'Held safely until you both confirm the hand-off.';
 const HELD_FOR_REVIEW = 'On hold while the campus admin reviews this order.';
 
-function payoutSentence({ status, receiver }: PayoutView, disputed: boolean): string {
+function payoutSentence({ status, receiver, wait }: PayoutView, disputed: boolean): string {
+  if (wait) return PAYOUT_WAIT_TEXTS[wait];
   const address = receiver ?? 'your PayPal account';
   const sentences: Record<PayoutView['status'], string> = {
     held: disputed ? HELD_FOR_REVIEW : HELD,

@@ -1,31 +1,31 @@
 import type { Order } from '@campus-market/core/orders';
 import type { NextStep } from '@campus-market/core/orders-next-step';
 import { formatDueDate } from '@campus-market/core/rentals';
+import { otherSide } from '@/parts/order-words';
 import { formatSlot } from '@/platform/campus-time';
-
-export function otherSide({ role, type }: Order): string {
-  if (type === 'rent') return role === 'buyer' ? 'lender' : 'renter';
-  return role === 'buyer' ? 'seller' : 'buyer';
-}
 
 /** Who acts next, in a few words. Null once nothing is left to do. */
 export function nextStepWords(order: Order, timeZone: string, now: Date): string | null {
   const other = otherSide(order);
   const buying = order.role === 'buyer';
-  const slot = order.meetup && formatSlot(order.meetup.startsAt, timeZone, now);
+  const slot =
+    order.meetup &&
+    formatSlot(order.meetup.startsAt, timeZone, now).replace(/^(Today|Tomorrow|Yesterday)/, (day) =>
+      day.toLowerCase(),
+    );
   const due = order.rentalDueDate && formatDueDate(order.rentalDueDate);
   const words: Record<NextStep, string | null> = {
-    propose_meetup: 'Suggest a meet-up',
-    answer_meetup: 'Answer the suggestion',
+    propose_meetup: 'Agree on a time and place',
+    answer_meetup: `Meet ${slot}?`,
     await_meetup_answer: `Waiting for the ${other}’s answer`,
-    meet: `Meeting ${slot?.replace(/^(Today|Tomorrow|Yesterday)/, (day) => day.toLowerCase())}`,
+    meet: `Meeting ${slot}`,
     reschedule: 'Pick a new meet-up time',
     reply: `The ${other} is waiting for your reply`,
     give_up: `No reply from the ${other}`,
     term_ended: 'The term ended before the hand-off',
     confirm: buying ? 'Confirm once you have it' : 'Confirm the drop-off',
     await_confirmation: `Waiting for the ${other} to confirm ${buying ? 'drop-off' : 'pick-up'}`,
-    await_payout: 'Waiting for PayPal to pay you',
+    await_payout: order.payout?.wait ? 'Your payout is waiting' : 'Waiting for PayPal to pay you',
     check_paypal: 'Check your PayPal address',
     await_review: 'Waiting for the campus admin',
     give_back: 'Give it back for your refund',
@@ -37,4 +37,9 @@ export function nextStepWords(order: Order, timeZone: string, now: Date): string
     none: null,
   };
   return words[order.nextStep];
+}
+
+/** Where the two are to meet, while that is the next step. */
+export function nextPlace({ nextStep, meetup }: Order): string | undefined {
+  return nextStep === 'meet' || nextStep === 'answer_meetup' ? meetup?.place : undefined;
 }

@@ -1,18 +1,42 @@
+import { formatCents } from '@campus-market/core/money';
 import type { Order } from '@campus-market/core/orders';
-import { format } from 'date-fns/format';
-import type { ReactElement, ReactNode } from 'react';
+import { sumOf } from '@campus-market/core/purchase';
+import type { ReactElement } from 'react';
 import { ItemSummary } from '@/parts/item-summary';
+import { useMe } from '@/platform/me';
+import { Text } from '@/ui/text';
+import { handOffTitle } from './leading-order';
 import { StatusBadges } from './status-badges';
 
-export function OrderItem({ order, trailing }: { order: Order; trailing?: ReactNode }): ReactElement {
-  const { title, photos, coverThumbhash } = order.listing;
+interface OrderItemProps {
+  order: Order;
+  /** The hand-off that the order stands for. */
+  among?: Order[];
+}
+
+export function OrderItem({ order, among = [order] }: OrderItemProps): ReactElement {
+  const { timeZone } = useMe().campus;
+  const { photos, coverThumbhash } = order.listing;
+  const day = new Date(order.createdAt).toLocaleDateString('en-US', {
+    timeZone,
+    month: 'short',
+    day: 'numeric',
+  });
+  const cents = sumOf(
+    among.filter(({ cancelledAt }) => !cancelledAt || order.cancelledAt),
+    'itemCents',
+  );
   return (
     <ItemSummary
-      title={title}
-      caption={`${order.role === 'buyer' ? 'From' : 'To'} ${order.otherUsername} · ${format(order.createdAt, 'MMM\u00a0d')}`}
+      title={handOffTitle(among, order)}
+      caption={`${order.role === 'buyer' ? 'From' : 'To'} ${order.otherUsername} · ${day.replace(' ', '\u00a0')}`}
       photo={photos[0]}
       thumbhash={coverThumbhash}
-      trailing={trailing}
+      trailing={
+        <Text variant="price" color={order.cancelledAt ? 'secondary' : 'success'}>
+          {formatCents(cents, { compact: true })}
+        </Text>
+      }
     >
       <StatusBadges order={order} />
     </ItemSummary>

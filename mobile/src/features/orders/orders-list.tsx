@@ -13,22 +13,33 @@ import { EmptyState, ErrorState, LoadingState } from '@/ui/states';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/theme';
 import { EarningsCard } from './earnings-card';
-import { OrderRow } from './order-row';
+import { leadingOrder } from './leading-order';
+import { type HandOffRow, OrderRow } from './order-row';
 
 interface OrdersListProps {
   side: OrderSide;
   query: ReturnType<typeof useOrders>;
 }
 
-function inSections(listed: Order[]): { key: string; data: Order[] }[] {
+const SECTIONS = ['Next meet-ups', 'Needs you', 'In progress', 'Finished'] as const;
+
+function sectionOf({ order, orders, unread }: HandOffRow): (typeof SECTIONS)[number] {
+  if (order.nextStep === 'meet') return 'Next meet-ups';
+  if (unread > 0 || orders.some(({ needsMe }) => needsMe)) return 'Needs you';
+  return order.nextStep === 'none' ? 'Finished' : 'In progress';
+}
+
+function inSections(listed: Order[], unread: Record<string, number>): { key: string; data: HandOffRow[] }[] {
   // An order that stops needing me between two pages arrives twice.
-  const orders = [...new Map(listed.map((order) => [order.id, order])).values()];
-  const waiting = orders.filter((order) => !order.needsMe);
-  return [
-    { key: 'Needs you', data: orders.filter((order) => order.needsMe) },
-    { key: 'In progress', data: waiting.filter((order) => order.nextStep !== 'none') },
-    { key: 'Finished', data: waiting.filter((order) => order.nextStep === 'none') },
-  ].filter(({ data }) => data.length > 0);
+  const distinct = [...new Map(listed.map((order) => [order.id, order])).values()];
+  const rows = [...new Set(distinct.map(({ chatId }) => chatId))].flatMap((id) => {
+    const orders = distinct.filter(({ chatId }) => chatId === id);
+    const order = leadingOrder(orders);
+    return order ? { id, order, orders, unread: unread[id] ?? 0 } : [];
+  });
+  return SECTIONS.map((key) => ({ key, data: rows.filter((row) => sectionOf(row) === key) })).filter(
+    ({ data }) => data.length > 0,
+  );
 }
 
 function ListEnd({ side, query }: OrdersListProps): ReactElement | null {
@@ -62,8 +73,8 @@ export function OrdersList({ side, query }: OrdersListProps): ReactElement {
   return (
     <PagedSections
       query={query}
-      sections={inSections(orders)}
-      renderItem={({ item }) => <OrderRow order={item} unread={unread[item.id]} />}
+      sections={inSections(orders, unread)}
+      renderItem={({ item }) => <OrderRow {...item} />}
       renderSectionHeader={({ section }) => (
         <Text variant="label" level={2} style={styles.section}>
           {section.key}

@@ -1,24 +1,29 @@
+import type { Order } from '@campus-market/core/orders';
 import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useOpenShownOrder } from '@/parts/show-order';
+import { useUnreadMessages } from '@/queries/chat';
 import { type OrderSide, useOrders, useWaitingOrders } from '@/queries/orders';
 import { Choice } from '@/ui/choice';
 import { Screen } from '@/ui/screen';
 import { space } from '@/ui/theme';
 import { OrdersList } from './orders-list';
 
+const isPressing = ({ needsMe, nextStep }: Order): boolean => needsMe || nextStep === 'meet';
+
 export function OrdersScreen(): ReactElement {
   const { role } = useLocalSearchParams<{ role?: string }>();
   useOpenShownOrder();
   const waiting = useWaitingOrders();
+  const unread = useUnreadMessages();
   // Both are loaded, so that either list is there at once, and offline.
   const lists = { buying: useOrders('buying'), selling: useOrders('selling') };
   const [opensOn, setOpensOn] = useState<OrderSide | null>(null);
 
   const [firstBought, firstSold] = [lists.buying, lists.selling].map(({ data }) => data?.pages[0]?.items[0]);
   if (!opensOn && lists.buying.data && lists.selling.data) {
-    const sellingMatters = firstSold && (!firstBought || (firstSold.needsMe && !firstBought.needsMe));
+    const sellingMatters = firstSold && (!firstBought || (isPressing(firstSold) && !isPressing(firstBought)));
     setOpensOn(sellingMatters ? 'selling' : 'buying');
   }
   const side = role === 'buying' || role === 'selling' ? role : (opensOn ?? 'buying');
@@ -36,8 +41,8 @@ export function OrdersScreen(): ReactElement {
           value={side}
           onChange={(chosen) => router.setParams({ role: chosen })}
           options={[
-            { value: 'buying', label: 'Buying', count: waiting.buying },
-            { value: 'selling', label: 'Selling', count: waiting.selling },
+            { value: 'buying', label: 'Buying', count: waiting.buying + unread.total - unread.selling },
+            { value: 'selling', label: 'Selling', count: waiting.selling + unread.selling },
           ]}
         />
       </View>

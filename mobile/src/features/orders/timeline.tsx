@@ -1,11 +1,13 @@
 import type { Order } from '@campus-market/core/orders';
-import { format } from 'date-fns/format';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { otherSide } from '@/parts/order-words';
+import { formatSlot } from '@/platform/campus-time';
+import { useMe } from '@/platform/me';
+import { useNow } from '@/platform/use-now';
 import { Section } from '@/ui/section';
 import { Text } from '@/ui/text';
 import { radius, space, themedStyles } from '@/ui/theme';
-import { otherSide } from './next-step-words';
 
 const DOT = 12;
 
@@ -26,6 +28,8 @@ function stepsAhead(order: Order): string[] {
 /** What has happened to an order, then what is still to come. */
 export function Timeline({ order }: { order: Order }): ReactElement {
   const styles = useStyles();
+  const { timeZone } = useMe().campus;
+  const now = useNow();
   const steps = [...order.timeline, ...stepsAhead(order).map((text) => ({ id: text, text, at: null }))];
   return (
     <Section title="Timeline">
@@ -42,7 +46,7 @@ export function Timeline({ order }: { order: Order }): ReactElement {
               <Text variant={at ? 'strong' : 'body'} color={at ? 'ink' : 'secondary'}>
                 {text}
               </Text>
-              {at && <Text variant="caption">{format(at, 'MMM d, h:mm a')}</Text>}
+              {at && <Text variant="caption">{formatSlot(at, timeZone, now)}</Text>}
             </View>
           </View>
         ))}

@@ -28,7 +28,7 @@ async function celebrateOnce(orderId: string, scale: Animated.Value): Promise<vo
 }
 
 /** The points of a completed order. The coin springs in the first time that the order is seen. */
-export function PointsEarned({ orderId }: { orderId: string }): ReactElement {
+export function PointsEarned({ orderId, trades = 1 }: { orderId: string; trades?: number }): ReactElement {
   const styles = useStyles();
   const { pointsBalance, lifetimePoints } = useMe();
   const [scale] = useState(() => new Animated.Value(1));
@@ -40,12 +40,12 @@ export function PointsEarned({ orderId }: { orderId: string }): ReactElement {
     <Touchable onPress={() => router.dismissTo('/rewards')} style={styles.card}>
       <Animated.View aria-hidden style={[styles.coin, { transform: [{ scale }] }]}>
         <Text variant="heading" color="onAccent">
-          {signedPoints(POINTS_PER_TRADE)}
+          {signedPoints(trades * POINTS_PER_TRADE)}
         </Text>
       </Animated.View>
       <View style={styles.words}>
         <Text variant="heading" color="onHero">
-          You earned {POINTS_PER_TRADE} points
+          You earned {trades * POINTS_PER_TRADE} points
         </Text>
         <Text variant="caption" color="mutedOnHero">
           {levelName(levelOf(lifetimePoints))} · {nextLevelLine(lifetimePoints)}

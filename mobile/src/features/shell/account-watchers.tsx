@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { PendingCheckoutWatcher } from '@/features/checkout/pending-checkout-watcher';
 import { usePush } from '@/features/notices/use-push';
+import { useScheduledReminders } from '@/features/notices/use-scheduled-reminders';
 import { useLiveEvents } from '@/queries/live';
 import { useKeepMeFresh } from '@/queries/me';
 import { useFollowRememberedLink } from './return-link';
@@ -11,5 +12,6 @@ export function AccountWatchers(): ReactElement {
   useLiveEvents();
   useFollowRememberedLink();
   usePush();
+  useScheduledReminders();
   return <PendingCheckoutWatcher />;
 }

@@ -10,7 +10,7 @@ import { IS_UNFINISHED, type OrderRecord, readOrders } from '../orders/order-rec
 import { orderView } from '../orders/order-view';
 import { freeSlots } from './meetups/slots';
 
-const SLOTS_OFFERED = 4;
+const SLOTS_OFFERED = 6;
 
 export function viewsOf({ clock }: Services, records: OrderRecord[], userId: string): Order[] {
   return records

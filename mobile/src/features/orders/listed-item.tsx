@@ -4,27 +4,18 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card } from '@/ui/card';
 import { Photo } from '@/ui/photo';
-import { Sheet } from '@/ui/sheet';
+import { Section } from '@/ui/section';
 import { Text } from '@/ui/text';
 import { radius } from '@/ui/theme';
 
 /** The order's own copy of the listing, which later edits never change. */
-export function ListedItemSheet({
-  item,
-  onClose,
-}: {
-  item: Order['listing'];
-  onClose: () => void;
-}): ReactElement {
+export function ListedItem({ item }: { item: Order['listing'] }): ReactElement {
   const facts = [
     { label: 'Condition', value: CONDITION_LABELS[item.condition] },
     ...CATEGORY_FIELDS[item.category].map((name) => ({ label: FIELD_LABELS[name], value: item[name] })),
   ].filter(({ value }) => value);
   return (
-    <Sheet visible title="As listed" onClose={onClose}>
-      <Text variant="title" level={2}>
-        {item.title}
-      </Text>
+    <Section title="As listed">
       <Text selectable>{item.description}</Text>
       <Card>
         {facts.map(({ label, value }) => (
@@ -42,7 +33,7 @@ export function ListedItemSheet({
           style={styles.photo}
         />
       ))}
-    </Sheet>
+    </Section>
   );
 }
 

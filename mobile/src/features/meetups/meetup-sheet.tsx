@@ -1,22 +1,25 @@
+import type { HandOff } from '@campus-market/core/hand-offs';
+import { meetupPlaces } from '@campus-market/core/meetup-advice';
 import { MEETUP_MAX_DAYS_AHEAD, proposeMeetupSchema } from '@campus-market/core/meetups';
 import type { Order } from '@campus-market/core/orders';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { addDays } from 'date-fns/addDays';
+import { startOfHour } from 'date-fns/startOfHour';
 import { type ReactElement, useState } from 'react';
 import { useController, useForm, useWatch } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
 import { isApiError } from '@/platform/api-error';
-import { suggestedSlot } from '@/platform/campus-time';
 import { useMe } from '@/platform/me';
 import { useOrderStep } from '@/queries/order-steps';
 import { Button } from '@/ui/button';
 import { Chip } from '@/ui/chip';
+import { ChipRow } from '@/ui/chip-row';
 import { ErrorBanner } from '@/ui/error-banner';
 import { Field } from '@/ui/field';
 import { FormInput } from '@/ui/form-input';
 import { Sheet } from '@/ui/sheet';
-import { space } from '@/ui/theme';
 import { SlotPicker } from './slot-picker';
+import { SlotTiles } from './slot-tiles';
+import { TimeWarnings } from './time-warnings';
 
 const FIELDS = ['place', 'startsAt'] as const;
 
@@ -27,23 +30,41 @@ function fieldErrors(error: unknown): [(typeof FIELDS)[number], string][] {
   });
 }
 
-export function MeetupSheet({ order, onClose }: { order: Order; onClose: () => void }): ReactElement {
+export function MeetupSheet({
+  handOff,
+  order,
+  onClose,
+}: {
+  handOff: HandOff;
+  order: Order;
+  onClose: () => void;
+}): ReactElement {
   const { meetupSpots, timeZone } = useMe().campus;
-  const proposal = useOrderStep(order.id, 'meetup');
+  const proposal = useOrderStep(order.id, 'propose');
   const [now] = useState(() => new Date());
   const { meetup } = order;
+  const spots = meetupPlaces(handOff, meetupSpots);
+  const slots = handOff.slots.filter((startsAt) => new Date(startsAt) > now);
   const { control, handleSubmit, setValue, setError } = useForm({
     resolver: zodResolver(proposeMeetupSchema),
     defaultValues: {
-      place: meetup?.place ?? '',
+      place: meetup?.place ?? spots[0] ?? '',
       startsAt:
         meetup && new Date(meetup.startsAt) > now
           ? meetup.startsAt
-          : suggestedSlot(timeZone, now).toISOString(),
+          : (slots[0] ?? startOfHour(addDays(now, 1)).toISOString()),
     },
   });
   const place = useWatch({ control, name: 'place' });
   const { field: slot, fieldState: slotState } = useController({ control, name: 'startsAt' });
+
+  // A browser's picker keeps its own value, so it is drawn afresh for a time from a tile.
+  const [picks, setPicks] = useState(0);
+
+  function pickSlot(startsAt: string): void {
+    slot.onChange(startsAt);
+    setPicks(picks + 1);
+  }
 
   const submit = handleSubmit((body) =>
     proposal.mutate(body, {
@@ -59,10 +80,10 @@ export function MeetupSheet({ order, onClose }: { order: Order; onClose: () => v
       onClose={onClose}
       footer={<Button label="Send suggestion" needsNetwork loading={proposal.isPending} onPress={submit} />}
     >
-      {meetupSpots.length > 0 && (
-        <Field label="Campus spots">
-          <View style={styles.spots}>
-            {meetupSpots.map((spot) => (
+      {spots.length > 0 && (
+        <Field label="Spots">
+          <ChipRow>
+            {spots.map((spot) => (
               <Chip
                 key={spot}
                 label={spot}
@@ -70,7 +91,7 @@ export function MeetupSheet({ order, onClose }: { order: Order; onClose: () => v
                 onPress={() => setValue('place', spot, { shouldValidate: true })}
               />
             ))}
-          </View>
+          </ChipRow>
         </Field>
       )}
       <FormInput
@@ -84,7 +105,9 @@ export function MeetupSheet({ order, onClose }: { order: Order; onClose: () => v
         hint="In campus time. You both get a reminder before it."
         error={slotState.error?.message}
       >
+        <SlotTiles slots={slots} now={now} chosen={slot.value} onPress={pickSlot} />
         <SlotPicker
+          key={picks}
           value={slot.value}
           onChange={slot.onChange}
           timeZone={timeZone}
@@ -92,11 +115,8 @@ export function MeetupSheet({ order, onClose }: { order: Order; onClose: () => v
           latest={addDays(now, MEETUP_MAX_DAYS_AHEAD)}
         />
       </Field>
+      <TimeWarnings startsAt={slot.value} handOff={handOff} />
       {fieldErrors(proposal.error).length === 0 && <ErrorBanner error={proposal.error} />}
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  spots: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
-});

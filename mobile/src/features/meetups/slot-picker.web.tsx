@@ -1,12 +1,12 @@
 import { TZDate } from '@date-fns/tz/date';
 import { format } from 'date-fns/format';
-import type { CSSProperties, ReactElement } from 'react';
-import { radius, useColors } from '@/ui/theme';
+import type { ReactElement } from 'react';
+import { useBrowserInputStyle } from '@/ui/use-browser-input-style';
 import type { SlotPickerProps } from './slot-picker-props';
 
 /** The browser's own date and time picker. */
 export function SlotPicker({ value, onChange, timeZone, earliest, latest }: SlotPickerProps): ReactElement {
-  const colors = useColors();
+  const style = useBrowserInputStyle();
   const onCampusClock = (moment: Date): string => format(new TZDate(moment, timeZone), "yyyy-MM-dd'T'HH:mm");
 
   function take(typed: string): void {
@@ -24,17 +24,7 @@ export function SlotPicker({ value, onChange, timeZone, earliest, latest }: Slot
       min={onCampusClock(earliest)}
       max={onCampusClock(latest)}
       onChange={(event) => take(event.target.value)}
-      style={{ ...INPUT, borderColor: colors.inputBorder, background: colors.surface, color: colors.ink }}
+      style={style}
     />
   );
 }
-
-const INPUT: CSSProperties = {
-  boxSizing: 'border-box',
-  minHeight: 50,
-  padding: '0 14px',
-  borderWidth: 1,
-  borderStyle: 'solid',
-  borderRadius: radius.card,
-  font: '16px -apple-system, "Segoe UI", Roboto, Helvetica, Arial, sans-serif',
-};

@@ -1,0 +1,64 @@
+import type { CodedItem } from '@campus-market/core/hand-off-qr';
+import { confirmOrderSchema, type Order } from '@campus-market/core/orders';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { type ReactElement, useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import * as z from 'zod';
+import { Button } from '@/ui/button';
+import { FormInput } from '@/ui/form-input';
+
+/** A blank field is an item that stays behind. */
+const codesSchema = z
+  .object({
+    codes: z.array(
+      z
+        .string()
+        .transform((typed): string | undefined => typed.trim() || undefined)
+        .pipe(confirmOrderSchema.shape.code),
+    ),
+  })
+  .refine(({ codes }) => codes.some(Boolean), {
+    path: ['codes', 0],
+    message: 'Type the six digits on their screen.',
+  });
+
+interface CodeFormProps {
+  items: Order[];
+  busy: boolean;
+  onSubmit: (coded: CodedItem[]) => void;
+}
+
+export function CodeForm({ items: offered, busy, onSubmit }: CodeFormProps): ReactElement {
+  // A field stays with its item, whatever happens to the others meanwhile.
+  const [items] = useState(offered);
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(codesSchema),
+    defaultValues: { codes: items.map(() => '') },
+  });
+  const submit = handleSubmit(({ codes }) =>
+    onSubmit(items.flatMap(({ id }, index) => (codes[index] ? { orderId: id, code: codes[index] } : []))),
+  );
+  return (
+    <>
+      {items.map(({ id, listing }, index) => (
+        <FormInput
+          key={id}
+          control={control}
+          name={`codes.${index}`}
+          label={items.length > 1 ? listing.title : '6-digit code'}
+          autoFocus={index === 0}
+          inputMode="numeric"
+          autoComplete="off"
+          onSubmitEditing={submit}
+          style={items.length === 1 && styles.code}
+        />
+      ))}
+      <Button label="Confirm hand-off" needsNetwork loading={busy} onPress={submit} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  code: { minHeight: 68, fontSize: 30, fontWeight: '700', letterSpacing: 8, textAlign: 'center' },
+});

@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { formatSlot } from '@/platform/campus-time';
+import { useMe } from '@/platform/me';
+import { Text } from '@/ui/text';
+import { radius, space, themedStyles } from '@/ui/theme';
+import { toggleState } from '@/ui/toggle-state';
+import { Touchable } from '@/ui/touchable';
+
+interface SlotTilesProps {
+  slots: string[];
+  now: Date;
+  chosen?: string;
+  disabled?: boolean;
+  onPress: (startsAt: string) => void;
+}
+
+export function SlotTiles({ slots, now, chosen, disabled, onPress }: SlotTilesProps): ReactElement {
+  const styles = useStyles();
+  const { timeZone } = useMe().campus;
+  return (
+    <View role="group" aria-label="Times to suggest" style={styles.tiles}>
+      {slots.map((startsAt) => {
+        const words = formatSlot(startsAt, timeZone, now);
+        const [day, time] = words.split(/, (?=\d)/);
+        const isChosen = startsAt === chosen;
+        return (
+          <Touchable
+            key={startsAt}
+            aria-label={words}
+            {...(chosen !== undefined && toggleState(isChosen))}
+            disabled={disabled}
+            onPress={() => onPress(startsAt)}
+            style={[styles.tile, isChosen && styles.chosen]}
+          >
+            <Text variant="caption" color={isChosen ? 'onInk' : 'secondary'} center>
+              {day}
+            </Text>
+            <Text variant="heading" color={isChosen ? 'onInk' : 'ink'} center>
+              {time}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  tile: {
+    flexGrow: 1,
+    flexBasis: '30%',
+    justifyContent: 'center',
+    paddingVertical: space.sm,
+    borderRadius: radius.card,
+    borderWidth: 1.5,
+    borderColor: colors.border,
+    backgroundColor: colors.page,
+  },
+  chosen: { borderColor: colors.ink, backgroundColor: colors.ink },
+}));

@@ -1,6 +1,0 @@
-export async function saveCalendarFile(name: string, text: string): Promise<void> {
-  const link = document.createElement('a');
-  link.href = `data:text/calendar;charset=utf-8,${encodeURIComponent(text)}`;
-  link.download = name;
-  link.click();
-}
