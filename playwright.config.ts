@@ -1,5 +1,5 @@
 import { defineConfig } from '@playwright/test';
-import { findChromium } from './scripts/chromium';
+import { chromiumWith } from './scripts/chromium';
 
 export default defineConfig<object, { demo: boolean }>({
   testDir: 'e2e',
@@ -23,10 +23,6 @@ export default defineConfig<object, { demo: boolean }>({
     serviceWorkers: 'block',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
-    // Loopback counts as secure. Under this name it does not, as when a phone opens `npm run phone`.
-    launchOptions: {
-      executablePath: findChromium(),
-      args: ['--host-resolver-rules=MAP phone.test 127.0.0.1'],
-    },
+    launchOptions: chromiumWith(),
   },
 });

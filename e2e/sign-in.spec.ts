@@ -96,7 +96,7 @@ test("a mail's link signs in at a tap, once, and that device can sign out a lost
   const lost = await open(student);
   await expect(lost.getByRole('heading', { name: 'Campus Market' })).toBeVisible();
   await student.call('POST', '/auth/start', { email: student.email });
-  const [link] = (await mailTo(student.email))[0].text.match(/http\S+/);
+  const [link] = (await mailTo(student.email))[0].text.match(/http\S+/)!;
 
   await page.goto(link);
   await expect(page.getByText('Sign in on this device?')).toBeVisible();

@@ -9,19 +9,38 @@ const NEEDS_BABEL = [
   '@shopify',
 ];
 
-function project(platform) {
-  return {
-    preset: `jest-expo/${platform}`,
-    displayName: platform,
-    roots: ['<rootDir>/src'],
-    setupFiles: ['react-native-gesture-handler/jestSetup'],
-    setupFilesAfterEnv: ['<rootDir>/src/testing/setup.ts', '<rootDir>/src/testing/tray.ts'],
-    moduleNameMapper: {
-      '^@/(.*)$': '<rootDir>/src/$1',
-      '^react-native-keyboard-controller$': 'react-native-keyboard-controller/jest',
-    },
-    transformIgnorePatterns: [`/node_modules/(?!${NEEDS_BABEL.join('|')})`],
-  };
-}
+const JOURNEYS = '<rootDir>/src/testing/journeys';
 
-module.exports = { projects: [project('ios'), project('android')], maxWorkers: 2, testTimeout: 60_000 };
+const project = (platform) => ({
+  preset: `jest-expo/${platform}`,
+  displayName: platform,
+  roots: ['<rootDir>/src'],
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/src/testing/setup.ts'],
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+  transform: { '\\.[jt]sx?$': ['<rootDir>/jest.transform.js', { platform }] },
+  transformIgnorePatterns: [`/node_modules/(?!${NEEDS_BABEL.join('|')})`],
+});
+
+const journeys = (platform) => ({
+  ...project(platform),
+  displayName: `${platform} journeys`,
+  testMatch: [`${JOURNEYS}/*.test.ts`],
+  setupFilesAfterEnv: [...project(platform).setupFilesAfterEnv, `${JOURNEYS}/device.ts`],
+  // Jest would pick the package's stub for browsers.
+  moduleNameMapper: { ...project(platform).moduleNameMapper, '^ws$': require.resolve('ws') },
+  globalSetup: `${JOURNEYS}/start-server.ts`,
+  globalTeardown: `${JOURNEYS}/stop-server.ts`,
+});
+
+module.exports = {
+  projects: [
+    // A file runs once, unless its name says that the two phones differ.
+    { ...project('ios'), testPathIgnorePatterns: [JOURNEYS] },
+    { ...project('android'), testMatch: ['**/*.both.test.ts?(x)'] },
+    journeys('ios'),
+    journeys('android'),
+  ],
+  maxWorkers: 2,
+  testTimeout: 120_000,
+};

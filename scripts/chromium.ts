@@ -1,6 +1,6 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
-import { chromium } from '@playwright/test';
+import { chromium, type LaunchOptions } from '@playwright/test';
 import { succeeds } from './run';
 
 const NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'google-chrome-stable'];
@@ -18,6 +18,19 @@ export function findChromium(): string | undefined {
     chromium.executablePath(),
   ];
   return process.env.CHROMIUM_PATH || installed.find((file) => existsSync(file));
+}
+
+const FLAGS = [
+  // No outside host can be reached. Loopback counts as secure, but not under this name, as on a phone's Wi-Fi.
+  '--host-resolver-rules=MAP phone.test 127.0.0.1, MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
+  // Without a graphics card, imitating one costs more than all else.
+  '--disable-gpu',
+  '--disable-software-rasterizer',
+];
+
+/** Playwright's launch options for the journeys. */
+export function chromiumWith(...flags: string[]): LaunchOptions {
+  return { executablePath: findChromium(), args: [...FLAGS, ...flags] };
 }
 
 /** Installs a browser if there is none, and says whether there is one now. */

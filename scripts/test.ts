@@ -2,7 +2,7 @@ import { ensureChromium } from './chromium';
 import { succeeds } from './run';
 
 const SUITES = {
-  'Rules and API': 'vitest run',
+  'Rules and API': 'vitest run --maxWorkers 2',
   'App, as iOS and Android': 'npm test -s -w mobile',
   'Browser journeys': 'playwright test --project journeys',
 };

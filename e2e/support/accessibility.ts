@@ -9,6 +9,8 @@ export async function expectAccessible(page: Page): Promise<void> {
   // Text that is still fading in would fail on contrast.
   await expect.poll(() => page.evaluate(STILL)).toBe(true);
   const { violations } = await new AxeBuilder({ page })
+    // The app has no frames, and the newer mode opens a second page for each check.
+    .setLegacyMode()
     .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'])
     .analyze();
   const found = violations.flatMap(({ id, nodes }) =>

@@ -13,6 +13,10 @@ export interface BackstageActions {
   /** Every sweep, then every queued job, delayed ones too. */
   runDueWork(): Promise<void>;
   givePoints(userId: string, points: number): Promise<void>;
+  /** Gives the token of a new student of state.edu, who has PayPal linked. */
+  enrol(): Promise<string>;
+  /** Lists a $50 desk, or whatever `fields` say, for a student from `enrol`. */
+  list(token: string, fields: object): Promise<{ id: string }>;
   audit(): Promise<string[]>;
   setPublicUrl(url: string): void;
 }

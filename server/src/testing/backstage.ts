@@ -16,7 +16,8 @@ const world = await startWorld({
 });
 const { services } = world;
 world.sandbox.setWebhookUrl(`${world.url}/paypal/webhook`);
-for (const campus of demoCampuses(new Date())) await saveCampus(services, campus);
+const [stateEdu] = await Promise.all(demoCampuses(new Date()).map((campus) => saveCampus(services, campus)));
+const enrolled = new Map<string, Awaited<ReturnType<typeof world.student>>>();
 
 const actions: BackstageActions = {
   advanceClock(duration) {
@@ -26,6 +27,12 @@ const actions: BackstageActions = {
   backToNow: () => world.clock.travelTo(new Date()),
   runDueWork: world.runDueWork,
   givePoints: (userId, points) => givePoints(services, userId, points),
+  async enrol() {
+    const student = await world.student(stateEdu!);
+    enrolled.set(student.token, student);
+    return student.token;
+  },
+  list: (token, fields) => world.listing(enrolled.get(token)!, fields),
   audit: () => auditBooks(services),
   setPublicUrl: (url) => void (services.settings.publicUrl = url),
 };

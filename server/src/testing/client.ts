@@ -1,10 +1,10 @@
 import { assertInContract } from './contract';
 
 /** Calls the API as the holder of `token`. Each call gives `{status, body, headers}`. */
-export function apiClient(url, token?) {
+export function apiClient(url: string, token?: string) {
   const call =
-    (method) =>
-    async (path, body?, headers = {}) => {
+    (method: string) =>
+    async (path: string, body?: unknown, headers = {}) => {
       const isJson = body !== undefined && !(body instanceof FormData);
       const response = await fetch(url + path, {
         method,
@@ -14,13 +14,14 @@ export function apiClient(url, token?) {
           ...(isJson && { 'content-type': 'application/json' }),
           ...headers,
         },
-        body: isJson ? JSON.stringify(body) : body,
+        body: isJson ? JSON.stringify(body) : (body as FormData | undefined),
       });
       const repliesJson = response.headers.get('content-type')?.includes('json');
+      const text = await response.text();
       const reply = {
         status: response.status,
         headers: response.headers,
-        body: await (repliesJson ? response.json() : response.text()),
+        body: repliesJson ? JSON.parse(text) : text,
       };
       assertInContract(method, path, reply);
       return reply;
@@ -35,7 +36,7 @@ export function apiClient(url, token?) {
 }
 
 /** The body of a reply that set-up depends on, or an error that shows what came instead. */
-export function bodyOf({ status, body }) {
+export function bodyOf<Body>({ status, body }: { status: number; body: Body }): Body {
   if (status >= 400) throw new Error(`Set-up was refused with ${status}: ${JSON.stringify(body)}`);
   return body;
 }

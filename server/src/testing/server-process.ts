@@ -3,11 +3,12 @@ import { once } from 'node:events';
 import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 import { text } from 'node:stream/consumers';
+import type { Environment } from '../platform/settings';
 
 const main = join(import.meta.dirname, '../../../bin/campus-market.js');
 
 /** Runs the built command line, in a folder that has no .env. */
-export function spawnCommand(args, environment) {
+export function spawnCommand(args: string[], environment: Environment) {
   return spawn(process.execPath, [main, ...args], {
     cwd: import.meta.dirname,
     env: { PATH: process.env.PATH, ...environment },
@@ -15,7 +16,7 @@ export function spawnCommand(args, environment) {
   });
 }
 
-export async function runCommand(args, environment = {}) {
+export async function runCommand(args: string[], environment = {}) {
   const child = spawnCommand(args, environment);
   const [out, error, [code]] = await Promise.all([
     text(child.stdout),
@@ -26,12 +27,12 @@ export async function runCommand(args, environment = {}) {
 }
 
 /** `campus-market serve` as a process of its own. */
-export async function startServerProcess(environment) {
+export async function startServerProcess(environment: Environment) {
   const child = spawnCommand(['serve'], { ...environment, PORT: '0', LOG_LEVEL: 'info' });
   child.stderr.pipe(process.stderr);
   const exited = once(child, 'close');
-  const log = [];
-  const url = await new Promise((resolve, reject) => {
+  const log: string[] = [];
+  const url = await new Promise<string>((resolve, reject) => {
     createInterface(child.stdout).on('line', (line) => {
       log.push(line);
       if (line.includes('"msg":"listening"')) resolve(JSON.parse(line).url);
@@ -43,7 +44,7 @@ export async function startServerProcess(environment) {
     url,
     pid: child.pid,
     log,
-    async kill(signal = 'SIGKILL') {
+    async kill(signal: NodeJS.Signals = 'SIGKILL') {
       child.kill(signal);
       return (await exited)[0];
     },

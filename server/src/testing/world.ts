@@ -3,6 +3,7 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { startSandbox } from '@campus-market/sandbox/sandbox';
+import type { Duration } from 'date-fns';
 import { add } from 'date-fns/add';
 import sharp from 'sharp';
 import { startSignIn } from '../access/sign-ins';
@@ -13,9 +14,12 @@ import { type Environment, readSettings } from '../platform/settings';
 import { startService } from '../service';
 import { apiClient, bodyOf } from './client';
 import { migratedDatabase, type TestDatabase } from './databases';
+import { forbidSecondConnections } from './one-connection';
 import { startServerProcess } from './server-process';
 
 const unique = () => randomUUID().slice(0, 8);
+
+type Seller = ReturnType<typeof apiClient> & { id: string };
 
 interface WorldOptions {
   workers?: boolean;
@@ -41,10 +45,15 @@ export async function startWorld({ workers = false, environment: overrides, stor
     LOG_LEVEL: process.env.LOG_LEVEL ?? 'error',
     ...overrides,
   };
-  let service = await startService(readSettings(environment), { clock, workers });
+  async function serve(PORT: string) {
+    const started = await startService(readSettings({ ...environment, PORT }), { clock, workers });
+    forbidSecondConnections(started.services);
+    return started;
+  }
+  let service = await serve(environment.PORT);
   const { url } = service;
   const outside = apiClient(sandbox.url);
-  const processes = [];
+  const processes: { kill(): Promise<unknown> }[] = [];
   const photoByStudent = new Map();
 
   const world = {
@@ -52,16 +61,16 @@ export async function startWorld({ workers = false, environment: overrides, stor
     sandbox,
     environment,
     anonymous: apiClient(url),
-    clock: { ...clock, advance: (duration) => clock.travelTo(add(clock.now(), duration)) },
+    clock: { ...clock, advance: (duration: Duration) => clock.travelTo(add(clock.now(), duration)) },
     get services() {
       return service.services;
     },
     runDueWork: () => service.workers.runDueWork(),
     drainJobs: () => service.workers.drain(),
-    faults: async (faults) => bodyOf(await outside.put('/faults', faults)),
+    faults: async (faults: object) => bodyOf(await outside.put('/faults', faults)),
     ledger: async () => bodyOf(await outside.get('/ledger.json')),
-    mail: async (to) => bodyOf(await outside.get(`/inbox.json?to=${encodeURIComponent(to)}`)),
-    codeMailedTo: async (to) => (await world.mail(to))[0].text.match(/\d{6}/)[0],
+    mail: async (to: string) => bodyOf(await outside.get(`/inbox.json?to=${encodeURIComponent(to)}`)),
+    codeMailedTo: async (to: string) => (await world.mail(to))[0].text.match(/\d{6}/)[0],
 
     campus: (fields = {}) =>
       world.services.db.campus.create({
@@ -78,7 +87,7 @@ export async function startWorld({ workers = false, environment: overrides, stor
       }),
 
     /** A signed-in student. Signing up by mail has tests of its own; the rest skip it for speed. */
-    async student(campus, { paypal = true } = {}) {
+    async student(campus: { id: string; emailDomains: string[] }, { paypal = true } = {}) {
       const name = `student-${unique()}`;
       const user = await world.services.db.user.create({
         data: {
@@ -92,7 +101,7 @@ export async function startWorld({ workers = false, environment: overrides, stor
       });
       const token = await startSignIn(world.services, user);
       const { id, username, email, paypalEmail, campusId } = user;
-      const on = (address) => ({
+      const on = (address: string) => ({
         id,
         username,
         email,
@@ -105,7 +114,7 @@ export async function startWorld({ workers = false, environment: overrides, stor
       return on(url);
     },
 
-    async photo(student) {
+    async photo(student: Seller) {
       const bytes = await sharp({ create: { width: 64, height: 48, channels: 3, background: '#32BCAD' } })
         .jpeg()
         .toBuffer();
@@ -114,7 +123,7 @@ export async function startWorld({ workers = false, environment: overrides, stor
       return bodyOf(await student.post('/photos', form));
     },
 
-    async listing(seller, fields = {}) {
+    async listing(seller: Seller, fields = {}) {
       if (!photoByStudent.has(seller.id)) photoByStudent.set(seller.id, world.photo(seller));
       const listing = {
         category: 'furniture',
@@ -132,10 +141,7 @@ export async function startWorld({ workers = false, environment: overrides, stor
     async restart(meanwhile?: () => Promise<void>) {
       await service.stop();
       await meanwhile?.();
-      service = await startService(readSettings({ ...environment, PORT: new URL(url).port }), {
-        clock,
-        workers,
-      });
+      service = await serve(new URL(url).port);
     },
 
     /** A second server on the same PostgreSQL. It runs jobs, and keeps the real time. */

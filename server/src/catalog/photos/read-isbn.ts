@@ -12,7 +12,7 @@ export async function readIsbn(photo: Sharp): Promise<string | undefined> {
   const { data, info } = await photo.ensureAlpha().raw().toBuffer({ resolveWithObject: true });
   const pixels = new Uint8ClampedArray(data.buffer, data.byteOffset, data.length);
   const codes = await readBarcodes(
-    { data: pixels, width: info.width, height: info.height },
+    { data: pixels, width: info.width, height: info.height, colorSpace: 'srgb' },
     { formats: ['EAN13'] },
   );
   const [isbn, another] = new Set(codes.flatMap(({ text }) => /^97[89]\d{10}/.exec(text) ?? []));

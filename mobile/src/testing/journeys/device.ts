@@ -1,0 +1,26 @@
+// What a journey's phone has in place of native code, beyond the mocks of ../setup.ts.
+import './network';
+// Its mocks must be in place before the router loads.
+import 'expo-router/testing-library';
+
+jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
+jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn(), openBrowserAsync: jest.fn() }));
+jest.mock('expo-calendar', () => ({
+  createEventInCalendarAsync: jest.fn(),
+  requestCalendarPermissionsAsync: jest.fn(async () => ({ granted: true })),
+}));
+jest.mock('expo-image-picker', () => ({
+  launchImageLibraryAsync: jest.fn(),
+  getPendingResultAsync: jest.fn(async () => null),
+  requestCameraPermissionsAsync: jest.fn(async () => ({ granted: false })),
+}));
+// Jest lays nothing out, and the list draws only what fits its measured size.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const box = (height: number) => () => ({ x: 0, y: 0, width: 390, height });
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: box(844),
+    measureFirstChildLayout: box(844),
+    measureItemLayout: box(300),
+  };
+});
