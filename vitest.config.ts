@@ -19,7 +19,10 @@ export default defineConfig({
           globalSetup: ['server/src/testing/global-setup.ts'],
         },
       },
-      { extends: true, test: { name: 'embedded only', include: [EMBEDDED_ONLY], env: { TEST_DATABASE_URL: '' } } },
+      {
+        extends: true,
+        test: { name: 'embedded only', include: [EMBEDDED_ONLY], env: { TEST_DATABASE_URL: '' } },
+      },
     ],
     // Loading the server takes longer than most files' tests, so a worker loads it once for all its files.
     isolate: false,

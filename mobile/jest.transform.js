@@ -2,8 +2,8 @@ const { hash } = require('node:crypto');
 const { existsSync, mkdirSync, readFileSync, renameSync, writeFileSync } = require('node:fs');
 const { join } = require('node:path');
 const babelJest = require('babel-jest');
-const { transformSync } = require('esbuild');
 const { version } = require('babel-preset-expo/package.json');
+const { transformSync } = require('esbuild');
 
 const RECIPE = hash('md5', version + readFileSync(module.filename));
 
@@ -34,7 +34,8 @@ exports.createTransformer = ({ platform }) => {
   };
 
   return {
-    getCacheKey: (source, file, options) => libraryKey(source, file) ?? babel.getCacheKey(source, file, options),
+    getCacheKey: (source, file, options) =>
+      libraryKey(source, file) ?? babel.getCacheKey(source, file, options),
     process(source, file, options) {
       const key = libraryKey(source, file);
       if (!key) return babel.process(source, file, options);

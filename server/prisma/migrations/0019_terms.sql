@@ -7,3 +7,5 @@ CREATE TABLE site_texts (
 );
 
 ALTER TABLE users ADD COLUMN terms_accepted_at timestamptz(3);
+
+ALTER TABLE reports ALTER COLUMN reporter_id DROP NOT NULL;

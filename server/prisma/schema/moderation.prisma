@@ -7,7 +7,8 @@ enum ReportStatus {
 
 model Report {
   id          String       @id @default(uuid(7)) @db.Uuid
-  reporterId  String       @map("reporter_id") @db.Uuid
+  /// Null when the word check filed it.
+  reporterId  String?      @map("reporter_id") @db.Uuid
   /// The listing's seller, or the other side of the order.
   reportedId  String       @map("reported_id") @db.Uuid
   orderId     String?      @map("order_id") @db.Uuid
@@ -20,7 +21,7 @@ model Report {
   text        String
   status      ReportStatus @default(open)
   createdAt   DateTime     @map("created_at") @db.Timestamptz(3)
-  reporter    User         @relation(fields: [reporterId], references: [id])
+  reporter    User?        @relation(fields: [reporterId], references: [id], onDelete: Restrict)
   order       Order?       @relation(fields: [orderId], references: [id])
   listing     Listing?     @relation(fields: [listingId], references: [id])
 

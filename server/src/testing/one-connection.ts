@@ -26,7 +26,8 @@ export function forbidSecondConnections(services: Services): void {
       assertNoneOpen();
       const member = Reflect.get(db, key);
       if (key !== '$transaction') return typeof member === 'function' ? member.bind(db) : member;
-      return (work: never, options: never) => member.call(db, Array.isArray(work) ? work : watched(work), options);
+      return (work: never, options: never) =>
+        member.call(db, Array.isArray(work) ? work : watched(work), options);
     },
   });
   services.rows = (statement, tx) => {

@@ -19,7 +19,8 @@ const BOUNDARY = 'journey-boundary';
 let switchedOff = false;
 afterAll(() => (switchedOff = true));
 
-const emit = (event: string, data: unknown): void => void (switchedOff || DeviceEventEmitter.emit(event, data));
+const emit = (event: string, data: unknown): void =>
+  void (switchedOff || DeviceEventEmitter.emit(event, data));
 const pairs = (headers: Headers) => (Array.isArray(headers) ? headers : Object.entries(headers));
 const requests = new Map<number, ClientRequest>();
 const sockets = new Map<number, NodeSocket>();
@@ -46,7 +47,10 @@ function send(method: string, url: string, id: number, headers: Headers, body: B
   outgoing.end(`\r\n--${BOUNDARY}--\r\n`);
 }
 
-function sendAsIos(call: { method: string; url: string; headers: Headers; data: Body }, named: (id: number) => void) {
+function sendAsIos(
+  call: { method: string; url: string; headers: Headers; data: Body },
+  named: (id: number) => void,
+) {
   const id = requests.size + 1;
   named(id);
   send(call.method, call.url, id, call.headers, call.data);

@@ -19,7 +19,10 @@ linking.addEventListener = (_event: string, listener: (event: { url: unknown }) 
 
 // A pending collection timer would keep Jest from exiting.
 const { queries, mutations } = queryClient.getDefaultOptions();
-queryClient.setDefaultOptions({ queries: { ...queries, gcTime: Infinity }, mutations: { ...mutations, gcTime: Infinity } });
+queryClient.setDefaultOptions({
+  queries: { ...queries, gcTime: Infinity },
+  mutations: { ...mutations, gcTime: Infinity },
+});
 
 const consoleErrors = jest.spyOn(console, 'error');
 

@@ -16,7 +16,10 @@ import { formOf, idOf, listQueryOf, noteForm } from './forms';
 import { refuseOwnCase } from './impartiality';
 import type { AdminRoute, Outcome, Screen, Visit } from './page';
 
-const REPORTER = { select: { username: true, campus: { select: { name: true, timeZone: true } } } };
+const campus = { select: { name: true, timeZone: true } };
+const ORIGIN = { reporter: { select: { username: true, campus } }, listing: { include: { campus } } };
+
+const partiesTo = ({ reportedId, reporterId }: Report): string[] => [reportedId, reporterId ?? reportedId];
 
 const decisionForm = noteForm.extend({
   decision: z.enum(['close', 'remove_listing', 'suspend'], 'Choose what to do.'),
@@ -49,7 +52,7 @@ async function list({ services, request }: Visit): Promise<Screen> {
   const { cursor, status } = listQueryOf(request);
   const rows = await services.db.report.findMany({
     where: { status, ...olderThan(cursor) },
-    include: { reporter: REPORTER },
+    include: ORIGIN,
     orderBy: newestFirst,
     take: PAGE_SIZE + 1,
   });
@@ -60,10 +63,10 @@ async function detail(visit: Visit): Promise<Screen> {
   const { services, request } = visit;
   const report = await services.db.report.findUnique({
     where: { id: idOf(request) },
-    include: { reporter: REPORTER, listing: true },
+    include: ORIGIN,
   });
   if (!report) throw notFound('report');
-  const { reportedId, reporterId, orderId } = report;
+  const { reportedId, orderId } = report;
   const { id, earlierIds, username, suspended } =
     (await answeringAccount(services.db, reportedId)) ??
     (await services.db.user.findUniqueOrThrow({ where: { id: reportedId } }));
@@ -72,7 +75,7 @@ async function detail(visit: Visit): Promise<Screen> {
     reported: { id, username, suspended },
     timesReported: await services.db.report.count({ where: { reportedId: { in: [id, ...earlierIds] } } }),
     chat: orderId && (await chatEvidence(services, orderId, request)),
-    ownCase: await isParty(services.db, visit.adminEmail, [reportedId, reporterId]),
+    ownCase: await isParty(services.db, visit.adminEmail, partiesTo(report)),
   };
   return { view: 'report', title: report.title, data };
 }
@@ -83,7 +86,7 @@ async function decide(visit: Visit): Promise<Outcome> {
   const form = formOf(decisionForm, request);
   const report = await services.db.report.findUnique({ where: { id } });
   if (!report) throw notFound('report');
-  await refuseOwnCase(visit, [report.reportedId, report.reporterId]);
+  await refuseOwnCase(visit, partiesTo(report));
   return services.db.$transaction(async (tx) => {
     const summary = await carryOut(services, tx, report, form);
     return logAction(visit, tx, { summary, note: form.note, path: `/reports/${id}` });

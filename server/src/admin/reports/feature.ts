@@ -1,6 +1,7 @@
 import type { Feature } from '../../platform/feature';
 import { route } from '../../platform/http/route';
 import { enforceSharedLimit, type Limit } from '../../platform/limits';
+import { reportOffensiveListing } from './automatic-reports';
 import { fileReport } from './file-report';
 
 const REPORTS: Limit = {
@@ -11,6 +12,7 @@ const REPORTS: Limit = {
 };
 
 export const reportsFeature: Feature = {
+  jobs: [reportOffensiveListing],
   routes: [
     route('POST /reports', async ({ services, student, body }) => {
       await enforceSharedLimit(services, REPORTS, student.id);

@@ -10,6 +10,7 @@ import { derivedColumns } from '../feed/derived-columns';
 import { claimPhotos, releasePhotos } from '../photos/photo-use';
 import { indexListing } from '../search/listing-terms';
 import { countEdit } from './listing-limits';
+import { flagOffensiveText } from './offensive-text';
 import { removeListings } from './remove-listing';
 import { announceEdit, priceHistory } from './repricing';
 
@@ -62,6 +63,7 @@ export async function applyChanges(
     before.photos.filter((photo) => !input.photos.includes(photo)),
   );
   await announceEdit(services, tx, listing);
+  await flagOffensiveText(services, tx, listing);
   await indexListing(services, tx, listing);
 }
 

@@ -15,6 +15,7 @@ import { absencesOf, WHEREABOUTS } from './absences';
 import { applyChanges, lockListing } from './change-listing';
 import { listingChanged, listingOffered } from './events';
 import { assertRoomToList, countEdit } from './listing-limits';
+import { flagOffensiveText } from './offensive-text';
 
 /** Gives the listing that the draft became, now or at an earlier try. */
 async function createOnce(
@@ -54,6 +55,7 @@ async function createOnce(
   });
   await services.queue.send(tx, listingSavedJob, { listingId: listing.id });
   await emit(services, tx, listing.pausedFor.length > 0 ? listingChanged(listing) : listingOffered(listing));
+  await flagOffensiveText(services, tx, listing);
   await indexListing(services, tx, listing);
   return listing;
 }
