@@ -36,6 +36,8 @@ test('from seeing where and when, through one mail and one scan, to two ratings'
   await expect(shown(buying, /North Campus/).first()).toBeVisible();
   await expect(shown(buying, /5–7 PM/).first()).toBeVisible();
   await button(buying, 'Buy now').click();
+  await expect(button(buying, 'Pay $300.00')).toBeVisible();
+  await expect(shown(buying, /North Campus/).first()).toBeVisible();
   await payByCard(buying, 'Pay $300.00');
 
   const taps = tapCounter();
@@ -62,7 +64,8 @@ test('from seeing where and when, through one mail and one scan, to two ratings'
 
   const [{ meetup, createdAt }] = (await ordersOf(buyer)) as [Order];
   await later({ minutes: (Date.parse(meetup!.startsAt) - Date.parse(createdAt)) / 60_000 - 10 });
-  await buying.reload();
+  await buying.goto(`/app/listing/${sofa.id}`);
+  await button(buying, 'See my order').click();
   await button(buying, 'I’m here').click();
   await expect(selling.getByRole('log').getByText('I’m here')).toBeInViewport();
 

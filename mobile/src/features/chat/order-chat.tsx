@@ -1,6 +1,7 @@
 import { CHAT_ERRORS, type ChatPurpose } from '@campus-market/core/chat-rules';
 import { type ReactElement, useRef, useState } from 'react';
 import { View } from 'react-native';
+import { useMe } from '@/platform/me';
 import { useOnline } from '@/platform/online';
 import { useStore } from '@/platform/store';
 import { useThread } from '@/queries/chat';
@@ -37,6 +38,7 @@ function PrivacyWarning(): ReactElement {
 export function OrderChat({ purpose, quickReplies, ...content }: OrderChatProps): ReactElement {
   const styles = useStyles();
   const { chatId } = content;
+  const { suspended } = useMe();
   const online = useOnline();
   const [unsent] = useState(() => createUnsent(chatId));
   const { draft, outbox, problem } = useStore(unsent.state);
@@ -63,7 +65,7 @@ export function OrderChat({ purpose, quickReplies, ...content }: OrderChatProps)
         )}
         {readOnly ? (
           <Text variant="subtitle" center>
-            {CHAT_ERRORS.read_only}
+            {suspended ? 'This chat is read-only, as its order has ended.' : CHAT_ERRORS.read_only}
           </Text>
         ) : (
           <Composer

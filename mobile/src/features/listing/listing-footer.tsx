@@ -2,6 +2,7 @@ import type { ListingStatus } from '@campus-market/core/listing-labels';
 import type { Listing, ListingCard } from '@campus-market/core/listings';
 import type { ReactElement } from 'react';
 import { BuyButtons } from '@/features/offers/buy-buttons';
+import { OwnOrderLink } from '@/parts/own-order-link';
 import { Banner } from '@/ui/banner';
 import { OwnerActions } from './owner-actions';
 
@@ -18,7 +19,11 @@ const GONE: Record<Exclude<ListingStatus, 'active'>, { title: string; message: s
 /** The one thing to do with a listing, or why there is none. */
 export function ListingFooter({ listing }: { listing: ListingCard & Partial<Listing> }): ReactElement {
   if (listing.status !== 'active')
-    return <Banner tone="warning" icon="bag-check-outline" {...GONE[listing.status]} />;
+    return (
+      <OwnOrderLink listingId={listing.id}>
+        <Banner tone="warning" icon="bag-check-outline" {...GONE[listing.status]} />
+      </OwnOrderLink>
+    );
   if (listing.mine) return <OwnerActions listing={listing} />;
   if (listing.available === false)
     return (

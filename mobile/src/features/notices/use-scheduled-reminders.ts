@@ -1,13 +1,24 @@
 import type { Reminder } from '@campus-market/core/orders';
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
+import { accountStorage } from '@/platform/account-storage';
 import { useMe } from '@/platform/me';
 import { notificationCenter } from '@/platform/notification-center';
 import { currentSession } from '@/platform/session';
 import { useReminders } from '@/queries/orders';
 import { PUSH_KEY } from './use-push';
 
+const ASKED = 'asked-to-remind';
+
+/** The first plan is the moment at which the question makes sense. */
+async function askOnce(): Promise<void> {
+  if ((await notificationCenter.permission()) !== 'default' || (await accountStorage.getItem(ASKED))) return;
+  await accountStorage.setItem(ASKED, 'yes');
+  await notificationCenter.ask();
+}
+
 async function schedule(reminders: Reminder[]): Promise<null> {
+  if (reminders.length > 0) await askOnce();
   const allowed = (await notificationCenter.permission()) === 'granted' ? reminders : [];
   await notificationCenter.schedule(
     allowed.map(({ orderId, title, body, at }) => ({
