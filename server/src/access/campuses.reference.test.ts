@@ -5,6 +5,7 @@ import pLimit from 'p-limit';
 import { afterAll, expect, it } from 'vitest';
 import { bodyOf } from '../testing/client';
 import { startWorld } from '../testing/world';
+import { assertCollegeDomains } from './campus-domains';
 import { campusOfEmail, saveCampus } from './campuses';
 
 const colleges = JSON.parse(readFileSync(join(process.env.REFERENCE_DIR, 'data/campuses.json'), 'utf8'));
@@ -56,4 +57,11 @@ it('no look-alike of a domain reaches its campus', { timeout: 600_000 }, async (
   }
   expect(admitted).toEqual([]);
   expect((await world.anonymous.post('/auth/start', { email: 'student@notxavier.edu' })).status).toBe(422);
+});
+
+it("no college's domain is taken for a mail provider's or a shared ending", async () => {
+  const refused = [];
+  for (const domain of campusIdOf.keys())
+    await assertCollegeDomains([domain]).catch(() => refused.push(domain));
+  expect(refused).toEqual([]);
 });

@@ -23,7 +23,7 @@ const page = (body: string): string => `<!doctype html>
 <html lang="en"><meta charset="utf-8"><meta name="viewport" content="width=device-width, initial-scale=1">
 <meta name="color-scheme" content="light dark"><title>Unsubscribe · Campus Market</title>
 <main style="max-width:420px;margin:56px auto;padding:0 20px;font:16px/1.5 system-ui,sans-serif">
-<h1>Campus Market mail</h1>${body}<p><a href="/app/notifications" style="color:inherit">Notification settings</a></p>
+<h1 style="font-size:26px">Campus Market mail</h1>${body}<p><a href="/app/notifications" style="color:inherit">Notification settings</a></p>
 </main></html>`;
 
 const FORM = `<form method="post"><button style="width:100%;padding:16px;border:0;border-radius:14px;

@@ -11,8 +11,7 @@ import { Sheet } from '@/ui/sheet';
 import { useAskBeforeLeaving } from '@/ui/use-ask-before-leaving';
 import { EvidenceField, useEvidence } from './evidence';
 
-export const WHO_READS =
-  'The admin and the other side see this. With contact details in it, only the admin does.';
+export const WHO_READS = 'The other side sees this too, unless it has contact details.';
 
 const textSchema = newStatementSchema.pick({ text: true });
 

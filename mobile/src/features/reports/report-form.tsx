@@ -1,3 +1,5 @@
+import type { Order } from '@campus-market/core/orders';
+import { DISPUTE_WINDOW_DAYS } from '@campus-market/core/orders-table';
 import {
   type FiledReport,
   opensDispute,
@@ -6,6 +8,7 @@ import {
 } from '@campus-market/core/reports';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
+import { differenceInDays } from 'date-fns/differenceInDays';
 import { type ReactElement, useEffect } from 'react';
 import { useController, useForm, useWatch } from 'react-hook-form';
 import type * as z from 'zod';
@@ -26,17 +29,23 @@ interface ReportFormProps {
   title: string;
   about: { orderId: string } | { listingId: string };
   reasons: readonly ReportReason[];
-  /** Whether the order can still be held, were it reported as a scam. */
-  holdable?: boolean;
+  order?: Order;
   /** Chosen at the start, if it is one of `reasons`. */
   suggested?: string;
+}
+
+function mayBeHeld({ status, handedOffAt }: Order): boolean {
+  if (status === 'cancelled') return false;
+  return (
+    status === 'disputed' || !handedOffAt || differenceInDays(new Date(), handedOffAt) < DISPUTE_WINDOW_DAYS
+  );
 }
 
 function thank({ disputeOpened }: FiledReport): void {
   toast(disputeOpened ? 'Dispute opened. An admin will review it' : 'Thanks. An admin will take a look');
 }
 
-export function ReportForm({ title, about, reasons, holdable, suggested }: ReportFormProps): ReactElement {
+export function ReportForm({ title, about, reasons, order, suggested }: ReportFormProps): ReactElement {
   const form = useForm<z.output<typeof reportFieldsSchema>>({
     resolver: zodResolver(reportFieldsSchema),
     defaultValues: { reason: reasons.find((reason) => reason === suggested), text: '' },
@@ -44,7 +53,8 @@ export function ReportForm({ title, about, reasons, holdable, suggested }: Repor
   const { field: reason, fieldState } = useController({ control: form.control, name: 'reason' });
   const text = useWatch({ control: form.control, name: 'text' });
   const evidence = useEvidence();
-  const disputes = opensDispute(reason.value) || (reason.value === 'scam' && holdable);
+  const disputes =
+    opensDispute(reason.value) || (reason.value === 'scam' && order !== undefined && mayBeHeld(order));
   const photos = disputes ? evidence.photos.map(({ id }) => id) : undefined;
   const send = useMutation({ mutationFn: fileReport, onSuccess: thank });
   const handleSend = form.handleSubmit((fields) => send.mutate({ ...about, ...fields, photos }));
@@ -84,7 +94,7 @@ export function ReportForm({ title, about, reasons, holdable, suggested }: Repor
       {disputes && (
         <Banner
           tone="warning"
-          title="This opens a dispute"
+          title={order?.status === 'disputed' ? 'This joins the open dispute' : 'This opens a dispute'}
           message="Any payout not yet sent is held until an admin decides."
         />
       )}
@@ -95,7 +105,9 @@ export function ReportForm({ title, about, reasons, holdable, suggested }: Repor
         placeholder="What happened, and when?"
         hint={
           'orderId' in about
-            ? `${disputes ? WHO_READS : ''} The admin can then read this order's chat.`.trim()
+            ? disputes
+              ? `${WHO_READS} The admin also reads your chat.`
+              : "The admin can then read this order's chat."
             : 'The seller is not told who reported.'
         }
         multiline

@@ -14,7 +14,7 @@ function OrderReport({ orderId, reason }: { orderId: string; reason?: string }):
         title="Report order"
         about={{ orderId }}
         reasons={orderReportReasons(order)}
-        holdable={order.status !== 'cancelled'}
+        order={order}
         suggested={reason}
       />
     );

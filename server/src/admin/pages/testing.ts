@@ -1,3 +1,6 @@
+import { bodyOf } from '../../testing/client';
+import { buy } from '../../testing/trade';
+
 export const ADMIN = 'admin@state.edu';
 
 /** A browser without a screen: it keeps cookies, follows redirects and sends back the last page's form token. */
@@ -48,12 +51,40 @@ export function adminBrowser(world) {
   };
 }
 
-export async function signedInAdmin(world, email = ADMIN) {
+export async function signedInAdmin(world, email = ADMIN, browser = adminBrowser(world)) {
   // Tests sign in more often than the limit on codes allows.
   await world.services.db.rateLimit.deleteMany();
-  const browser = adminBrowser(world);
   await browser.get('/sign-in');
   await browser.post('/sign-in', { email });
   await browser.post('/code', { email, code: await world.codeMailedTo(email) });
   return browser;
+}
+
+/** A signed-in admin, and a campus on which to make trades for them to act on. */
+export async function operatorDesk(world) {
+  const campus = await world.campus();
+  const admin = await signedInAdmin(world);
+  const read = async (student, path) => bodyOf(await student.get(path));
+  return {
+    campus,
+    admin,
+    read,
+    noticeOf: async (student, kind) =>
+      (await read(student, '/notices')).items.find((notice) => notice.kind === kind),
+    report: async (student, fields) =>
+      bodyOf(await student.post('/reports', { text: 'Please look.', ...fields })),
+    async trade(fields = {}) {
+      const [seller, buyer] = await Promise.all([world.student(campus), world.student(campus)]);
+      const order = await buy(buyer, await world.listing(seller, fields));
+      const path = `/orders/${order.id}`;
+      const status = async () => (await read(buyer, path)).status;
+      const rule = async (resolution) => (await admin.form(path, /disputes|ruling/))({ resolution });
+      return { seller, buyer, order, path, status, rule };
+    },
+    async later(duration) {
+      world.clock.advance(duration);
+      await world.runDueWork();
+      await signedInAdmin(world, ADMIN, admin);
+    },
+  };
 }

@@ -73,6 +73,12 @@ export function fileReport(services: Services, student: Student, input: ValidRep
         ? await complain(services, tx, { orderId, userId: reporterId, reason, text, photos })
         : 'flagged';
     const disputeOpened = outcome !== 'flagged';
+    if (!disputeOpened && photos.length > 0) {
+      throw invalidField(
+        'photos',
+        'This report opens no dispute, so it takes no photos. Remove them and send it again.',
+      );
+    }
     const reply = ({ id, status }: Report): FiledReport => ({
       id,
       reporterId,

@@ -89,5 +89,5 @@ legend { margin-bottom: 10px; padding: 0; }
 .choice strong { display: block; }
 
 @media (min-width: 800px) { .columns { grid-template-columns: 1fr 1fr; gap: 32px; } }
-@media (max-width: 600px) { .bar [role='search'] { flex-basis: 100%; order: 1; } }
+@media (max-width: 600px) { .bar [role='search'] { flex-basis: 100%; order: 1; } .sections { flex-wrap: nowrap; overflow-x: auto; } .sections a { flex: none; } }
 @media (max-width: 900px) { .who { display: none; } }
