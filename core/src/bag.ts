@@ -30,6 +30,8 @@ const bagItemSchema = z.object({
   /** Why it cannot be bought now. */
   gone: z.enum(['sold', 'removed', 'seller_unavailable']).nullable(),
   listedCents: z.int(),
+  /** The line under the title on its card. */
+  detail: z.string().nullable(),
   /** When it went into the bag, and now. */
   seen: termsSchema,
   now: termsSchema,

@@ -6,6 +6,7 @@ import { setFaults } from '../support/sandbox';
 import { newStudent } from '../support/students';
 import { newListing } from '../support/trades';
 import {
+  approveUnseen,
   button,
   goToCardPage,
   ordersOf,
@@ -109,11 +110,7 @@ test('a payment approved just before the app closed becomes an order on reopenin
   const [desk, lamp] = await Promise.all([newListing(seller), newListing(seller, { title: 'Brass lamp' })]);
   const page = await open(buyer, `/checkout/${desk.id}`);
   await goToCardPage(page, 'Pay $50.00');
-  await fetch(page.url(), {
-    method: 'POST',
-    body: new URLSearchParams({ outcome: 'approve' }),
-    redirect: 'manual',
-  });
+  await approveUnseen(page);
   await buyer.call<Checkout>('POST', '/checkouts', { listingId: lamp.id });
 
   await page.goto('/app/');

@@ -31,6 +31,15 @@ export async function goToCardPage(page: Page, payLabel: string): Promise<void> 
   await expect(button(page, 'Decline')).toBeVisible();
 }
 
+/** Pays without coming back to the app. */
+export function approveUnseen(cardPage: Page) {
+  return fetch(cardPage.url(), {
+    method: 'POST',
+    body: new URLSearchParams({ outcome: 'approve' }),
+    redirect: 'manual',
+  });
+}
+
 export async function payByCard(page: Page, payLabel: string): Promise<void> {
   await goToCardPage(page, payLabel);
   await button(page, 'Pay').click();

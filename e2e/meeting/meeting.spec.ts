@@ -1,27 +1,17 @@
 import type { Order } from '@campus-market/core/orders';
-import { expect, type Locator, type Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import { button, ordersOf, payByCard, payoutsTo, sellerAndBuyer, shown } from '../buying/steps';
 import { expectAccessible } from '../support/accessibility';
 import { showToCamera, WITH_CAMERA } from '../support/camera';
 import { newCampus } from '../support/campuses';
 import { test } from '../support/fixtures';
 import { mailTo } from '../support/sandbox';
+import { tapCounter } from '../support/taps';
 import { buy, newListing } from '../support/trades';
 
 test.use(WITH_CAMERA);
 
 const EVENINGS = [1, 2, 3, 4, 5, 6, 7].map((weekday) => ({ weekday, from: '17:00', to: '19:00' }));
-
-function tapCounter() {
-  const taps = {
-    count: 0,
-    async tap(target: Locator) {
-      taps.count += 1;
-      await target.click();
-    },
-  };
-  return taps;
-}
 
 async function holdCodeToCamera(buying: Page) {
   await expectAccessible(buying);

@@ -13,6 +13,7 @@ import { useIsFocused } from 'expo-router';
 import { useState } from 'react';
 import { api } from '@/platform/api';
 import { queryClient } from '@/platform/query-client';
+import { useLiveOffers } from './offers';
 import { BY_CURSOR } from './paging';
 
 export type OrderSide = NonNullable<OrdersQuery['role']>;
@@ -116,14 +117,17 @@ export function refreshOrders(): Promise<void> {
   return queryClient.invalidateQueries({ queryKey: ORDERS_KEY });
 }
 
-/** How many orders wait for this student, in all and on each side. */
+/** How many orders and offers wait for this student, in all and on each side. */
 export function useWaitingOrders(): OrdersBadge {
   const { data } = useQuery({
     queryKey: [...ORDERS_KEY, 'badge'],
     queryFn: ({ signal }) => api('GET /orders/badge', { signal }),
     meta: { persist: 'always' },
   });
-  return data ?? NONE_WAITING;
+  const { count, buying, selling } = data ?? NONE_WAITING;
+  const offers = useLiveOffers().filter(({ needsMe }) => needsMe);
+  const made = offers.filter(({ role }) => role === 'buyer').length;
+  return { count: count + offers.length, buying: buying + made, selling: selling + offers.length - made };
 }
 
 export function fetchCalendarFile(id: string): Promise<string> {

@@ -14,10 +14,19 @@ type CheckoutFormProps = { listing: Listing } & Pick<
 
 /** Buy now: a bag of one, which is never stored. */
 export function CheckoutForm({ listing, ...payment }: CheckoutFormProps): ReactElement {
-  const { id: listingId, sellerUsername, pickup, priceCents } = listing;
+  const { id: listingId, sellerUsername, pickup, detail, priceCents } = listing;
   const now = { ...listing, type: listing.mode, cents: priceToPay(priceCents, useAgreedCents(listingId)) };
   const [seen] = useState(now);
-  const item: BagItem = { listingId, sellerUsername, pickup, gone: null, listedCents: priceCents, seen, now };
+  const item: BagItem = {
+    listingId,
+    sellerUsername,
+    pickup,
+    detail,
+    gone: null,
+    listedCents: priceCents,
+    seen,
+    now,
+  };
   return (
     <PurchaseForm title="Checkout" items={[item]} naming={{ listingId }} {...payment}>
       <SellerItems seller={item}>

@@ -26,9 +26,7 @@ export function PurchaseItem({ item, trailing }: { item: BagItem; trailing?: Rea
         <Touchable role="link" onPress={() => router.push(`/listing/${listingId}`)} style={styles.fill}>
           <ItemSummary
             title={now.title}
-            caption={[CONDITION_LABELS[now.condition], now.edition, now.size, now.dimensions]
-              .filter(Boolean)
-              .join(' · ')}
+            caption={[CONDITION_LABELS[now.condition], item.detail].filter(Boolean).join(' · ')}
             photo={gone === 'removed' ? undefined : now.photos[0]}
           >
             {gone ? (

@@ -31,7 +31,9 @@ export function MakeOfferButton({ listing }: { listing: ListingCard & { revision
 
   function button(): ReactElement {
     if (live && (live.needsMe || offersLeft === 0))
-      return <Button {...look} label="See offer" onPress={() => openOffer(live)} />;
+      return (
+        <Button {...look} label={`See ${shortPrice(live.cents)} offer`} onPress={() => openOffer(live)} />
+      );
     const closed = firm || !hasRoom(range) ? 'Firm price' : offersLeft === 0 && 'No offers left';
     return (
       <Button

@@ -23,7 +23,10 @@ export function OfferStanding({ offer }: { offer: Offer }): ReactElement {
           label={timeLeft(offer, now)}
         />
       </View>
-      <Text variant="title">{shortPrice(offer.cents)}</Text>
+      <View style={styles.amount}>
+        <Text variant="title">{shortPrice(offer.cents)}</Text>
+        {offer.role === 'seller' && <Text variant="caption">{offer.otherUsername}</Text>}
+      </View>
       <Text variant="subtitle">{meaningOf(offer)}</Text>
     </View>
   );
@@ -32,5 +35,6 @@ export function OfferStanding({ offer }: { offer: Offer }): ReactElement {
 const styles = StyleSheet.create({
   lines: { gap: 2 },
   top: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
+  amount: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.sm },
   stage: { flexGrow: 1, flexShrink: 1 },
 });

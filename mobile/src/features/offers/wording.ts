@@ -38,13 +38,12 @@ export function stageOf({ status, needsMe, history }: Offer): string {
   return ENDINGS[status] ?? (isCounter ? 'Your counter' : 'Your offer');
 }
 
+export const payoutWords = (cents: number): string => `You’d get ${formatCents(cents)} after fees.`;
+
 /** What a live offer means for this side. */
-export function meaningOf({ status, payoutCents, otherUsername }: Offer): string {
+export function meaningOf({ status, payoutCents }: Offer): string {
   if (payoutCents === null) return NOT_HELD;
-  const payout = `You’d get ${formatCents(payoutCents)} after fees`;
-  return status === 'agreed'
-    ? `${payout}. It stays listed until ${otherUsername} pays.`
-    : `${payout}, from ${otherUsername}.`;
+  return payoutWords(payoutCents) + (status === 'agreed' ? ' It stays listed until somebody pays.' : '');
 }
 
 function minutesLeft({ expiresAt }: Offer, now: Date): number {

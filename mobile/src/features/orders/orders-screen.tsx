@@ -24,7 +24,7 @@ export function OrdersScreen(): ReactElement {
   const [firstBought, firstSold] = [lists.buying, lists.selling].map(({ data }) => data?.pages[0]?.items[0]);
   if (!opensOn && lists.buying.data && lists.selling.data) {
     const sellingMatters = firstSold && (!firstBought || (isPressing(firstSold) && !isPressing(firstBought)));
-    setOpensOn(sellingMatters ? 'selling' : 'buying');
+    setOpensOn(sellingMatters || (waiting.selling > 0 && waiting.buying === 0) ? 'selling' : 'buying');
   }
   const side = role === 'buying' || role === 'selling' ? role : (opensOn ?? 'buying');
 

@@ -3,7 +3,6 @@ import { Tabs } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useUnreadMessages } from '@/queries/chat';
-import { useLiveOffers } from '@/queries/offers';
 import { useWaitingOrders } from '@/queries/orders';
 import { Icon } from '@/ui/icon';
 import { themedStyles, useColors } from '@/ui/theme';
@@ -28,8 +27,7 @@ export function TabsLayout(): ReactElement {
   const colors = useColors();
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
-  const offers = useLiveOffers().filter(({ needsMe }) => needsMe);
-  const waiting = useWaitingOrders().count + useUnreadMessages().total + offers.length;
+  const waiting = useWaitingOrders().count + useUnreadMessages().total;
   return (
     <Tabs
       screenLayout={({ children }) => <Scene>{children}</Scene>}

@@ -1,4 +1,3 @@
-/// <reference types="vite/types/importMeta.d.ts" />
 import { apiClient } from '../../testing/client';
 
 /**

@@ -11,7 +11,7 @@ import type { Services } from '../../platform/services';
 import { sql } from '../../platform/sql';
 import { type Buyer, type Goods, goodsFor, readGoods, refusalOf } from '../goods/goods';
 
-type BagRow = Goods & Pick<BagItem, 'seen' | 'sellerUsername' | 'pickup'>;
+type BagRow = Goods & Pick<BagItem, 'seen' | 'sellerUsername' | 'pickup' | 'detail'>;
 
 function termsOf({
   item: { type, title, photos, details, carrying },
@@ -31,32 +31,19 @@ function termsOf({
   };
 }
 
+/** What can no longer be bought is shown only as it was. */
 function itemView(row: BagRow): BagItem {
-  const { id: listingId, sellerUsername, seen } = row;
+  const { seen, pickup, detail } = row;
+  const item = { listingId: row.id, sellerUsername: row.sellerUsername, seen };
   return row.buyable
-    ? {
-        listingId,
-        sellerUsername,
-        seen,
-        gone: null,
-        pickup: row.pickup,
-        listedCents: row.priceCents,
-        now: termsOf(row),
-      }
-    : {
-        listingId,
-        sellerUsername,
-        seen,
-        gone: whyUnavailable(row),
-        pickup: null,
-        listedCents: seen.cents,
-        now: seen,
-      };
+    ? { ...item, gone: null, pickup, detail, listedCents: row.priceCents, now: termsOf(row) }
+    : { ...item, gone: whyUnavailable(row), pickup: null, detail: null, listedCents: seen.cents, now: seen };
 }
 
 export async function readBag({ rows, clock }: Services, buyer: Buyer, tx?: Tx): Promise<Bag> {
   const items = await rows<BagRow>(
-    sql`SELECT ${goodsFor(buyer, clock.now())}, b.seen, u.username AS "sellerUsername", ${PICKUP_JSON} AS pickup
+    sql`SELECT ${goodsFor(buyer, clock.now())}, b.seen, l.card_detail AS detail,
+          u.username AS "sellerUsername", ${PICKUP_JSON} AS pickup
         FROM bag_items b JOIN listings l ON l.id = b.listing_id JOIN users u ON u.id = l.seller_id
         WHERE b.user_id = ${buyer.id}::uuid ORDER BY b.created_at, l.id`,
     tx,
