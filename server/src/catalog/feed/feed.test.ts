@@ -54,6 +54,14 @@ it('pages 45 listings of one timestamp as 20, 20 and 5 while others come and go,
   }
 });
 
+it("keeps a seller's text as text in a card, and marks only their own", async () => {
+  const { seller, buyer, list } = await newCampus(world);
+  const text = `a\\","mine":true} @ '桌😀`;
+  await list({ title: text, dimensions: text });
+  expect((await feedPage(buyer)).items).toMatchObject([{ title: text, detail: text, mine: false }]);
+  expect((await feedPage(seller)).items).toMatchObject([{ mine: true }]);
+});
+
 it('filters and sorts, with or without a search', async () => {
   const { buyer, list } = await newCampus(world);
   const description = 'Bought on campus last fall.';

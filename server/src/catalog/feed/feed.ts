@@ -1,7 +1,8 @@
 import type { FeedPage, FeedQuery, Filters } from '@campus-market/core/search';
+import type { WrittenJson } from '../../platform/http/written-json';
 import type { Services } from '../../platform/services';
 import { type Sql, sql } from '../../platform/sql';
-import { CARD, type CardRow, type Viewer } from './cards';
+import { cardFor, type CardRow, type Viewer } from './cards';
 import { allOf, refinementsOf, scopeOf } from './filters';
 import { beyond, ONE_PAGE, orderBy, pageOfCards, readPosition } from './ordering';
 import { type Shopper, visibleTo } from './visibility';
@@ -14,15 +15,19 @@ export async function readPage(
   viewer: Viewer,
   conditions: Sql[],
   { sort = 'newest', cursor }: FeedQuery,
-): Promise<FeedPage> {
+): Promise<WrittenJson<FeedPage>> {
   const where = allOf(conditions, beyond(sort, readPosition(sort, cursor)));
   const rows = await services.rows<CardRow>(
-    sql`SELECT ${CARD} FROM listings l WHERE ${where} ORDER BY ${orderBy(sort)} ${ONE_PAGE}`,
+    sql`SELECT ${cardFor(viewer)} FROM listings l WHERE ${where} ORDER BY ${orderBy(sort)} ${ONE_PAGE}`,
   );
-  return pageOfCards(rows, viewer, sort);
+  return pageOfCards(rows, sort);
 }
 
-export function browse(services: Services, viewer: Viewer & Shopper, query: FeedQuery): Promise<FeedPage> {
+export function browse(
+  services: Services,
+  viewer: Viewer & Shopper,
+  query: FeedQuery,
+): Promise<WrittenJson<FeedPage>> {
   return readPage(services, viewer, [...scopeOf(viewer, query), ...refinementsOf(viewer, query)], query);
 }
 

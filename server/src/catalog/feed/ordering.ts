@@ -2,9 +2,10 @@ import { id, PAGE_SIZE } from '@campus-market/core/common';
 import { MAX_SEARCH_LENGTH, type Sort } from '@campus-market/core/listing-labels';
 import type { FeedPage } from '@campus-market/core/search';
 import * as z from 'zod';
+import { type WrittenJson, writtenObject } from '../../platform/http/written-json';
 import { decodeCursor, encodeCursor } from '../../platform/paging';
 import { raw, type Sql, sql } from '../../platform/sql';
-import { type CardRow, cardOf, type Viewer } from './cards';
+import { type CardRow, cardOf, writtenCards } from './cards';
 import { unseen } from './filters';
 
 /** One more than a page, which shows whether another page follows. */
@@ -70,21 +71,22 @@ export function beyond(sort: Sort, position: Position | undefined): Sql[] {
   return [sql`${raw(`(${order.column}, l.id) ${order.beyond}`)} (${key}, ${unseen(position.id, 'uuid')})`];
 }
 
-export function cursorAfter(last: CardRow & { score?: number }, sort: Sort, correctedQuery = ''): string {
-  const key = ORDERS[sort] === BY_DATE ? Date.parse(last.createdAt) : last.priceCents;
-  return encodeCursor([sort, key, last.id, last.score ?? 0, correctedQuery]);
+export function cursorAfter(row: CardRow & { score?: number }, sort: Sort, correctedQuery = ''): string {
+  const card = cardOf(row);
+  const key = ORDERS[sort] === BY_DATE ? Date.parse(card.createdAt) : card.priceCents;
+  return encodeCursor([sort, key, card.id, row.score ?? 0, correctedQuery]);
 }
 
 export function pageOfCards(
-  rows: (CardRow & { score?: number })[],
-  viewer: Viewer,
+  rows: CardRow[],
   sort: Sort,
-  correctedQuery?: string,
-): FeedPage {
+  { correctedQuery, close }: { correctedQuery?: string; close?: CardRow[] } = {},
+): WrittenJson<FeedPage> {
   const last = rows.length > PAGE_SIZE ? rows[PAGE_SIZE - 1] : undefined;
-  return {
-    items: rows.slice(0, PAGE_SIZE).map((row) => cardOf(row, viewer)),
+  return writtenObject<FeedPage>({
+    items: writtenCards(rows.slice(0, PAGE_SIZE)),
     nextCursor: last ? cursorAfter(last, sort, correctedQuery) : null,
     correctedQuery,
-  };
+    closeMatches: close && writtenCards(close),
+  });
 }

@@ -3,7 +3,7 @@ import { PICKUP_JSON } from '../../access/pickup';
 import { notFound } from '../../platform/http/errors';
 import type { Services } from '../../platform/services';
 import { raw, sql } from '../../platform/sql';
-import { isoText, LISTING_COLUMNS, type Viewer } from '../feed/cards';
+import { isoText, type Viewer } from '../feed/cards';
 import { type Shopper, visibleTo } from '../feed/visibility';
 import { photoOf } from '../photos/photo-urls';
 
@@ -12,7 +12,9 @@ type DetailRow = Omit<Listing, 'mine' | 'photos' | 'previousPriceCents'> & {
   previousPriceCents: number | null;
 };
 
-const COLUMNS = sql`${raw(LISTING_COLUMNS)}, l.previous_price_cents AS "previousPriceCents", l.campus_id AS "campusId",
+const COLUMNS = sql`l.id, l.title, l.price_cents AS "priceCents", l.category, l.mode, l.condition, l.status,
+  ${raw(isoText('l.created_at'))} AS "createdAt", l.card_detail AS detail, l.cover_thumbhash AS thumbhash,
+  l.seller_id AS "sellerId", l.previous_price_cents AS "previousPriceCents", l.campus_id AS "campusId",
   l.description, l.isbn, l.author, l.edition, l.course_code AS "courseCode", l.brand, l.size, l.dimensions,
   l.floor, l.lift, l.helps_carry AS "helpsCarry", l.revision, l.paused_for::text[] AS "pausedFor",
   ${raw(isoText('l.updated_at'))} AS "updatedAt",

@@ -4,7 +4,7 @@ import type { ListingCard } from '@campus-market/core/listings';
 import type { OwnListing, OwnListingsQuery } from '@campus-market/core/selling';
 import type { Services } from '../../platform/services';
 import { sql } from '../../platform/sql';
-import { CARD, cardOf, type CardRow, type Viewer } from '../feed/cards';
+import { cardFor, cardOf, type CardRow, type Viewer } from '../feed/cards';
 import { allOf } from '../feed/filters';
 import { beyond, cursorAfter, orderBy, readPosition } from '../feed/ordering';
 import { ON_OFFER } from '../feed/visibility';
@@ -28,7 +28,7 @@ export async function ownListings(
     beyond('newest', readPosition('newest', cursor)),
   );
   const rows = await services.rows<CardRow & Omit<OwnListing, keyof ListingCard>>(sql`
-    SELECT ${CARD}, l.paused_for::text[] AS "pausedFor", ${ON_OFFER} AND ${ASKED} AS asked,
+    SELECT ${cardFor(seller)}, l.paused_for::text[] AS "pausedFor", ${ON_OFFER} AND ${ASKED} AS asked,
       (SELECT count(*)::int FROM favourites WHERE listing_id = l.id AND user_id <> l.seller_id) AS saves,
       (SELECT count(*)::int FROM offers WHERE listing_id = l.id AND l.status = 'active'
         AND status IN ('open', 'agreed') AND expires_at > ${services.clock.now()}) AS offers
@@ -37,7 +37,7 @@ export async function ownListings(
   return {
     items: rows.slice(0, size).map((row) => {
       const { saves, offers, pausedFor, asked } = row;
-      return { ...cardOf(row, seller), saves, offers, pausedFor, asked };
+      return { ...cardOf(row), saves, offers, pausedFor, asked };
     }),
     nextCursor: last ? cursorAfter(last, 'newest') : null,
   };

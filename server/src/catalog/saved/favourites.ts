@@ -1,5 +1,6 @@
 import type { FeedPage } from '@campus-market/core/search';
 import { ApiError, notFound } from '../../platform/http/errors';
+import type { WrittenJson } from '../../platform/http/written-json';
 import type { Services } from '../../platform/services';
 import { sql } from '../../platform/sql';
 import type { Viewer } from '../feed/cards';
@@ -48,7 +49,7 @@ export function favouritesOf(
   services: Services,
   student: Viewer & Shopper,
   cursor: string | undefined,
-): Promise<FeedPage> {
+): Promise<WrittenJson<FeedPage>> {
   const conditions = [
     sql`l.id IN (SELECT listing_id FROM favourites WHERE user_id = ${student.id})`,
     sql`(l.status NOT IN ('active', 'removed') OR ${visibleTo(student)})`,

@@ -8,7 +8,7 @@ afterAll(world.stop);
 
 const { campus, seller, buyer, list, titles, ask } = await newShop(world);
 const samples = currentStock().map(({ listing }) => listing);
-await stock(world, seller, samples);
+await stock(world, await world.student(campus), samples);
 
 const search = (q, filters = {}) => ask('/listings', { q, ...filters });
 const close = async (q, filters) => (await search(q, filters)).closeMatches.map(({ title }) => title);

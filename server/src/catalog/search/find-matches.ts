@@ -2,7 +2,7 @@ import type { Sort } from '@campus-market/core/listing-labels';
 import type { FeedQuery } from '@campus-market/core/search';
 import type { Services } from '../../platform/services';
 import { join, type Sql, sql } from '../../platform/sql';
-import { CARD, type CardRow } from '../feed/cards';
+import { cardFor, type CardRow, type Viewer } from '../feed/cards';
 import { allOf, refinementsOf, scopeOf, unseen } from '../feed/filters';
 import { beyond, ONE_PAGE, orderBy, type Position, ROWS_FETCHED } from '../feed/ordering';
 import type { Shopper } from '../feed/visibility';
@@ -12,7 +12,7 @@ export type Match = CardRow & { score: number };
 
 export interface Search {
   services: Services;
-  shopper: Shopper;
+  shopper: Viewer & Shopper;
   filters: FeedQuery;
   sort: Sort;
   after?: Position;
@@ -20,7 +20,9 @@ export interface Search {
 
 // The sum is padded to a multiple of this, so that few different statements need preparing.
 const STEPS_AT_A_TIME = 6;
+// Each band that falls short is followed by a wider one, and the last by all that is left.
 const WIDENING = 4;
+const MOST_BANDS = 5;
 
 function scoreOf({ words }: Ranking): Sql {
   const step = (tsquery: string, points: number): Sql =>
@@ -46,7 +48,7 @@ function readBand(search: Search, ranking: Ranking, { floor, ceiling }: Band): P
     : sql`l.score DESC, cardinality(string_to_array(l.title, ' ')), ${orderBy(sort)}`;
   // OFFSET 0 keeps the planner from walking a date index in search of a word, and from scoring a row twice.
   return services.rows<Match>(sql`
-    SELECT ${CARD}, l.score FROM (
+    SELECT ${cardFor(shopper)}, l.score FROM (
       SELECT * FROM (
         SELECT l.*, ${scoreOf(ranking)} AS score FROM (
           SELECT * FROM listings
@@ -62,7 +64,7 @@ function walkFeed(search: Search, ranking: Ranking, { floor: score, size }: Band
   const after = search.after?.score === score ? search.after : undefined;
   const matches = sql`CASE WHEN ${isResult(ranking)} THEN ${scoreOf(ranking)} = ${unseen(score, 'int')} END`;
   return services.rows<Match>(sql`
-    SELECT ${CARD}, ${unseen(score, 'int')} AS score FROM (
+    SELECT ${cardFor(shopper)}, ${unseen(score, 'int')} AS score FROM (
       SELECT * FROM listings l WHERE ${allOf(scopeOf(shopper, filters), beyond(sort, after))}
       ORDER BY ${orderBy(sort)} LIMIT ${unseen(Math.ceil(2 * size), 'int')}
     ) l WHERE ${allOf(refinementsOf(shopper, filters), [matches])} ORDER BY ${orderBy(sort)} ${ONE_PAGE}`);
@@ -81,9 +83,9 @@ export async function findMatches(
   const ranking = search.sort === 'relevance' ? scored : { ...scored, words: [] };
   const matches: Match[] = [];
   let ceiling = Math.min(topScore(ranking.words), search.after?.score ?? Infinity);
-  for (let margin = 2; ceiling >= 0 && matches.length < wanted; margin *= WIDENING) {
+  for (let round = 0; ceiling >= 0 && matches.length < wanted; round++) {
     const missing = wanted - matches.length;
-    const band = nextBand(ranking, ceiling, missing * margin);
+    const band = nextBand(ranking, ceiling, round < MOST_BANDS ? 2 * missing * WIDENING ** round : Infinity);
     const isWalked = band.floor === band.ceiling && isCrowd(ranking, band.size);
     const walked = isWalked ? await walkFeed(search, ranking, band) : [];
     matches.push(...(walked.length >= missing ? walked : await readBand(search, ranking, band)));

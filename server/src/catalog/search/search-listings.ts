@@ -1,7 +1,8 @@
 import { PAGE_SIZE } from '@campus-market/core/common';
 import type { FeedPage, FeedQuery } from '@campus-market/core/search';
+import type { WrittenJson } from '../../platform/http/written-json';
 import type { Services } from '../../platform/services';
-import { cardOf, type Viewer } from '../feed/cards';
+import type { Viewer } from '../feed/cards';
 import { pageOfCards, readPosition } from '../feed/ordering';
 import type { Shopper } from '../feed/visibility';
 import { findMatches, type Match, type Search } from './find-matches';
@@ -66,15 +67,14 @@ export async function searchListings(
   viewer: Viewer & Shopper,
   text: string,
   query: FeedQuery = {},
-): Promise<FeedPage> {
+): Promise<WrittenJson<FeedPage>> {
   const sort = query.sort ?? 'relevance';
   const search = { services, shopper: viewer, filters: query };
   const after = readPosition(sort, query.cursor);
   const { question, matches, correctedQuery } = await fullMatches({ ...search, sort, after }, text);
-  const page = pageOfCards(matches, viewer, sort, correctedQuery);
-  if (matches.length >= PAGE_SIZE) return page;
+  if (matches.length >= PAGE_SIZE) return pageOfCards(matches, sort, { correctedQuery });
 
   const ranking = closeRanking(question, matches.length > 0 || after ? fullRanking(question) : null);
   const close = await findMatches({ ...search, sort: 'relevance' }, ranking, PAGE_SIZE - matches.length);
-  return { ...page, closeMatches: close.map((match) => cardOf(match, viewer)) };
+  return pageOfCards(matches, sort, { correctedQuery, close });
 }

@@ -2,7 +2,7 @@ import type { SimilarListings } from '@campus-market/core/listings';
 import { notFound } from '../../platform/http/errors';
 import type { Services } from '../../platform/services';
 import { sql } from '../../platform/sql';
-import { CARD, cardOf, type CardRow, type Viewer } from '../feed/cards';
+import { cardFor, cardOf, type CardRow, type Viewer } from '../feed/cards';
 import { browse } from '../feed/feed';
 import { type Shopper, visibleTo } from '../feed/visibility';
 import { findMatches } from './find-matches';
@@ -27,21 +27,22 @@ export async function similarListings(
   if (!listing) throw notFound('listing');
   const { title, category, isbn13, courseCode } = listing;
 
-  const copies =
+  const copyRows =
     (isbn13 ?? courseCode)
       ? await services.rows<CardRow>(sql`
-          SELECT ${CARD} FROM (
+          SELECT ${cardFor(viewer)} FROM (
             SELECT * FROM listings l WHERE ${visibleTo(viewer)} AND (isbn13 = ${isbn13} OR course_code = ${courseCode}) OFFSET 0
           ) l WHERE l.id <> ${id} ORDER BY (l.isbn13 = ${isbn13}) IS TRUE DESC, l.price_cents, l.id LIMIT ${SHOWN}`)
       : [];
+  const copies = copyRows.map(cardOf);
   const seen = new Set([id, ...copies.map((copy) => copy.id)]);
   const isFresh = (card: { id: string }): boolean => !seen.has(card.id) && Boolean(seen.add(card.id));
 
   const question = await lookUp(services, campusId, questionOf(wordsOf(mainTitle(title))));
   const search = { services, shopper: viewer, filters: { category }, sort: 'relevance' } as const;
   const nearest = await findMatches(search, looseRanking(question), seen.size + SHOWN);
-  const similar = nearest.filter(isFresh).map((match) => cardOf(match, viewer));
+  const similar = nearest.map(cardOf).filter(isFresh);
   if (similar.length < SHOWN)
-    similar.push(...(await browse(services, viewer, { category })).items.filter(isFresh));
-  return { copies: copies.map((copy) => cardOf(copy, viewer)), similar: similar.slice(0, SHOWN) };
+    similar.push(...(await browse(services, viewer, { category })).parse().items.filter(isFresh));
+  return { copies, similar: similar.slice(0, SHOWN) };
 }

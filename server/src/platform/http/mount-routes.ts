@@ -6,6 +6,7 @@ import { ApiError, notFound } from './errors';
 import { parseInput } from './input';
 import { readBody } from './read-body';
 import type { Route, Student } from './route';
+import { jsonOf } from './written-json';
 
 export type Authenticate = (services: Services, token: string) => Promise<Student | null>;
 
@@ -67,7 +68,7 @@ export function mountRoutes(
           : { status: statuses[0]!, body: reply };
       response.status(status);
       if (route.replies[status] === null) response.end();
-      else response.setHeader('Content-Type', 'application/json; charset=utf-8').end(JSON.stringify(body));
+      else response.setHeader('Content-Type', 'application/json; charset=utf-8').end(jsonOf(body));
     });
   }
 }

@@ -2,6 +2,7 @@ import type { EndpointKey, IsPublic, ParamsOf, Received, Reply } from '@campus-m
 import type { Request, Response } from 'express';
 import type { Services } from '../services';
 import { endpointAt, type KeyedEndpoint } from './endpoints';
+import type { WrittenJson } from './written-json';
 
 /** The caller, as their token and account stand at this moment. */
 export interface Student {
@@ -32,7 +33,9 @@ export interface Route extends KeyedEndpoint {
 /** Serves an endpoint of the table. A handler sends a file or a redirect by itself, and returns any other reply. */
 export function route<Key extends EndpointKey>(
   key: Key,
-  handle: NoInfer<(call: Call<Key>) => Reply<Key, void> | Promise<Reply<Key, void>>>,
+  handle: NoInfer<
+    (call: Call<Key>) => Reply<Key, void> | Promise<Reply<Key, void> | WrittenJson<Reply<Key>>>
+  >,
 ): Route {
   return { ...endpointAt(key), handle };
 }
