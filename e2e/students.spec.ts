@@ -43,16 +43,21 @@ test('a seller is asked once where and when, and a buyer sees it before paying',
   expect(await buyer.call('GET', '/me')).toMatchObject({ pickup: null, pickupAsked: true });
 });
 
-test("in the dark, a seller's card opens their record, where they can be blocked", async ({ open }) => {
+test("in the dark, a rating reaches the seller's page, where they can be blocked", async ({ open }) => {
   const [seller, buyer] = await twoStudents();
   const order = await buy(buyer, await newListing(seller));
   await handOff(order, buyer, seller);
-  await buyer.call('POST', `/orders/${order.id}/rating`, { thumb: 'up', tags: ['on_time'] });
   await seller.call('POST', `/orders/${order.id}/rating`, { thumb: 'up' });
   await expect.poll(() => buyer.call('GET', `/orders/${order.id}`)).toMatchObject({ status: 'completed' });
   await newListing(seller, { title: 'Reading lamp' });
 
-  const page = await open(buyer, '/rewards', { colorScheme: 'dark' });
+  const page = await open(buyer, `/order/${order.id}`, { colorScheme: 'dark' });
+  await page.getByRole('button', { name: 'Thumbs down' }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Cancel' }).click();
+  await page.getByRole('button', { name: 'Thumbs up' }).click();
+  await page.getByRole('button', { name: 'On time' }).click();
+  await expect(page.getByText('They gave you a thumbs up')).toBeVisible();
+  await page.getByRole('button', { name: '2 trades to Regular' }).click();
   await expect(page.getByRole('button', { name: 'Level 1 · Trader' })).toContainText('2 trades to Regular');
   await expectAccessible(page);
   await page.getByRole('tab', { name: 'Feed' }).click();

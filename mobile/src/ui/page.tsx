@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode, Ref } from 'react';
+import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
 import { RefreshControl, ScrollView, View } from 'react-native';
 import { KeyboardAvoidingView } from './keyboard-space';
 import { DISMISS_KEYBOARD } from './keyboards';
@@ -64,6 +64,8 @@ interface TitleBarProps {
 /** A round button at the left and a centred title. */
 export function TitleBar({ title, subtitle, leading, actions }: TitleBarProps): ReactElement {
   const styles = useStyles();
+  // The title is centred while there is room, and gives way to the actions when there is not.
+  const [actionsWidth, setActionsWidth] = useState(0);
   return (
     <View style={styles.bar}>
       <View style={styles.side}>{leading}</View>
@@ -77,7 +79,11 @@ export function TitleBar({ title, subtitle, leading, actions }: TitleBarProps): 
           </Text>
         ) : null}
       </View>
-      <View style={[styles.side, styles.actions]}>{actions}</View>
+      <View style={[styles.side, styles.end, { minWidth: Math.max(TOUCH_TARGET, actionsWidth) }]}>
+        <View style={styles.actions} onLayout={(event) => setActionsWidth(event.nativeEvent.layout.width)}>
+          {actions}
+        </View>
+      </View>
     </View>
   );
 }
@@ -101,6 +107,7 @@ const useStyles = themedStyles((colors) => ({
     paddingVertical: 10,
   },
   side: { flexGrow: 1, flexBasis: 0, flexDirection: 'row', minWidth: TOUCH_TARGET },
-  actions: { justifyContent: 'flex-end', gap: space.sm },
+  end: { justifyContent: 'flex-end' },
+  actions: { flexDirection: 'row', gap: space.sm },
   titles: { flexShrink: 1, maxWidth: '66%' },
 }));

@@ -1,5 +1,11 @@
 import type { Order } from '@campus-market/core/orders';
-import { RATING_DAYS, RATING_TAGS, type RatingTag, tagsFor } from '@campus-market/core/rating-tags';
+import {
+  RATING_DAYS,
+  RATING_TAGS,
+  type RatingTag,
+  tagsFor,
+  type Thumb,
+} from '@campus-market/core/rating-tags';
 import type { Rating } from '@campus-market/core/students';
 import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
@@ -10,12 +16,18 @@ import { Button } from '@/ui/button';
 import { ButtonRow } from '@/ui/button-row';
 import { Chip } from '@/ui/chip';
 import { ChipRow } from '@/ui/chip-row';
+import { confirm } from '@/ui/confirm';
 import { ErrorBanner } from '@/ui/error-banner';
 import { FactCard } from '@/ui/fact-card';
 
 type RatedOrder = Pick<Order, 'id' | 'role' | 'otherUsername' | 'handedOffAt'>;
 
 const HIDDEN = `Hidden until you both rate, or for ${RATING_DAYS} days.`;
+const SURE = {
+  title: 'Give a thumbs down?',
+  message: "It shows on their page, and can't be changed.",
+  confirmLabel: 'Yes, thumbs down',
+};
 
 function verdict(who: string, { thumb, tags }: Rating): string {
   return [`${who} a thumbs ${thumb}`, ...tags.map((tag) => RATING_TAGS[tag].label)].join(' · ');
@@ -32,6 +44,12 @@ function HandOffRating({ order }: { order: RatedOrder }): ReactElement | null {
   });
   if (!ratings) return null;
   const { open, theirs } = ratings;
+
+  async function handleThumb(thumb: Thumb): Promise<void> {
+    if (thumb === 'down' && !(await confirm(SURE))) return;
+    setTagging(true);
+    send.mutate({ thumb, tags: [] }, { onSuccess: haptics.success });
+  }
 
   if (!ratings.mine) {
     if (!open)
@@ -56,10 +74,7 @@ function HandOffRating({ order }: { order: RatedOrder }): ReactElement | null {
               small
               needsNetwork
               disabled={send.isPending}
-              onPress={() => {
-                setTagging(true);
-                send.mutate({ thumb, tags: [] }, { onSuccess: haptics.success });
-              }}
+              onPress={() => handleThumb(thumb)}
             />
           ))}
         </ButtonRow>
