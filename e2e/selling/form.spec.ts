@@ -3,6 +3,7 @@ import { expect } from '@playwright/test';
 import sharp from 'sharp';
 import { expectAccessible } from '../support/accessibility';
 import { serverUrl } from '../support/addresses';
+import { newCampus } from '../support/campuses';
 import { test } from '../support/fixtures';
 import { codeMailedTo } from '../support/sandbox';
 import { freshAddress, newStudent } from '../support/students';
@@ -97,12 +98,17 @@ test('a listing is edited and deleted from My listings, and changes are not drop
   expect(await listingsOf(seller)).toEqual([]);
 });
 
-test('listings are paused and hidden while away, and a buyer with one open sees that it is unavailable', async ({
+test('a sale is paused, hidden while away, shared by one link, and kept after a quiet month', async ({
   open,
+  later,
 }) => {
-  const [seller, buyer] = await Promise.all([newStudent(), newStudent()]);
+  const { domain } = await newCampus();
+  const [seller, buyer] = await Promise.all([newStudent(domain), newStudent(domain)]);
   const desk = await newListing(seller);
-  const [page, shop] = await Promise.all([open(seller, '/listings'), open(buyer, `/listing/${desk.id}`)]);
+  const [page, shop] = await Promise.all([
+    open(seller, '/listings', { permissions: ['clipboard-read', 'clipboard-write'] }),
+    open(buyer, `/listing/${desk.id}`),
+  ]);
   for (const [action, shown] of [
     ['Pause', 'Not available right now'],
     ['List again', 'Buy now'],
@@ -116,6 +122,13 @@ test('listings are paused and hidden while away, and a buyer with one open sees 
   await button(page, 'Hide my listings').click();
   await expect(page.getByRole('link', { name: /Paused/ })).toBeVisible();
   await button(page, "I'm back").click();
-  await expect(button(page, 'Share my sale')).toBeVisible();
-  expect(await listingsOf(seller)).toMatchObject([{ pausedFor: [] }]);
+  await button(page, 'Share my sale').click();
+  await expect(page.getByText('Link copied')).toBeVisible();
+  await shop.goto(await page.evaluate<string>('navigator.clipboard.readText()'));
+  await expect(shop.getByRole('link', { name: desk.title })).toBeVisible();
+
+  await later({ days: 30 });
+  await button(page, 'Yes, keep listed').click();
+  await expect(page.getByText('1 listing kept')).toBeVisible();
+  expect(await listingsOf(seller)).toMatchObject([{ pausedFor: [], asked: false }]);
 });

@@ -99,7 +99,7 @@ test('drafts and uploads outlast a restart, and a photo that is corrupt or gone 
   await expect(page.getByText('Spring has ended')).toBeVisible();
   await picker(page, 'Condition').selectOption('good');
   await button(page, 'No highlighting').click();
-  await field(page, 'Price').fill('5');
+  await field(page, 'Price per semester').fill('5');
   await button(page, 'Publish').click();
   await expect(page.getByText('Your listing is live')).toBeVisible();
 

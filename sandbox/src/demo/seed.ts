@@ -2,6 +2,7 @@ import { addMinutes, subDays, subMinutes } from 'date-fns';
 import pLimit from 'p-limit';
 import { SAMPLE_DOMAIN } from './campuses';
 import { startHaggling } from './haggling';
+import { startClearance, type Stocked } from './moving-out';
 import { renderPicture } from './pictures/render';
 import { pick } from './pictures/svg';
 import { givePickupDetails, rateEachOther } from './reputations';
@@ -119,12 +120,14 @@ function uploadStock({ demo, classmates }: Cast, items: Pictured[]): Promise<Upl
   );
 }
 
-async function listStock(options: SeedOptions, newestFirst: Uploaded[], now: Date): Promise<void> {
+async function listStock(options: SeedOptions, newestFirst: Uploaded[], now: Date): Promise<Stocked[]> {
+  const stocked: Stocked[] = [];
   for (const [index, { item, seller, photos }] of [...newestFirst.entries()].reverse()) {
     const minutesAgo = 4 + index * 9 + (index / newestFirst.length) ** 2 * STOCK_DAYS * DAY_MINUTES;
     await options.travelTo(subMinutes(now, minutesAgo));
-    await seller.publish(item, photos);
+    stocked.push({ seller, listing: await seller.publish(item, photos) });
   }
+  return stocked;
 }
 
 /** Fills the sample campus through the public API, so that its books balance like any other's. */
@@ -137,10 +140,11 @@ export async function seedDemo(options: SeedOptions): Promise<void> {
   options.onProgress(`Replaying ${traded.length} past trades`);
   const [stock] = await Promise.all([uploadStock(cast, current), replayTrades(options, cast, traded, now)]);
   options.onProgress(`Listing ${current.length} items`);
-  await listStock(options, stock, now);
+  const stocked = await listStock(options, stock, now);
 
   await options.travelTo(now);
   await leaveTroubles(pick(cast.classmates, 17), pick(cast.classmates, 18), pick(traded, 0));
+  await startClearance(stocked, cast.demo, cast.classmates);
   await givePickupDetails(cast.classmates, now);
   await options.settle();
   for (const [index, q] of WANTED.entries())

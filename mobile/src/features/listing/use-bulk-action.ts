@@ -10,13 +10,15 @@ import { toast } from '@/ui/toast';
 
 const DONE: Record<BulkAction['action'], string> = {
   pause: 'paused',
-  resume: 'resumed',
+  resume: 'back on offer',
   keep: 'kept',
   delete: 'deleted',
 };
 
-export function canResume({ pausedFor }: Partial<Pick<Listing, 'pausedFor'>>): boolean {
-  return RESUMABLE_PAUSES.some((reason) => pausedFor?.includes(reason));
+/** Whether "List again" would put it on offer, which it would not while its seller is away. */
+export function canResume({ pausedFor = [] }: Partial<Pick<Listing, 'pausedFor'>>): boolean {
+  const resumable = RESUMABLE_PAUSES.filter((reason) => pausedFor.includes(reason));
+  return resumable.length > 0 && resumable.length === pausedFor.length;
 }
 
 export function tellOutcome(

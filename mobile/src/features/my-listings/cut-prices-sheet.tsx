@@ -70,7 +70,7 @@ export function CutPricesSheet({ listings, onClose, onDone }: CutPricesSheetProp
           </View>
         ))}
       </View>
-      <Text variant="caption">Students who saved these hear of it. No price goes under $1.</Text>
+      <Text variant="caption">Students who saved these hear of it.</Text>
     </Sheet>
   );
 }

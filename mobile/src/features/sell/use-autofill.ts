@@ -59,7 +59,7 @@ export function useAutofill({ values, uploads, fill }: ListingForm, listingId?: 
 
   function nextChanges(): Partial<FormValues> | undefined {
     if (isbn) return known && values.suggested.isbn !== isbn ? bookValues(values, isbn, known) : undefined;
-    const mayGuess = values.category === '' || values.category === values.suggested.category;
+    const mayGuess = !shown.isbn && (values.category === '' || values.category === values.suggested.category);
     if (photographed && !values.isbn && !values.suggested.isbn && (mayGuess || values.category === 'books'))
       return { category: 'books', isbn: photographed };
     const category = guessCategory(title) ?? (known?.title ? 'books' : values.category);
@@ -71,10 +71,11 @@ export function useAutofill({ values, uploads, fill }: ListingForm, listingId?: 
     if (changes) fill(changes);
   }, [changes, fill]);
 
-  function isbnNote(): string {
-    if (known)
-      return known.title ? 'Your campus knows this book.' : 'New to your campus, so add its details.';
-    return lookUp.isError ? "Couldn't look it up, so add its details." : 'Looking it up…';
+  function isbnNote(): string | undefined {
+    if (values.suggested.isbn !== isbn)
+      return lookUp.isError ? "Couldn't look it up, so add its details." : 'Looking it up…';
+    if (lookUp.data?.title) return 'Your campus knows this book.';
+    return values.title ? undefined : 'New to your campus, so add its details.';
   }
 
   return { hints: lookUp.data, isbnNote: isbn && isbnNote() };

@@ -83,8 +83,18 @@ function clothing(table: string): Sample[] {
 
 function furniture(table: string): Sample[] {
   return rowsOf(table, furnitureRow).map(
-    ([title, priceCents, condition, dimensions, kind, colour, accent, description]) => ({
-      listing: { category: 'furniture', title, priceCents, condition, dimensions, description },
+    ([title, priceCents, condition, dimensions, kind, colour, accent, description], row) => ({
+      listing: {
+        category: 'furniture',
+        title,
+        priceCents,
+        condition,
+        dimensions,
+        description,
+        floor: 1 + (row % 4),
+        lift: row % 4 > 1,
+        helpsCarry: row % 3 === 0,
+      },
       subject: { category: 'furniture', kind, colour, accent },
     }),
   );

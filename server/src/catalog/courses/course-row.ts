@@ -14,7 +14,11 @@ const SMALL_WORDS = /(?<=[^:] )(?:A|An|And|At|By|For|In|Of|On|Or|The|To|With)(?=
 const given = (cell: string): string | null => (BLANK.test(cell) ? null : cell);
 
 /** A spreadsheet keeps digits as text behind an apostrophe or as ="…", and may give a number decimals. */
-const bare = (cell: string): string => cell.replace(/^'|^="(.*)"$/, '$1').replace(/^(\d+)[.,]0{1,2}$/, '$1');
+const bare = (cell: string): string =>
+  cell
+    .normalize('NFKC')
+    .replace(/^'|^="(.*)"$/, '$1')
+    .replace(/^(\d+)[.,]0{1,2}$/, '$1');
 
 /** Bookstores' systems print in capitals, which a listing should not inherit. */
 function unshouted(text: string): string {

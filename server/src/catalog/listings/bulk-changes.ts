@@ -2,7 +2,6 @@ import { RESUMABLE_PAUSES } from '@campus-market/core/listing-labels';
 import { cutPrice } from '@campus-market/core/pricing';
 import type { BulkAction, BulkResult, PriceCut } from '@campus-market/core/selling';
 import { assertMayTrade } from '../../access/standing';
-import { emit } from '../../notices/emit';
 import type { Tx } from '../../platform/database';
 import type { Listing } from '../../platform/generated/client';
 import type { Student } from '../../platform/http/route';
@@ -10,6 +9,7 @@ import type { Services } from '../../platform/services';
 import { sql } from '../../platform/sql';
 import { countEdit } from './listing-limits';
 import { pauseListingsOf, resumeListingsOf } from './pausing';
+import { keepListings } from './quiet-listings';
 import { removeListings } from './remove-listing';
 import { announceEdit, priceHistory } from './repricing';
 
@@ -37,11 +37,7 @@ const ACTIONS: Record<BulkAction['action'], Action> = {
   async resume(services, tx, sellerId, ids) {
     for (const reason of RESUMABLE_PAUSES) await resumeListingsOf(services, tx, sellerId, reason, ids);
   },
-  async keep(services, tx, sellerId, ids) {
-    await tx.listing.updateMany({ where: { id: { in: ids } }, data: { updatedAt: services.clock.now() } });
-    await resumeListingsOf(services, tx, sellerId, 'quiet', ids);
-    await emit(services, tx, { type: 'listing', students: [sellerId] });
-  },
+  keep: keepListings,
   delete: (services, tx, _sellerId, ids) => removeListings(services, tx, { id: ids }),
 };
 

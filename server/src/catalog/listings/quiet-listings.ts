@@ -1,11 +1,12 @@
 import { emit } from '../../notices/emit';
+import type { Tx } from '../../platform/database';
 import { daysAfter } from '../../platform/dates';
 import { workThrough } from '../../platform/due-work';
 import type { Services } from '../../platform/services';
 import { type Sql, sql } from '../../platform/sql';
 import { ON_OFFER } from '../feed/visibility';
 import { pausedAsQuiet, stillHaveIt } from './events';
-import { pauseListingsOf } from './pausing';
+import { pauseListingsOf, resumeListingsOf } from './pausing';
 
 const QUIET_DAYS = 30;
 const DAYS_TO_ANSWER = 7;
@@ -55,6 +56,21 @@ function pause(services: Services, sellerId: string): Promise<void> {
     );
     await emit(services, tx, pausedAsQuiet(sellerId, due));
   });
+}
+
+/** The seller's "yes, I still have these". */
+export async function keepListings(
+  services: Services,
+  tx: Tx,
+  sellerId: string,
+  ids: string[],
+): Promise<void> {
+  await tx.listing.updateMany({
+    where: { id: { in: ids }, sellerId },
+    data: { updatedAt: services.clock.now() },
+  });
+  await resumeListingsOf(services, tx, sellerId, 'quiet', ids);
+  await emit(services, tx, { type: 'listing', students: [sellerId] });
 }
 
 export async function sweepQuietListings(services: Services): Promise<void> {

@@ -13,8 +13,8 @@ function limitOf(header: Metadata): [kind: string, megapixels: number] | null {
       if (!header.isProgressive) return ['A photo', 64];
       return ['A progressive JPEG like this', header.chromaSubsampling === '4:2:0' ? 50 : 25];
     case 'png':
-      if (!header.isProgressive) return ['A photo', 64];
-      return deep ? ['An interlaced 16-bit PNG', 25] : ['An interlaced PNG', 50];
+      if (deep) return ['A 16-bit PNG', 12];
+      return header.isProgressive ? ['An interlaced PNG', 25] : ['A photo', 64];
     case 'heif':
       if (header.compression === 'av1') return deep ? ['A 10-bit AVIF', 6] : ['An AVIF', 12];
       return deep ? ['A 10-bit HEIC', 12] : ['A HEIC', 25];

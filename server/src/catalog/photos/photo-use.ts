@@ -22,7 +22,11 @@ async function hideUnlisted(services: Services, tx: Tx, ids: string[]): Promise<
       RETURNING p.owner_id AS "ownerId"`,
     tx,
   );
-  for (const ownerId of new Set(hidden.map((photo) => photo.ownerId))) doubtPhotosOf(services, ownerId);
+  await doubtPhotosOf(
+    services,
+    tx,
+    hidden.map((photo) => photo.ownerId),
+  );
 }
 
 /** Shows the photos to the campus and keeps them from the clean-up. Gives the first one's thumbhash. */
@@ -46,7 +50,7 @@ export async function releasePhotos(services: Services, tx: Tx, ids: string[]): 
 /** For a deleted account: sold listings and drafts lose their photos too. */
 export async function hidePhotosOf(services: Services, tx: Tx, ownerId: string): Promise<void> {
   await tx.photo.updateMany({ where: { ownerId, hidden: false }, data: { hidden: true } });
-  doubtPhotosOf(services, ownerId);
+  await doubtPhotosOf(services, tx, [ownerId]);
 }
 
 /**

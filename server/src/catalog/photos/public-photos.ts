@@ -1,5 +1,7 @@
 import { LRUCache } from 'lru-cache';
+import { atCommit } from '../../platform/at-commit';
 import { BUS_RECONNECTED } from '../../platform/bus';
+import type { Tx } from '../../platform/database';
 import type { Services } from '../../platform/services';
 import { sql } from '../../platform/sql';
 
@@ -22,10 +24,11 @@ export async function isPublic(services: Services, id: string): Promise<boolean>
   return photo !== undefined;
 }
 
-/** Has every process ask the database about this student's photos again. It is harmless after a rollback. */
-export function doubtPhotosOf({ bus }: Services, ownerId: string): void {
-  // Not awaited: it needs a second connection, while the caller's transaction holds one.
-  void bus.publish(HIDING_PHOTOS, ownerId);
+/** Once the transaction has ended, has every process ask the database about these students' photos again. */
+export function doubtPhotosOf({ bus }: Services, tx: Tx, ownerIds: string[]): Promise<void> {
+  const flush = (ids: string[]): Promise<unknown> =>
+    Promise.all([...new Set(ids)].map((id) => bus.publish(HIDING_PHOTOS, id)));
+  return atCommit(tx, HIDING_PHOTOS, { stage: 'committed', flush }, ownerIds);
 }
 
 export function watchHiddenPhotos({ bus }: Services): () => Promise<void> {

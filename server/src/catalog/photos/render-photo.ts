@@ -9,6 +9,7 @@ import { readIsbn } from './read-isbn';
 const FULL_SIDE = 1600;
 const THUMB_SIDE = 400;
 const HASHED_SIDE = 32;
+const PHONE_PHOTO_PIXELS = 13_000_000;
 const TIME_LIMIT_SECONDS = 60;
 const JPEG_END = Buffer.from([0xff, 0xd9]);
 
@@ -56,8 +57,8 @@ const oneAtATime = pLimit(1);
 async function decode(path: string): Promise<Pixels | Refused> {
   const header = await sharp(path, { limitInputPixels: false, failOn: 'error' }).metadata();
   const { format, isProgressive, width, height } = header;
-  const light =
-    (format === 'jpeg' && !isProgressive) || (format !== 'heif' && width * height <= FULL_SIDE ** 2);
+  const lightUpTo = format === 'jpeg' && !isProgressive ? PHONE_PHOTO_PIXELS : FULL_SIDE ** 2;
+  const light = format !== 'heif' && width * height <= lightUpTo;
   return refusalOf(header) ?? (light ? pixelsOf(path, header) : oneAtATime(pixelsOf, path, header));
 }
 

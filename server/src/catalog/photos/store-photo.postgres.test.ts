@@ -44,3 +44,12 @@ it('answers every upload that was waiting for a decoder that crashed', async () 
     expect(reply).toMatchObject({ status: 503, body: { error: { code: 'photo_interrupted' } } });
   expect((await upload()).status).toBe(201);
 });
+
+it('stops serving a photo that another process has hidden', async () => {
+  const seller = student.on(world.url);
+  const { id, photos } = await world.listing(seller);
+  const status = async () => (await student.get(photos[0].thumbUrl)).status;
+  expect(await status()).toBe(200);
+  await seller.delete(`/listings/${id}`);
+  await expect.poll(status).toBe(404);
+});

@@ -19,8 +19,8 @@ const darkroom = new Tinypool({
   concurrentTasksPerWorker: 2,
   idleTimeout: 60_000,
   execArgv: [],
-  // As sharp advises, against fragmentation on Linux.
-  env: { MALLOC_ARENA_MAX: '2' },
+  // Against fragmentation on Linux: few arenas, as sharp advises, and large blocks given back at once.
+  env: { MALLOC_ARENA_MAX: '2', MALLOC_MMAP_THRESHOLD_: '262144' },
 });
 
 // An idle decoder's end, by Ctrl-C for one, loses nothing: the next upload starts another.

@@ -135,7 +135,7 @@ it("refuses a 64-megapixel interlaced PNG by its header alone, naming its kind's
   png.writeUInt32BE(crc32(png.subarray(12, 29)), 29);
   expect((await upload(png)).error).toEqual({
     code: 'photo_too_large',
-    message: 'An interlaced 16-bit PNG can have at most 25 megapixels.',
+    message: 'A 16-bit PNG can have at most 12 megapixels.',
   });
 });
 
