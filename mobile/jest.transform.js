@@ -7,9 +7,9 @@ const { transformSync } = require('esbuild');
 
 const RECIPE = hash('md5', version + readFileSync(module.filename));
 
-/** Null for what only Babel can do: Flow, and moving `jest.mock` above the imports. */
+/** Null for what needs Babel: Flow, `jest.mock`, the carousel's worklets, and the picker, which reads a `let` early. */
 function compileQuickly(source, file, platform) {
-  if (/@flow|jest\.mock/.test(source)) return null;
+  if (/@flow|jest\.mock/.test(source) || /react-native-(picker|reanimated-carousel)/.test(file)) return null;
   try {
     return transformSync(source, {
       loader: /\.(tsx?)$/.exec(file)?.[1] ?? 'jsx',

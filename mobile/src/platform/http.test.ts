@@ -15,19 +15,19 @@ test('sends the token, and waits 15 seconds at most', async () => {
 });
 
 test("a refusal keeps the server's code, words, fields and details", async () => {
-  fakeApi({ 'POST /x': refusal(422, 'invalid', 'Check it.', { fields: { title: 'Too short' }, limit: 3 }) });
-  await expect(http.post('/x')).rejects.toMatchObject({
-    status: 422,
-    code: 'invalid',
+  fakeApi({ 'POST /listings': refusal(429, 'rate_limited', 'Check it.', { fields: { title: 'Too short' }, retryAfterSeconds: 3 }) });
+  await expect(http.post('/listings')).rejects.toMatchObject({
+    status: 429,
+    code: 'rate_limited',
     message: 'Check it.',
     fields: { title: 'Too short' },
-    details: { limit: 3 },
+    details: { retryAfterSeconds: 3 },
   });
 });
 
 test("a proxy's error page becomes a plain message", async () => {
-  fakeApi({ 'GET /x': { status: 502, body: '<html>Bad gateway</html>' } });
-  await expect(http.get('/x')).rejects.toMatchObject({ status: 502, code: 'unexpected' });
+  fakeApi({ 'GET /me': 'proxy error' });
+  await expect(http.get('/me')).rejects.toMatchObject({ status: 502, code: 'unexpected' });
 });
 
 test('a 401 signs out', async () => {
@@ -49,19 +49,19 @@ test('a late 401 for an earlier sign-in leaves the new one alone', async () => {
 });
 
 test('a network error means offline, never signed out, and any answer means online', async () => {
-  fakeApi({ 'GET /lost': 'offline', 'GET /found': refusal(404, 'not_found', 'No such thing.') });
-  await expect(http.get('/lost')).rejects.toMatchObject({ status: 0, code: 'offline' });
+  fakeApi({ 'GET /orders': 'offline', 'GET /notices': refusal(404, 'not_found', 'No such thing.') });
+  await expect(http.get('/orders')).rejects.toMatchObject({ status: 0, code: 'offline' });
   expect(onlineManager.isOnline()).toBe(false);
   expect(currentSession()?.user).toEqual(ME);
 
-  await expect(http.get('/found')).rejects.toMatchObject({ status: 404 });
+  await expect(http.get('/notices')).rejects.toMatchObject({ status: 404 });
   expect(onlineManager.isOnline()).toBe(true);
 });
 
 test('one slow call is not offline while the server is healthy', async () => {
   const health = jest.spyOn(axios, 'get').mockResolvedValue({});
-  fakeApi({ 'GET /slow': 'timeout' });
-  await expect(http.get('/slow')).rejects.toMatchObject({ code: 'timeout' });
+  fakeApi({ 'GET /fees': 'timeout' });
+  await expect(http.get('/fees')).rejects.toMatchObject({ code: 'timeout' });
   expect(health).toHaveBeenCalledWith('http://127.0.0.1:3000/health', expect.anything());
   expect(onlineManager.isOnline()).toBe(true);
 });
@@ -70,11 +70,11 @@ test('a network error after the whole wait is a time-out, which is how Android r
   jest.spyOn(axios, 'get').mockResolvedValue({});
   const clock = jest.spyOn(Date, 'now');
   fakeApi({
-    'GET /slow': () => {
+    'GET /fees': () => {
       clock.mockReturnValue(Date.now() + 15_000);
       return 'offline';
     },
   });
-  await expect(http.get('/slow')).rejects.toMatchObject({ code: 'timeout' });
+  await expect(http.get('/fees')).rejects.toMatchObject({ code: 'timeout' });
   clock.mockRestore();
 });

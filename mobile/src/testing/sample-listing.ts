@@ -52,6 +52,6 @@ export function sampleListing(changes: Partial<Listing> = {}): Listing {
   };
 }
 
-export function pageOfCards(items: ListingCard[], nextCursor: string | null = null): { body: object } {
+export function pageOfCards(items: ListingCard[], nextCursor: string | null = null) {
   return { body: { items, nextCursor } };
 }

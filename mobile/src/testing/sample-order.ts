@@ -1,13 +1,14 @@
 import type { Order } from '@campus-market/core/orders';
+import { idOf } from './sample-listing';
 
 const PAID_AT = '2027-01-10T18:00:00.000Z';
 
 /** A $50 desk that has just been paid for, as its buyer sees it. */
 export const BOUGHT: Order = {
-  id: 'order-1',
-  listingId: 'listing-1',
-  buyerId: 'buyer-1',
-  sellerId: 'seller-1',
+  id: idOf(700),
+  listingId: idOf(1),
+  buyerId: idOf(701),
+  sellerId: idOf(800),
   type: 'sale',
   status: 'paid',
   itemCents: 5000,
@@ -18,7 +19,7 @@ export const BOUGHT: Order = {
   payoutCents: 4575,
   paymentRef: 'CAPTURE-1',
   payoutRef: null,
-  chatId: 'order-1',
+  chatId: idOf(700),
   sellerDroppedAt: null,
   buyerPickedAt: null,
   handedOffAt: null,
@@ -31,7 +32,7 @@ export const BOUGHT: Order = {
   otherUsername: 'calm-heron-5678',
   listing: {
     title: 'Oak writing desk',
-    photos: [{ id: 'photo-1', url: '/photos/1.jpg', thumbUrl: '/photos/1.webp' }],
+    photos: [{ id: idOf(901), url: '/photos/1.jpg', thumbUrl: '/photos/1.webp' }],
     category: 'furniture',
     condition: 'good',
     description: 'Solid and steady, with one drawer.',
@@ -58,7 +59,7 @@ export const BOUGHT: Order = {
   refund: null,
   payout: null,
   dispute: null,
-  timeline: [{ id: 'event-1', kind: 'paid', text: 'You paid $50.00', at: PAID_AT }],
+  timeline: [{ id: idOf(702), kind: 'paid', text: 'You paid $50.00', at: PAID_AT }],
 };
 
 /** The same order as its seller sees it. */

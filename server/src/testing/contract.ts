@@ -11,13 +11,16 @@ const contracts = endpoints
     replies: repliesOf(endpoint),
   }));
 
+export const contractOf = (method: string, path: string) =>
+  contracts.find(({ pattern }) => pattern.test(`${method} ${path}`));
+
 /** Throws unless the endpoint table describes this reply: its status, its error code and every field. */
 export function assertInContract(
   method: string,
   path: string,
   { status, body }: { status: number; body: unknown },
 ) {
-  const contract = contracts.find(({ pattern }) => pattern.test(`${method} ${path}`));
+  const contract = contractOf(method, path);
   if (!contract) return;
   const described = contract.replies[status];
   const breach = `${contract.key} answered ${status} ${JSON.stringify(body)?.slice(0, 2000)}, which core/src/api does not describe`;

@@ -50,8 +50,11 @@ async function receive(frame: ServerFrame) {
   await wait(1);
 }
 
-const history = (messages: ChatMessage[] = [], readOnly = false) =>
-  receive({ type: 'history', messages, nextCursor: null, readOnly });
+async function history(messages: ChatMessage[] = [], readOnly = false) {
+  await act(async () => socket().listeners.open?.({ type: 'open' }));
+  await receive({ type: 'history', messages, nextCursor: null, readOnly });
+}
+
 const drop = (code = 1006) => act(async () => socket().listeners.close?.({ type: 'close', code }));
 
 function message(position: number, text: string, fields = {}): ChatMessage {
@@ -83,7 +86,7 @@ async function reopen() {
 beforeEach(async () => {
   sockets = [];
   Object.assign(globalThis, { WebSocket: FakeSocket });
-  fakeApi({ 'GET /chat/unread': { body: { total: 0, byOrder: {} } } });
+  fakeApi({ 'GET /chat/unread': { body: { total: 0, selling: 0, byOrder: {} } } });
   jest.useFakeTimers();
   await renderSignedIn(<OrderChat chatId="order-1" purpose="handoff" moments={[]} />);
   await wait(1);

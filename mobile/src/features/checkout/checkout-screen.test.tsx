@@ -1,3 +1,4 @@
+import type { Checkout } from '@campus-market/core/checkout';
 import { campusDate } from '@campus-market/core/rentals';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
@@ -5,30 +6,41 @@ import { openAuthSessionAsync } from 'expo-web-browser';
 import { showOrder } from '@/parts/show-order';
 import { setOnline } from '@/platform/online';
 import { createStore, useStore } from '@/platform/store';
-import { fakeApi, refusal } from '@/testing/fake-api';
+import { fakeApi, refusal, type Replies } from '@/testing/fake-api';
 import { ME, renderSignedIn, signIn } from '@/testing/render';
-import { sampleListing } from '@/testing/sample-listing';
+import { idOf, sampleListing } from '@/testing/sample-listing';
 import { BOUGHT } from '@/testing/sample-order';
 import { CheckoutScreen } from './checkout-screen';
 import { rememberCheckout, rememberedCheckout } from './pending-checkout';
 import { PendingCheckoutWatcher } from './pending-checkout-watcher';
 
+const mockListingId = idOf(1);
 const mockParams = createStore({});
 const mockUseStore = useStore;
 jest.mock('expo-router', () => ({
   router: { push: jest.fn(), setParams: (params: object) => mockParams.set(params) },
   useIsFocused: () => true,
   usePathname: () => '/',
-  useLocalSearchParams: () => ({ listingId: 'listing-1', ...mockUseStore(mockParams) }),
+  useLocalSearchParams: () => ({ listingId: mockListingId, ...mockUseStore(mockParams) }),
 }));
 jest.mock('@/parts/show-order');
 jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn() }));
 jest.mock('expo-crypto', () => ({ randomUUID: () => 'key' }));
 
-const LISTING = sampleListing({ id: 'listing-1', priceCents: 1200 });
-const CHECKOUT = {
-  id: 'checkout-1',
-  listingId: 'listing-1',
+const LISTING = sampleListing({ priceCents: 1200 });
+const CHECKOUT: Checkout = {
+  id: idOf(600),
+  orderId: null,
+  orderIds: [],
+  type: 'sale',
+  title: LISTING.title,
+  photo: LISTING.photos[0]!,
+  chargedCents: 1200,
+  rentalDueDate: null,
+  expiresAt: '2099-01-01T00:00:00.000Z',
+  message: null,
+  currentItemCents: 1200,
+  listingId: LISTING.id,
   status: 'open',
   itemCents: 1200,
   creditAppliedCents: 0,
@@ -39,11 +51,9 @@ const CHECKOUT = {
   fromBag: false,
 };
 
-type Replies = Parameters<typeof fakeApi>[0];
-
 async function openCheckout(replies: Replies = {}, me = {}) {
   const calls = fakeApi({
-    'GET /listings/listing-1': { body: LISTING },
+    'GET /listings/:id': { body: LISTING },
     'GET /orders': { body: { items: [], nextCursor: null } },
     'POST /checkouts': { status: 201, body: CHECKOUT },
     'POST /orders': { status: 201, body: BOUGHT },
@@ -56,7 +66,7 @@ async function openCheckout(replies: Replies = {}, me = {}) {
 function rentalEndingIn(days: number) {
   const semesterEndDate = campusDate(ME.campus.timeZone, new Date(Date.now() + days * 86_400_000));
   return openCheckout(
-    { 'GET /listings/listing-1': { body: { ...LISTING, mode: 'rent' } } },
+    { 'GET /listings/:id': { body: { ...LISTING, mode: 'rent' } } },
     { campus: { ...ME.campus, semesterEndDate } },
   );
 }
@@ -68,7 +78,7 @@ async function press(name: string, times = 1) {
   });
 }
 
-const orderOpened = () => waitFor(() => expect(showOrder).toHaveBeenCalledWith('order-1'));
+const orderOpened = () => waitFor(() => expect(showOrder).toHaveBeenCalledWith(BOUGHT.id));
 
 beforeEach(() => {
   jest.clearAllMocks();
@@ -84,11 +94,11 @@ test('a double tap pays once, and the order opens though the browser reports a d
   expect(openAuthSessionAsync).toHaveBeenCalledTimes(1);
   expect(started()).toEqual([
     {
-      listingId: 'listing-1',
+      listingId: LISTING.id,
       useCredit: true,
       expectedItemCents: 1200,
       expectedChargedCents: 1200,
-      expectedRevisions: { 'listing-1': 1 },
+      expectedRevisions: { [LISTING.id]: 1 },
       returnTo: 'app',
     },
   ]);
@@ -108,11 +118,11 @@ test('the payment is checked even when the phone thinks it is offline on coming 
 
 test('with no answer after paying, Pay is not offered again until the server has spoken', async () => {
   let reachable = false;
-  await openCheckout({ 'POST /orders': () => (reachable ? { body: BOUGHT } : 'offline') });
+  await openCheckout({ 'POST /orders': () => (reachable ? { status: 200, body: BOUGHT } : 'offline') });
   await press('Pay $12.00');
   await screen.findByText('We can’t check your payment yet');
   expect(screen.queryByRole('button', { name: /^Pay/ })).toBeNull();
-  expect(await rememberedCheckout()).toMatchObject({ id: 'checkout-1', listingId: 'listing-1' });
+  expect(await rememberedCheckout()).toMatchObject({ id: CHECKOUT.id, listingId: LISTING.id });
 
   reachable = true;
   act(() => setOnline(true));
@@ -141,7 +151,7 @@ test('credit that covers the price pays in one tap, with no card page', async ()
 test('a price edited before Pay shows both prices and waits for a new tap', async () => {
   let priceCents = 1200;
   await openCheckout({
-    'GET /listings/listing-1': () => ({ body: { ...LISTING, priceCents } }),
+    'GET /listings/:id': () => ({ body: { ...LISTING, priceCents } }),
     'POST /checkouts': () => {
       priceCents = 900;
       return refusal(412, 'checkout_changed', 'The price changed from $12.00 to $9.00', {
@@ -161,7 +171,7 @@ test.each([
   ['credit_spent', 412, 'checkout_changed', 'Your credit was spent on another purchase'],
   ['details_changed', 412, 'checkout_changed', 'The seller edited this listing while you were paying'],
   ['timed_out', 422, 'checkout_expired', 'This checkout expired after 30 minutes'],
-])('a checkout that ends as %s says so, and can be paid again', async (ending, status, code, title) => {
+] as const)('a checkout that ends as %s says so, and can be paid again', async (ending, status, code, title) => {
   await openCheckout({
     'POST /orders': refusal(status, code, title, { checkout: { ...CHECKOUT, ending } }),
   });
@@ -174,8 +184,8 @@ test.each([
 });
 
 test('a lost race is told with its refund, even if the listing cannot be reloaded', async () => {
-  mockParams.set({ checkoutId: 'checkout-1' });
-  const checkout = {
+  mockParams.set({ checkoutId: CHECKOUT.id });
+  const checkout: Checkout = {
     ...CHECKOUT,
     status: 'lost',
     ending: 'sold',
@@ -183,7 +193,7 @@ test('a lost race is told with its refund, even if the listing cannot be reloade
     refund: { status: 'pending', cents: 1200 },
   };
   await openCheckout({
-    'GET /listings/listing-1': 'timeout',
+    'GET /listings/:id': 'timeout',
     'POST /orders': refusal(409, 'item_just_sold', 'Item just sold', { checkout }),
   });
   await screen.findByText('Item just sold');
@@ -192,7 +202,7 @@ test('a lost race is told with its refund, even if the listing cannot be reloade
 
 test('coming back to the checkout of an item already bought leads to its order', async () => {
   await openCheckout({
-    'GET /listings/listing-1': { body: { ...LISTING, status: 'reserved' } },
+    'GET /listings/:id': { body: { ...LISTING, status: 'reserved' } },
     'GET /orders': { body: { items: [BOUGHT], nextCursor: null } },
   });
   await press('See my order');
@@ -219,5 +229,5 @@ test('reopening the app goes back to a payment whose outcome was never seen', as
   await signIn();
   await rememberCheckout(CHECKOUT);
   await renderSignedIn(<PendingCheckoutWatcher />);
-  await waitFor(() => expect(router.push).toHaveBeenCalledWith('/checkout/listing-1?checkoutId=checkout-1'));
+  await waitFor(() => expect(router.push).toHaveBeenCalledWith(`/checkout/${LISTING.id}?checkoutId=${CHECKOUT.id}`));
 });

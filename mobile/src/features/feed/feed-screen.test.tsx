@@ -10,16 +10,6 @@ jest.mock('expo-router', () => ({
   useIsFocused: () => true,
 }));
 jest.mock('@react-navigation/native', () => ({ useRoute: () => ({}) }));
-// Jest lays nothing out, and the list draws only what fits its measured size.
-jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
-  const box = () => ({ x: 0, y: 0, width: 390, height: 300 });
-  return {
-    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
-    measureParentSize: box,
-    measureFirstChildLayout: box,
-    measureItemLayout: box,
-  };
-});
 
 const QUIET = {
   'GET /favourites/ids': { body: { ids: [] } },
@@ -66,7 +56,7 @@ test('a card tells all that it shows, and marks my own', async () => {
 test('a heart that the server refuses changes back, and says why', async () => {
   fakeApi({
     ...ONE_DESK,
-    [`PUT /favourites/${idOf(1)}`]: refusal(422, 'too_many', 'You have 500 favourites.'),
+    'PUT /favourites/:id': refusal(422, 'too_many_favourites', 'You have 500 favourites.'),
   });
   await renderSignedIn(<FeedScreen />);
   fireEvent.press(await screen.findByRole('button', { name: 'Save Desk 1' }));

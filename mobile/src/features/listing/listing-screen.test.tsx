@@ -13,7 +13,7 @@ jest.mock('expo-router', () => ({
   useFocusEffect: jest.fn(),
 }));
 
-const ROUTE = `GET /listings/${idOf(1)}`;
+const ROUTE = 'GET /listings/:id';
 const button = (name: string) => screen.queryByRole('button', { name });
 
 async function show(changes: Parameters<typeof sampleListing>[0], me?: Partial<typeof ME>) {

@@ -3,11 +3,14 @@ import { type Href, router, usePathname } from 'expo-router';
 import { useEffect, useRef } from 'react';
 import { localPush } from '@/platform/local-push';
 import { notificationCenter } from '@/platform/notification-center';
+import type { PushMessage } from '@/platform/push-types';
 import { queryClient } from '@/platform/query-client';
 import { updateMe } from '@/queries/me';
 import { NOTICES_KEY, useLatestNotices } from '@/queries/notices';
 
 export const PUSH_KEY = ['push'] as const;
+
+const TOPICS: Record<string, PushMessage['topic']> = { message: 'messages', price_drop: 'alerts', search_match: 'alerts' };
 
 async function registerDevice(): Promise<string | null> {
   const pushToken = await localPush.register();
@@ -35,7 +38,7 @@ export function usePush(): void {
     if (!before) return;
     for (const notice of notices.filter(({ id, readAt }) => !readAt && !before.has(id))) {
       if (notice.link === pathname && focusManager.isFocused()) continue;
-      void localPush.fire({ title: notice.title, body: notice.body, path: notice.link ?? '/inbox' });
+      void localPush.fire({ title: notice.title, body: notice.body, path: notice.link ?? '/inbox', topic: TOPICS[notice.kind] });
     }
   }, [notices, pathname]);
 }

@@ -12,7 +12,7 @@ jest.mock('expo-router', () => ({
   useLocalSearchParams: () => ({}),
 }));
 
-function lists(orders: Record<string, object[]>) {
+function lists(orders: Record<string, (typeof BOUGHT)[]>) {
   return ({ params }: Call) => ({
     body: { items: orders[(params as { role: string }).role] ?? [], nextCursor: null },
   });
@@ -26,22 +26,22 @@ function OpenedOrder() {
 test('opens on the side that needs me, with earnings and unread messages', async () => {
   fakeApi({
     'GET /orders': lists({
-      buying: [{ ...BOUGHT, id: 'old', needsMe: false, nextStep: 'none' }],
+      buying: [{ ...BOUGHT, id: BOUGHT.listingId, chatId: BOUGHT.listingId, needsMe: false, nextStep: 'none' }],
       selling: [SOLD],
     }),
     'GET /orders/earnings': { body: { paidOutCents: 9150, pendingCents: 4575, paidOrders: 2 } },
-    'GET /chat/unread': { body: { total: 2, byOrder: { [SOLD.id]: 2 } } },
+    'GET /chat/unread': { body: { total: 2, selling: 2, byOrder: { [SOLD.id]: 2 } } },
   });
   await renderSignedIn(<OrdersScreen />);
   await screen.findByText('$91.50');
-  expect(screen.getByRole('radio', { name: 'Selling' })).toBeChecked();
+  expect(screen.getByRole('radio', { name: /^Selling/ })).toBeChecked();
   expect(screen.getByText('Needs you')).toBeOnTheScreen();
   expect(screen.getByText('2 payouts to your PayPal · $45.75 still to come')).toBeOnTheScreen();
   await screen.findByText('2 new messages');
 });
 
 test('a list that fails offers Retry and never looks empty', async () => {
-  fakeApi({ 'GET /orders': refusal(500, 'unexpected', 'Something broke.') });
+  fakeApi({ 'GET /orders': refusal(500, 'server_error', 'Something broke.') });
   await renderSignedIn(<OrdersScreen />);
   await screen.findByText('Something broke.');
   expect(screen.queryByText('Nothing bought yet')).toBeNull();
@@ -52,7 +52,7 @@ test('a list that fails offers Retry and never looks empty', async () => {
 });
 
 test('an order seen only in the list opens offline, with its code', async () => {
-  fakeApi({ 'GET /orders': lists({ buying: [BOUGHT] }), 'GET /orders/order-1': 'offline' });
+  fakeApi({ 'GET /orders': lists({ buying: [BOUGHT] }), 'GET /orders/:id': 'offline' });
   await renderSignedIn(<OrdersScreen />);
   await screen.findByText('Oak writing desk');
   screen.rerender(<OpenedOrder />);

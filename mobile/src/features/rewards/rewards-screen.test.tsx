@@ -7,6 +7,7 @@ import { http } from '@/platform/http';
 import { setOnline } from '@/platform/online';
 import { fakeApi, refusal } from '@/testing/fake-api';
 import { renderSignedIn } from '@/testing/render';
+import { idOf } from '@/testing/sample-listing';
 import { PointsEarned } from './points-earned';
 import { RewardsScreen } from './rewards-screen';
 
@@ -17,20 +18,20 @@ jest.mock('expo-router', () => ({
 jest.mock('expo-crypto', () => ({ randomUUID: () => String(Math.random()) }));
 
 const SOLD: WalletEntry = {
-  id: 'sold',
+  id: idOf(1),
   reason: 'sell',
   delta: 10,
   pointsAfter: 520,
   creditDeltaCents: 0,
   creditAfterCents: null,
-  orderId: 'order-1',
+  orderId: idOf(3),
   title: 'Oak desk',
   rental: false,
   createdAt: '2026-12-15T12:00:00.000Z',
 };
 const REDEEMED: WalletEntry = {
   ...SOLD,
-  id: 'redeemed',
+  id: idOf(2),
   reason: 'redeem',
   delta: -500,
   pointsAfter: 20,
@@ -41,13 +42,13 @@ const REDEEMED: WalletEntry = {
   createdAt: '2027-01-10T12:00:00.000Z',
 };
 
-function walletOf(items: WalletEntry[]) {
+function walletOf(items: WalletEntry[], pointsBalance = 0, creditCents = 0) {
   const months = [
     { month: '2026-12', points: items.length ? 10 : 0 },
     { month: '2027-01', points: 0 },
   ];
   return {
-    'GET /points': { body: { pendingPoints: 20, items, nextCursor: null } },
+    'GET /points': { body: { pointsBalance, creditCents, pendingPoints: 20, items, nextCursor: null } },
     'GET /points/months': { body: { months } },
   };
 }
@@ -72,7 +73,7 @@ test('on the first day it says what is missing and leads to selling', async () =
 });
 
 test('the history goes by month, gives each reason and balance, and opens the order', async () => {
-  const calls = fakeApi(walletOf([REDEEMED, SOLD]));
+  const calls = fakeApi(walletOf([REDEEMED, SOLD], 20, 500));
   await renderSignedIn(<RewardsScreen />, { pointsBalance: 20, creditCents: 500 });
   await screen.findByText('Redeemed 500 points');
   for (const text of ['January 2027', 'December 2026', '20 pts · $5.00', 'From 2 open orders']) {
@@ -80,24 +81,24 @@ test('the history goes by month, gives each reason and balance, and opens the or
   }
   expect(await screen.findByLabelText('Points earned by month: December 10, January 0')).toBeOnTheScreen();
   press('Oak desk. Sold, Dec 15. +10, leaving 520 pts');
-  expect(router.push).toHaveBeenCalledWith('/order/order-1');
+  expect(router.push).toHaveBeenCalledWith(`/order/${idOf(3)}`);
 
   fireEvent.press(screen.getByLabelText('Credit'));
   await waitFor(() => expect(calls.at(-1)?.params).toMatchObject({ ledger: 'credit' }));
 });
 
 test('a history that fails to load is an error with Retry, not an empty wallet', async () => {
-  fakeApi({ 'GET /points': refusal(500, 'internal', 'The server had a problem.') });
+  fakeApi({ 'GET /points': refusal(500, 'server_error', 'The server had a problem.') });
   await renderSignedIn(<RewardsScreen />, { pointsBalance: 120 });
   await screen.findByText('The server had a problem.');
   expect(screen.getByText('120')).toBeOnTheScreen();
-  fakeApi(walletOf([SOLD]));
+  fakeApi(walletOf([SOLD], 120));
   press('Retry');
   expect(await screen.findByText('Oak desk')).toBeOnTheScreen();
 });
 
 test('offline it stays readable and Redeem is disabled', async () => {
-  fakeApi(walletOf([SOLD]));
+  fakeApi(walletOf([SOLD], 520));
   await renderSignedIn(<RewardsScreen />, { pointsBalance: 520 });
   await screen.findByText('Points earned');
   act(() => setOnline(false));
@@ -109,9 +110,10 @@ test('the sheet previews the chosen amount, and a retry after a lost reply repea
   let attempts = 0;
   fakeApi({
     ...walletOf([SOLD]),
+    'GET /points': () => (attempts < 2 ? walletOf([SOLD], 1530, 100) : walletOf([SOLD], 530, 1100))['GET /points'],
     'POST /points/redeem': () =>
       ++attempts === 1
-        ? refusal(502, 'bad_gateway', 'No answer.')
+        ? refusal(503, 'database_unavailable', 'No answer.')
         : { body: { pointsBalance: 530, creditCents: 1100 } },
   });
   const sent = jest.spyOn(http, 'request');

@@ -14,13 +14,7 @@ jest.mock('expo-image-picker', () => ({
   getPendingResultAsync: jest.fn(async () => null),
   requestCameraPermissionsAsync: jest.fn(async () => ({ granted: false })),
 }));
-// Jest lays nothing out, and the list draws only what fits its measured size.
-jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
-  const box = (height: number) => () => ({ x: 0, y: 0, width: 390, height });
-  return {
-    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
-    measureParentSize: box(844),
-    measureFirstChildLayout: box(844),
-    measureItemLayout: box(300),
-  };
+jest.mock('expo-camera', () => {
+  const denied = { granted: false, canAskAgain: false, status: 'denied' };
+  return { Camera: { requestCameraPermissionsAsync: async () => denied } };
 });

@@ -44,3 +44,11 @@ test("a shared link waits through sign-up, which the mail's link finishes", asyn
   await reaches(app, '/');
   expect(router.canGoBack()).toBe(false);
 });
+
+test('a sign-in that is ended elsewhere leads back to Welcome', async () => {
+  const student = await newStudent();
+  const app = await openApp(student, `${SITE}/app/inbox`);
+  await sees('Inbox');
+  await student.call('POST', '/auth/sign-out', {});
+  await reaches(app, '/welcome');
+});

@@ -2,10 +2,12 @@ import type { Notice } from '@campus-market/core/notices';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Notifications from 'expo-notifications';
 import { router } from 'expo-router';
+import { Platform } from 'react-native';
 import { queryClient } from '@/platform/query-client';
 import { NOTICES_KEY } from '@/queries/notices';
 import { fakeApi } from '@/testing/fake-api';
 import { ME, renderSignedIn } from '@/testing/render';
+import { idOf } from '@/testing/sample-listing';
 import { DeviceNotifications } from './device-notifications';
 import { InboxButton } from './inbox-button';
 import { usePush } from './use-push';
@@ -15,10 +17,10 @@ jest.mock('expo-crypto', () => ({ randomUUID: () => 'this-device' }));
 
 const tray = jest.mocked(Notifications);
 
-function notice(id: string): Notice {
-  const about = { orderId: `order-${id}`, listingId: null, link: `/order/order-${id}` };
+function notice(id: 'old' | 'new'): Notice {
+  const about = { orderId: idOf(3), listingId: null, link: `/order/order-${id}` };
   return {
-    id,
+    id: idOf(id === 'old' ? 1 : 2),
     kind: 'sold',
     title: `Sold ${id}`,
     body: 'Say hello.',
@@ -69,7 +71,7 @@ test('a new notice fires one notification, and a tap opens its order', async () 
 
   const content = { title: 'Sold new', body: 'Say hello.', data: { path: '/order/order-new' } };
   await waitFor(() =>
-    expect(tray.scheduleNotificationAsync.mock.calls).toEqual([[{ content, trigger: null }]]),
+    expect(tray.scheduleNotificationAsync.mock.calls).toEqual([[{ content, trigger: Platform.OS === 'android' ? { channelId: 'orders' } : null }]]),
   );
   tray.addNotificationResponseReceivedListener.mock.lastCall?.[0]({
     notification: { request: { content } },
