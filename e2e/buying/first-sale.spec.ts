@@ -63,6 +63,9 @@ test('the first sale: two new students trade a $50 desk with nothing but the app
   await button(seller, 'Back').click();
   await tab(seller, 'Orders').click();
   await seller.getByRole('button', { name: /Pine study desk/ }).click();
+  await field(buyer, 'Message').fill('See you soon');
+  await button(buyer, 'Send').click();
+  await expect(shown(seller, 'See you soon')).toBeVisible();
   await confirmDropOff(seller);
   await button(buyer, 'Confirm pick-up').click();
   await button(buyer, 'Confirm and pay the seller').click();

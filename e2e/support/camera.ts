@@ -1,20 +1,17 @@
 import { mkdir } from 'node:fs/promises';
 import path from 'node:path';
 import sharp from 'sharp';
-import { findChromium } from '../../scripts/chromium';
+import { chromiumWith } from '../../scripts/chromium';
 
 const VIDEO = path.resolve(`.cache/e2e/camera-${process.env.TEST_PARALLEL_INDEX}.mjpeg`);
 
 /** For `test.use`: a browser whose camera sees what `showToCamera` was last given. */
 export const WITH_CAMERA = {
-  launchOptions: {
-    executablePath: findChromium(),
-    args: [
-      '--use-fake-ui-for-media-stream',
-      '--use-fake-device-for-media-stream',
-      `--use-file-for-fake-video-capture=${VIDEO}`,
-    ],
-  },
+  launchOptions: chromiumWith(
+    '--use-fake-ui-for-media-stream',
+    '--use-fake-device-for-media-stream',
+    `--use-file-for-fake-video-capture=${VIDEO}`,
+  ),
 };
 
 /** Holds a picture in front of the camera, a little askew, as a hand would. */

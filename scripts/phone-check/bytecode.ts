@@ -14,8 +14,15 @@ export async function checkBytecode(scratch: string): Promise<string> {
   const { fileMetadata } = JSON.parse(await readFile(join(folder, 'metadata.json'), 'utf8'));
   const sizes = ['ios', 'android'].map(async (platform) => {
     const bundle = await readFile(join(folder, fileMetadata[platform].bundle));
-    assert.equal(bundle.toString('hex', 0, 8), HERMES_MAGIC, `The ${platform} bundle is not Hermes bytecode.`);
-    assert.ok(bundle.includes(RELEASE.EXPO_PUBLIC_API_URL), `The ${platform} bundle lacks its server's address.`);
+    assert.equal(
+      bundle.toString('hex', 0, 8),
+      HERMES_MAGIC,
+      `The ${platform} bundle is not Hermes bytecode.`,
+    );
+    assert.ok(
+      bundle.includes(RELEASE.EXPO_PUBLIC_API_URL),
+      `The ${platform} bundle lacks its server's address.`,
+    );
     return `${platform} ${(bundle.length / 1e6).toFixed(1)} MB`;
   });
   return (await Promise.all(sizes)).join(', ');

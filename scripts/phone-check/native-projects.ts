@@ -9,8 +9,22 @@ const plist = (createRequire(import.meta.url)('@expo/plist') as typeof import('@
 const STORE = { ...RELEASE, APP_ID: 'edu.example.market', APPLE_TEAM_ID: 'ABCDE12345' };
 const DEVELOPMENT = { EXPO_PUBLIC_API_URL: '', APP_ID: '', APPLE_TEAM_ID: '' };
 // expo-calendar stops the app at start-up without the reminders' texts, though it never shows them.
-const IOS_TEXTS = ['Calendars', 'CalendarsFullAccess', 'Camera', 'LocalNetwork', 'PhotoLibrary', 'Reminders', 'RemindersFullAccess'];
-const ANDROID_PERMISSIONS = ['CAMERA', 'INTERNET', 'READ_EXTERNAL_STORAGE', 'VIBRATE', 'WRITE_EXTERNAL_STORAGE'];
+const IOS_TEXTS = [
+  'Calendars',
+  'CalendarsFullAccess',
+  'Camera',
+  'LocalNetwork',
+  'PhotoLibrary',
+  'Reminders',
+  'RemindersFullAccess',
+];
+const ANDROID_PERMISSIONS = [
+  'CAMERA',
+  'INTERNET',
+  'READ_EXTERNAL_STORAGE',
+  'VIBRATE',
+  'WRITE_EXTERNAL_STORAGE',
+];
 
 interface Projects {
   info: Record<string, unknown>;
@@ -36,12 +50,18 @@ async function prebuild(copy: string, settings: Record<string, string>): Promise
 }
 
 function checkIos({ info, entitlements }: Projects): void {
-  assert.deepEqual(entitlements, { 'com.apple.developer.associated-domains': ['applinks:market.example.edu'] });
+  assert.deepEqual(entitlements, {
+    'com.apple.developer.associated-domains': ['applinks:market.example.edu'],
+  });
   assert.equal(info.ITSAppUsesNonExemptEncryption, false);
   assert.match(JSON.stringify(info.CFBundleURLTypes), /"campusmarket"/);
   const texts = Object.keys(info).flatMap((key) => /^NS(\w+)UsageDescription$/.exec(key)?.[1] ?? []);
   assert.deepEqual(texts.sort(), IOS_TEXTS);
-  assert.doesNotMatch(JSON.stringify(info), /Allow \$\(PRODUCT_NAME\)/, 'Apple refuses stock permission texts.');
+  assert.doesNotMatch(
+    JSON.stringify(info),
+    /Allow \$\(PRODUCT_NAME\)/,
+    'Apple refuses stock permission texts.',
+  );
 }
 
 function checkAndroid({ manifest, gradle }: Projects): void {

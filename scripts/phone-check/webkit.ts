@@ -23,13 +23,20 @@ export async function openWebKit(closers: Closers): Promise<WebDriver> {
 
   const address = `http://127.0.0.1:${port}`;
   while (display.exitCode === null && !(await fetch(`${address}/status`).catch(() => null))) await pause(200);
-  const browser = await new Builder().usingServer(address).withCapabilities({ browserName: 'MiniBrowser' }).build();
+  const browser = await new Builder()
+    .usingServer(address)
+    .withCapabilities({ browserName: 'MiniBrowser' })
+    .build();
   closers.add(() => browser.quit());
   return browser;
 }
 
 /** Waits for something on screen, since the screens beneath it stay in the document, and then acts on it. */
-async function actOn(browser: WebDriver, xpath: string, act: (element: WebElement) => unknown): Promise<void> {
+async function actOn(
+  browser: WebDriver,
+  xpath: string,
+  act: (element: WebElement) => unknown,
+): Promise<void> {
   async function attempt(): Promise<boolean> {
     for (const element of (await browser.findElements(By.xpath(xpath))).reverse()) {
       if (!(await element.isDisplayed())) continue;
@@ -53,10 +60,14 @@ export const tap = (browser: WebDriver, name: string): Promise<void> =>
   );
 
 export const type = (browser: WebDriver, label: string, text: string): Promise<void> =>
-  actOn(browser, `//*[self::input or self::textarea][@aria-label="${label}"]`, (field) => field.sendKeys(text));
+  actOn(browser, `//*[self::input or self::textarea][@aria-label="${label}"]`, (field) =>
+    field.sendKeys(text),
+  );
 
 export const choose = (browser: WebDriver, label: string, value: string): Promise<void> =>
-  actOn(browser, `//select[@aria-label="${label}"]`, (list) => list.findElement(By.css(`[value=${value}]`)).click());
+  actOn(browser, `//select[@aria-label="${label}"]`, (list) =>
+    list.findElement(By.css(`[value=${value}]`)).click(),
+  );
 
 export const see = (browser: WebDriver, text: string): Promise<void> =>
   actOn(browser, `//*[contains(text(), "${text}")]`, () => {});

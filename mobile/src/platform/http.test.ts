@@ -15,7 +15,12 @@ test('sends the token, and waits 15 seconds at most', async () => {
 });
 
 test("a refusal keeps the server's code, words, fields and details", async () => {
-  fakeApi({ 'POST /listings': refusal(429, 'rate_limited', 'Check it.', { fields: { title: 'Too short' }, retryAfterSeconds: 3 }) });
+  fakeApi({
+    'POST /listings': refusal(429, 'rate_limited', 'Check it.', {
+      fields: { title: 'Too short' },
+      retryAfterSeconds: 3,
+    }),
+  });
   await expect(http.post('/listings')).rejects.toMatchObject({
     status: 429,
     code: 'rate_limited',

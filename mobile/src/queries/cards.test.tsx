@@ -92,7 +92,11 @@ test('a card that comes again on a later page shows once', async () => {
 test('what a listing turns out to be reaches its card, without the list being fetched', async () => {
   const calls = fakeApi({
     'GET /listings': pageOfCards(cards(1, 3)),
-    'GET /listings/:id': ({ path }) => ({ body: sampleListing(path.endsWith(idOf(1)) ? { status: 'reserved' } : { id: idOf(2), status: 'removed' }) }),
+    'GET /listings/:id': ({ path }) => ({
+      body: sampleListing(
+        path.endsWith(idOf(1)) ? { status: 'reserved' } : { id: idOf(2), status: 'removed' },
+      ),
+    }),
   });
   await openList(3);
   await act(() => refreshListing(idOf(1)));

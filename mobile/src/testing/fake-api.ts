@@ -40,8 +40,13 @@ export function refusal<Code extends ErrorCode>(
 const breaches: string[] = [];
 afterEach(() => expect(breaches.splice(0)).toEqual([]));
 
-async function answer(replies: Replies, method: string, call: Call): Promise<Mishap | { status: number; body: unknown }> {
-  const listed = (call.route && replies[call.route]) ?? refusal(404, 'not_found', `No reply is set for ${call.path}.`);
+async function answer(
+  replies: Replies,
+  method: string,
+  call: Call,
+): Promise<Mishap | { status: number; body: unknown }> {
+  const listed =
+    (call.route && replies[call.route]) ?? refusal(404, 'not_found', `No reply is set for ${call.path}.`);
   const scripted = typeof listed === 'function' ? await listed(call) : listed;
   if (typeof scripted === 'string') return scripted;
   const reply = { status: 200, body: undefined, ...scripted };
@@ -72,7 +77,8 @@ export function fakeApi(replies: Replies): Call[] {
     const reply = await answer(replies, method, call);
     if (reply === 'offline') throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
     if (reply === 'timeout') throw new AxiosError('Timed out', AxiosError.ETIMEDOUT, config);
-    const { status, body } = reply === 'proxy error' ? { status: 502, body: '<html>Bad gateway</html>' } : reply;
+    const { status, body } =
+      reply === 'proxy error' ? { status: 502, body: '<html>Bad gateway</html>' } : reply;
     const response = { status, statusText: '', data: body, headers: {}, config };
     if (status >= 400) throw new AxiosError('Refused', undefined, config, undefined, response);
     return response;

@@ -5,9 +5,13 @@ import { RecyclingList } from './recycling-list';
 import { Sheet } from './sheet';
 
 test('a cell may report its layout after its list has shrunk', () => {
-  const list = (data: string[]) => <RecyclingList data={data} renderItem={({ item }) => <Text>{item}</Text>} />;
+  const list = (data: string[]) => (
+    <RecyclingList data={data} renderItem={({ item }) => <Text>{item}</Text>} />
+  );
   render(list(['first', 'second']));
-  const cells = screen.UNSAFE_getAllByType(View).filter(({ props }) => props.onLayout && props.style?.position === 'absolute');
+  const cells = screen
+    .UNSAFE_getAllByType(View)
+    .filter(({ props }) => props.onLayout && props.style?.position === 'absolute');
   expect(cells).toHaveLength(2);
   const { onLayout } = cells[1]!.props;
 

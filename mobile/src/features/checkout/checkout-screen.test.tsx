@@ -171,17 +171,20 @@ test.each([
   ['credit_spent', 412, 'checkout_changed', 'Your credit was spent on another purchase'],
   ['details_changed', 412, 'checkout_changed', 'The seller edited this listing while you were paying'],
   ['timed_out', 422, 'checkout_expired', 'This checkout expired after 30 minutes'],
-] as const)('a checkout that ends as %s says so, and can be paid again', async (ending, status, code, title) => {
-  await openCheckout({
-    'POST /orders': refusal(status, code, title, { checkout: { ...CHECKOUT, ending } }),
-  });
-  await press('Pay $12.00');
-  await screen.findByText(title);
-  expect(screen.getByText(/You haven’t been charged/)).toBeOnTheScreen();
-  await press('Pay $12.00');
-  await waitFor(() => expect(openAuthSessionAsync).toHaveBeenCalledTimes(2));
-  await screen.findByText(title);
-});
+] as const)(
+  'a checkout that ends as %s says so, and can be paid again',
+  async (ending, status, code, title) => {
+    await openCheckout({
+      'POST /orders': refusal(status, code, title, { checkout: { ...CHECKOUT, ending } }),
+    });
+    await press('Pay $12.00');
+    await screen.findByText(title);
+    expect(screen.getByText(/You haven’t been charged/)).toBeOnTheScreen();
+    await press('Pay $12.00');
+    await waitFor(() => expect(openAuthSessionAsync).toHaveBeenCalledTimes(2));
+    await screen.findByText(title);
+  },
+);
 
 test('a lost race is told with its refund, even if the listing cannot be reloaded', async () => {
   mockParams.set({ checkoutId: CHECKOUT.id });
@@ -229,5 +232,7 @@ test('reopening the app goes back to a payment whose outcome was never seen', as
   await signIn();
   await rememberCheckout(CHECKOUT);
   await renderSignedIn(<PendingCheckoutWatcher />);
-  await waitFor(() => expect(router.push).toHaveBeenCalledWith(`/checkout/${LISTING.id}?checkoutId=${CHECKOUT.id}`));
+  await waitFor(() =>
+    expect(router.push).toHaveBeenCalledWith(`/checkout/${LISTING.id}?checkoutId=${CHECKOUT.id}`),
+  );
 });

@@ -71,7 +71,9 @@ test('a new notice fires one notification, and a tap opens its order', async () 
 
   const content = { title: 'Sold new', body: 'Say hello.', data: { path: '/order/order-new' } };
   await waitFor(() =>
-    expect(tray.scheduleNotificationAsync.mock.calls).toEqual([[{ content, trigger: Platform.OS === 'android' ? { channelId: 'orders' } : null }]]),
+    expect(tray.scheduleNotificationAsync.mock.calls).toEqual([
+      [{ content, trigger: Platform.OS === 'android' ? { channelId: 'orders' } : null }],
+    ]),
   );
   tray.addNotificationResponseReceivedListener.mock.lastCall?.[0]({
     notification: { request: { content } },

@@ -10,7 +10,11 @@ import { NOTICES_KEY, useLatestNotices } from '@/queries/notices';
 
 export const PUSH_KEY = ['push'] as const;
 
-const TOPICS: Record<string, PushMessage['topic']> = { message: 'messages', price_drop: 'alerts', search_match: 'alerts' };
+const TOPICS: Record<string, PushMessage['topic']> = {
+  message: 'messages',
+  price_drop: 'alerts',
+  search_match: 'alerts',
+};
 
 async function registerDevice(): Promise<string | null> {
   const pushToken = await localPush.register();
@@ -38,7 +42,12 @@ export function usePush(): void {
     if (!before) return;
     for (const notice of notices.filter(({ id, readAt }) => !readAt && !before.has(id))) {
       if (notice.link === pathname && focusManager.isFocused()) continue;
-      void localPush.fire({ title: notice.title, body: notice.body, path: notice.link ?? '/inbox', topic: TOPICS[notice.kind] });
+      void localPush.fire({
+        title: notice.title,
+        body: notice.body,
+        path: notice.link ?? '/inbox',
+        topic: TOPICS[notice.kind],
+      });
     }
   }, [notices, pathname]);
 }

@@ -26,7 +26,9 @@ function OpenedOrder() {
 test('opens on the side that needs me, with earnings and unread messages', async () => {
   fakeApi({
     'GET /orders': lists({
-      buying: [{ ...BOUGHT, id: BOUGHT.listingId, chatId: BOUGHT.listingId, needsMe: false, nextStep: 'none' }],
+      buying: [
+        { ...BOUGHT, id: BOUGHT.listingId, chatId: BOUGHT.listingId, needsMe: false, nextStep: 'none' },
+      ],
       selling: [SOLD],
     }),
     'GET /orders/earnings': { body: { paidOutCents: 9150, pendingCents: 4575, paidOrders: 2 } },

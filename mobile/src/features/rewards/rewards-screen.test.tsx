@@ -110,7 +110,8 @@ test('the sheet previews the chosen amount, and a retry after a lost reply repea
   let attempts = 0;
   fakeApi({
     ...walletOf([SOLD]),
-    'GET /points': () => (attempts < 2 ? walletOf([SOLD], 1530, 100) : walletOf([SOLD], 530, 1100))['GET /points'],
+    'GET /points': () =>
+      (attempts < 2 ? walletOf([SOLD], 1530, 100) : walletOf([SOLD], 530, 1100))['GET /points'],
     'POST /points/redeem': () =>
       ++attempts === 1
         ? refusal(503, 'database_unavailable', 'No answer.')

@@ -16,7 +16,10 @@ jest.mock('expo-image-picker', () => ({
 }));
 jest.mock('expo-image-manipulator', () => ({ ImageManipulator: { manipulate: jest.fn() }, SaveFormat: {} }));
 
-const PHOTO = { status: 201 as const, body: { id: idOf(7), url: '/photos/7.jpg', thumbUrl: '/photos/7.webp' } };
+const PHOTO = {
+  status: 201 as const,
+  body: { id: idOf(7), url: '/photos/7.jpg', thumbUrl: '/photos/7.webp' },
+};
 const BASE = { 'POST /photos': PHOTO, 'GET /fees': { body: { platformFeePercent: 8, paypalFeeCents: 25 } } };
 
 const press = (name: string) => fireEvent.press(screen.getByRole('button', { name }));

@@ -22,7 +22,11 @@ const inArabic = (digits: string) => digits.replace(/\d/g, (digit) => '٠١٢٣�
 async function choose(label: string, value: string) {
   if (Platform.OS === 'ios') await tap(label);
   const pickers = screen.UNSAFE_getAllByType(Picker);
-  fireEvent(pickers.find(({ props }) => props.accessibilityLabel === label) ?? pickers[0]!, 'valueChange', value);
+  fireEvent(
+    pickers.find(({ props }) => props.accessibilityLabel === label) ?? pickers[0]!,
+    'valueChange',
+    value,
+  );
   if (Platform.OS === 'ios') await tap('Done');
 }
 
@@ -82,7 +86,12 @@ test('with no camera, a student lists a photo that the phone cannot resize, and 
   await tap('Open Settings');
   expect(Linking.openSettings).toHaveBeenCalled();
 
-  const photo = { uri: pathToFileURL('assets/icon.png').href, width: 2752, height: 2064, mimeType: 'image/heic' };
+  const photo = {
+    uri: pathToFileURL('assets/icon.png').href,
+    width: 2752,
+    height: 2064,
+    mimeType: 'image/heic',
+  };
   jest.mocked(launchImageLibraryAsync).mockResolvedValue({ canceled: false, assets: [photo] });
   await tap('Choose photos');
   await screen.findByRole('button', { name: 'Cover photo' });
