@@ -24,6 +24,7 @@ test('acceptance 10: of two who pay at once, one gets the order and the other a 
 }) => {
   const [[seller, first], second] = await Promise.all([sellerAndBuyer(), newStudent()]);
   const futon = await newListing(seller, { title: 'Grey futon', priceCents: 4000 });
+  await newListing(seller, { title: 'Blue futon', priceCents: 4500 });
   const cards = await watchCards();
   const phones = await Promise.all([first, second].map((buyer) => open(buyer, `/checkout/${futon.id}`)));
   await Promise.all(phones.map((phone) => goToCardPage(phone, 'Pay $40.00')));
