@@ -6,6 +6,7 @@ import { afterAll, beforeAll, expect, it } from 'vitest';
 import * as z from 'zod';
 import { auditBooks } from '../admin/audit/audit';
 import { routes } from '../app';
+import { LIMITS_OUT_OF_REACH } from '../cli/sandbox-environment';
 import { encodeCursor } from '../platform/paging';
 import { givePoints } from '../rewards/testing';
 import { bodyOf } from '../testing/client';
@@ -25,7 +26,7 @@ const shown = (value) => JSON.stringify(value).slice(0, 300);
 let world, shared;
 
 beforeAll(async () => {
-  world = await startWorld();
+  world = await startWorld({ environment: LIMITS_OUT_OF_REACH });
   shared = await setScene(world);
 });
 afterAll(() => world.stop());
