@@ -112,12 +112,10 @@ export const demandSchema = z.object({ items: z.array(z.object({ label: z.string
 export type { Filters };
 export type FeedQuery = z.infer<typeof feedQuerySchema>;
 export type FeedPage = z.infer<typeof feedPageSchema>;
-export type NewCount = z.infer<typeof newCountSchema>;
 export type Suggestions = z.infer<typeof suggestionsSchema>;
 export type ShelfQuery = z.infer<typeof shelfQuerySchema>;
 export type Shelf = z.infer<typeof shelfSchema>;
 export type SavedSearchInput = z.infer<typeof savedSearchInputSchema>;
 export type SavedSearch = z.infer<typeof savedSearchSchema>;
-export type SavedSearches = z.infer<typeof savedSearchesSchema>;
 export type DemandQuery = z.infer<typeof demandQuerySchema>;
 export type Demand = z.infer<typeof demandSchema>;
