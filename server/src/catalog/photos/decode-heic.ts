@@ -54,11 +54,15 @@ function withProfile(jpeg: Uint8Array, profile: Buffer): Buffer {
 export async function heicAsJpeg(path: string, side: number, profile?: Buffer): Promise<Uint8Array> {
   const file = await readFile(path);
   if (!isWhole(file)) throw new Error('The HEIC file is cut short');
-  const { resolve } = createRequire(import.meta.url);
+  const require = createRequire(import.meta.url);
   const worker = new Worker(WORKER_SOURCE, {
     eval: true,
     execArgv: [],
-    workerData: { libraries: [resolve('libheif-js/wasm-bundle'), resolve('sharp')], file, side },
+    workerData: {
+      libraries: [require.resolve('libheif-js/wasm-bundle'), require.resolve('sharp')],
+      file,
+      side,
+    },
     // The decoder prints its complaints about a broken file; they must not reach the structured log.
     stdout: true,
     stderr: true,
