@@ -2,6 +2,7 @@ import { addMinutes, subDays, subMinutes } from 'date-fns';
 import pLimit from 'p-limit';
 import { SAMPLE_DOMAIN } from './campuses';
 import { startHaggling } from './haggling';
+import { arrangeMeetings, withOneLoan } from './meetings';
 import { startClearance, type Stocked } from './moving-out';
 import { renderPicture } from './pictures/render';
 import { pick } from './pictures/svg';
@@ -138,7 +139,10 @@ export async function seedDemo(options: SeedOptions): Promise<void> {
   options.onProgress('Signing up students');
   const cast = await enrol(options, now);
   options.onProgress(`Replaying ${traded.length} past trades`);
-  const [stock] = await Promise.all([uploadStock(cast, current), replayTrades(options, cast, traded, now)]);
+  const [stock] = await Promise.all([
+    uploadStock(cast, current),
+    replayTrades(options, cast, withOneLoan(traded), now),
+  ]);
   options.onProgress(`Listing ${current.length} items`);
   const stocked = await listStock(options, stock, now);
 
@@ -146,6 +150,7 @@ export async function seedDemo(options: SeedOptions): Promise<void> {
   await leaveTroubles(pick(cast.classmates, 17), pick(cast.classmates, 18), pick(traded, 0));
   await startClearance(stocked, cast.demo, cast.classmates);
   await givePickupDetails(cast.classmates, now);
+  await arrangeMeetings({ ...cast, items: traded, now, travelTo: options.travelTo });
   await options.settle();
   for (const [index, q] of WANTED.entries())
     await pick(cast.classmates, index).call('POST', '/saved-searches', { q });

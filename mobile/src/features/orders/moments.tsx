@@ -100,7 +100,10 @@ export function momentsOf(handOff: HandOff, order: Order, now: Date, onChangeMee
       moment(
         `dispute ${one.id}`,
         one.dispute && (one.dispute.closedAt ?? one.timeline.at(-1)?.at),
-        <DisputeCard order={one} />,
+        <>
+          {orders.length > 1 && <Text variant="control">{one.listing.title}</Text>}
+          <DisputeCard order={one} />
+        </>,
       ),
     ),
     moment('return-chat', returnChatFrom, <Divider label="Return chat" />),

@@ -73,7 +73,7 @@ export function OrderBar({ handOff, order, onAct }: OrderBarProps): ReactElement
     return (
       <Button
         key={act}
-        label={label}
+        label={act === main ? (spokenLabel ?? label) : label}
         spokenLabel={spokenLabel}
         {...look}
         small
