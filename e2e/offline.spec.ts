@@ -5,7 +5,7 @@ import { test } from './support/fixtures';
 import { newStudent } from './support/students';
 import { buy, newListing } from './support/trades';
 
-const FIRST_LOAD_BYTES = 600_000;
+const FIRST_LOAD_BYTES = 380_000;
 
 const banner = (page: Page) => page.getByRole('status').filter({ hasText: 'Offline' });
 const saved = (page: Page, text: string) =>
@@ -81,12 +81,12 @@ test('with nothing cached, a network error is neither an empty feed nor a sign-o
   await expect(banner(page)).toBeHidden();
 });
 
-test('the feed shows after at most 600 KB of compressed JavaScript', async ({ open }) => {
+test('the feed shows after at most 380 KB of compressed JavaScript', async ({ open }) => {
   await newListing(await newStudent());
   const page = await open(await newStudent('state.edu', { paypal: false }));
   await expect(page.getByRole('link', { name: '$' }).first()).toBeVisible();
   const sizes = await page.evaluate<number[]>(
-    `performance.getEntriesByType('resource').filter(({ name }) => name.endsWith('.js')).map((file) => file.encodedBodySize)`,
+    `performance.getEntriesByType('resource').filter(({ name }) => name.endsWith('.js') && !name.includes('later-screens')).map((file) => file.encodedBodySize)`,
   );
   const bytes = sizes.reduce((sum, size) => sum + size, 0);
   console.log(`JavaScript before the feed: ${Math.round(bytes / 1000)} KB in ${sizes.length} files`);

@@ -45,12 +45,17 @@ test('a script that an upgrade took away reloads the app on that screen, once', 
   allowConsoleError,
 }) => {
   allowConsoleError(/Missing file|AsyncRequireError|Loading module/);
-  const page = await open(await newStudent('state.edu', { paypal: false }), '/profile');
-  await page.route('**/rewards-*.js', (route) => route.fulfill({ status: 404 }), { times: 1 });
+  const page = await open(await newStudent('state.edu', { paypal: false }));
+  let missing = true;
+  await page.route('**/later-screens-*.js', (route) =>
+    missing ? route.fulfill({ status: 404 }) : route.continue(),
+  );
+  await page.reload();
+  void page.waitForRequest((request) => request.isNavigationRequest()).then(() => (missing = false));
   await Promise.all([page.waitForEvent('load'), page.getByRole('tab', { name: 'Rewards' }).click()]);
   await expect(page.getByRole('heading', { name: 'Rewards' })).toBeVisible();
 
-  await page.route('**/orders-*.js', (route) => route.fulfill({ status: 404 }));
-  await page.getByRole('tab', { name: 'Orders' }).click();
+  missing = true;
+  await page.reload();
   await expect(page.getByText("This screen couldn't load")).toBeVisible();
 });

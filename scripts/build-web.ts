@@ -1,6 +1,6 @@
 import { execFile } from 'node:child_process';
 import { hash } from 'node:crypto';
-import { readdirSync, readFileSync } from 'node:fs';
+import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
@@ -11,6 +11,7 @@ import { writeCompressedCopies } from './compress';
 const MOBILE_DIR = fileURLToPath(new URL('../mobile', import.meta.url));
 const KEPT_OFFLINE = /\.(js|css|html|ttf|png|ico)$/;
 const FOR_OTHER_APPS = /^(icon-|preview)/;
+const FOR_BROWSERS = { bundle: true, minify: true, target: 'safari15' };
 
 async function exportApp(outDir: string): Promise<void> {
   const expo = createRequire(path.join(MOBILE_DIR, 'package.json')).resolve('expo/bin/cli');
@@ -27,6 +28,23 @@ async function exportApp(outDir: string): Promise<void> {
   });
 }
 
+/** Written into the page, so that the feed is asked for with no round trip first. */
+async function writeFirstLook(outDir: string): Promise<void> {
+  const { outputFiles } = await build({
+    ...FOR_BROWSERS,
+    entryPoints: [path.join(MOBILE_DIR, 'first-look/main.ts')],
+    resolveExtensions: ['.web.ts', '.ts'],
+    define: { 'process.env.EXPO_PUBLIC_API_URL': JSON.stringify(process.env.EXPO_PUBLIC_API_URL ?? '') },
+    write: false,
+  });
+  const page = path.join(outDir, 'index.html');
+  const script = `<script>${outputFiles[0]?.text}</script>`;
+  writeFileSync(
+    page,
+    readFileSync(page, 'utf8').replace('<!-- first look -->', () => script),
+  );
+}
+
 async function writeServiceWorker(outDir: string): Promise<void> {
   const files = readdirSync(outDir, { recursive: true, encoding: 'utf8' })
     .filter((name) => KEPT_OFFLINE.test(name) && !FOR_OTHER_APPS.test(name))
@@ -38,9 +56,7 @@ async function writeServiceWorker(outDir: string): Promise<void> {
   await build({
     entryPoints: [path.join(MOBILE_DIR, 'service-worker/worker.ts')],
     outfile: path.join(outDir, 'sw.js'),
-    bundle: true,
-    minify: true,
-    target: 'safari15',
+    ...FOR_BROWSERS,
     define: { APP_FILES: JSON.stringify(files) },
   });
 }
@@ -49,6 +65,7 @@ async function writeServiceWorker(outDir: string): Promise<void> {
 export async function buildWeb(outDir: string): Promise<void> {
   const folder = path.resolve(outDir);
   await exportApp(folder);
+  await writeFirstLook(folder);
   await writeServiceWorker(folder);
   await writeCompressedCopies(folder);
 }

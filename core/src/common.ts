@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-export const PAGE_SIZE = 20;
+export { PAGE_SIZE } from './page-size';
 
 export const id = z.guid('This is not an id.').toLowerCase();
 export const idParams = z.object({ id });

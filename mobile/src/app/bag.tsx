@@ -1,4 +1,4 @@
-import { BagScreen } from '@/features/bag/bag-screen';
+import { later } from '@/features/shell/later';
 import { forTraders } from '@/parts/standing';
 
-export default forTraders(BagScreen, { title: 'Your bag', back: true });
+export default forTraders(later('BagScreen'), { title: 'Your bag', back: true });

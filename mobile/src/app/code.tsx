@@ -1,1 +1,3 @@
-export { CodeScreen as default } from '@/features/sign-in/code-screen';
+import { later } from '@/features/shell/later';
+
+export default later('CodeScreen');

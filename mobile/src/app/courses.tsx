@@ -1,1 +1,3 @@
-export { CoursesScreen as default } from '@/features/courses/courses-screen';
+import { later } from '@/features/shell/later';
+
+export default later('CoursesScreen');

@@ -1,1 +1,3 @@
-export { EmailScreen as default } from '@/features/sign-in/email-screen';
+import { later } from '@/features/shell/later';
+
+export default later('EmailScreen');

@@ -1,1 +1,3 @@
-export { InboxScreen as default } from '@/features/notices/inbox-screen';
+import { later } from '@/features/shell/later';
+
+export default later('InboxScreen');

@@ -1,1 +1,3 @@
-export { MyListingsScreen as default } from '@/features/my-listings/my-listings-screen';
+import { later } from '@/features/shell/later';
+
+export default later('MyListingsScreen');

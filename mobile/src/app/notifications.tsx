@@ -1,1 +1,3 @@
-export { NotificationsScreen as default } from '@/features/profile/notifications-screen';
+import { later } from '@/features/shell/later';
+
+export default later('NotificationsScreen');

@@ -1,1 +1,3 @@
-export { PaypalScreen as default } from '@/features/profile/paypal-screen';
+import { later } from '@/features/shell/later';
+
+export default later('PaypalScreen');

@@ -1,1 +1,3 @@
-export { PickupScreen as default } from '@/features/profile/pickup-screen';
+import { later } from '@/features/shell/later';
+
+export default later('PickupScreen');

@@ -1,1 +1,3 @@
-export { ReportScreen as default } from '@/features/reports/report-screen';
+import { later } from '@/features/shell/later';
+
+export default later('ReportScreen');

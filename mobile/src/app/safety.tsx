@@ -1,1 +1,3 @@
-export { SafetyScreen as default } from '@/features/profile/safety-screen';
+import { later } from '@/features/shell/later';
+
+export default later('SafetyScreen');

@@ -11,6 +11,8 @@ export const STATUS_LABELS: Record<ListingStatus, string> = {
   removed: 'Removed',
 };
 
+export const PER_SEMESTER = ' /\u00a0semester';
+
 export function shortPrice(cents: number): string {
   return formatCents(cents, { compact: true });
 }

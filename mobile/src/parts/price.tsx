@@ -2,7 +2,7 @@ import type { ListingCard } from '@campus-market/core/listings';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Text } from '@/ui/text';
-import { shortPrice } from './listing-wording';
+import { PER_SEMESTER, shortPrice } from './listing-wording';
 
 interface PriceProps {
   listing: Pick<ListingCard, 'priceCents' | 'previousPriceCents' | 'mode'>;
@@ -27,7 +27,7 @@ export function Price({ listing, large }: PriceProps): ReactElement {
       ) : null}
       {listing.mode === 'rent' && (
         <Text variant={large ? 'body' : 'caption'} color="secondary" style={styles.unit}>
-          {' /\u00a0semester'}
+          {PER_SEMESTER}
         </Text>
       )}
     </Text>

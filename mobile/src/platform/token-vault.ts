@@ -1,9 +1,8 @@
 import * as SecureStore from 'expo-secure-store';
-
-const KEY = 'session-token';
+import { TOKEN_KEY } from './token-key';
 
 export const tokenVault = {
-  read: (): Promise<string | null> => SecureStore.getItemAsync(KEY),
-  write: (token: string): Promise<void> => SecureStore.setItemAsync(KEY, token),
-  clear: (): Promise<void> => SecureStore.deleteItemAsync(KEY),
+  read: (): Promise<string | null> => SecureStore.getItemAsync(TOKEN_KEY),
+  write: (token: string): Promise<void> => SecureStore.setItemAsync(TOKEN_KEY, token),
+  clear: (): Promise<void> => SecureStore.deleteItemAsync(TOKEN_KEY),
 };

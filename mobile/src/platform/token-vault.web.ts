@@ -1,10 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-
-const KEY = 'session-token';
+import { TOKEN_KEY } from './token-key';
 
 // A browser has no keychain.
 export const tokenVault = {
-  read: (): Promise<string | null> => AsyncStorage.getItem(KEY),
-  write: (token: string): Promise<void> => AsyncStorage.setItem(KEY, token),
-  clear: (): Promise<void> => AsyncStorage.removeItem(KEY),
+  read: (): Promise<string | null> => AsyncStorage.getItem(TOKEN_KEY),
+  write: (token: string): Promise<void> => AsyncStorage.setItem(TOKEN_KEY, token),
+  clear: (): Promise<void> => AsyncStorage.removeItem(TOKEN_KEY),
 };

@@ -88,9 +88,15 @@ export function useCardList<Path extends CardsPath>(
   return { query, cards: cardsOf(query.data?.pages ?? []) as CardOf<Path>[], refreshing, refresh, loadMore };
 }
 
+const WHOLE_FEED_KEY = [...cardListKey('/listings'), {}];
+
+export function startFeedWith(page: FeedPage, updatedAt: number): void {
+  queryClient.setQueryData<Pages>(WHOLE_FEED_KEY, { pages: [page], pageParams: [undefined] }, { updatedAt });
+}
+
 /** What this device holds of the whole feed. */
 export function savedFeed(): { cards: ListingCard[]; updatedAt: number } | undefined {
-  const state = queryClient.getQueryState<Pages>([...cardListKey('/listings'), {}]);
+  const state = queryClient.getQueryState<Pages>(WHOLE_FEED_KEY);
   return state?.data && { cards: cardsOf(state.data.pages), updatedAt: state.dataUpdatedAt };
 }
 

@@ -1,9 +1,13 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
+import createIconSet from '@expo/vector-icons/createIconSet';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import glyphs from '../../assets/icons.json';
 import { type ColorName, useColors } from './theme';
 
-export type IconName = keyof typeof Ionicons.glyphMap;
+/** To use another of Ionicons, name it in the source and run `npm run icons -w mobile`. */
+export type IconName = keyof typeof glyphs;
+
+const Ionicons = createIconSet(glyphs, 'icons', require('../../assets/icons.ttf'));
 
 interface IconProps {
   name: IconName;

@@ -1,1 +1,3 @@
-export { OrdersScreen as default } from '@/features/orders/orders-screen';
+import { later } from '@/features/shell/later';
+
+export default later('OrdersScreen');

@@ -1,1 +1,3 @@
-export { RewardsScreen as default } from '@/features/rewards/rewards-screen';
+import { later } from '@/features/shell/later';
+
+export default later('RewardsScreen');

@@ -1,4 +1,4 @@
-import { SellScreen } from '@/features/sell/sell-screen';
+import { later } from '@/features/shell/later';
 import { forTraders } from '@/parts/standing';
 
-export default forTraders(SellScreen, { title: 'Sell' });
+export default forTraders(later('SellScreen'), { title: 'Sell' });

@@ -1,4 +1,4 @@
-import { CheckoutScreen } from '@/features/checkout/checkout-screen';
+import { later } from '@/features/shell/later';
 import { forTraders } from '@/parts/standing';
 
-export default forTraders(CheckoutScreen, { title: 'Checkout', back: true });
+export default forTraders(later('CheckoutScreen'), { title: 'Checkout', back: true });

@@ -1,1 +1,3 @@
-export { DisputeScreen as default } from '@/features/disputes/dispute-screen';
+import { later } from '@/features/shell/later';
+
+export default later('DisputeScreen');

@@ -1,1 +1,3 @@
-export { EditScreen as default } from '@/features/sell/edit-screen';
+import { later } from '@/features/shell/later';
+
+export default later('EditScreen');

@@ -1,1 +1,3 @@
-export { OfferScreen as default } from '@/features/offers/offer-screen';
+import { later } from '@/features/shell/later';
+
+export default later('OfferScreen');

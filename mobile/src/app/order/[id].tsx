@@ -1,1 +1,3 @@
-export { OrderScreen as default } from '@/features/orders/order-screen';
+import { later } from '@/features/shell/later';
+
+export default later('OrderScreen');

@@ -1,1 +1,3 @@
-export { StudentScreen as default } from '@/features/students/student-screen';
+import { later } from '@/features/shell/later';
+
+export default later('StudentScreen');

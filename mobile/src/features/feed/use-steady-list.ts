@@ -1,4 +1,4 @@
-import { PAGE_SIZE } from '@campus-market/core/common';
+import { PAGE_SIZE } from '@campus-market/core/page-size';
 import { useState } from 'react';
 import type { Browse } from './use-browse';
 

@@ -1,6 +1,5 @@
 import { CATEGORY_FIELDS, FIELD_LABELS } from '@campus-market/core/listing-labels';
 import type { Listing } from '@campus-market/core/listings';
-import { format } from 'date-fns/format';
 import { setStringAsync } from 'expo-clipboard';
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
@@ -78,7 +77,10 @@ export function ListingFacts({ listing }: { listing: Listing }): ReactElement {
             ) : null;
           })}
           {carrying ? <Fact label="Getting it out" value={carrying} /> : null}
-          <Fact label="Listed" value={format(listing.createdAt, 'MMMM d, yyyy')} />
+          <Fact
+            label="Listed"
+            value={new Date(listing.createdAt).toLocaleDateString('en-US', { dateStyle: 'long' })}
+          />
         </View>
       </Section>
       {listing.available && listing.pickup && (

@@ -6,11 +6,11 @@ import { Carousel, type CarouselPanGesture, type CarouselRef } from 'react-nativ
 
 const SWIPE_START = 10;
 
-interface PhotoCarouselProps {
+export interface PhotoCarouselProps {
   photos: ListingPhoto[];
   index: number;
   onIndexChange: (index: number) => void;
-  /** Called as a swipe begins, which a browser would also count as a tap. */
+  /** Called as a swipe begins, which must not also count as a tap. */
   onSwipe?: () => void;
   locked?: boolean;
   renderPhoto: (photo: ListingPhoto, index: number) => ReactElement;
@@ -19,7 +19,6 @@ interface PhotoCarouselProps {
 /** A drag up or down belongs to the page. */
 function swipeSidewaysOnly(gesture: CarouselPanGesture): void {
   gesture.activeOffsetX([-SWIPE_START, SWIPE_START]);
-  gesture.config.touchAction = 'pan-y';
 }
 
 /** Fills its parent, and follows `index`. */

@@ -8,7 +8,7 @@ const DOUBLE_TAP_SCALE = 2.5;
 const MAX_SCALE = 4;
 const TAP_SLOP = 12;
 
-interface ZoomableProps {
+export interface ZoomableProps {
   /** While zoomed, a drag moves about the picture. The parent must not page with it. */
   zoomed: boolean;
   onZoomChange: (zoomed: boolean) => void;

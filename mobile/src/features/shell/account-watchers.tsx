@@ -1,17 +1,15 @@
 import type { ReactElement } from 'react';
-import { PendingCheckoutWatcher } from '@/features/checkout/pending-checkout-watcher';
-import { usePush } from '@/features/notices/use-push';
-import { useScheduledReminders } from '@/features/notices/use-scheduled-reminders';
 import { useLiveEvents } from '@/queries/live';
 import { useKeepMeFresh } from '@/queries/me';
+import { unhurried } from './later';
 import { useFollowRememberedLink } from './return-link';
+
+const NotificationWatchers = unhurried('NotificationWatchers');
 
 /** What runs behind every screen while a student is signed in. */
 export function AccountWatchers(): ReactElement {
   useKeepMeFresh();
   useLiveEvents();
   useFollowRememberedLink();
-  usePush();
-  useScheduledReminders();
-  return <PendingCheckoutWatcher />;
+  return <NotificationWatchers />;
 }

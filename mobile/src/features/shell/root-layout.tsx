@@ -18,7 +18,9 @@ import { useColors, useScheme } from '@/ui/theme';
 import { ToastHost } from '@/ui/toast';
 import { AccountWatchers } from './account-watchers';
 import { CrashBoundary } from './crash-boundary';
+import { adoptFirstLook, endFirstLook } from './first-look';
 import { GestureRoot } from './gesture-root';
+import { fetchLaterScreens } from './later';
 import { useRememberLink } from './return-link';
 import { SIGNED_IN_ROUTES, SIGNED_OUT_ROUTES } from './routes';
 import { Scene, STACK_PRESENTATION } from './scene';
@@ -62,11 +64,18 @@ function Routes({ signedIn }: { signedIn: boolean }): ReactElement {
 
 export function RootLayout(): ReactElement {
   const session = useSession();
+  const ready = session !== undefined;
   const navigationTheme = useNavigationTheme();
   useEffect(() => {
+    adoptFirstLook();
     void restoreSession();
-    installOfflineShell();
   }, []);
+  useEffect(() => {
+    if (!ready) return;
+    endFirstLook();
+    fetchLaterScreens();
+    installOfflineShell();
+  }, [ready]);
   useEffect(() => watchConnection(), []);
   useEffect(() => watchAppFocus(), []);
   return (
@@ -76,7 +85,7 @@ export function RootLayout(): ReactElement {
         <GestureRoot>
           <KeyboardProvider>
             <Column>
-              <CrashBoundary>{session !== undefined && <Routes signedIn={session !== null} />}</CrashBoundary>
+              <CrashBoundary>{ready && <Routes signedIn={session !== null} />}</CrashBoundary>
               <ToastHost />
               <ConfirmHost />
             </Column>

@@ -10,15 +10,21 @@ import { Scene } from './scene';
 
 const BAR_HEIGHT = 60;
 
-type TabIcon = 'storefront' | 'add-circle' | 'receipt' | 'gift' | 'person';
+const OUTLINES = {
+  storefront: 'storefront-outline',
+  'add-circle': 'add-circle-outline',
+  receipt: 'receipt-outline',
+  gift: 'gift-outline',
+  person: 'person-outline',
+} as const;
 
-function tab(title: string, icon: TabIcon, waiting = 0): BottomTabNavigationOptions {
+function tab(title: string, icon: keyof typeof OUTLINES, waiting = 0): BottomTabNavigationOptions {
   return {
     title,
     tabBarAccessibilityLabel: waiting > 0 ? `${title}, ${waiting} waiting` : title,
     tabBarBadge: waiting > 0 ? waiting : undefined,
     tabBarIcon: ({ focused }) => (
-      <Icon name={focused ? icon : `${icon}-outline`} size={24} color={focused ? 'ink' : 'secondary'} />
+      <Icon name={focused ? icon : OUTLINES[icon]} size={24} color={focused ? 'ink' : 'secondary'} />
     ),
   };
 }

@@ -69,7 +69,7 @@ function HandOffRating({ order }: { order: RatedOrder }): ReactElement | null {
             <Button
               key={thumb}
               label={`Thumbs ${thumb}`}
-              icon={`thumbs-${thumb}-outline`}
+              icon={thumb === 'up' ? 'thumbs-up-outline' : 'thumbs-down-outline'}
               variant="secondary"
               small
               needsNetwork

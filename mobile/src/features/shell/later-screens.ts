@@ -1,0 +1,25 @@
+// One script in the web build. With a script for each, Metro would put all that they share into the first load.
+export { BagScreen } from '@/features/bag/bag-screen';
+export { CheckoutScreen } from '@/features/checkout/checkout-screen';
+export { CoursesScreen } from '@/features/courses/courses-screen';
+export { DisputeScreen } from '@/features/disputes/dispute-screen';
+export { MyListingsScreen } from '@/features/my-listings/my-listings-screen';
+export { InboxScreen } from '@/features/notices/inbox-screen';
+export { OfferScreen } from '@/features/offers/offer-screen';
+export { OrderScreen } from '@/features/orders/order-screen';
+export { OrdersScreen } from '@/features/orders/orders-screen';
+export { NotificationsScreen } from '@/features/profile/notifications-screen';
+export { PaypalScreen } from '@/features/profile/paypal-screen';
+export { PickupScreen } from '@/features/profile/pickup-screen';
+export { ProfileScreen } from '@/features/profile/profile-screen';
+export { SafetyScreen } from '@/features/profile/safety-screen';
+export { ReportScreen } from '@/features/reports/report-screen';
+export { RewardsScreen } from '@/features/rewards/rewards-screen';
+export { SavedScreen } from '@/features/saved/saved-screen';
+export { SearchScreen } from '@/features/search/search-screen';
+export { EditScreen } from '@/features/sell/edit-screen';
+export { SellScreen } from '@/features/sell/sell-screen';
+export { CodeScreen } from '@/features/sign-in/code-screen';
+export { EmailScreen } from '@/features/sign-in/email-screen';
+export { StudentScreen } from '@/features/students/student-screen';
+export { NotificationWatchers } from './notification-watchers';
