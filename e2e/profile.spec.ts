@@ -1,4 +1,4 @@
-import { expect } from '@playwright/test';
+import { expect, type Route } from '@playwright/test';
 import { expectAccessible } from './support/accessibility';
 import { newCampus } from './support/campuses';
 import { test } from './support/fixtures';
@@ -154,7 +154,7 @@ test('a browser that allows notifications registers, and shows a test one', asyn
 test('two switches flipped on a slow link both hold, and one that fails says so', async ({ open }) => {
   const student = await newStudent('state.edu', { paypal: false });
   const page = await open(student, '/notifications');
-  const held = [];
+  const held: Route[] = [];
   await page.route('**/me', (route) =>
     route.request().method() === 'PATCH' ? held.push(route) : route.continue(),
   );

@@ -51,11 +51,15 @@ async function receive(frame: ServerFrame) {
 }
 
 async function history(messages: ChatMessage[] = [], readOnly = false) {
+  await wait(1);
   await act(async () => socket().listeners.open?.({ type: 'open' }));
   await receive({ type: 'history', messages, nextCursor: null, readOnly });
 }
 
-const drop = (code = 1006) => act(async () => socket().listeners.close?.({ type: 'close', code }));
+async function drop(code = 1006) {
+  socket().close();
+  await act(async () => socket().listeners.close?.({ type: 'close', code }));
+}
 
 function message(position: number, text: string, fields = {}): ChatMessage {
   const sentAt = '2027-01-10T12:00:00.000Z';
@@ -173,6 +177,7 @@ test('the draft and unacknowledged messages outlive the screen, and nothing can 
   expect(composer()).toHaveDisplayValue('Half a thought');
   expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
 
+  fakeApi({});
   act(() => setOnline(true));
   await history();
   expect(sockets).toHaveLength(2);

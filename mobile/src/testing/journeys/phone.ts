@@ -1,6 +1,14 @@
 import type { SignedIn } from '@campus-market/core/accounts';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, cleanup, fireEvent, renderRouter, screen, waitFor } from 'expo-router/testing-library';
+import {
+  act,
+  cleanup,
+  fireEvent,
+  getMockContext,
+  renderRouter,
+  screen,
+  waitFor,
+} from 'expo-router/testing-library';
 import type { ReactNode } from 'react';
 import { queryClient } from '@/platform/query-client';
 import { endSession, startSession } from '@/platform/session';
@@ -23,6 +31,10 @@ queryClient.setDefaultOptions({
   queries: { ...queries, gcTime: Infinity },
   mutations: { ...mutations, gcTime: Infinity },
 });
+
+// Compiling a screen for the first time could outlast a step's wait.
+const routes = getMockContext('src/app');
+for (const file of routes.keys()) routes(file);
 
 const consoleErrors = jest.spyOn(console, 'error');
 
