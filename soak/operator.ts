@@ -1,6 +1,8 @@
 import { reconcile } from '../server/src/admin/audit/reconcile';
 import { explainDiscrepancies } from '../server/src/trade/chargebacks/discrepancies';
 import { resolveDispute } from '../server/src/trade/decisions/resolve-dispute';
+import { SELLER_PAID } from '../server/src/trade/records/order-doubts';
+import { PARTLY_RETURNED } from '../server/src/trade/records/partly-returned';
 import { settleRefund } from '../server/src/trade/refunds/admin-refunds';
 import { ADMIN_EMAIL, type Deployment } from './deployment';
 import type { Ended } from './endings';
@@ -22,7 +24,7 @@ export async function closeUnowedRefunds({ services }: Deployment): Promise<void
   const refunds = await db.refund.findMany({
     where: {
       status: 'review',
-      detail: { in: ['REFUND_NOT_PERMITTED_DUE_TO_CHARGEBACK', 'SELLER_ALREADY_PAID'] },
+      detail: { in: ['REFUND_NOT_PERMITTED_DUE_TO_CHARGEBACK', SELLER_PAID, PARTLY_RETURNED] },
     },
   });
   for (const { id: refundId, orderId } of refunds) {

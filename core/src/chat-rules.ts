@@ -4,7 +4,7 @@ import type { OrderStatus } from './orders-table';
 
 export const MAX_MESSAGE_LENGTH = 1000;
 export const MESSAGES_PER_MINUTE = 120;
-export const CHAT_OPEN_DAYS = 30;
+const CHAT_OPEN_DAYS = 30;
 const RETURN_CHAT_DAYS = 14;
 /** The close code of a socket whose sign-in has ended. Connecting again cannot help. */
 export const SIGNED_OUT_CLOSE_CODE = 4401;
@@ -15,7 +15,7 @@ const UNSTORABLE = /[\0\ud800-\udfff]/u;
 
 export const CHAT_ERRORS: Record<ChatErrorCode, string> = {
   blocked: 'Not sent. For your safety, phone numbers and email addresses can’t be shared here.',
-  read_only: `This chat is read-only. Chats close ${CHAT_OPEN_DAYS} days after an order ends.`,
+  read_only: 'This chat is read-only, as its order has ended.',
   too_long: `Not sent. A message can have up to ${MAX_MESSAGE_LENGTH.toLocaleString('en-US')} characters.`,
   rate_limited: `Not sent. You can send ${MESSAGES_PER_MINUTE} messages a minute, so try again shortly.`,
   invalid: 'Not sent. The message was empty or could not be read.',

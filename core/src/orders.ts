@@ -34,10 +34,14 @@ export const itemDetailsSchema = z.object({
 });
 export type ItemDetails = z.infer<typeof itemDetailsSchema>;
 
-/** `review` means that PayPal refused it and the admin has been told; `settled`, that they paid it another way. */
+/** `review` means that it waits for the admin; `settled`, that they closed it without sending anything. */
 export const refundSchema = z.object({
   status: z.enum(['pending', 'refunded', 'review', 'settled']),
   cents: z.int(),
+  checking: z
+    .boolean()
+    .optional()
+    .describe("It is not sent until the order is checked against PayPal's records"),
 });
 export type RefundView = z.infer<typeof refundSchema>;
 
@@ -137,7 +141,6 @@ export const confirmOrderSchema = z.object({
     .pipe(z.string().regex(/^\d{6}$/, 'The hand-off code has 6 digits.'))
     .optional(),
 });
-export type ConfirmOrder = z.infer<typeof confirmOrderSchema>;
 
 export const cancelOrderSchema = z.object({ reason: z.enum(CANCEL_REASONS).optional() });
 

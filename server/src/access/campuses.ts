@@ -1,6 +1,6 @@
 import { type Campus as CampusView, type CampusForm, domainsOf } from '@campus-market/core/campuses';
 import { isOverdue } from '@campus-market/core/rentals';
-import type { Db, Tx } from '../platform/database';
+import { type Db, lockNames, type Tx } from '../platform/database';
 import { calendarDate } from '../platform/dates';
 import type { Campus } from '../platform/generated/client';
 import { invalidField, notFound } from '../platform/http/errors';
@@ -41,7 +41,7 @@ export async function campusOfEmail(db: Db, email: string): Promise<Campus | und
 
 async function assertDomainsFree(tx: Tx, domains: string[], ownId: string | undefined): Promise<void> {
   // No constraint spans array elements, so saves take turns.
-  await tx.$executeRaw`SELECT pg_advisory_xact_lock(hashtext('campus domains'))`;
+  await lockNames(tx, 'campus domains');
   const owner = await tx.campus.findFirst({
     where: { emailDomains: { hasSome: domains }, id: { not: ownId } },
   });

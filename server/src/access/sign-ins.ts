@@ -113,3 +113,7 @@ export async function endSignIns(
   ]);
   await recheckSockets(services, userId);
 }
+
+export async function forgetExpiredSignIns({ db, clock }: Services): Promise<void> {
+  await db.signIn.deleteMany({ where: { expiresAt: { lt: clock.now() } } });
+}

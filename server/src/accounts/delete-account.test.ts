@@ -1,6 +1,7 @@
 import { afterAll, describe, expect, test } from 'vitest';
 import { ADMIN, signedInAdmin } from '../admin/pages/testing';
 import { join, raw, sql } from '../platform/sql';
+import { approvedCheckout, place } from '../testing/market';
 import { buy, handOff } from '../testing/trade';
 import { startWorld } from '../testing/world';
 import { joinChat } from '../trade/hand-offs/chat/testing';
@@ -146,9 +147,14 @@ describe('deleting an account', () => {
     chat.socket.close();
     await handOff(world, order, buyer, seller);
     await buyer.post('/reports', { orderId: order.id, reason: 'other', text: `${seller.username} was rude` });
+    const stopped = await approvedCheckout(buyer, await world.listing(seller));
+    const listing = await world.listing(seller);
+    for (let cancels = 0; cancels < 5; cancels++)
+      await seller.post(`/orders/${(await buy(buyer, listing)).id}/cancel`);
+    await place(buyer, stopped);
     await admin.post(`/students/${seller.id}/suspend`, { reason: `${seller.username} was rude` });
     expect(await tablesWith(seller.username)).toEqual(
-      expect.arrayContaining(['admin_actions', 'messages', 'notices', 'reports']),
+      expect.arrayContaining(['admin_actions', 'checkouts', 'messages', 'notices', 'reports']),
     );
 
     expect((await seller.delete('/me')).status).toBe(204);

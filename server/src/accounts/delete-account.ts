@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { STANDING_KEPT_DAYS } from '@campus-market/core/accounts';
 import { recheckSockets } from '../access/sign-ins';
+import { forgetCourses } from '../catalog/courses/my-courses';
 import { removeListings } from '../catalog/listings/remove-listing';
 import { hidePhotosOf } from '../catalog/photos/photo-use';
 import { lockRow } from '../platform/database';
@@ -28,7 +29,7 @@ export async function deleteAccount(services: Services, userId: string): Promise
     }
     // An order cancelled since the first pass has put its listing back.
     await removeListings(services, tx, { sellerId: userId });
-    await tx.timetable.deleteMany({ where: { userId } });
+    await forgetCourses(tx, userId);
     await takeOutOfBag(services, tx, userId);
     await hidePhotosOf(services, tx, userId);
 

@@ -1,6 +1,7 @@
 import { randomBytes, randomInt } from 'node:crypto';
 import { subMinutes } from 'date-fns/subMinutes';
 import { fingerprint } from '../access/fingerprint';
+import { lockNames } from '../platform/database';
 import type { CodePurpose, EmailCode } from '../platform/generated/client';
 import { ApiError, invalidField } from '../platform/http/errors';
 import { type Limit, enforceSharedLimit, refundSharedLimit } from '../platform/limits';
@@ -89,7 +90,7 @@ export async function checkCode(
   const codeHash = fingerprint(services, whose.purpose, whose.owner, code);
   const live = await db.$transaction(async (tx) => {
     // Guesses take turns, so that parallel ones cannot share an attempt.
-    await services.rows(sql`SELECT FROM pg_advisory_xact_lock(hashtext(${`code ${whose.owner}`}))`, tx);
+    await lockNames(tx, `code ${whose.owner}`);
     const where = {
       ...whose,
       attempts: { lt: ATTEMPTS },

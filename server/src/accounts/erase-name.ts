@@ -28,6 +28,11 @@ function mentionsOf({ id, campusId }: User): Mentions[] {
     { table: 'reports', columns: ['text'] },
     { table: 'disputes', columns: ['text'] },
     { table: 'dispute_statements', columns: ['text'] },
+    {
+      table: 'checkouts',
+      columns: ['refusal'],
+      rows: sql`status = 'expired'`,
+    },
     { table: 'users', columns: ['suspended_reason'], rows: sql`suspended` },
     { table: 'admin_actions', columns: ['summary', 'note'] },
   ];

@@ -1,6 +1,7 @@
-import { endSignIns } from '../access/sign-ins';
+import { endSignIns, forgetExpiredSignIns } from '../access/sign-ins';
 import type { Feature } from '../platform/feature';
 import { route } from '../platform/http/route';
+import { forgetExpiredCounts } from '../platform/limits';
 import type { Services } from '../platform/services';
 import { deleteAccount } from './delete-account';
 import { forgetExpiredCodes } from './email-codes';
@@ -12,10 +13,9 @@ import { studentRoutes } from './student-routes';
 import { unsubscribePages } from './unsubscribe';
 import { updateMe } from './update-me';
 
-async function forgetExpired({ db, clock }: Services): Promise<void> {
-  await db.signIn.deleteMany({ where: { expiresAt: { lt: clock.now() } } });
-  // The limiter keeps the system's time.
-  await db.rateLimit.deleteMany({ where: { expire: { lt: new Date() } } });
+async function forgetExpired(services: Services): Promise<void> {
+  await forgetExpiredSignIns(services);
+  await forgetExpiredCounts(services);
 }
 
 export const accountsFeature: Feature = {

@@ -4,6 +4,7 @@ import { bodyOf } from '../testing/client';
 import { approvedCheckout, place, read, refusal } from '../testing/market';
 import { buy, handOff } from '../testing/trade';
 import { startWorld } from '../testing/world';
+import { joinChat } from '../trade/hand-offs/chat/testing';
 import { startOver } from './testing';
 
 const world = await startWorld();
@@ -163,11 +164,14 @@ describe('a block', () => {
       stalls.push({ seller, shopper, listing, checkout: await approvedCheckout(shopper, listing) });
     }
     const { captures } = await world.ledger();
+    await one.put(`/favourites/${toFinish.listingId}`);
     await one.put(`/blocks/${other.username}`);
+    expect((await read(one, '/favourites')).items).toEqual([]);
 
     for (const { seller, shopper, listing, checkout } of stalls) {
       for (const query of ['', 'q=beanbag', `seller=${seller.username}`])
         expect(JSON.stringify(await read(shopper, `/listings?${query}`))).not.toContain(listing.id);
+      expect((await shopper.get(`/listings/${listing.id}`)).status).toBe(404);
       expect(refusal(await shopper.post('/offers', { listingId: listing.id, cents: 4000 }))).toEqual([
         422,
         'seller_unavailable',
@@ -179,7 +183,11 @@ describe('a block', () => {
       ]);
     }
     expect((await world.ledger()).captures).toEqual(captures);
+    const chat = await joinChat(world.url, other, toFinish.id);
+    expect((await chat.say('On my way')).type).toBe('message');
     expect((await handOff(world, toFinish, one, other)).status).toBe('completed');
+    expect((await chat.say('Why did you go?')).code).toBe('read_only');
+    chat.socket.close();
     expect(bodyOf(await other.post(`/orders/${toCancel.id}/cancel`)).status).toBe('cancelled');
   });
 

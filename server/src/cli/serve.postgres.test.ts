@@ -1,4 +1,5 @@
 import { afterAll, expect, it } from 'vitest';
+import { sql } from '../platform/sql';
 import { apiClient, bodyOf } from '../testing/client';
 import { approvedCheckout, place } from '../testing/market';
 import { startWorld } from '../testing/world';
@@ -60,12 +61,12 @@ it.each([
 );
 
 it("keeps serving when a sweep's outcome cannot be saved", async () => {
-  const { sql } = world.services;
-  await sql.query(`CREATE TRIGGER broken BEFORE UPDATE ON pgboss.job FOR EACH ROW
+  const { rows } = world.services;
+  await rows(sql`CREATE TRIGGER broken BEFORE UPDATE ON pgboss.job FOR EACH ROW
     WHEN (NEW.state = 'completed') EXECUTE FUNCTION refuse_ledger_change()`);
   const server = await world.addProcess();
   await expect.poll(() => server.log.join()).toContain('unhandled rejection');
   expect((await apiClient(server.url).get('/health')).status).toBe(200);
   await server.kill();
-  await sql.query('DROP TRIGGER broken ON pgboss.job');
+  await rows(sql`DROP TRIGGER broken ON pgboss.job`);
 });

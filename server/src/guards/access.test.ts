@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import jwt from 'jsonwebtoken';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { routes } from '../app';
+import { raw, sql } from '../platform/sql';
 import { bodyOf } from '../testing/client';
 import { buy } from '../testing/trade';
 import { startWorld } from '../testing/world';
@@ -34,14 +35,14 @@ afterAll(() => world.stop());
 
 /** A digest of every row of every table, so that "nothing changed" needs no list of what could. */
 async function everything() {
-  const { query } = world.services;
-  const tables = await query(
-    `SELECT tablename FROM pg_tables WHERE schemaname = 'public' AND tablename <> 'rate_limits'`,
+  const { rows } = world.services;
+  const tables = await rows(
+    sql`SELECT tablename FROM pg_tables WHERE schemaname = 'public' AND tablename <> 'rate_limits'`,
   );
   const digests = tables.map(
     ({ tablename }) => `(SELECT sum(hashtext(t::text)) FROM ${tablename} t) AS ${tablename}`,
   );
-  return query(`SELECT ${digests.join(', ')}`);
+  return rows(raw(`SELECT ${digests.join(', ')}`));
 }
 
 function expectNoSecrets(reply, reader, { people, order }) {

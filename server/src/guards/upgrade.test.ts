@@ -3,6 +3,7 @@ import { auditBooks } from '../admin/audit/audit';
 import { signedInAdmin } from '../admin/pages/testing';
 import { prepareDemoData } from '../cli/demo-data';
 import { createClosers } from '../platform/closers';
+import { sql } from '../platform/sql';
 import { apiClient, bodyOf } from '../testing/client';
 import { ADMIN, noticesOf, place, read } from '../testing/market';
 import { approve } from '../testing/trade';
@@ -90,7 +91,7 @@ describe.each(HOMES)('what the first release stored in %s', (_home, load) => {
   });
 
   it('runs the jobs that were queued', async () => {
-    const queued = async () => (await world.services.sql.query('SELECT id, data FROM pgboss.job')).rows;
+    const queued = () => world.services.rows(sql`SELECT id, data FROM pgboss.job`);
     const waiting = new Set((await queued()).map(({ id }) => id));
     await world.drainJobs();
 

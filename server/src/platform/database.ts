@@ -15,9 +15,6 @@ import { statementName } from './statement-names';
 export type Db = PrismaClient;
 export type Tx = Prisma.TransactionClient;
 
-/** Raw SQL, for hot paths and for what Prisma cannot say. */
-export type Query = <Row>(text: string, values?: unknown[]) => Promise<Row[]>;
-
 /**
  * Runs tagged SQL, for hot paths and for what Prisma cannot say: inside `tx` when given one.
  * Cast counts to int and dates to text, which read the same both ways.
@@ -26,9 +23,9 @@ export type Rows = <Row>(statement: Sql, tx?: Tx) => Promise<Row[]>;
 
 export interface Database {
   db: Db;
-  sql: pg.Pool;
-  query: Query;
   rows: Rows;
+  /** For the job queue. Features get only the two above. */
+  pool: pg.Pool;
   close(): Promise<void>;
 }
 
@@ -54,8 +51,8 @@ async function connectionFor(settings: DatabaseSettings): Promise<Connection> {
   return startEmbeddedDatabase(settings.dataDir);
 }
 
-async function migrate(sql: pg.Pool): Promise<void> {
-  const client = await sql.connect();
+async function migrate(pool: pg.Pool): Promise<void> {
+  const client = await pool.connect();
   try {
     await runner({
       dbClient: client,
@@ -77,42 +74,54 @@ export async function openDatabase(
 ): Promise<Database> {
   const waitMs = settings.databaseTimeoutMs;
   const connection = await connectionFor(settings);
-  const sql = new pg.Pool({ connectionTimeoutMillis: waitMs, ...connection.pool });
-  sql.on('error', (error) => log.warn({ err: error }, 'idle database connection lost'));
+  const pool = new pg.Pool({ connectionTimeoutMillis: waitMs, ...connection.pool });
+  pool.on('error', (error) => log.warn({ err: error }, 'idle database connection lost'));
   // A connection that dies while checked out fails its query; without a listener it would end the process too.
-  sql.on('connect', (client) => client.on('error', () => {}));
-  await sql.query('SELECT 1').catch((error: NodeJS.ErrnoException) => {
+  pool.on('connect', (client) => client.on('error', () => {}));
+  await pool.query('SELECT 1').catch((error: NodeJS.ErrnoException) => {
     throw new StartupError(`Cannot reach the database: ${error.message || error.code}`);
   });
   // Before the time limit, as a migration may take long.
-  if (upgrade) await migrate(sql);
-  if (settings.databaseUrl) closeSilentConnections(sql, waitMs, log);
+  if (upgrade) await migrate(pool);
+  if (settings.databaseUrl) closeSilentConnections(pool, waitMs, log);
   // Prepared statements do not survive an SQL error on the embedded database.
   const nameOf = settings.databaseUrl ? statementName : () => '';
   const db = new BatchingClient({
-    adapter: new PrismaPg(sql, { statementNameGenerator: (statement) => nameOf(statement.sql) }),
+    adapter: new PrismaPg(pool, { statementNameGenerator: (statement) => nameOf(statement.sql) }),
     // The longer formats take a stack trace on every call.
     errorFormat: 'minimal',
     transactionOptions: { maxWait: waitMs, timeout: waitMs },
   });
 
-  const query: Query = async <Row>(text: string, values?: unknown[]) =>
-    (await sql.query({ text, values, name: nameOf(text) })).rows as Row[];
-
-  const rows: Rows = <Row>(statement: Sql, tx?: Tx) =>
-    tx ? tx.$queryRaw<Row[]>(statement) : query<Row>(statement.text, statement.values);
+  const rows: Rows = async <Row>(statement: Sql, tx?: Tx) => {
+    if (tx) return tx.$queryRaw<Row[]>(statement);
+    const { text, values } = statement;
+    return (await pool.query({ text, values, name: nameOf(text) })).rows as Row[];
+  };
 
   async function close(): Promise<void> {
-    const ended = db.$disconnect().then(() => sql.end());
+    const ended = db.$disconnect().then(() => pool.end());
     // A silent connection never confirms its end.
     await (connection.close ? ended : withDeadline(ended, CLOSING_MS, 'The database').catch(() => {}));
     await connection.close?.();
   }
 
-  return { db, sql, query, rows, close };
+  return { db, rows, pool, close };
 }
 
+type LockedTable = 'orders' | 'listings' | 'users' | 'campuses' | 'refunds';
+
 /** Holds a row until the transaction ends. NO KEY lets others insert rows that refer to it meanwhile. */
-export async function lockRow(tx: Tx, table: 'orders' | 'listings' | 'users', id: string): Promise<void> {
+export async function lockRow(tx: Tx, table: LockedTable, id: string): Promise<void> {
   await tx.$executeRaw`SELECT FROM ${raw(table)} WHERE id = ${id}::uuid FOR NO KEY UPDATE`;
+}
+
+/** The same for several, in the order of their ids, so that two callers cannot deadlock. */
+export async function lockRows(tx: Tx, table: LockedTable, where: Sql): Promise<void> {
+  await tx.$executeRaw`SELECT FROM ${raw(table)} WHERE ${where} ORDER BY id FOR NO KEY UPDATE`;
+}
+
+/** Makes transactions take turns at something that has no row to lock. */
+export async function lockNames(tx: Tx, ...names: string[]): Promise<void> {
+  await tx.$executeRaw`SELECT pg_advisory_xact_lock(hashtextextended(name, 0)) FROM unnest(${names}::text[]) name`;
 }

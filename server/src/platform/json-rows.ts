@@ -1,6 +1,9 @@
+import type { Tx } from './database';
+import type { Sql } from './sql';
+
 type TimeName = `${string}At` | `${string}Date`;
 
-/** A row that `fromJsonRow` can rebuild. Its times are known by their names, so one named otherwise is unusable. */
+/** A row that `nestedRows` can rebuild. Its times are known by their names, so one named otherwise is unusable. */
 export type JsonRow<Row> = {
   [Name in keyof Row]: Date extends Row[Name] ? (Name extends TimeName ? Row[Name] : unknown) : Row[Name];
 };
@@ -17,8 +20,7 @@ function fieldOf(column: string): { name: string; isTime: boolean } {
   return field;
 }
 
-/** Turns nested rows from PostgreSQL's `to_json` into what Prisma would give, at a fraction of its cost. */
-export function fromJsonRow(value: unknown): unknown {
+function fromJsonRow(value: unknown): unknown {
   if (typeof value !== 'object' || value === null) return value;
   if (Array.isArray(value)) return value.map(fromJsonRow);
   const row: Record<string, unknown> = {};
@@ -27,4 +29,10 @@ export function fromJsonRow(value: unknown): unknown {
     row[name] = isTime && stored !== null ? new Date(stored) : fromJsonRow(stored);
   }
   return row;
+}
+
+/** Reads rows with rows inside them as Prisma would give them, at a fraction of its cost. */
+export async function nestedRows<Row>(db: Tx, select: Sql): Promise<Row[]> {
+  const rows = await db.$queryRaw<{ json: string }[]>`SELECT to_json(r)::text AS json FROM (${select}) r`;
+  return rows.map(({ json }) => fromJsonRow(JSON.parse(json)) as Row);
 }

@@ -51,3 +51,8 @@ export function localLimit(limit: Limit): Record<'enforce' | 'refund', (key: str
   const limiter = new RateLimiterMemory({ points: limit.points, duration: limit.seconds });
   return { enforce: (key) => consume(limiter, limit, key), refund: (key) => limiter.reward(key) };
 }
+
+export async function forgetExpiredCounts({ db }: Services): Promise<void> {
+  // The limiter keeps the system's time.
+  await db.rateLimit.deleteMany({ where: { expire: { lt: new Date() } } });
+}

@@ -17,7 +17,7 @@ export async function openServices(
   onClose: (close: () => unknown) => void,
 ): Promise<Services> {
   const log = createLog(settings.logLevel);
-  const { close, ...database } = await openDatabase(settings, log, { upgrade: true });
+  const { close, pool, ...database } = await openDatabase(settings, log, { upgrade: true });
   onClose(close);
 
   const bus = await openBus(settings, database.rows, log);
@@ -26,7 +26,7 @@ export async function openServices(
   onClose(mailer.close);
   const alarms: Alarms = createAlarms(settings, mailer, log);
   onClose(alarms.close);
-  const queue = await openQueue(database.sql, log, { workers, stallMs: settings.databaseTimeoutMs / 2 });
+  const queue = await openQueue(pool, log, { workers, stallMs: settings.databaseTimeoutMs / 2 });
   onClose(queue.close);
 
   const photoStore = guardPhotoStore(await openPhotoStore(settings), settings.outsideTimeoutMs, alarms);

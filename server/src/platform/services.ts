@@ -10,7 +10,7 @@ import type { Queue } from './queue';
 import type { Settings } from './settings';
 
 /** Everything outside the process that feature code may touch. */
-export interface Services extends Omit<Database, 'close'> {
+export interface Services extends Pick<Database, 'db' | 'rows'> {
   settings: Settings;
   clock: Clock;
   queue: Queue;

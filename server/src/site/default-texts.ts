@@ -52,6 +52,7 @@ const privacy = `
 - Your PayPal address and pick-up details, if you give them
 - Your listings and photos. A photo's location and camera details are removed as it arrives
 - Your offers, orders, payments, points, chats, meet-ups, ratings, reports and notices
+- Your statements and photos in a dispute
 - Your bag, favourites, saved searches, courses, blocks and notification settings
 
 We never see your card. There are no adverts and no analytics, and we sell no data. Your network address is used only
@@ -59,8 +60,9 @@ to limit abuse. The app never asks for your location or contacts, and never read
 
 ## Who sees it
 
-- **Students of your campus** see your anonymous username, listings, pick-up details, and your record of trades,
-  ratings and replies. They never see your email or PayPal address. A chat is between its two students.
+- **Students of your campus** see your anonymous username, listings, pick-up details and level, your record of
+  trades, ratings, replies and no-shows, and whether you were active this week. They never see your email or PayPal
+  address. A chat is between its two students.
 - **Our staff** can see your account, listings and orders, and read a chat when its order is reported or disputed.
 - **PayPal** gets what you type on its page, the item and amount, and a seller's PayPal address.
 - **Our mail, hosting and storage providers** carry or hold these records for us.
@@ -73,10 +75,10 @@ Your device keeps your sign-in, drafts and a copy of what you have seen, until y
 Open Profile and tap Delete account, in the app or [in a browser](/app/profile), once you have no open orders. Your
 addresses, username, settings and saved things are erased, and your listings are taken down.
 
-Orders, chats, ratings, reports and the records of money stay under a name that says nothing, since they are the other
-student's records too. If you have traded, or were reported, blocked or suspended, a keyed hash of your addresses stays
-for 180 days, so that signing up again does not clear that record. The PayPal address on past payouts is erased after
-the same time.
+Orders, offers, chats, ratings, reports, disputes and the records of money stay under a name that says nothing, since
+they are the other student's records too. If you have traded, or were reported, blocked or suspended, a keyed hash of
+your addresses stays for 180 days, so that signing up again does not clear that record. The PayPal address on past
+payouts is erased after the same time.
 `;
 
 const help = `

@@ -46,7 +46,7 @@ export async function createTables(databaseUrl: string | undefined, dataDir = ''
     { upgrade: true },
   );
   try {
-    await (await openQueue(database.sql, log, { workers: false, stallMs: Infinity })).close();
+    await (await openQueue(database.pool, log, { workers: false, stallMs: Infinity })).close();
   } finally {
     await database.close();
   }

@@ -1,7 +1,6 @@
 import { CHAT_ERRORS, type ChatPurpose } from '@campus-market/core/chat-rules';
 import { type ReactElement, useRef, useState } from 'react';
 import { View } from 'react-native';
-import { useMe } from '@/platform/me';
 import { useOnline } from '@/platform/online';
 import { useStore } from '@/platform/store';
 import { useThread } from '@/queries/chat';
@@ -38,7 +37,6 @@ function PrivacyWarning(): ReactElement {
 export function OrderChat({ purpose, quickReplies, ...content }: OrderChatProps): ReactElement {
   const styles = useStyles();
   const { chatId } = content;
-  const { suspended } = useMe();
   const online = useOnline();
   const [unsent] = useState(() => createUnsent(chatId));
   const { draft, outbox, problem } = useStore(unsent.state);
@@ -65,7 +63,7 @@ export function OrderChat({ purpose, quickReplies, ...content }: OrderChatProps)
         )}
         {readOnly ? (
           <Text variant="subtitle" center>
-            {suspended ? 'This chat is read-only, as its order has ended.' : CHAT_ERRORS.read_only}
+            {CHAT_ERRORS.read_only}
           </Text>
         ) : (
           <Composer

@@ -20,7 +20,8 @@ function whyGone(
   if (previous?.currentItemCents === null && (previous.ending === 'sold' || previous.ending === 'removed')) {
     return previous.ending;
   }
-  if (data?.status === 'removed' || (isApiError(error) && error.status === 404)) return 'removed';
+  if (data?.status === 'removed') return 'removed';
+  if (isApiError(error, 'not_found')) return 'seller_unavailable';
   if (data && data.status !== 'active') return 'sold';
   return data?.available === false ? 'seller_unavailable' : null;
 }

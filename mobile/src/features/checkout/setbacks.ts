@@ -1,6 +1,6 @@
 import type { Checkout, CheckoutLine } from '@campus-market/core/checkout';
 import { CHECKOUT_ENDINGS } from '@campus-market/core/checkout-endings';
-import { refundSentence } from '@/parts/refund-words';
+import { refundSentence } from '@campus-market/core/refund-words';
 import type { Tone } from '@/ui/theme';
 
 /** What became of the money for something that made no order. */

@@ -16,7 +16,7 @@ export function TakeBackButton({ dispute, small }: { dispute: DisputeCase; small
   async function handlePress(): Promise<void> {
     const agreed = await confirm({
       title: 'Do you have it back?',
-      message: `${dispute.otherUsername} is then refunded, which cannot be undone.`,
+      message: `${dispute.otherUsername} is then refunded for ${dispute.title}, which cannot be undone.`,
       confirmLabel: 'Yes, refund them',
       cancelLabel: 'Not yet',
     });

@@ -1,8 +1,8 @@
 import { formatCents } from '@campus-market/core/money';
 import type { Order, PayoutView } from '@campus-market/core/orders';
 import { PAYOUT_WAIT_TEXTS } from '@campus-market/core/payout-waits';
+import { refundSentence } from '@campus-market/core/refund-words';
 import { otherSide } from '@/parts/order-words';
-import { refundSentence } from '@/parts/refund-words';
 
 interface MoneyState {
   label: string;

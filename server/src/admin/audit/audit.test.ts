@@ -1,7 +1,9 @@
 import fc from 'fast-check';
 import { beforeAll, expect, test } from 'vitest';
+import { raw } from '../../platform/sql';
 import { place, useMarket } from '../../testing/market';
 import { modelCampus } from '../../testing/market-model';
+import { rolledBack } from '../../testing/rolled-back';
 import { approvedBag, buy, handOff } from '../../testing/trade';
 import { auditBooks } from './audit';
 
@@ -22,15 +24,12 @@ beforeAll(async () => {
 });
 
 /** Audits the books with one order damaged, and rolls the damage back. */
-async function findingsAfter(damage, order) {
-  const client = await market.world.services.sql.connect();
-  try {
-    await client.query(`BEGIN; ${damage.replaceAll('$order', `'${order.id}'`)}`);
-    return await auditBooks({ rows: async ({ text, values }) => (await client.query(text, values)).rows });
-  } finally {
-    await client.query('ROLLBACK');
-    client.release();
-  }
+function findingsAfter(damage, order) {
+  return rolledBack(market.world.services, async (rows) => {
+    for (const statement of damage.replaceAll('$order', `'${order.id}'`).split(';'))
+      await rows(raw(statement));
+    return auditBooks({ rows });
+  });
 }
 
 const ITS_CHECKOUT = 'id = (SELECT checkout_id FROM orders WHERE id = $order)';

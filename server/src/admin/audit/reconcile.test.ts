@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { afterEach, describe, expect, test } from 'vitest';
 import { backUp } from '../../testing/backup';
-import { read, refusal, useMarket, walletOf } from '../../testing/market';
+import { noticesOf, read, refusal, useMarket, walletOf } from '../../testing/market';
 import { approve, buy, giveCredit, handOff } from '../../testing/trade';
 import { explainDiscrepancies } from '../../trade/chargebacks/discrepancies';
 import { payoutSteps, refused } from '../../trade/payouts/testing';
@@ -133,6 +133,9 @@ test('after a restore, older orders move no money until PayPal has been asked, a
   await restore();
   await cancel(cancelled);
   await cancel(honest);
+  expect((await noticesOf(cancelled.buyer, 'cancelled'))[0].body).toContain(
+    '$500.00 has not been refunded yet',
+  );
   expect(refusal(await cancel(byCredit))).toEqual([422, 'not_allowed']);
   for (const sale of [retried, untouched]) expect((await meet(sale)).payout.wait).toBe('checking');
   await market.later({ hours: 2 });
@@ -147,7 +150,10 @@ test('after a restore, older orders move no money until PayPal has been asked, a
       'completed',
       [4575],
     ]);
-  expect((await read(cancelled.buyer, cancelled.path)).refund.status).toBe('review');
+  expect((await read(cancelled.buyer, cancelled.path)).refund).toMatchObject({
+    status: 'review',
+    checking: true,
+  });
   expect(await openFindings()).toEqual(['capture 2200', 'paid_unrecorded 435', 'paid_unrecorded 45975']);
   expect(await market.alertsAbout(lost.order.paymentRef)).toHaveLength(1);
 

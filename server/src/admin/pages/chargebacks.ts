@@ -1,6 +1,6 @@
 import { PAGE_SIZE } from '@campus-market/core/common';
 import { newestFirst, olderThan, toPage } from '../../platform/paging';
-import { verdictOf } from '../../trade/chargebacks/cases';
+import { verdictOf } from '../../trade/records/verdict';
 import { listQueryOf } from './forms';
 import { ordersNamed } from './orders-named';
 import type { AdminRoute, Screen, Visit } from './page';

@@ -1,9 +1,8 @@
 import { createHash, randomUUID } from 'node:crypto';
 import type { Request } from 'express';
 import * as z from 'zod';
-import type { Tx } from '../../platform/database';
+import { lockNames, type Tx } from '../../platform/database';
 import { ApiError } from '../../platform/http/errors';
-import { sql } from '../../platform/sql';
 import type { Outcome, Visit } from './page';
 
 const stampSchema = z.object({ once: z.guid(), seen: z.iso.datetime() });
@@ -56,7 +55,7 @@ export async function assertFresh({ services, request }: Visit, tx: Tx, path: st
   const seen = stampOn(request)?.seen;
   const isList = path.lastIndexOf('/') === 0;
   if (!seen || isList) return;
-  await services.rows(sql`SELECT pg_advisory_xact_lock(hashtext(${path}))::text`, tx);
+  await lockNames(tx, `admin ${path}`);
   const newer = await tx.adminAction.findFirst({
     where: { path, createdAt: { gt: seen } },
     orderBy: { createdAt: 'desc' },

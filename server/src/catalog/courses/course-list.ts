@@ -1,5 +1,5 @@
 import { courseKeyOf, coursesNamed } from '@campus-market/core/courses';
-import type { Tx } from '../../platform/database';
+import { lockRow, type Tx } from '../../platform/database';
 
 export interface CourseListRow {
   /** As the bookstore writes it; "MATH 151/152" files the book under both. */
@@ -22,7 +22,7 @@ export async function replaceCourseList(tx: Tx, campusId: string, rows: CourseLi
     books.map((book) => [JSON.stringify([book.courseKey, book.isbn13 ?? [book.title, book.edition]]), book]),
   );
   // Two uploads at once would otherwise each delete the old list and both be kept.
-  await tx.$executeRaw`SELECT FROM campuses WHERE id = ${campusId}::uuid FOR NO KEY UPDATE`;
+  await lockRow(tx, 'campuses', campusId);
   await tx.courseBook.deleteMany({ where: { campusId } });
   return (await tx.courseBook.createMany({ data: [...distinct.values()] })).count;
 }

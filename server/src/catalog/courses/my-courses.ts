@@ -1,6 +1,6 @@
 import { courseKeyOf, coursesNamed } from '@campus-market/core/courses';
 import type { BookCopy, BookSet, CourseBook, MyCourses } from '@campus-market/core/my-courses';
-import { lockRow } from '../../platform/database';
+import { lockRow, type Tx } from '../../platform/database';
 import { ApiError } from '../../platform/http/errors';
 import type { Services } from '../../platform/services';
 import type { Viewer } from '../feed/cards';
@@ -135,4 +135,8 @@ export async function setMyCourses(services: Services, student: Student, text: s
     );
   });
   return viewOf(services, student, courses, books);
+}
+
+export async function forgetCourses(tx: Tx, userId: string): Promise<void> {
+  await tx.timetable.deleteMany({ where: { userId } });
 }

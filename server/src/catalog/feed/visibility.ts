@@ -7,11 +7,16 @@ export type Shopper = Pick<Student, 'campusId' | 'blockedIds'>;
 /** Whether anybody at all can see and buy the listing aliased `l`. */
 export const ON_OFFER = sql`l.status = 'active' AND l.paused_for = '{}'`;
 
-/** The one rule of which listings, aliased `l`, a student can see and buy. Filter by it, or select it as a flag. */
-export function visibleTo({ campusId, blockedIds }: Shopper): Sql {
+/** The listings, aliased `l`, that exist for a student at all: their campus's, but for those behind a block. */
+export function knownTo({ campusId, blockedIds }: Shopper): Sql {
   const notBlocked = blockedIds.length > 0 ? sql`AND l.seller_id <> ALL (${blockedIds}::uuid[])` : empty;
   // Behind a SELECT the planner cannot see the campus, and so keeps one plan for all.
-  return sql`(l.campus_id = (SELECT ${campusId}::uuid) AND ${ON_OFFER} ${notBlocked})`;
+  return sql`l.campus_id = (SELECT ${campusId}::uuid) ${notBlocked}`;
+}
+
+/** The one rule of which listings, aliased `l`, a student can see and buy. Filter by it, or select it as a flag. */
+export function visibleTo(shopper: Shopper): Sql {
+  return sql`(${knownTo(shopper)} AND ${ON_OFFER})`;
 }
 
 /** The same rule for each of many students, aliased `u`. */

@@ -4,7 +4,7 @@ import { notFound } from '../../platform/http/errors';
 import type { Services } from '../../platform/services';
 import { raw, sql } from '../../platform/sql';
 import { isoText, type Viewer } from '../feed/cards';
-import { type Shopper, visibleTo } from '../feed/visibility';
+import { knownTo, type Shopper, visibleTo } from '../feed/visibility';
 import { photoOf } from '../photos/photo-urls';
 
 type DetailRow = Omit<Listing, 'mine' | 'photos' | 'previousPriceCents'> & {
@@ -32,7 +32,7 @@ export async function listingDetail(
   const [row] = await services.rows<DetailRow>(sql`
     SELECT ${COLUMNS}, ${visibleTo(viewer)} AS available,
       EXISTS (SELECT FROM favourites WHERE user_id = ${viewer.id} AND listing_id = l.id) AS favourite
-    FROM listings l JOIN users u ON u.id = l.seller_id WHERE l.id = ${id} AND l.campus_id = ${viewer.campusId}`);
+    FROM listings l JOIN users u ON u.id = l.seller_id WHERE l.id = ${id} AND ${knownTo(viewer)}`);
   if (!row) throw notFound('listing');
   const mine = row.sellerId === viewer.id;
   return {

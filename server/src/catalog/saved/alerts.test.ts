@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { afterAll, describe, expect, it } from 'vitest';
+import { sql } from '../../platform/sql';
 import { startWorld } from '../../testing/world';
 import { newShop } from '../search/testing';
 import { reindexSavedSearches } from './saved-searches';
@@ -106,7 +107,7 @@ describe('saved searches', () => {
 
   it("tell 5,000 students of one listing in the bulk lane, and queue nothing in a trade's", async () => {
     const { campus, buyer, list } = await newShop(world);
-    const { db, sql } = world.services;
+    const { db, rows } = world.services;
     await buyer.post('/saved-searches', { q: 'futon' });
     const { id: _id, ...search } = await db.savedSearch.findFirst({ where: { userId: buyer.id } });
     const crowd = Array.from({ length: 4999 }, () => randomUUID());
@@ -116,15 +117,17 @@ describe('saved searches', () => {
     });
     await db.savedSearch.createMany({ data: crowd.map((userId) => ({ ...search, userId })) });
     await world.drainJobs();
-    await sql.query(`
-      CREATE TABLE lanes_used (lane text);
-      CREATE FUNCTION note_lane() RETURNS trigger LANGUAGE plpgsql AS $$ BEGIN INSERT INTO lanes_used VALUES (NEW.name); RETURN NULL; END $$;
-      CREATE TRIGGER note_lane AFTER INSERT ON pgboss.job FOR EACH ROW EXECUTE FUNCTION note_lane()`);
+    await rows(sql`CREATE TABLE lanes_used (lane text)`);
+    await rows(sql`CREATE FUNCTION note_lane() RETURNS trigger LANGUAGE plpgsql
+      AS $$ BEGIN INSERT INTO lanes_used VALUES (NEW.name); RETURN NULL; END $$`);
+    await rows(
+      sql`CREATE TRIGGER note_lane AFTER INSERT ON pgboss.job FOR EACH ROW EXECUTE FUNCTION note_lane()`,
+    );
 
     const futon = await list('Blue futon');
     await world.drainJobs();
     expect(await db.notice.count({ where: { listingId: futon.id } })).toBe(5000);
-    expect((await sql.query('SELECT lane FROM lanes_used')).rows).toEqual([{ lane: 'bulk' }]);
+    expect(await rows(sql`SELECT lane FROM lanes_used`)).toEqual([{ lane: 'bulk' }]);
   });
 
   it('are read again after a migration empties their anchors', async () => {

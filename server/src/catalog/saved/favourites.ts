@@ -5,7 +5,7 @@ import type { Services } from '../../platform/services';
 import { sql } from '../../platform/sql';
 import type { Viewer } from '../feed/cards';
 import { readPage } from '../feed/feed';
-import { type Shopper, visibleTo } from '../feed/visibility';
+import { knownTo, ON_OFFER, type Shopper } from '../feed/visibility';
 
 const MAX_FAVOURITES = 500;
 
@@ -52,7 +52,8 @@ export function favouritesOf(
 ): Promise<WrittenJson<FeedPage>> {
   const conditions = [
     sql`l.id IN (SELECT listing_id FROM favourites WHERE user_id = ${student.id})`,
-    sql`(l.status NOT IN ('active', 'removed') OR ${visibleTo(student)})`,
+    knownTo(student),
+    sql`(l.status NOT IN ('active', 'removed') OR ${ON_OFFER})`,
   ];
   return readPage(services, student, conditions, { cursor });
 }

@@ -1,5 +1,5 @@
 import { addHours, addMinutes, max } from 'date-fns';
-import type { Tx } from '../../platform/database';
+import { lockNames, type Tx } from '../../platform/database';
 import { defineJob, onJob } from '../../platform/jobs';
 import type { Services } from '../../platform/services';
 import { type Sql, sql } from '../../platform/sql';
@@ -73,7 +73,7 @@ function wordingOf({ thread, notices }: Waiting): Omit<Letter, 'to' | 'userId'> 
 /** Gives how many threads it dealt with. */
 async function sendSome(services: Services, tx: Tx): Promise<number> {
   // One sender at a time, or two could each mail a part of the same thread.
-  await services.rows(sql`SELECT pg_advisory_xact_lock(hashtext('waiting-mail'))::text`, tx);
+  await lockNames(tx, 'waiting mail');
   const now = services.clock.now();
   const threads = await services.rows<Waiting>(dueThreads(now.toISOString()), tx);
   const outcomes: { id: string; dueAt: Date | null; mailedAt: Date | null }[] = [];

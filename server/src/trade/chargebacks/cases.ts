@@ -1,26 +1,17 @@
 import { formatCents } from '@campus-market/core/money';
 import { alertAdmins } from '../../notices/alert-admins';
-import type { Tx } from '../../platform/database';
+import { lockNames, type Tx } from '../../platform/database';
 import { daysAfter } from '../../platform/dates';
 import type { Chargeback } from '../../platform/generated/client';
 import type { PayPalDispute } from '../../platform/paypal/disputes';
 import { demand } from '../../platform/paypal/outcome';
 import type { Services } from '../../platform/services';
+import { type Verdict, verdictOf } from '../records/verdict';
 import { holdForPayment } from './hold-orders';
 
 /** PayPal lists 180 days, and refuses a request for a moment more. */
 const DAYS_LISTED = 179;
 const REMIND_DAYS_BEFORE = 2;
-
-/** Any other outcome, known or not, counts as money gone. */
-const MONEY_KEPT = ['RESOLVED_SELLER_FAVOUR', 'CANCELED_BY_BUYER', 'DENIED', 'NONE'];
-
-export type Verdict = 'open' | 'won' | 'lost';
-
-export function verdictOf({ status, outcome }: Pick<Chargeback, 'status' | 'outcome'>): Verdict {
-  if (status !== 'RESOLVED') return 'open';
-  return MONEY_KEPT.includes(outcome ?? '') ? 'won' : 'lost';
-}
 
 export function describeCase(chargeback: Chargeback): string {
   const { caseId, cents, reason, outcome, refundedCents, replyDueAt } = chargeback;
@@ -45,7 +36,7 @@ async function storeCase(
   tx: Tx,
   { id: caseId, ...dispute }: PayPalDispute,
 ): Promise<void> {
-  await tx.$executeRaw`SELECT pg_advisory_xact_lock(hashtextextended(${caseId}, 0))`;
+  await lockNames(tx, `case ${caseId}`);
   const known = await tx.chargeback.findUnique({ where: { caseId } });
   if (known && known.updatedAt > dispute.updatedAt) return;
 

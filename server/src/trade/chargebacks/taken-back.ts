@@ -1,7 +1,8 @@
 import { formatCents } from '@campus-market/core/money';
 import type { Tx } from '../../platform/database';
 import type { Refund } from '../../platform/generated/client';
-import { describeCase, verdictOf } from './cases';
+import { verdictOf } from '../records/verdict';
+import { describeCase } from './cases';
 import type { Finding } from './discrepancies';
 
 export interface TheirRefund {

@@ -162,6 +162,26 @@ describe('refunds by line', () => {
     ]);
   });
 
+  test('an item that PayPal may have refunded already is not refunded again without the admin’s word', async () => {
+    const { services } = market.world;
+    const { buyer, orders, moved } = await boughtBag();
+    const [lamp] = orders;
+    listenToPayPal();
+    await market.control('/outside-refunds', { captureId: lamp.paymentRef, cents: 1200 });
+    await hearFromPayPal();
+    await market.decide(lamp, 'refund');
+    await hearFromPayPal();
+    expect([(await read(buyer, `/orders/${lamp.id}`)).refund, (await moved()).refunds]).toEqual([
+      { status: 'review', cents: 1200, checking: true },
+      [1200],
+    ]);
+
+    const { id: refundId } = await services.db.refund.findUnique({ where: { orderId: lamp.id } });
+    await retryRefund(services, { refundId, adminEmail: 'admin@state.edu' });
+    await hearFromPayPal();
+    expect((await moved()).refunds).toEqual([1200, 1200]);
+  });
+
   test('a refund whose request id PayPal has forgotten is found by its invoice id', async () => {
     const { buyer, orders, moved } = await boughtBag();
     const { paypal } = market.world.services;

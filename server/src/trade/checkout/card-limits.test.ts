@@ -3,8 +3,9 @@ import fc from 'fast-check';
 import { expect, onTestFinished, test } from 'vitest';
 import { setLimitLifted } from '../../access/limit-lifts';
 import { startOver } from '../../accounts/testing';
-import { approvedCheckout, place, refusal, useMarket } from '../../testing/market';
-import { buy, giveCredit, handOff } from '../../testing/trade';
+import { cancelFlags } from '../../admin/pages/cancel-flags';
+import { approvedCheckout, place, read, refusal, useMarket } from '../../testing/market';
+import { approvedBag, buy, giveCredit, handOff } from '../../testing/trade';
 
 const market = useMarket();
 const PAUSED = [429, 'card_checkouts_paused'];
@@ -65,6 +66,19 @@ test('five cancels between two students, by either and in either direction, stop
   expect((await open(buyer, await market.world.listing(stranger))).status).toBe(201);
   await lift(buyer, 'cancels');
   expect((await open(buyer, listing)).status).toBe(201);
+});
+
+test('a cancelled bag of five counts once, and flags nobody', async () => {
+  const { world } = market;
+  const { buyer, seller } = await market.stall();
+  const listings = await Promise.all(Array.from({ length: 5 }, () => world.listing(seller)));
+  const bag = await approvedBag(buyer, listings);
+  await place(buyer, bag);
+  const { orderIds } = await read(buyer, `/checkouts/${bag.id}`);
+  expect((await seller.post(`/orders/${orderIds[0]}/hand-off/cancel`, { orderIds })).status).toBe(200);
+
+  expect((await open(buyer, listings[0])).status).toBe(201);
+  expect(JSON.stringify(await cancelFlags(world.services))).not.toContain(seller.id);
 });
 
 test('an open chargeback follows the address, and stops cards but not credit until it is decided', async () => {

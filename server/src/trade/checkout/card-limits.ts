@@ -69,17 +69,19 @@ function buyerStatement(purchase: Purchase, since: Date): Sql {
     WHERE u.id = ${purchase.buyerId}::uuid`;
 }
 
-/** PayPal keeps its fee on a refund, so each cancel costs the platform money. */
+/** PayPal keeps its fee on a refund, so each cancel costs the platform money. Giving up a whole bag is one. */
 function cancelPauses(cancels: Cancel[], most: number): Pause[] {
   const pause = (counted: Cancel[], why: string): Pause[] =>
-    counted.slice(most - 1, most).map(({ at }) => ({ kind: 'cancels', why, since: new Date(at) }));
-  // Giving up a whole bag is one change of mind.
-  const bags = cancels
-    .filter(({ own }) => own)
-    .filter(({ checkoutId }, at, own) => own.findIndex((other) => other.checkoutId === checkoutId) === at);
+    counted
+      .filter(({ checkoutId }, at) => counted.findIndex((other) => other.checkoutId === checkoutId) === at)
+      .slice(most - 1, most)
+      .map(({ at }) => ({ kind: 'cancels', why, since: new Date(at) }));
   const sellers = new Set(cancels.flatMap(({ seller }) => seller ?? []));
   return [
-    ...pause(bags, `You cancelled ${most} orders`),
+    ...pause(
+      cancels.filter(({ own }) => own),
+      `You cancelled ${most} orders`,
+    ),
     ...[...sellers].flatMap((name) =>
       pause(
         cancels.filter(({ seller }) => seller === name),

@@ -16,9 +16,12 @@ function nudge(services: Services, chatId: string): Promise<void> {
   return services.db.$transaction(async (tx) => {
     await lockHandOff(tx, chatId);
     // A message takes no order's lock, only this one.
-    await tx.$executeRaw`
+    await services.rows(
+      sql`
       INSERT INTO chats (id, waiting_on, asked_at) SELECT id, 'seller', created_at FROM orders WHERE id = ${chatId}::uuid
-      ON CONFLICT (id) DO UPDATE SET nudges = chats.nudges`;
+      ON CONFLICT (id) DO UPDATE SET nudges = chats.nudges`,
+      tx,
+    );
     const now = services.clock.now();
     const open = (await readHandOff(tx, chatId)).filter((order) =>
       statusAfter(factsOf(order, now), 'cancel', 'buyer'),

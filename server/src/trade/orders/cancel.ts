@@ -7,9 +7,11 @@ import { emit } from '../../notices/emit';
 import { lockRow, type Tx } from '../../platform/database';
 import type { ListingStatus } from '../../platform/generated/client';
 import { ApiError } from '../../platform/http/errors';
+import type { Refused, Unknown } from '../../platform/paypal/outcome';
 import type { Services } from '../../platform/services';
 import { returnCredit, reverseTradePoints } from '../../rewards/ledger';
 import { refundHold } from '../records/order-doubts';
+import { isPartlyReturned, PARTLY_RETURNED } from '../records/partly-returned';
 import { startRefund } from '../refunds/start-refund';
 import { alertIfKeepsCancelling } from './cancel-limit';
 import { orderCancelled } from './events';
@@ -26,6 +28,16 @@ function listingAfterUndo(order: OrderRecord, { step }: Move): ListingStatus {
   return order.sellerDroppedAt || order.buyerPickedAt || order.seller.suspended ? 'removed' : 'active';
 }
 
+/** Why an order's refund cannot go out at once, if so. */
+async function checkOf(
+  tx: Tx,
+  { paymentRef, chargedCents }: OrderRecord,
+  hold: Refused | Unknown | null,
+): Promise<string | undefined> {
+  if (await isPartlyReturned(tx, paymentRef, chargedCents)) return PARTLY_RETURNED;
+  return hold?.kind === 'refused' ? hold.issue : hold?.reason;
+}
+
 /** Ends an order and gives the buyer everything back: credit as credit, the charge to the card. */
 export async function undoOrder(
   services: Services,
@@ -36,8 +48,9 @@ export async function undoOrder(
   const now = services.clock.now();
   const source = { checkoutId: order.checkoutId, orderId: order.id };
   assertAllowed(order, move, now);
+  const hold = await refundHold(services, { ...source, lineId: order.id }, tx);
   // A card's refund can wait by itself, but credit comes back at once.
-  if (order.creditAppliedCents > 0 && (await refundHold(services, { ...source, lineId: order.id }, tx))) {
+  if (order.creditAppliedCents > 0 && hold) {
     throw new ApiError(
       422,
       'not_allowed',
@@ -49,10 +62,13 @@ export async function undoOrder(
     await setListingStatus(services, tx, order.listingId, listingAfterUndo(order, move));
   if (order.completedAt) await reverseTradePoints(services, tx, order);
   await returnCredit(services, tx, source);
-  if (order.chargedCents > 0) {
-    await startRefund(services, tx, { ...source, captureId: order.paymentRef, cents: order.chargedCents });
-  }
-  return takeStep(services, tx, order, {
+  const owed = { ...source, captureId: order.paymentRef, cents: order.chargedCents };
+  const refund =
+    owed.cents > 0
+      ? await startRefund(services, tx, { ...owed, detail: await checkOf(tx, order, hold) })
+      : null;
+  const withRefund = { ...order, refund };
+  return takeStep(services, tx, withRefund, {
     ...move,
     changes: { ...move.changes, cancelledAt: now, remindAt: null, payoutDueAt: null, payoutStuckAt: null },
   });

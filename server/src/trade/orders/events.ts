@@ -1,14 +1,17 @@
 import { formatCents } from '@campus-market/core/money';
 import { HANDOFF_REMINDER_DAYS, HANDOFF_REVIEW_DAYS, type OrderRole } from '@campus-market/core/orders-table';
+import { refundSentence } from '@campus-market/core/refund-words';
 import { daysUntil, formatDueDate } from '@campus-market/core/rentals';
 import type { MarketEvent } from '../../notices/event';
 import { calendarDate } from '../../platform/dates';
 import type { Order } from '../../platform/generated/client';
+import { refundView } from '../refunds/refund-view';
 import { orderEvent, type OrderNews, type OrderRef } from './order-event';
 import type { OrderRecord } from './order-record';
 
-export function moneyBack({ chargedCents, creditAppliedCents }: Order): string {
-  const toCard = chargedCents > 0 && `${formatCents(chargedCents)} is on its way back to your card.`;
+export function moneyBack({ chargedCents, creditAppliedCents, refund }: OrderRecord): string {
+  const toCard =
+    chargedCents > 0 && refundSentence({ status: 'pending', ...refundView(refund), cents: chargedCents });
   const toCredit = creditAppliedCents > 0 && `${formatCents(creditAppliedCents)} is back in your credit.`;
   return [toCard, toCredit].filter(Boolean).join(' ');
 }

@@ -1,11 +1,11 @@
 import { sumOf, titleOfAll } from '@campus-market/core/purchase';
-import type { Tx } from '../../platform/database';
+import { lockRows, type Tx } from '../../platform/database';
 import { notFound } from '../../platform/http/errors';
 import { type Sql, sql } from '../../platform/sql';
 import { type OrderRecord, readOrders } from './order-record';
 
 const sharesChatWith = (orderId: string): Sql =>
-  sql`o.chat_id = (SELECT chat_id FROM orders WHERE id = ${orderId}::uuid)`;
+  sql`chat_id = (SELECT chat_id FROM orders WHERE id = ${orderId}::uuid)`;
 
 /** An order with the others of its hand-off, sorted as a checkout locks their listings. */
 export async function readHandOff(db: Tx, orderId: string): Promise<OrderRecord[]> {
@@ -14,7 +14,7 @@ export async function readHandOff(db: Tx, orderId: string): Promise<OrderRecord[
 }
 
 export async function lockHandOff(tx: Tx, orderId: string): Promise<OrderRecord[]> {
-  await tx.$executeRaw`SELECT FROM orders o WHERE ${sharesChatWith(orderId)} ORDER BY id FOR NO KEY UPDATE`;
+  await lockRows(tx, 'orders', sharesChatWith(orderId));
   return readHandOff(tx, orderId);
 }
 

@@ -24,7 +24,7 @@ import type {
   User,
 } from '../../platform/generated/client';
 import { notFound } from '../../platform/http/errors';
-import { fromJsonRow, type JsonRow } from '../../platform/json-rows';
+import { type JsonRow, nestedRows } from '../../platform/json-rows';
 import { raw, sql, type Sql } from '../../platform/sql';
 import { openDisputeOf } from './dispute-rows';
 import { HOLDING_LISTING, HOLDING_LISTING_SQL, holdsListing } from './listing-claim';
@@ -131,11 +131,8 @@ export function otherSide(role: OrderRole): OrderRole {
 }
 
 /** The one reader of orders, in one statement. `where` is about `orders o`. */
-export async function readOrders(db: Tx, where: Sql): Promise<OrderRecord[]> {
-  const rows = await db.$queryRaw<
-    { json: string }[]
-  >`SELECT to_json(r)::text AS json FROM (${RECORDS} WHERE ${where}) r`;
-  return rows.map(({ json }) => fromJsonRow(JSON.parse(json)) as OrderRecord);
+export function readOrders(db: Tx, where: Sql): Promise<OrderRecord[]> {
+  return nestedRows<OrderRecord>(db, sql`${RECORDS} WHERE ${where}`);
 }
 
 export async function readOrder(db: Tx, id: string): Promise<OrderRecord> {

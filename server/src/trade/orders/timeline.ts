@@ -58,7 +58,7 @@ function refundEntries({ refund }: OrderRecord): TimelineEntry[] {
   const amount = formatCents(refund.cents);
   const text =
     refund.status === 'settled'
-      ? `An admin settled your ${amount} another way`
+      ? `An admin marked your ${amount} as settled`
       : `${amount} refunded to your card`;
   return [{ id: refund.id, kind: refund.status, text, at: refund.finishedAt.toISOString() }];
 }

@@ -1,5 +1,5 @@
 import { LIMIT_DAYS } from '../../access/limit-lifts';
-import type { Tx } from '../../platform/database';
+import { lockNames, type Tx } from '../../platform/database';
 import { daysAfter } from '../../platform/dates';
 import type { Services } from '../../platform/services';
 import { sql } from '../../platform/sql';
@@ -9,8 +9,7 @@ import { type OrderRecord, UNSETTLED_PAYOUT } from '../orders/order-record';
 export async function passesLimit(services: Services, tx: Tx, order: OrderRecord): Promise<boolean> {
   const { sellerId, seller, payoutCents } = order;
   // Held until the attempt is stored, so that payouts leaving together count each other.
-  await tx.$executeRaw`SELECT pg_advisory_xact_lock(hashtext('payee'), hashtext(${sellerId})),
-    pg_advisory_xact_lock(hashtext('payee address'), hashtext(${seller.paypalEmail}))`;
+  await lockNames(tx, `payee ${sellerId}`, `payee address ${seller.paypalEmail}`);
   const counted = sql`SELECT sum(cents) FROM payouts WHERE created_at > ${daysAfter(services.clock.now(), -LIMIT_DAYS)}
     AND status::text = ANY (${[...UNSETTLED_PAYOUT, 'succeeded']}::text[])`;
   const [week] = await services.rows<{ cents: number | null }>(

@@ -1,7 +1,7 @@
 import { formatCents } from '@campus-market/core/money';
 import { alertAdmins } from '../../notices/alert-admins';
 import { emit } from '../../notices/emit';
-import type { Tx } from '../../platform/database';
+import { lockNames, type Tx } from '../../platform/database';
 import type { PayoutWait, Prisma } from '../../platform/generated/client';
 import type { Services } from '../../platform/services';
 import { amendOrder } from '../orders/amend-order';
@@ -30,7 +30,7 @@ const SUBJECTS: Record<PayoutWait, string> = {
 
 /** One cause makes one mail, however many payouts it stops. */
 async function isFirstToWait(tx: Tx, { id, sellerId }: OrderRecord, reason: PayoutWait): Promise<boolean> {
-  await tx.$executeRaw`SELECT pg_advisory_xact_lock(hashtext('payout wait'), hashtext(${reason}))`;
+  await lockNames(tx, `payout wait ${reason}`);
   const sameCause = {
     checking: { payoutStuckAt: { not: null } },
     platform: {},

@@ -1,13 +1,12 @@
 import { RATING_DAYS, RATING_TAGS, type RatingTag, tagsFor } from '@campus-market/core/rating-tags';
 import type { HandOffRatings, Rating } from '@campus-market/core/students';
 import { emit } from '../../notices/emit';
-import type { Tx } from '../../platform/database';
+import { lockNames, type Tx } from '../../platform/database';
 import { daysAfter } from '../../platform/dates';
 import type { Order, Rating as StoredRating } from '../../platform/generated/client';
 import { ApiError, invalidField, notFound } from '../../platform/http/errors';
 import type { Student } from '../../platform/http/route';
 import type { Services } from '../../platform/services';
-import { sql } from '../../platform/sql';
 import { partyTo, roleIn } from '../orders/order-record';
 import { bothRated, ratedFirst } from './events';
 
@@ -59,7 +58,7 @@ export function rate(
 
     const { chatId } = order;
     // Two who rate at once would each take theirs for the first, and both would stay hidden.
-    await services.rows(sql`SELECT FROM pg_advisory_xact_lock(hashtext(${`rating ${chatId}`}))`, tx);
+    await lockNames(tx, `rating ${chatId}`);
     const now = services.clock.now();
     const closesAt = await closingTime(tx, order);
     if (!closesAt) throw new ApiError(422, 'not_allowed', 'You can rate once the item has been handed over.');

@@ -15,6 +15,13 @@ export interface Doubts {
 export const DOUBTS = sql`${beforeGap(sql`c.created_at`)} AS "beforeGap",
   (SELECT max(kind)::text FROM discrepancies WHERE order_id = o.id AND closed_at IS NULL) AS discrepancy`;
 
+export const SELLER_PAID = 'PayPal shows a payout for this order, which the books lack';
+
+/** Stands in for PayPal's answer where the admin must decide. */
+export function withheld(issue: string): Refused {
+  return { kind: 'refused', status: 422, issue, debugId: null };
+}
+
 /** Stands in for PayPal's answer while a line's refund, or a whole payment's, must not be sent. */
 export async function refundHold(
   { rows }: Services,
@@ -29,7 +36,6 @@ export async function refundHold(
         ORDER BY discrepancy NULLS LAST LIMIT 1`,
     tx,
   );
-  if (doubts?.discrepancy)
-    return { kind: 'refused', status: 422, issue: 'SELLER_ALREADY_PAID', debugId: null };
+  if (doubts?.discrepancy) return withheld(SELLER_PAID);
   return doubts?.beforeGap ? unknown(GAP_REASON) : null;
 }

@@ -1,21 +1,16 @@
 import { type AdminCall, assertImpartial } from '../../access/admin-call';
-import type { Tx } from '../../platform/database';
+import { lockRow, type Tx } from '../../platform/database';
 import type { Refund } from '../../platform/generated/client';
 import { ApiError, notFound } from '../../platform/http/errors';
 import type { Services } from '../../platform/services';
-import { sql } from '../../platform/sql';
 import { finishRefund } from './advance-refund';
 import { purchaseOf } from './purchase-of';
 import { refundJob } from './start-refund';
 
 type RefundCall = AdminCall & { refundId: string };
 
-async function lockOwedRefund(
-  { rows }: Services,
-  tx: Tx,
-  { refundId, adminEmail }: RefundCall,
-): Promise<Refund> {
-  await rows(sql`SELECT id FROM refunds WHERE id = ${refundId}::uuid FOR NO KEY UPDATE`, tx);
+async function lockOwedRefund(tx: Tx, { refundId, adminEmail }: RefundCall): Promise<Refund> {
+  await lockRow(tx, 'refunds', refundId);
   const refund = await tx.refund.findUnique({ where: { id: refundId } });
   if (!refund) throw notFound('refund');
   const { buyerId, sellerIds } = await purchaseOf(tx, refund);
@@ -26,7 +21,7 @@ async function lockOwedRefund(
 
 export function retryRefund(services: Services, call: RefundCall): Promise<void> {
   return services.db.$transaction(async (tx) => {
-    const refund = await lockOwedRefund(services, tx, call);
+    const refund = await lockOwedRefund(tx, call);
     if (refund.status === 'review') {
       await tx.refund.update({
         where: { id: refund.id },
@@ -43,10 +38,10 @@ export function retryRefund(services: Services, call: RefundCall): Promise<void>
   });
 }
 
-/** For a buyer who got their money another way. One that is still being tried could pay them twice. */
+/** For a buyer who got their money another way, or is not owed it. One that is still being tried could yet pay. */
 export function settleRefund(services: Services, call: RefundCall): Promise<void> {
   return services.db.$transaction(async (tx) => {
-    const refund = await lockOwedRefund(services, tx, call);
+    const refund = await lockOwedRefund(tx, call);
     if (refund.status !== 'review') {
       throw new ApiError(
         422,

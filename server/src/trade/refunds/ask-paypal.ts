@@ -2,7 +2,8 @@ import type { Refund } from '../../platform/generated/client';
 import { accepted, type Outcome } from '../../platform/paypal/outcome';
 import type { PayPalRefund } from '../../platform/paypal/payments';
 import type { Services } from '../../platform/services';
-import { refundHold } from '../records/order-doubts';
+import { refundHold, withheld } from '../records/order-doubts';
+import { PARTLY_RETURNED } from '../records/partly-returned';
 
 /** Refusals that our own earlier request, whose reply was lost, may have caused. */
 const MAYBE_DONE = ['DUPLICATE_INVOICE_ID', 'CAPTURE_FULLY_REFUNDED', 'REFUND_AMOUNT_EXCEEDED'];
@@ -19,6 +20,8 @@ export async function askPayPal(services: Services, refund: Refund): Promise<Out
   const { db, paypal } = services;
   const { id, captureId, cents, invoiceId, attempt } = refund;
   if (refund.paypalRefundId) return paypal.getRefund(refund.paypalRefundId);
+  // The admin's retry is their word that it is still owed.
+  if (refund.detail === PARTLY_RETURNED && attempt === 0) return withheld(PARTLY_RETURNED);
   const hold = await refundHold(services, refund);
   if (hold) return hold;
   if (!invoiceId) return paypal.refundCapture(captureId, `refund-${id}-${attempt}`);

@@ -30,8 +30,8 @@ export function refundFinished(
       body: `PayPal has refunded your payment for ${title}. It can take some days to show on your card.`,
     },
     settled: {
-      title: `An admin settled your ${amount}`,
-      body: `We could not send your payment for ${title} back through PayPal, so an admin has settled it another way.`,
+      title: `An admin marked your ${amount} as settled`,
+      body: `We send nothing more for ${title}. If you are still owed it, write to the address in Help.`,
     },
   }[status];
   return refundEvent(refund, purchase, { kind: 'refunded', ...wording });

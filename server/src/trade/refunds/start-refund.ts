@@ -9,6 +9,8 @@ interface Owed extends Pick<Refund, 'checkoutId' | 'captureId' | 'cents'> {
   orderId?: string;
   /** An order has its line's id. With neither, the whole capture is owed. */
   lineId?: string;
+  /** Why it is not to be sent yet. */
+  detail?: string;
 }
 
 /** Records that a line's charge is owed back. A line has one refund at most. */

@@ -9,7 +9,7 @@ import { positionBefore, positionCursor } from '../../../platform/position-curso
 import type { Services } from '../../../platform/services';
 import { sql } from '../../../platform/sql';
 import { asOne, orderAmong, readHandOff } from '../../orders/hand-off-record';
-import { factsOf, type OrderRecord, roleIn } from '../../orders/order-record';
+import { factsOf, type OrderRecord, otherSide, roleIn } from '../../orders/order-record';
 
 const HISTORY_PAGE_SIZE = 200;
 
@@ -20,20 +20,27 @@ export interface ChatSeat {
   readOnly: boolean;
 }
 
+export interface Chatter {
+  id: string;
+  suspended?: boolean;
+  blockedIds?: string[];
+}
+
 /** A student's place in the chat of an order. To anyone but its two parties it does not exist. */
 export async function seatIn(
   { db, clock }: Services,
   orderId: string,
-  student: { id: string; suspended?: boolean },
+  student: Chatter,
   purpose: ChatPurpose = 'handoff',
 ): Promise<ChatSeat> {
   const orders = await readHandOff(db, orderId);
-  const role = roleIn(orderAmong(orders, orderId), student.id);
+  const asked = orderAmong(orders, orderId);
+  const role = roleIn(asked, student.id);
+  const mayOnlyFinish = student.suspended || student.blockedIds?.includes(asked[`${otherSide(role)}Id`]);
   const now = clock.now();
   const hasEnded = (order: OrderRecord): boolean =>
     ['completed', 'cancelled'].includes(order.status) && !factsOf(order, now).onLoan;
-  const readOnly =
-    isChatReadOnly(orders, purpose, now) || (student.suspended === true && orders.every(hasEnded));
+  const readOnly = isChatReadOnly(orders, purpose, now) || (mayOnlyFinish === true && orders.every(hasEnded));
   const awaited = orders.filter((order) => !order.handedOffAt && !order.cancelledAt);
   return { order: asOne(awaited.length > 0 ? awaited : orders), role, readOnly };
 }

@@ -6,7 +6,7 @@ import type { Services } from '../../../platform/services';
 import { sql } from '../../../platform/sql';
 import { otherSide } from '../../orders/order-record';
 import { messageSent } from './events';
-import { type ChatSeat, messageView, seatIn } from './messages';
+import { type ChatSeat, type Chatter, messageView, seatIn } from './messages';
 import { noteTurn } from './turns';
 
 export const MESSAGE_POSTED = 'chat_message_posted';
@@ -50,7 +50,7 @@ function store(
 /** Stores a message. A `clientId` seen before stores nothing new. */
 export async function postMessage(
   services: Services,
-  sender: { id: string; username: string; suspended?: boolean },
+  sender: Chatter & { username: string },
   orderId: string,
   { clientId, purpose, ...draft }: Draft,
 ): Promise<Outcome> {
