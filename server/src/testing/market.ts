@@ -2,7 +2,7 @@ import { afterAll, afterEach, beforeAll, expect, vi } from 'vitest';
 import { auditBooks } from '../admin/audit/audit';
 import { resolveDispute } from '../trade/decisions/resolve-dispute';
 import { apiClient, bodyOf } from './client';
-import { approve, buy } from './trade';
+import { approve, buy, giveCredit } from './trade';
 import { startWorld } from './world';
 
 export const ADMIN = 'admin@state.edu';
@@ -35,6 +35,13 @@ export function useMarket() {
       const listingStatus = async () =>
         (await world.services.db.listing.findUnique({ where: { id: listing.id } })).status;
       return { campus, seller, buyer, listing, moved, listingStatus };
+    },
+
+    /** The buyer has $5.00 of credit. */
+    async stallWithCredit(priceCents = 1200) {
+      const stall = await market.stall({ priceCents });
+      await giveCredit(market.world, stall.buyer, 500);
+      return { ...stall, credit: async () => (await walletOf(stall.buyer)).creditCents };
     },
 
     async sale(listingFields, campusFields) {

@@ -1,3 +1,4 @@
+import { titleOfAll } from '@campus-market/core/purchase';
 import type { MarketEvent, Wording } from '../../notices/event';
 import type { Listing } from '../../platform/generated/client';
 
@@ -21,17 +22,13 @@ function toSeller(sellerId: string, wording: Wording): MarketEvent {
   return { type: 'listing', students: [sellerId], notices: [notice] };
 }
 
-function named([first, ...others]: Titled): string {
-  return `${first?.title}${others.length > 0 ? ` and ${others.length} more` : ''}`;
-}
-
 export function stillHaveIt(sellerId: string, listings: Titled, daysToAnswer: number): MarketEvent {
   const them = listings.length > 1 ? 'them' : 'it';
   return toSeller(sellerId, {
     kind: 'still_have_it',
     title: 'Still have it?',
-    item: named(listings),
-    body: `${named(listings)} had a quiet month. Keep ${them} listed with a tap, or we pause ${them} in ${daysToAnswer} days.`,
+    item: titleOfAll(listings),
+    body: `${titleOfAll(listings)} had a quiet month. Keep ${them} listed with a tap, or we pause ${them} in ${daysToAnswer} days.`,
   });
 }
 
@@ -39,8 +36,8 @@ export function pausedAsQuiet(sellerId: string, listings: Titled): MarketEvent {
   return toSeller(sellerId, {
     kind: 'listings_paused',
     title: listings.length > 1 ? 'Listings paused' : 'Listing paused',
-    item: named(listings),
-    body: `We didn't hear from you about ${named(listings)}. Whatever you still have can be listed again with a tap.`,
+    item: titleOfAll(listings),
+    body: `We didn't hear from you about ${titleOfAll(listings)}. Whatever you still have can be listed again with a tap.`,
   });
 }
 

@@ -1,24 +1,10 @@
 import { describe, expect, test, vi } from 'vitest';
 import { startListener } from '../../testing/listener';
-import {
-  approvedCheckout,
-  place,
-  read,
-  refusal,
-  startCheckout,
-  useMarket,
-  walletOf,
-} from '../../testing/market';
-import { approve, buy, giveCredit } from '../../testing/trade';
+import { approvedCheckout, place, read, refusal, startCheckout, useMarket } from '../../testing/market';
+import { approve, buy } from '../../testing/trade';
 import { settleCheckout } from './settle-checkout';
 
 const market = useMarket();
-
-async function stallWithCredit(priceCents = 1200) {
-  const stall = await market.stall({ priceCents });
-  await giveCredit(market.world, stall.buyer, 500);
-  return { ...stall, credit: async () => (await walletOf(stall.buyer)).creditCents };
-}
 
 describe('what PayPal answers', () => {
   test('a lost reply, a restart and the expiry still give one capture and one paid order', async () => {
@@ -33,7 +19,7 @@ describe('what PayPal answers', () => {
   });
 
   test('a 201 with a declined capture makes no order, and a retry works', async () => {
-    const { buyer, listing, listingStatus, credit } = await stallWithCredit();
+    const { buyer, listing, listingStatus, credit } = await market.stallWithCredit();
     await market.world.faults({ capture: 'declined' });
     expect(refusal(await place(buyer, await approvedCheckout(buyer, listing)))).toEqual([
       402,
@@ -89,7 +75,7 @@ describe('what PayPal answers', () => {
       const { services, sandbox, url } = market.world;
       sandbox.setWebhookUrl(`${url}/paypal/webhook`);
       await market.world.faults(faults);
-      const { buyer, listing, moved, credit } = await stallWithCredit();
+      const { buyer, listing, moved, credit } = await market.stallWithCredit();
       const checkout = await approvedCheckout(buyer, listing);
       const { captureOrder } = services.paypal;
       vi.spyOn(services.paypal, 'captureOrder').mockImplementation(async (...call) => {

@@ -7,18 +7,11 @@ import {
   refusal,
   startCheckout,
   useMarket,
-  walletOf,
 } from '../../testing/market';
-import { approve, buy, giveCredit } from '../../testing/trade';
+import { approve, buy } from '../../testing/trade';
 
 const market = useMarket();
 const NOTHING = { captures: [], refunds: [], payouts: [] };
-
-async function stallWithCredit(priceCents = 1200) {
-  const stall = await market.stall({ priceCents });
-  await giveCredit(market.world, stall.buyer, 500);
-  return { ...stall, credit: async () => (await walletOf(stall.buyer)).creditCents };
-}
 
 describe('races', () => {
   test.each([
@@ -97,7 +90,7 @@ describe('races', () => {
   });
 
   test('a listing deleted while the card page is open takes no money and no credit', async () => {
-    const { buyer, seller, listing, moved, credit } = await stallWithCredit();
+    const { buyer, seller, listing, moved, credit } = await market.stallWithCredit();
     const checkout = await startCheckout(buyer, listing);
     await seller.delete(`/listings/${listing.id}`);
     await approve(checkout);
@@ -128,7 +121,7 @@ describe('races', () => {
   });
 
   test('an edit during the capture refunds the buyer and returns the credit', async () => {
-    const { buyer, seller, listing, moved, credit } = await stallWithCredit();
+    const { buyer, seller, listing, moved, credit } = await market.stallWithCredit();
     const checkout = await approvedCheckout(buyer, listing);
     await market.world.faults({ capture: 'pending' });
     await place(buyer, checkout);
