@@ -22,7 +22,7 @@ export function ListingUnavailable({ error, onRetry }: ListingUnavailableProps):
     <EmptyState
       icon="help-circle-outline"
       title="Listing not found"
-      message="The link may be incomplete, or the item is on another campus."
+      message="The link may be incomplete, or the item gone or on another campus."
     >
       <Button label="Browse the feed" onPress={() => router.dismissTo('/')} />
     </EmptyState>
