@@ -145,7 +145,10 @@ describe('signing in', () => {
     expect((await signUp(world, email)).email).toBe(email);
     await world.drainJobs();
     expect((await world.mail(ADMIN)).filter(({ subject }) => subject.includes('5,000'))).toHaveLength(1);
-    await db.rateLimit.deleteMany({ where: network });
+
+    await db.rateLimit.updateMany({ where: network, data: { expire: new Date(Date.now() - 1) } });
+    for (const newcomer of ['max@live.edu', 'ned@live.edu']) expect((await start(newcomer)).status).toBe(204);
+    expect(await db.rateLimit.findMany({ where: network })).toMatchObject([{ points: 2 }]);
   });
 
   test('the sixth code in an hour is refused, and the fifth still works', async () => {

@@ -36,6 +36,13 @@ interface Connection {
 
 const CLOSING_MS = 2000;
 
+const poolReaders = new WeakMap<Tx, Rows>();
+
+/** For code that may be inside a transaction or not. Outside one, the pool answers with less work than Prisma. */
+export function rowsFrom<Row>(db: Tx, statement: Sql): Promise<Row[]> {
+  return poolReaders.get(db)?.<Row>(statement) ?? db.$queryRaw<Row[]>(statement);
+}
+
 /** Gives each interactive transaction the batches of `atCommit`. */
 class BatchingClient extends PrismaClient {
   override $transaction(work: unknown, options?: object): Promise<never> {
@@ -98,6 +105,7 @@ export async function openDatabase(
     const { text, values } = statement;
     return (await pool.query({ text, values, name: nameOf(text) })).rows as Row[];
   };
+  poolReaders.set(db, rows);
 
   async function close(): Promise<void> {
     const ended = db.$disconnect().then(() => pool.end());

@@ -1,5 +1,5 @@
-import type { Tx } from './database';
-import type { Sql } from './sql';
+import { rowsFrom, type Tx } from './database';
+import { type Sql, sql } from './sql';
 
 type TimeName = `${string}At` | `${string}Date`;
 
@@ -31,8 +31,13 @@ function fromJsonRow(value: unknown): unknown {
   return row;
 }
 
-/** Reads rows with rows inside them as Prisma would give them, at a fraction of its cost. */
-export async function nestedRows<Row>(db: Tx, select: Sql): Promise<Row[]> {
-  const rows = await db.$queryRaw<{ json: string }[]>`SELECT to_json(r)::text AS json FROM (${select}) r`;
+/** Gives as Prisma would, at a fraction of its cost, the rows that a statement returns as the text `json`. */
+export async function jsonRows<Row>(db: Tx, statement: Sql): Promise<Row[]> {
+  const rows = await rowsFrom<{ json: string }>(db, statement);
   return rows.map(({ json }) => fromJsonRow(JSON.parse(json)) as Row);
+}
+
+/** Reads rows with rows inside them. */
+export function nestedRows<Row>(db: Tx, select: Sql): Promise<Row[]> {
+  return jsonRows(db, sql`SELECT to_json(r)::text AS json FROM (${select}) r`);
 }

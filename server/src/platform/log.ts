@@ -1,4 +1,4 @@
-import { type Logger, pino } from 'pino';
+import { destination, type DestinationStream, type Logger, pino } from 'pino';
 
 // Database and SMTP errors quote the values they choked on, so only an error's kind and place are logged.
 function describeError(error: unknown): object {
@@ -16,6 +16,13 @@ function describeError(error: unknown): object {
   };
 }
 
-export function createLog(level: string): Logger {
-  return pino({ level, base: undefined, serializers: { err: describeError } });
+export function createLog(level: string, stream?: DestinationStream): Logger {
+  return pino({ level, base: undefined, serializers: { err: describeError } }, stream);
+}
+
+/** For lines so many that a write for each would slow the server. They go out together, within a fifth of a second. */
+export function createBatchedLog(level: string): Logger {
+  const lines = destination({ sync: true, minLength: 2048, periodicFlush: 200 });
+  process.once('exit', () => lines.flushSync());
+  return createLog(level, lines);
 }

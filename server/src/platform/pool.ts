@@ -9,6 +9,8 @@ function withSessionOptions(databaseUrl: string, timeoutMs: number): string {
     url.searchParams.get('options'),
     // Prisma's adapter writes and reads times as if the session were in UTC.
     '-c TimeZone=UTC',
+    // Compiling a statement takes far longer than any of ours runs.
+    '-c jit=off',
     // Frees the locks of a transaction whose connection went silent.
     `-c idle_in_transaction_session_timeout=${timeoutMs}`,
   ];

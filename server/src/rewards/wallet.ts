@@ -4,7 +4,7 @@ import { emit } from '../notices/emit';
 import type { Tx } from '../platform/database';
 import type { CreditEntry, PointsEntry } from '../platform/generated/client';
 import type { Services } from '../platform/services';
-import { join, sql } from '../platform/sql';
+import { fewIds, join, sql } from '../platform/sql';
 import { walletChanged } from './events';
 
 /** A student's balances, held under the lock of the user row until the transaction ends. */
@@ -27,7 +27,7 @@ export function lockWallets({ rows }: Services, tx: Tx, userIds: string[]): Prom
   return rows<LockedWallet>(
     sql`
     SELECT id AS "userId", points_balance AS "pointsBalance", credit_cents AS "creditCents"
-    FROM users WHERE id = ANY (${userIds}::uuid[]) ORDER BY id FOR NO KEY UPDATE`,
+    FROM users WHERE id = ANY (${fewIds(userIds)}) ORDER BY id FOR NO KEY UPDATE`,
     tx,
   );
 }

@@ -37,9 +37,7 @@ export function withFewestMeetups<Copy extends Offer>(books: Copy[][]): Copy[] {
   let fewest = meetupsOf(best);
   let tries = 0;
 
-  function extend(chosen: (Copy | undefined)[], visits: number): void {
-    const lacking = scarcestFirst.filter(({ book }) => !chosen[book]);
-    if (visits + Math.ceil(lacking.length / (stalls[0]?.size ?? 1)) > fewest) return;
+  function extend(chosen: (Copy | undefined)[], lacking: typeof scarcestFirst, visits: number): void {
     if (!lacking[0]) {
       const set = chosen.filter((offer) => offer !== undefined);
       if (meetupsOf(set) < fewest || totalOf(set) < totalOf(best)) [best, fewest] = [set, meetupsOf(set)];
@@ -47,15 +45,18 @@ export function withFewestMeetups<Copy extends Offer>(books: Copy[][]): Copy[] {
     }
     for (const stall of lacking[0].sellers) {
       if (++tries > MOST_TRIES) return;
+      const left = lacking.filter(({ book }) => !stall.has(book));
+      if (visits + 1 + Math.ceil(left.length / (stalls[0]?.size ?? 1)) > fewest) continue;
       const cheaper = chosen.map((held, book) => {
         const offer = stall.get(book);
         return offer && offer.priceCents < (held?.priceCents ?? Infinity) ? offer : held;
       });
-      extend(cheaper, visits + 1);
+      extend(cheaper, left, visits + 1);
     }
   }
   extend(
     books.map(() => undefined),
+    scarcestFirst,
     0,
   );
   return best;

@@ -2,7 +2,7 @@ import type { FeedPage, FeedQuery, Filters } from '@campus-market/core/search';
 import type { WrittenJson } from '../../platform/http/written-json';
 import type { Services } from '../../platform/services';
 import { type Sql, sql } from '../../platform/sql';
-import { cardFor, type CardRow, type Viewer } from './cards';
+import { cardFor, type Viewer } from './cards';
 import { allOf, refinementsOf, scopeOf } from './filters';
 import { beyond, ONE_PAGE, orderBy, pageOfCards, readPosition } from './ordering';
 import { type Shopper, visibleTo } from './visibility';
@@ -17,10 +17,12 @@ export async function readPage(
   { sort = 'newest', cursor }: FeedQuery,
 ): Promise<WrittenJson<FeedPage>> {
   const where = allOf(conditions, beyond(sort, readPosition(sort, cursor)));
-  const rows = await services.rows<CardRow>(
-    sql`SELECT ${cardFor(viewer)} FROM listings l WHERE ${where} ORDER BY ${orderBy(sort)} ${ONE_PAGE}`,
+  const page = sql`SELECT ${cardFor(viewer)} FROM listings l WHERE ${where} ORDER BY ${orderBy(sort)} ${ONE_PAGE}`;
+  // One row of lines costs the driver less than a row for each card.
+  const [found] = await services.rows<{ lines: string }>(
+    sql`SELECT array_to_string(ARRAY(${page}), chr(10)) AS lines`,
   );
-  return pageOfCards(rows, sort);
+  return pageOfCards(found?.lines ? found.lines.split('\n').map((card) => ({ card })) : [], sort);
 }
 
 export function browse(

@@ -29,11 +29,14 @@ export async function listingDetail(
   viewer: Viewer & Shopper,
   id: string,
 ): Promise<Listing> {
-  const [row] = await services.rows<DetailRow>(sql`
+  const detail = sql`
     SELECT ${COLUMNS}, ${visibleTo(viewer)} AS available,
       EXISTS (SELECT FROM favourites WHERE user_id = ${viewer.id} AND listing_id = l.id) AS favourite
-    FROM listings l JOIN users u ON u.id = l.seller_id WHERE l.id = ${id} AND ${knownTo(viewer)}`);
-  if (!row) throw notFound('listing');
+    FROM listings l JOIN users u ON u.id = l.seller_id WHERE l.id = ${id} AND ${knownTo(viewer)}`;
+  // The driver's work grows with the number of columns, so they come as one.
+  const [found] = await services.rows<{ row: DetailRow }>(sql`SELECT to_json(d) AS row FROM (${detail}) d`);
+  if (!found) throw notFound('listing');
+  const { row } = found;
   const mine = row.sellerId === viewer.id;
   return {
     ...row,

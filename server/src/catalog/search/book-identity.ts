@@ -67,13 +67,14 @@ function identityOf(book: BookText): Identity {
 
 /** A blank author contradicts nothing. A blank subtitle needs the author or the course to agree. */
 function isSameWork(a: Identity, b: Identity): boolean {
+  const hasSameName = a.fullName === b.fullName;
+  const lacksSubtitle = a.fullName === b.name || b.fullName === a.name;
+  if (!hasSameName && !lacksSubtitle) return false;
   const names = (one: Identity, other: Identity): boolean =>
     one.surnames.some((name) => other.authorWords.includes(name));
   const sharesAuthor = names(a, b) || names(b, a);
   if (!sharesAuthor && a.surnames.length > 0 && b.surnames.length > 0) return false;
-  if (a.fullName === b.fullName) return true;
-  const lacksSubtitle = a.fullName === b.name || b.fullName === a.name;
-  return lacksSubtitle && (sharesAuthor || a.courses.some((course) => b.courses.includes(course)));
+  return hasSameName || sharesAuthor || a.courses.some((course) => b.courses.includes(course));
 }
 
 interface Group<Book> {
@@ -85,6 +86,12 @@ interface Group<Book> {
 
 const detailOf = ({ edition, hasIsbn, identities }: Group<unknown>): number =>
   (edition ? 4 : 0) + (hasIsbn ? 2 : 0) + (identities.some(({ surnames }) => surnames.length > 0) ? 1 : 0);
+
+/** Where one copy of an ISBN names its author, that speaks for the copies that do not. */
+function mostTelling(identities: Identity[]): Identity[] {
+  const signed = identities.filter(({ surnames }) => surnames.length > 0);
+  return (signed.length > 0 ? signed : identities).slice(0, DESCRIPTIONS_COMPARED);
+}
 
 function groupByIsbn<Book extends BookText>(books: Book[]): Group<Book>[] {
   const groups = new Map<string, Group<Book>>();
@@ -104,17 +111,11 @@ function groupByIsbn<Book extends BookText>(books: Book[]): Group<Book>[] {
     described.add(text);
     group.edition ??= group.identities.at(-1)?.edition ?? null;
   }
-  return [...groups.values()];
+  return [...groups.values()].map((group) => ({ ...group, identities: mostTelling(group.identities) }));
 }
 
-/** Where one copy of an ISBN names its author, that speaks for the copies that do not. */
-function areOneWork(a: Group<unknown>, b: Group<unknown>): boolean {
-  const [ours, theirs] = [a, b].map(({ identities }) => {
-    const signed = identities.filter(({ surnames }) => surnames.length > 0);
-    return (signed.length > 0 ? signed : identities).slice(0, DESCRIPTIONS_COMPARED);
-  }) as [Identity[], Identity[]];
-  return ours.some((one) => theirs.some((other) => isSameWork(one, other)));
-}
+const areOneWork = (a: Group<unknown>, b: Group<unknown>): boolean =>
+  a.identities.some((one) => b.identities.some((other) => isSameWork(one, other)));
 
 /**
  * Sorts books into works, and each work into its editions. A book is known by its ISBN, or by its title, author

@@ -1,14 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import type { RequestHandler } from 'express';
 import type { Logger } from 'pino';
+import { createBatchedLog } from '../log';
 
 /** Logs the route's pattern and never the address, whose query can hold a search or an email. */
-export function requestLog(log: Logger): RequestHandler {
-  const logsRequests = log.isLevelEnabled('info');
+export function requestLog(mainLog: Logger): RequestHandler {
+  const log = mainLog.isLevelEnabled('info') && createBatchedLog(mainLog.level);
   return (request, response, next) => {
     const requestId = randomUUID();
     response.setHeader('X-Request-Id', requestId);
-    if (logsRequests) {
+    if (log) {
       const started = performance.now();
       response.once('finish', () => {
         const route = (request.route as { path?: string } | undefined)?.path;

@@ -6,7 +6,7 @@ import { daysAfter } from '../../platform/dates';
 import type { LimitKind } from '../../platform/generated/client';
 import { ApiError } from '../../platform/http/errors';
 import type { Services } from '../../platform/services';
-import { type Sql, sql } from '../../platform/sql';
+import { fewIds, type Sql, sql } from '../../platform/sql';
 
 export interface Purchase {
   buyerId: string;
@@ -58,7 +58,7 @@ function buyerStatement(purchase: Purchase, since: Date): Sql {
       (SELECT json_agg(json_build_object(
           'checkoutId', o.checkout_id, 'at', o.cancelled_at,
           'own', o.cancelled_by_id = o.buyer_id AND NOT o.cancel_excused AND o.buyer_id = ANY (${ids}),
-          'seller', (SELECT min(s.username) FROM users s WHERE s.id = ANY (${purchase.sellerIds}::uuid[])
+          'seller', (SELECT min(s.username) FROM users s WHERE s.id = ANY (${fewIds(purchase.sellerIds)})
                        AND s.id || s.earlier_ids && ARRAY[o.buyer_id, o.seller_id])
         ) ORDER BY o.cancelled_at DESC)
         FROM orders o WHERE (o.buyer_id = ANY (${ids}) OR o.seller_id = ANY (${ids}))

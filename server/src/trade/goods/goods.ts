@@ -5,7 +5,7 @@ import type { Tx } from '../../platform/database';
 import type { Listing, TradeMode } from '../../platform/generated/client';
 import { ApiError, notFound } from '../../platform/http/errors';
 import type { Services } from '../../platform/services';
-import { fewIds, raw, type Sql, sql } from '../../platform/sql';
+import { columnOf, fewIds, raw, type Sql, sql } from '../../platform/sql';
 
 export type Buyer = Shopper & { id: string };
 
@@ -31,9 +31,7 @@ export interface Goods extends Availability {
   checkoutId: string | null;
 }
 
-const DETAILS = Object.keys(itemDetailsSchema.shape).map(
-  (field) => `'${field}', l.${field.replace(/[A-Z]/g, '_$&').toLowerCase()}`,
-);
+const DETAILS = Object.keys(itemDetailsSchema.shape).map((field) => `'${field}', l.${columnOf(field)}`);
 
 /** The `Item` of the listing aliased `l`. */
 export const ITEM = sql`jsonb_build_object('type', l.mode, 'title', l.title, 'photos', l.photos,

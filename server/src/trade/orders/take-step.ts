@@ -8,11 +8,12 @@ import {
 } from '@campus-market/core/orders-table';
 import { v7 as uuid } from 'uuid';
 import { emit } from '../../notices/emit';
-import { atCommit } from '../../platform/at-commit';
 import type { Tx } from '../../platform/database';
-import type { Prisma } from '../../platform/generated/client';
+import type { Order, OrderEvent } from '../../platform/generated/client';
 import { ApiError } from '../../platform/http/errors';
+import { type JsonRow, jsonRows } from '../../platform/json-rows';
 import type { Services } from '../../platform/services';
+import { columnOf, raw, type Sql, sql } from '../../platform/sql';
 import { type Grounds, keepDisputeInStep } from './dispute-rows';
 import { orderEvent } from './order-event';
 import { factsOf, type OrderRecord, readOrder } from './order-record';
@@ -20,7 +21,7 @@ import { factsOf, type OrderRecord, readOrder } from './order-record';
 export interface Move {
   step: Step;
   actor: Actor;
-  changes?: Prisma.OrderUncheckedUpdateInput;
+  changes?: Partial<Order>;
   /** For a step that opens a dispute. */
   grounds?: Grounds;
 }
@@ -56,6 +57,22 @@ export function assertAllowed(order: OrderRecord, { step, actor }: Move, now: Da
   return status;
 }
 
+function recording(
+  { id, orderId, kind, actor, status, createdAt }: OrderEvent,
+  changes: Move['changes'],
+): Sql {
+  const given = Object.entries({ ...changes, status }).filter(([, value]) => value !== undefined);
+  const data = Object.fromEntries(given.map(([field, value]) => [columnOf(field), value]));
+  const columns = raw(Object.keys(data).join());
+  return sql`
+    WITH noted AS (
+      INSERT INTO order_events (id, order_id, kind, actor, status, created_at)
+      VALUES (${id}::uuid, ${orderId}::uuid, ${kind}, ${actor}::order_actor, ${status}::order_status, ${createdAt}))
+    UPDATE orders o
+    SET (${columns}) = (SELECT ${columns} FROM json_populate_record(NULL::orders, ${JSON.stringify(data)}::json))
+    WHERE id = ${orderId}::uuid RETURNING to_json(o)::text AS json`;
+}
+
 /** The only writer of an order's status. The caller holds the order's lock. Payouts and the refund are not read again. */
 export async function takeStep(
   services: Services,
@@ -69,14 +86,8 @@ export async function takeStep(
 
   await keepDisputeInStep(tx, order, { ...move, status, now });
   const event = { id: uuid(), orderId: order.id, kind: step, actor, status, createdAt: now };
-  await atCommit(
-    tx,
-    'order-events',
-    { stage: 'records', flush: (data) => tx.orderEvent.createMany({ data }) },
-    [event],
-  );
   await emit(services, tx, orderEvent(order));
-  const changed = await tx.order.update({ where: { id: order.id }, data: { ...changes, status } });
+  const [changed] = await jsonRows<JsonRow<Order>>(tx, recording(event, changes));
   const { disputes } = [order.status, status].includes('disputed') ? await readOrder(tx, order.id) : order;
   return { ...order, ...changed, disputes, events: [...order.events, event] };
 }
