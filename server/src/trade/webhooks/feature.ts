@@ -26,7 +26,8 @@ const eventJob = defineJob<WebhookEvent>('paypal-event', 'money');
 /** Selects the record that already says what an event would. */
 function sameNews({ type, subject }: WebhookEvent): Sql | null {
   if (subject.kind === 'order') {
-    return sql`SELECT FROM checkouts WHERE paypal_order_id = ${subject.orderId} AND status = 'completed'`;
+    // As text, so that a plan made while the table was small cannot walk every completed checkout.
+    return sql`SELECT FROM checkouts WHERE paypal_order_id = ${subject.orderId} AND status::text = 'completed'`;
   }
   return subject.kind === 'payout' && /\.(SUCCEEDED|SUCCESS|PROCESSING)$/.test(type)
     ? sql`SELECT FROM payouts WHERE batch_id = ${subject.batchId} AND status = 'succeeded'`
