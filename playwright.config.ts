@@ -1,5 +1,6 @@
 import { defineConfig } from '@playwright/test';
 import { chromiumWith } from './scripts/chromium';
+import { WORKERS } from './scripts/workers';
 
 export default defineConfig<object, { demo: boolean }>({
   testDir: 'e2e',
@@ -8,7 +9,7 @@ export default defineConfig<object, { demo: boolean }>({
     { name: 'screenshots', testMatch: 'screenshots.ts' },
   ],
   // Each worker has a server of its own, so one journey's faults and clock never reach another.
-  workers: 2,
+  workers: WORKERS,
   forbidOnly: true,
   timeout: 120_000,
   expect: { timeout: 20_000 },

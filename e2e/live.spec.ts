@@ -28,6 +28,8 @@ test('open screens follow a sale, a cancel and an edit, catch up after a gap, an
   await expect(card(looking, /^Buy from \$20/)).toBeVisible();
 
   const order = await buy(buyer, cheap);
+  await expect(card(selling, /^Calculus, \$20/)).toBeHidden();
+  await selling.getByRole('radio', { name: 'Sold' }).click();
   await expect(card(selling, /^Calculus, \$20, Reserved/)).toBeVisible();
   await expect(card(looking, /^Buy from \$40/)).toBeVisible();
 

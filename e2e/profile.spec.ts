@@ -132,25 +132,6 @@ test('signing out ends the token and leaves nothing on the device', async ({ ope
   await expect(student.call('GET', '/me')).rejects.toThrow('401');
 });
 
-test('a browser that allows notifications registers, and shows a test one', async ({ open }) => {
-  const student = await newStudent('state.edu', { paypal: false });
-  const page = await open(student, '/notifications', {
-    serviceWorkers: 'allow',
-    permissions: ['notifications'],
-  });
-  // A headless browser has no tray to look in, so note what it accepts.
-  await page.evaluate(`(() => {
-    const show = ServiceWorkerRegistration.prototype.showNotification;
-    ServiceWorkerRegistration.prototype.showNotification = async function (title, options) {
-      await show.call(this, title, options);
-      window.accepted = options.body;
-    };
-  })()`);
-  await page.getByRole('button', { name: 'Send a test' }).click();
-  await expect.poll(() => page.evaluate('window.accepted')).toBe('Notifications work on this device.');
-  expect(await page.evaluate('JSON.stringify(localStorage)')).toMatch(/push-token":"local:/);
-});
-
 test('two switches flipped on a slow link both hold, and one that fails says so', async ({ open }) => {
   const student = await newStudent('state.edu', { paypal: false });
   const page = await open(student, '/notifications');

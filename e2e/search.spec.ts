@@ -73,6 +73,7 @@ test('an empty search is watched, sellers see the demand, and a match is told', 
   await expect(page.getByRole('button', { name: /^Alert is on/ })).toBeVisible();
 
   const selling = await open(seller, '/sell');
+  await selling.getByRole('textbox', { name: 'Title' }).fill('General Chemistry for CHEM 101');
   await expect(selling.getByText('1 student wants CHEM 101')).toBeVisible();
   await newListing(seller, { category: 'books', title: 'General Chemistry', courseCode: 'CHEM 101' });
   await expect.poll(() => buyer.call('GET', '/notices')).toMatchObject({ items: [{ kind: 'search_match' }] });

@@ -1,9 +1,12 @@
 import { expect } from '@playwright/test';
+import { wholeChromium } from '../scripts/chromium';
 import { expectAccessible } from './support/accessibility';
 import { serverUrl } from './support/addresses';
 import { test } from './support/fixtures';
 import { newStudent } from './support/students';
 import { newListing } from './support/trades';
+
+test.use({ launchOptions: wholeChromium() });
 
 test('the web app can be installed, and a shared link previews the app but not the listing', async ({
   open,
@@ -26,6 +29,25 @@ test('the web app can be installed, and a shared link previews the app but not t
   for (const { src } of manifest.icons) await expect(await request.get(`/app/${src}`)).toBeOK();
   const { installabilityErrors } = await devtools.send('Page.getInstallabilityErrors');
   expect(installabilityErrors.filter(({ errorId }) => errorId !== 'in-incognito')).toEqual([]);
+});
+
+test('a browser that allows notifications registers, and shows a test one', async ({ open }) => {
+  const student = await newStudent('state.edu', { paypal: false });
+  const page = await open(student, '/notifications', {
+    serviceWorkers: 'allow',
+    permissions: ['notifications'],
+  });
+  // A headless browser has no tray to look in, so note what it accepts.
+  await page.evaluate(`(() => {
+    const show = ServiceWorkerRegistration.prototype.showNotification;
+    ServiceWorkerRegistration.prototype.showNotification = async function (title, options) {
+      await show.call(this, title, options);
+      window.accepted = options.body;
+    };
+  })()`);
+  await page.getByRole('button', { name: 'Send a test' }).click();
+  await expect.poll(() => page.evaluate('window.accepted')).toBe('Notifications work on this device.');
+  expect(await page.evaluate('JSON.stringify(localStorage)')).toMatch(/push-token":"local:/);
 });
 
 test('the terms open from Welcome, before signing in', async ({ page, context }) => {

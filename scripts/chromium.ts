@@ -3,6 +3,8 @@ import path from 'node:path';
 import { chromium, type LaunchOptions } from '@playwright/test';
 import { succeeds } from './run';
 
+// It has no browser window to draw, and so opens a page much sooner.
+const SHELL = 'chromium-headless-shell';
 const NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'google-chrome-stable'];
 const DESKTOP_CHROMES = [
   '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome',
@@ -10,10 +12,10 @@ const DESKTOP_CHROMES = [
 ];
 
 /** CHROMIUM_PATH, an installed Chromium or Chrome, or Playwright's own download. */
-export function findChromium(): string | undefined {
+export function findChromium(names = NAMES): string | undefined {
   const folders = (process.env.PATH ?? '').split(path.delimiter);
   const installed = [
-    ...NAMES.flatMap((name) => folders.map((folder) => path.join(folder, name))),
+    ...names.flatMap((name) => folders.map((folder) => path.join(folder, name))),
     ...DESKTOP_CHROMES,
     chromium.executablePath(),
   ];
@@ -30,7 +32,12 @@ const FLAGS = [
 
 /** Playwright's launch options for the journeys. */
 export function chromiumWith(...flags: string[]): LaunchOptions {
-  return { executablePath: findChromium(), args: [...FLAGS, ...flags] };
+  return { executablePath: findChromium([SHELL, ...NAMES]), args: [...FLAGS, ...flags] };
+}
+
+/** For what the shell lacks: notifications, and installing a web app. */
+export function wholeChromium(): LaunchOptions {
+  return { ...chromiumWith(), executablePath: findChromium() };
 }
 
 /** Installs a browser if there is none, and says whether there is one now. */

@@ -1,8 +1,9 @@
 import { ensureChromium } from './chromium';
 import { succeeds } from './run';
+import { WORKERS } from './workers';
 
 const SUITES = {
-  'Rules and API': 'vitest run --maxWorkers 2',
+  'Rules and API': `vitest run --maxWorkers ${WORKERS}`,
   'App, as iOS and Android': 'npm test -s -w mobile',
   'Browser journeys': 'playwright test --project journeys',
 };

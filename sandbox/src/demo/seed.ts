@@ -154,6 +154,7 @@ export async function seedDemo(options: SeedOptions): Promise<void> {
   await options.settle();
   for (const [index, q] of WANTED.entries())
     await pick(cast.classmates, index).call('POST', '/saved-searches', { q });
+  await cast.demo.call('PUT', '/me/courses', { text: [...new Set(WANTED)].join(', ') });
   await startHaggling(cast.demo, cast.classmates);
   await cast.demo.call('POST', '/notices/read');
   await cast.demo.call('PATCH', '/me', { notifyByEmail: true });

@@ -101,7 +101,7 @@ it('refuses a photo past 20 MB or 64 megapixels, and stores nothing', async () =
   const part = '--b\r\nContent-Disposition: form-data; name="photo"; filename="a.jpg"\r\n\r\n';
   const form = { 'content-type': 'multipart/form-data; boundary=b' };
   expectRefusal(await stream('/photos', form, flood(part, '\r\n--b--\r\n')), 413, '20 MB');
-  const vast = sharp({ create: { width: 8100, height: 8000, channels: 3, background: 'white' } });
+  const vast = sharp({ create: { width: 8200, height: 8000, channels: 3, background: 'white' } });
   expectRefusal(await upload(await vast.png({ compressionLevel: 1 }).toBuffer()), 413, '64 megapixels');
   expect(await world.services.db.photo.count()).toBe(stored);
 });
