@@ -30,8 +30,7 @@ export type HandOffRatings = z.infer<typeof handOffRatingsSchema>;
 export const studentPageSchema = z.object({
   username: z.string(),
   level: z.int().describe('0 at first; 1, 2 and 3 from 10, 30 and 100 lifetime points'),
-  trades: z.int(),
-  partners: z.int().describe('The different students in those trades'),
+  trades: z.int().describe('Completed, counting each other student once'),
   thumbsUp: z.int(),
   thumbsDown: z.int(),
   tags: z.array(z.object({ tag, count: z.int() })),

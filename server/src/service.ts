@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { type Server, createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
-import { authenticate, SIGN_IN_ENDED } from './access/sign-ins';
+import { authenticate, RECHECK_SOCKETS } from './access/sign-ins';
 import { createApp } from './app';
 import { features } from './features';
 import { type Clock, systemClock } from './platform/clock';
@@ -62,7 +62,7 @@ export async function startService(
     services.settings.publicUrl ||= url;
     for (const { watch } of features) if (watch) closers.add(watch(services));
     const sockets = features.flatMap(({ socket }) => socket?.(services) ?? []);
-    closers.add(serveSockets(services, server, sockets, { authenticate, endedChannel: SIGN_IN_ENDED }));
+    closers.add(serveSockets(services, server, sockets, { authenticate, recheckChannel: RECHECK_SOCKETS }));
 
     if (runsWorkers) {
       // pg-boss does not await the saving of a job's outcome, so a database restart would end the process.

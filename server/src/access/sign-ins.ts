@@ -10,11 +10,11 @@ import { type Sql, sql } from '../platform/sql';
 import { BLOCKED_IDS } from './blocked-ids';
 
 /** Bus channel. */
-export const SIGN_IN_ENDED = 'sign-in-ended';
+export const RECHECK_SOCKETS = 'recheck-sockets';
 
 /** Has every process read these students again, and close the sockets of sign-ins that have ended. */
 export async function recheckSockets({ bus }: Services, ...userIds: string[]): Promise<void> {
-  for (const userId of userIds) await bus.publish(SIGN_IN_ENDED, { userId });
+  for (const userId of userIds) await bus.publish(RECHECK_SOCKETS, { userId });
 }
 
 const LIFE_DAYS = 365;

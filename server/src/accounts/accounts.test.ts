@@ -151,6 +151,24 @@ describe('signing in', () => {
     expect(await db.rateLimit.findMany({ where: network })).toMatchObject([{ points: 2 }]);
   });
 
+  test('a hundred requests later, no reply shows who has an account, and students sign in by link', async () => {
+    const { email } = await signUp(world, 'oda@live.edu');
+    const counts = (startsWith) => ({ where: { key: { startsWith } } });
+    await db.rateLimit.updateMany({ ...counts('codes-network'), data: { points: 5000 } });
+    await start('pim@live.edu');
+    await db.rateLimit.updateMany({ ...counts('code-flood-replies'), data: { points: 100 } });
+
+    const said = ({ status, body }) => [status, body.error.code, body.error.message];
+    const refusal = said(await start('pim@live.edu'));
+    expect(refusal).toEqual([429, 'rate_limited', expect.stringContaining('If you have an account')]);
+    expect(said(await start(email))).toEqual(refusal);
+    await expect.poll(() => db.emailCode.count({ where: { owner: email } }), { timeout: 10_000 }).toBe(1);
+    expect(said(await verify(email, '000000'))).toEqual(said(await verify('pim@live.edu', '000000')));
+    expect((await tap(await linkMailedTo(email))).body.user.email).toBe(email);
+    expect(await world.mail('pim@live.edu')).toEqual([]);
+    await db.rateLimit.deleteMany(counts('codes-network'));
+  });
+
   test('the sixth code in an hour is refused, and the fifth still works', async () => {
     for (let sent = 0; sent < 5; sent++) await start(`flo+${sent}@live.edu`);
     const refused = await start('flo@live.edu');

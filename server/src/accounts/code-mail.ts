@@ -10,6 +10,13 @@ const USE: Record<CodePurpose, string> = {
   admin: 'sign in to the Campus Market admin pages',
 };
 
+export function linkMail(purpose: CodePurpose, link: string): Omit<Mail, 'to'> {
+  return {
+    subject: 'Your Campus Market link',
+    text: `Use this link to ${USE[purpose]}. It works once, for an hour:\n${link}\n\nIf you didn't ask for it, ignore this message.`,
+  };
+}
+
 export function codeMail(purpose: CodePurpose, code: string, link: string | undefined): Omit<Mail, 'to'> {
   const ifNotAsked =
     purpose === 'paypal_change'

@@ -7,7 +7,7 @@ import { ApiError, invalidField } from '../platform/http/errors';
 import { type Limit, enforceSharedLimit, refundSharedLimit } from '../platform/limits';
 import type { Services } from '../platform/services';
 import { sql } from '../platform/sql';
-import { CODE_MINUTES, codeMail } from './code-mail';
+import { CODE_MINUTES, codeMail, linkMail } from './code-mail';
 
 /** As long as the limit below, so that whoever is refused a code holds a link that works. */
 const LINK_MINUTES = 60;
@@ -30,6 +30,8 @@ interface CodeRequest {
   to?: string;
   /** The page that signs in with a link's token. */
   link?(token: string): string;
+  /** Leaves no code to guess at, and is counted apart, so that no later reply shows that it was mailed. */
+  linkOnly?: boolean;
 }
 
 /** Letters only, so that the code stays the only number for a phone to offer. */
@@ -40,16 +42,18 @@ function randomLinkToken(): string {
 /** Mails at once and not through the queue, so that neither the code nor the link is ever stored. */
 export async function mailCode(
   services: Services,
-  { purpose, owner, address, to = address, link }: CodeRequest,
+  { purpose, owner, address, to = address, link, linkOnly }: CodeRequest,
 ): Promise<void> {
   const limit = perAddress(link ? 'Tap the link in the last email to sign in' : 'Use the last one');
-  const limitKey = fingerprint(services, purpose, owner, to);
+  const limitKey = fingerprint(services, linkOnly ? 'link' : purpose, owner, to);
   await enforceSharedLimit(services, limit, limitKey);
 
   const code = String(randomInt(1_000_000)).padStart(6, '0');
   const token = randomLinkToken();
+  const url = link?.(token);
+  const mail = url && linkOnly ? linkMail(purpose, url) : codeMail(purpose, code, url);
   try {
-    await services.mailer.send({ to, ...codeMail(purpose, code, link?.(token)) }, 'code');
+    await services.mailer.send({ to, ...mail }, 'code');
   } catch (error) {
     services.log.error({ err: error }, 'could not mail a code');
     await refundSharedLimit(services, limit, limitKey);
@@ -68,6 +72,7 @@ export async function mailCode(
       address,
       codeHash: fingerprint(services, purpose, owner, code),
       linkHash: link && fingerprint(services, purpose, token),
+      attempts: linkOnly ? ATTEMPTS : 0,
       sentAt: services.clock.now(),
     },
   });

@@ -14,12 +14,13 @@ import { randomUsername } from './usernames';
 
 const notLive = (): ApiError => new ApiError(422, 'campus_not_live', 'campus not live');
 
-function mailSignInCode(services: Services, email: string): Promise<void> {
+function mailSignInCode(services: Services, email: string, { linkOnly = false } = {}): Promise<void> {
   return mailCode(services, {
     purpose: 'sign_in',
     owner: email,
     address: email,
     link: (token) => `${services.settings.publicUrl}/app/code?link=${token}`,
+    linkOnly,
   });
 }
 
@@ -38,8 +39,11 @@ export async function sendSignInCode(
   // The code goes to the account's own address: on some mail servers name+tag is somebody else's mailbox.
   const email = accountAddress(typed);
   const campus = await campusOfEmail(services.db, email);
-  if (campus?.status === 'active')
-    return withinNetworkLimit(services, { ip, email }, () => mailSignInCode(services, email));
+  if (campus?.status === 'active') {
+    const sendCode = (): Promise<void> => mailSignInCode(services, email);
+    const sendLink = (): Promise<void> => mailSignInCode(services, email, { linkOnly: true });
+    return withinNetworkLimit(services, { ip, email }, { sendCode, sendLink });
+  }
 
   // Not awaited: neither the reply nor its delay may show who has an account.
   mailCodeIfOrdersOpen(services, email).catch((error: unknown) =>

@@ -9,15 +9,14 @@ import { lifetimePoints } from '../rewards/lifetime-points';
 import { meetingRecord } from '../trade/hand-offs/meeting-record';
 import { publicRatings } from '../trade/ratings/public-ratings';
 
-type TradeCounts = Pick<StudentPage, 'trades' | 'partners'>;
-
-async function tradeCounts(services: Services, userId: string): Promise<TradeCounts> {
-  const [counts] = await services.rows<TradeCounts>(sql`
-    SELECT count(*)::int AS trades, count(DISTINCT coalesce(u.earlier_ids[1], u.id))::int AS partners
+/** Each other student counts once, so that two friends cannot inflate it. */
+async function countTrades(services: Services, userId: string): Promise<number> {
+  const [counted] = await services.rows<{ trades: number }>(sql`
+    SELECT count(DISTINCT coalesce(u.earlier_ids[1], u.id))::int AS trades
     FROM (SELECT buyer_id AS id FROM orders WHERE seller_id = ${userId}::uuid AND status = 'completed'
           UNION ALL SELECT seller_id FROM orders WHERE buyer_id = ${userId}::uuid AND status = 'completed') partner
     JOIN users u USING (id)`);
-  return counts as TradeCounts;
+  return counted!.trades;
 }
 
 /** Counts only: no id, date or place that could say who the student is. */
@@ -30,14 +29,14 @@ export async function studentPage(
   const { id, earlierIds, lastSeenAt } = await classmateNamed(db, viewer, username);
   const [points, trades, ratings, meetings] = await Promise.all([
     lifetimePoints(db, id),
-    tradeCounts(services, id),
+    countTrades(services, id),
     publicRatings(services, [id, ...earlierIds]),
     meetingRecord(services, [id, ...earlierIds]),
   ]);
   return {
     username,
     level: levelOf(points),
-    ...trades,
+    trades,
     ...ratings,
     ...meetings,
     activeThisWeek: lastSeenAt !== null && lastSeenAt > daysAfter(clock.now(), -7),

@@ -143,7 +143,7 @@ describe('a rating', () => {
       expect((await read(seller, path)).theirs).not.toBeNull();
       if (round > 0) friend = await startOver(world, friend);
     }
-    expect(await pageOf(seller, friend)).toMatchObject({ trades: 3, partners: 1, thumbsUp: 1 });
+    expect(await pageOf(seller, friend)).toMatchObject({ trades: 1, thumbsUp: 1 });
     expect((await pageOf(await startOver(world, seller), friend)).thumbsUp).toBe(1);
   });
 });

@@ -31,12 +31,12 @@ function Tally({ icon, count, name }: { icon: IconName; count: number; name: str
 
 export function StudentRecord({ student }: { student: StudentPage }): ReactElement {
   const styles = useStyles();
-  const { level, partners, tags, replyMinutes, noShows } = student;
+  const { level, trades, tags, replyMinutes, noShows } = student;
   return (
     <View style={styles.record}>
       <NameCard username={student.username} icon="ribbon" line={levelTitle(level)}>
         <View style={styles.tallies}>
-          <Tally icon="swap-horizontal" count={student.trades} name="Trades" />
+          <Tally icon="people-outline" count={trades} name="Traded with" />
           <Tally icon="thumbs-up" count={student.thumbsUp} name="Thumbs up" />
           <Tally icon="thumbs-down" count={student.thumbsDown} name="Thumbs down" />
         </View>
@@ -59,13 +59,10 @@ export function StudentRecord({ student }: { student: StudentPage }): ReactEleme
           <IconLine icon="moon-outline" words="Not seen this week" color="secondary" />
         )}
         {replyMinutes !== null && <IconLine icon="chatbubble-outline" words={replyWords(replyMinutes)} />}
-        {partners > 0 && (
-          <IconLine icon="people-outline" words={`Has traded with ${counted(partners, 'student')}`} />
-        )}
         {noShows > 0 && (
           <IconLine icon="alert-circle-outline" words={counted(noShows, 'no-show')} color="warning" />
         )}
-        {noShows === 0 && partners > 0 && (
+        {noShows === 0 && trades > 0 && (
           <IconLine icon="checkmark-circle-outline" words="No missed meet-ups" />
         )}
       </View>

@@ -58,6 +58,22 @@ it('prices a desk by desks on offer and sold, not by desk lamps or removed ones'
   });
 });
 
+it('shows no agreed price, however many have sold', async () => {
+  const { seller, buyer, list } = await newCampus(world);
+  for (const priceCents of [4000, 4400]) await buy(buyer, await list({ ...COPY, priceCents }));
+  for (const cents of [2500, 2700, 2900]) {
+    const listing = await list({ ...COPY, priceCents: 5000 });
+    const offer = (await buyer.post('/offers', { listingId: listing.id, cents })).body;
+    await seller.post(`/offers/${offer.id}/accept`, { cents });
+    expect((await buy(buyer, listing)).itemCents).toBe(cents);
+    expect((await hints(buyer, { isbn: ISBN })).prices).toEqual({
+      asking: null,
+      sold: { count: 2, lowCents: 4000, highCents: 4400 },
+      suggestedCents: 4000,
+    });
+  }
+});
+
 it("knows a book on day one from the bookstore's list, once the admin has confirmed its preview", async () => {
   const { campus, buyer } = await newCampus(world);
   const admin = await signedInAdmin(world);

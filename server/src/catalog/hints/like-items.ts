@@ -23,9 +23,8 @@ interface Row extends Omit<Hints, 'prices'> {
   sellerId: string;
   mode: TradeMode;
   askingCents: number | null;
+  /** Only of a sale at the listed price: a range's ends and its middle would each give away an agreed one. */
   soldCents: number | null;
-  /** It sold at a privately agreed price. */
-  agreed: boolean | null;
 }
 
 /** By how they are alike, closest first: copies of an ISBN, books of a title, or the same kind of thing. */
@@ -46,7 +45,7 @@ export async function likeItems(services: Services, shopper: Shopper, item: Item
     return services.rows<Row>(sql`
       SELECT l.title, l.author, l.edition, l.course_code AS "courseCode", l.seller_id AS "sellerId", l.mode,
         CASE WHEN ${visibleTo(shopper)} THEN l.price_cents END AS "askingCents",
-        sale.item_cents AS "soldCents", sale.item_cents <> l.price_cents AS agreed
+        CASE WHEN sale.item_cents = l.price_cents THEN l.price_cents END AS "soldCents"
       FROM (${latest(sql`status = 'active'`)} UNION ALL ${latest(past)}) found JOIN listings l USING (id)
       LEFT JOIN LATERAL (
         SELECT item_cents FROM orders WHERE listing_id = l.id AND l.status <> 'active' AND cancelled_at IS NULL
@@ -78,15 +77,9 @@ export async function likeItems(services: Services, shopper: Shopper, item: Item
 export function pricesOf(like: LikeItems, mode: TradeMode = 'sale'): PriceGuide | null {
   const guides = (['isbn', 'title', 'thing'] as const).map((likeness) => {
     const rows = like[likeness].filter((row) => row.mode === mode);
-    const sales = rows.filter((row) => row.soldCents !== null);
-    // A lone sale would give away the price that its two sides agreed in private.
-    const shown = sales.length > 1 ? sales : sales.filter((row) => !row.agreed);
     const asking = rows.flatMap((row) => row.askingCents ?? []);
-    return priceGuide(
-      asking,
-      shown.flatMap((row) => row.soldCents ?? []),
-      ENOUGH[likeness],
-    );
+    const sold = rows.flatMap((row) => row.soldCents ?? []);
+    return priceGuide(asking, sold, ENOUGH[likeness]);
   });
   return guides.find((guide) => guide !== null) ?? null;
 }

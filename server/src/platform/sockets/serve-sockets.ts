@@ -19,8 +19,8 @@ export interface SocketEndpoint {
 
 interface SignIns {
   authenticate(services: Services, token: string): Promise<Student | null>;
-  /** The bus channel that names a `userId` whose sign-ins may have ended. */
-  endedChannel: string;
+  /** The bus channel that names a `userId` whose sockets are to be checked again. */
+  recheckChannel: string;
 }
 
 const MAX_FRAME_BYTES = 64 * 1024;
@@ -83,7 +83,7 @@ export function serveSockets(
       socket.destroy();
     });
   });
-  const unsubscribe = services.bus.subscribe<{ userId: string }>(signIns.endedChannel, ({ userId }) =>
+  const unsubscribe = services.bus.subscribe<{ userId: string }>(signIns.recheckChannel, ({ userId }) =>
     accounts.of(userId).forEach(checkSignIn),
   );
   const pulse = setInterval(() => {

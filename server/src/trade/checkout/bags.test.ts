@@ -1,3 +1,4 @@
+import { addDays, addMinutes } from 'date-fns';
 import { describe, expect, test, vi } from 'vitest';
 import { noticesOf, place, read, refusal, useMarket, walletOf } from '../../testing/market';
 import { approve, approvedBag, buy, giveCredit, handOff } from '../../testing/trade';
@@ -54,6 +55,62 @@ describe('one payment for several items', () => {
       { title: 'Sold: Lamp and 1 more', body: expect.stringContaining('$28.94') },
     ]);
     expect(await noticesOf(other, 'sold')).toMatchObject([{ title: 'Sold: Chair' }]);
+  });
+
+  const mailAbout = async ({ email }, words) =>
+    (await market.world.mail(email)).filter(({ subject }) => subject.includes(words));
+
+  test('mails a hand-off’s payouts as one', async () => {
+    const { buyer, seller, orders } = await boughtBag();
+    await Promise.all([orders[0], orders[2]].map((order) => handOff(market.world, order, buyer, seller)));
+    await market.later({ minutes: 2 });
+    expect(await mailAbout(seller, 'You were paid')).toMatchObject([
+      {
+        subject: 'You were paid $28.94 for Lamp and 1 more',
+        text: expect.stringMatching(/^(?=.*\$10\.79 for Lamp)(?=.*\$18\.15 for Shelf)/s),
+      },
+    ]);
+  });
+
+  test.each([
+    ['on day 21', () => market.later({ days: 21, minutes: 1 })],
+    [
+      'for a chargeback',
+      async ({ paymentRef }) => {
+        listenToPayPal();
+        await market.control('/chargebacks', { captureId: paymentRef });
+        await hearFromPayPal();
+      },
+    ],
+  ])('mails a hand-off’s review as one, %s', async (_, hold) => {
+    const { buyer, seller, orders } = await boughtBag();
+    await hold(orders[0]);
+    for (const { id } of orders) expect((await read(buyer, `/orders/${id}`)).status).toBe('disputed');
+    expect(await mailAbout(seller, 'Under review')).toMatchObject([
+      { subject: 'Under review: Lamp and 1 more' },
+    ]);
+    expect(await mailAbout(buyer, 'Under review')).toHaveLength(2);
+    expect(await market.alertsAbout(`${orders[2].id} (Shelf) needs`)).toMatchObject([
+      { text: expect.stringContaining('(Lamp) needs') },
+    ]);
+  });
+
+  test('does not say that a lost line’s refund is on its way while it is held', async () => {
+    const { db } = market.world.services;
+    const { buyer, rival, listings, moved } = await shop();
+    const checkout = await approvedBag(buyer, listings);
+    await buy(rival, listings[1]);
+    await db.reconciliation.updateMany({ data: { gapEndsAt: addMinutes(market.world.clock.now(), 1) } });
+    await place(buyer, checkout);
+    await market.world.drainJobs();
+
+    expect(await noticesOf(buyer, 'checkout_ended')).toMatchObject([
+      { body: expect.stringContaining('$30.00 has not been refunded yet') },
+    ]);
+    expect((await read(buyer, `/checkouts/${checkout.id}`)).lines[1].refund.checking).toBe(true);
+    await db.reconciliation.updateMany({ data: { gapEndsAt: null } });
+    await market.later({ minutes: 1 });
+    expect((await moved()).refunds).toEqual([3000]);
   });
 
   test('gives back the credit and the charge of a line lost in a race, and pays the other sellers', async () => {
@@ -263,6 +320,20 @@ describe('the buyer pays only for what they saw, and only while they may', () =>
     expect(refusal(await start(1, dueDate))).toEqual([412, 'checkout_changed']);
     expect((await start(2, '2031-05-14')).body.error.message).toMatch(/^The due date is now/);
     expect((await start(2, dueDate)).status).toBe(201);
+  });
+
+  test('a bag’s rental is refunded, and the rest bought, if the term’s end moves with the card page open', async () => {
+    const { world } = market;
+    const { buyer, seller, listing, campus, moved, listingStatus } = await market.stall(BOOK);
+    const checkout = await approvedBag(buyer, [listing, await world.listing(seller, { priceCents: 1200 })]);
+    const data = { semesterEndDate: addDays(campus.semesterEndDate, -1) };
+    await world.services.db.campus.update({ where: { id: campus.id }, data });
+
+    expect((await place(buyer, checkout)).body).toMatchObject({ type: 'sale', itemCents: 1200 });
+    await world.drainJobs();
+    const [rental] = (await read(buyer, `/checkouts/${checkout.id}`)).lines;
+    expect(rental).toMatchObject({ orderId: null, ending: 'term_changed' });
+    expect([(await moved()).refunds, await listingStatus()]).toEqual([[5000], 'active']);
   });
 
   test.each([

@@ -35,7 +35,7 @@ export interface CheckoutRecord extends Checkout {
   buyer: Buyer;
   lines: Line[];
   /** Those that belong to no order. */
-  refunds: Pick<Refund, 'lineId' | 'status' | 'cents'>[];
+  refunds: Pick<Refund, 'lineId' | 'status' | 'cents' | 'detail'>[];
 }
 
 const RECORDS = sql`
@@ -55,7 +55,8 @@ const RECORDS = sql`
        'listing', (SELECT json_build_object('status', status, 'priceCents', price_cents)
                    FROM listings WHERE id = n.listing_id)
      ) ORDER BY n.position) FROM checkout_lines n WHERE n.checkout_id = c.id) AS lines,
-    (SELECT coalesce(json_agg(json_build_object('lineId', line_id, 'status', status, 'cents', cents)), '[]')
+    (SELECT coalesce(json_agg(json_build_object(
+       'lineId', line_id, 'status', status, 'cents', cents, 'detail', detail)), '[]')
      FROM refunds WHERE checkout_id = c.id AND order_id IS NULL) AS refunds
   FROM checkouts c`;
 

@@ -1,6 +1,7 @@
-import { formatCents } from '@campus-market/core/money';
 import { checkoutPath, sumOf, titleOfAll } from '@campus-market/core/purchase';
+import { refundSentence } from '@campus-market/core/refund-words';
 import type { MarketEvent } from '../../notices/event';
+import { refundView } from '../refunds/refund-view';
 import type { CheckoutRecord } from './checkout-record';
 import { checkoutView } from './checkout-view';
 
@@ -10,10 +11,11 @@ export function linesLost(checkout: CheckoutRecord): MarketEvent {
   const lost = checkoutView(checkout).lines.filter(({ ending }) => ending);
   const { listingId, message } = lost[0]!;
   const item = titleOfAll(lost);
-  const money =
-    refunds.length > 0
-      ? `${formatCents(sumOf(refunds, 'cents'))} is on its way back to your card.`
-      : 'You were not charged.';
+  const views = refunds.map(refundView);
+  const slowest = views.find((view) => view?.checking) ?? views[0];
+  const money = slowest
+    ? refundSentence({ ...slowest, cents: sumOf(refunds, 'cents') })
+    : 'You were not charged.';
   return {
     type: 'checkout',
     listingId,

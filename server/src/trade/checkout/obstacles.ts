@@ -13,8 +13,9 @@ import type { CheckoutRecord, Line } from './checkout-record';
 export async function termOn(
   { db, clock }: Services,
   campusId: string,
+  tx: Tx = db,
 ): Promise<RentalTerm & { name: string }> {
-  const { semesterEndDate, timeZone, termName } = await db.campus.findUniqueOrThrow({
+  const { semesterEndDate, timeZone, termName } = await tx.campus.findUniqueOrThrow({
     where: { id: campusId },
   });
   return {
@@ -24,10 +25,13 @@ export async function termOn(
 }
 
 /** An agreed price holds for as long as the checkout that was opened with it. */
-function obstacleTo(line: Line, listing: Availability): CheckoutEnding | null {
+function obstacleTo(line: Line, listing: Availability, term?: RentalTerm): CheckoutEnding | null {
   if (!listing.buyable) return whyUnavailable(listing);
   if (priceToPay(listing.priceCents, line.agreedCents) !== line.itemCents) return 'price_changed';
-  return listing.revision === line.listingRevision ? null : 'details_changed';
+  if (listing.revision !== line.listingRevision) return 'details_changed';
+  return term && line.rentalDueDate && (term.ended || line.rentalDueDate !== term.dueDate)
+    ? 'term_changed'
+    : null;
 }
 
 function listingsOf({ buyer, lines }: CheckoutRecord, moreColumns = empty): Sql {
@@ -36,26 +40,23 @@ function listingsOf({ buyer, lines }: CheckoutRecord, moreColumns = empty): Sql 
     FROM listings l WHERE l.id = ANY (${fewIds(ids)})`;
 }
 
-function judged<Found extends Availability>(
-  { lines }: CheckoutRecord,
+async function judged<Found extends Availability>(
+  services: Services,
+  { buyer, lines }: CheckoutRecord,
   listings: Found[],
-): (Line & { listing: Found })[] {
+  tx?: Tx,
+): Promise<(Line & { listing: Found })[]> {
+  const rents = lines.some(({ rentalDueDate }) => rentalDueDate);
+  const term = rents ? await termOn(services, buyer.campusId, tx) : undefined;
   return lines.map((line) => {
     const listing = listings.find(({ id }) => id === line.listingId)!;
-    return { ...line, listing, ending: obstacleTo(line, listing) };
+    return { ...line, listing, ending: obstacleTo(line, listing, term) };
   });
 }
 
 /** The lines, with an ending on each that is no longer what the buyer agreed to. */
 export async function checkLines(services: Services, checkout: CheckoutRecord): Promise<Line[]> {
-  const lines = judged(checkout, await services.rows<Availability>(listingsOf(checkout)));
-  if (!lines.some(({ rentalDueDate }) => rentalDueDate)) return lines;
-
-  const term = await termOn(services, checkout.buyer.campusId);
-  return lines.map((line) => {
-    const moved = line.rentalDueDate !== null && (term.ended || line.rentalDueDate !== term.dueDate);
-    return { ...line, ending: line.ending ?? (moved ? 'term_changed' : null) };
-  });
+  return judged(services, checkout, await services.rows<Availability>(listingsOf(checkout)));
 }
 
 interface Locked extends Availability {
@@ -70,5 +71,5 @@ export async function lockLines(services: Services, tx: Tx, checkout: CheckoutRe
   const looseEnds = sql`, EXISTS (SELECT FROM offers o WHERE o.listing_id = l.id AND ${LIVE_OFFER}) AS "hasOffers",
     EXISTS (SELECT FROM bag_items WHERE user_id = ${checkout.buyerId}::uuid AND listing_id = l.id) AS "inBag"`;
   const locking = sql`${listingsOf(checkout, looseEnds)} ORDER BY l.id FOR NO KEY UPDATE`;
-  return judged(checkout, await services.rows<Locked>(locking, tx));
+  return judged(services, checkout, await services.rows<Locked>(locking, tx), tx);
 }

@@ -9,6 +9,7 @@ import { returnCredit } from '../../rewards/ledger';
 import { takeOutOfBag } from '../bag/bag';
 import { endOffersOnSale } from '../offers/end-offers';
 import { createOrders } from '../orders/create-order';
+import { reasonOf, refundHold } from '../records/order-doubts';
 import { startRefund } from '../refunds/start-refund';
 import { type CheckoutRecord, type Line, lockCheckout, readCheckout } from './checkout-record';
 import { allEnded, closeCheckout } from './close-checkout';
@@ -41,7 +42,9 @@ async function giveBack(
   const source = { checkoutId: checkout.id, lineId: line?.id };
   if ((line ?? checkout).creditAppliedCents > 0) await returnCredit(services, tx, source);
   const cents = line ? line.chargedCents : capturedCents;
-  return captureId && cents ? [await startRefund(services, tx, { ...source, captureId, cents })] : [];
+  if (!captureId || !cents) return [];
+  const hold = await refundHold(services, { ...source, lineId: line?.id ?? null }, tx);
+  return [await startRefund(services, tx, { ...source, captureId, cents, detail: reasonOf(hold) })];
 }
 
 async function undoLostLines(services: Services, tx: Tx, closed: CheckoutRecord): Promise<CheckoutRecord> {

@@ -8,7 +8,7 @@ import { daysAfter } from '../../platform/dates';
 import { ApiError, notFound } from '../../platform/http/errors';
 import type { Services } from '../../platform/services';
 import { disputeDecided, returnAsked } from '../disputes/decision-events';
-import { holdOrder } from '../disputes/open-dispute';
+import { holdOrders } from '../disputes/open-dispute';
 import { handOff } from '../hand-offs/hand-off';
 import { undoOrder } from '../orders/cancel';
 import { openDisputeOf } from '../orders/dispute-rows';
@@ -92,7 +92,7 @@ export function holdByAdmin(services: Services, call: AdminCall & { orderId: str
   return services.db.$transaction(async (tx) => {
     const order = await lockOrder(tx, call.orderId);
     await assertImpartial(tx, call.adminEmail, [order.buyerId, order.sellerId]);
-    await holdOrder(services, tx, order, { reason: 'admin_hold', actor: 'admin', text: '' });
+    await holdOrders(services, tx, [order], { reason: 'admin_hold', actor: 'admin', text: '' });
     await call.record?.(tx);
   });
 }

@@ -4,8 +4,9 @@ import { alertAdmins } from '../../notices/alert-admins';
 import { workThrough } from '../../platform/due-work';
 import type { Services } from '../../platform/services';
 import { takeDueReminders } from '../orders/dispute-rows';
-import { factsOf, lockOrder, PAID_OUT_LOAN } from '../orders/order-record';
-import { type Complaint, holdOrder } from './open-dispute';
+import { lockHandOff } from '../orders/hand-off-record';
+import { factsOf, PAID_OUT_LOAN } from '../orders/order-record';
+import { type Complaint, holdOrders } from './open-dispute';
 
 const HANDOFF_REVIEW: Complaint = {
   reason: 'no_handoff',
@@ -18,13 +19,20 @@ const LOAN_REVIEW: Complaint = {
   text: `The lender has neither confirmed the return nor reported it, ${LOAN_REVIEW_DAYS} days after the due date.`,
 };
 
-function reviewStaleOrder(services: Services, orderId: string): Promise<void> {
+function reviewHandOff(services: Services, orderId: string): Promise<void> {
   return services.db.$transaction(async (tx) => {
-    const order = await lockOrder(tx, orderId);
+    const orders = await lockHandOff(tx, orderId);
     const now = services.clock.now();
-    const review = order.handedOffAt ? LOAN_REVIEW : HANDOFF_REVIEW;
-    if (order.reviewAt <= now && statusAfter(factsOf(order, now), review.reason, 'system'))
-      await holdOrder(services, tx, order, review);
+    for (const review of [HANDOFF_REVIEW, LOAN_REVIEW]) {
+      const stale = orders.filter(
+        (order) =>
+          review === (order.handedOffAt ? LOAN_REVIEW : HANDOFF_REVIEW) &&
+          order.status !== 'disputed' &&
+          order.reviewAt <= now &&
+          statusAfter(factsOf(order, now), review.reason, 'system'),
+      );
+      await holdOrders(services, tx, stale, review);
+    }
   });
 }
 
@@ -33,8 +41,9 @@ export async function reviewStaleOrders(services: Services): Promise<void> {
   const stale = await services.db.order.findMany({
     where: { reviewAt: { lte: services.clock.now() }, OR: [{ status: 'paid' }, PAID_OUT_LOAN] },
     select: { id: true },
+    distinct: 'chatId',
   });
-  await workThrough(services, stale, reviewStaleOrder);
+  await workThrough(services, stale, reviewHandOff);
 }
 
 /** From the day before a promised decision, or the day that a return was due, and then daily. */

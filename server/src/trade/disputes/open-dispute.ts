@@ -10,6 +10,7 @@ import { emit } from '../../notices/emit';
 import type { Tx } from '../../platform/database';
 import type { Services } from '../../platform/services';
 import { type Grounds, openDisputeOf } from '../orders/dispute-rows';
+import { asOne } from '../orders/hand-off-record';
 import { factsOf, lockOrder, type OrderRecord, roleIn } from '../orders/order-record';
 import { takeStep } from '../orders/take-step';
 import { orderHeld } from './events';
@@ -20,23 +21,27 @@ export interface Complaint extends Grounds {
   actor: Actor;
 }
 
-export async function holdOrder(
+/** Orders of one hand-off share a notice, unless only some have changed hands, which changes its advice. */
+export async function holdOrders(
   services: Services,
   tx: Tx,
-  order: OrderRecord,
+  orders: OrderRecord[],
   { actor, reason, ...grounds }: Complaint,
 ): Promise<void> {
-  const held = await takeStep(services, tx, order, { step: reason, actor, grounds });
-  await emit(services, tx, orderHeld(held, openDisputeOf(held)!, reason));
-  if (actor === 'admin') return;
-  const text = `Order ${order.id} (${order.title}) needs a decision.`;
-  await alertAdmins(
-    services,
-    tx,
-    `New dispute: ${DISPUTE_REASON_LABELS[reason]}`,
-    text,
-    `/orders/${order.id}`,
-  );
+  const groups = new Map<string, OrderRecord[]>();
+  for (const order of orders) {
+    const held = await takeStep(services, tx, order, { step: reason, actor, grounds });
+    const key = `${order.chatId} ${order.handedOffAt === null}`;
+    groups.set(key, [...(groups.get(key) ?? []), held]);
+  }
+  for (const group of groups.values()) {
+    const held = asOne(group);
+    await emit(services, tx, orderHeld(held, openDisputeOf(held)!, reason));
+    if (actor === 'admin') continue;
+    const text = group.map(({ id, title }) => `Order ${id} (${title}) needs a decision.`).join('\n');
+    const subject = `New dispute: ${DISPUTE_REASON_LABELS[reason]}`;
+    await alertAdmins(services, tx, subject, text, `/orders/${held.id}`);
+  }
 }
 
 /** `added` only adds to a review under way. `flagged` is a scam reported too late to hold anything. */
@@ -59,7 +64,12 @@ export async function complain(
     }
     if (reason === 'scam') return 'flagged';
   }
-  await holdOrder(services, tx, order, { reason, actor: author, openedById: userId, text: statement.text });
+  await holdOrders(services, tx, [order], {
+    reason,
+    actor: author,
+    openedById: userId,
+    text: statement.text,
+  });
   await storeStatement(services, tx, order, { ...statement, author, complaint: reason });
   return 'held';
 }

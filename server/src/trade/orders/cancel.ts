@@ -10,7 +10,7 @@ import { ApiError } from '../../platform/http/errors';
 import type { Refused, Unknown } from '../../platform/paypal/outcome';
 import type { Services } from '../../platform/services';
 import { returnCredit, reverseTradePoints } from '../../rewards/ledger';
-import { refundHold } from '../records/order-doubts';
+import { reasonOf, refundHold } from '../records/order-doubts';
 import { isPartlyReturned, PARTLY_RETURNED } from '../records/partly-returned';
 import { startRefund } from '../refunds/start-refund';
 import { alertIfKeepsCancelling } from './cancel-limit';
@@ -35,7 +35,7 @@ async function checkOf(
   hold: Refused | Unknown | null,
 ): Promise<string | undefined> {
   if (await isPartlyReturned(tx, paymentRef, chargedCents)) return PARTLY_RETURNED;
-  return hold?.kind === 'refused' ? hold.issue : hold?.reason;
+  return reasonOf(hold);
 }
 
 /** Ends an order and gives the buyer everything back: credit as credit, the charge to the card. */

@@ -1,24 +1,44 @@
 import { formatCents } from '@campus-market/core/money';
 import { PAYOUT_WAIT_TEXTS, type PayoutWait } from '@campus-market/core/payout-waits';
 import { POINTS_PER_TRADE } from '@campus-market/core/points';
+import { sumOf, titleOfAll } from '@campus-market/core/purchase';
 import type { MarketEvent } from '../../notices/event';
 import type { Payout } from '../../platform/generated/client';
-import { orderEvent } from '../orders/order-event';
+import { orderEvent, type OrderNews } from '../orders/order-event';
 import type { OrderRecord } from '../orders/order-record';
 
-export function paidOut(order: OrderRecord, payout: Payout): MarketEvent {
-  const points = `You earned ${POINTS_PER_TRADE} points.`;
-  return orderEvent(
-    order,
-    {
-      to: 'seller',
-      kind: 'paid_out',
-      title: `You were paid ${formatCents(payout.cents)}`,
-      body: `Your payout for ${order.title} is in your PayPal account. ${points}`,
-      mail: 'now',
-    },
-    { to: 'buyer', kind: 'completed', title: `Completed: ${order.title}`, body: points, mail: 'never' },
-  );
+type HandOffItem = Pick<OrderRecord, 'title' | 'payoutCents' | 'completedAt'>;
+
+const POINTS = `You earned ${POINTS_PER_TRADE} points.`;
+
+/** Each item is paid by itself, so a hand-off of several gathers its payouts into one mail, a line each. */
+function sellerPaid(order: OrderRecord, payout: Payout, handOff: HandOffItem[]): OrderNews {
+  const news = { to: 'seller', kind: 'paid_out' } as const;
+  const amount = formatCents(payout.cents);
+  const arrived = `for ${order.title} is in your PayPal account. ${POINTS}`;
+  if (handOff.length === 1)
+    return { ...news, title: `You were paid ${amount}`, body: `Your payout ${arrived}`, mail: 'now' };
+
+  const paid = handOff.filter(({ completedAt }) => completedAt);
+  const item = titleOfAll(paid);
+  return {
+    ...news,
+    title: `You were paid ${formatCents(sumOf(paid, 'payoutCents'))} for ${item}`,
+    body: `${amount} ${arrived}`,
+    item,
+    mail: 'if-unread',
+    thread: `payouts:${order.chatId}`,
+  };
+}
+
+export function paidOut(order: OrderRecord, payout: Payout, handOff: HandOffItem[]): MarketEvent {
+  return orderEvent(order, sellerPaid(order, payout, handOff), {
+    to: 'buyer',
+    kind: 'completed',
+    title: `Completed: ${order.title}`,
+    body: POINTS,
+    mail: 'never',
+  });
 }
 
 export function payoutFailed(order: OrderRecord, payout: Payout, cameBack: boolean): MarketEvent {

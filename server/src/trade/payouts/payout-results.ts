@@ -68,7 +68,13 @@ async function complete(
     },
   });
   await awardTradePoints(services, tx, order);
-  await emit(services, tx, paidOut(order, payout));
+  // Read under the lock that the points took on the seller, so that payouts side by side add up.
+  const handOff = await tx.order.findMany({
+    where: { chatId: order.chatId, cancelledAt: null },
+    select: { title: true, payoutCents: true, completedAt: true },
+    orderBy: { id: 'asc' },
+  });
+  await emit(services, tx, paidOut(order, payout, handOff));
 }
 
 async function fail(

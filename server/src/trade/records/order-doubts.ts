@@ -22,6 +22,11 @@ export function withheld(issue: string): Refused {
   return { kind: 'refused', status: 422, issue, debugId: null };
 }
 
+/** What a held refund records, and its buyer's words go by. */
+export function reasonOf(hold: Refused | Unknown | null): string | undefined {
+  return hold?.kind === 'refused' ? hold.issue : hold?.reason;
+}
+
 /** Stands in for PayPal's answer while a line's refund, or a whole payment's, must not be sent. */
 export async function refundHold(
   { rows }: Services,
