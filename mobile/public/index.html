@@ -104,7 +104,7 @@
       #first-look .unit { grid-area: 2 / 3; align-self: end; white-space: pre; }
       #first-look .name { grid-area: 3 / 2 / 4 / 4; max-height: 36px; overflow: hidden; color: var(--ink); font-size: 14px; font-weight: 600; }
       #first-look .detail { grid-area: 4 / 2 / 5 / 4; overflow: hidden; text-overflow: ellipsis; white-space: nowrap; }
-      #first-look .mode { grid-area: 5 / 2; padding: 7px 8px 2px; font-size: 12px; font-weight: 700; }
+      #first-look .mode { grid-area: 5 / 2 / 6 / 4; padding: 7px 8px 2px; font-size: 12px; font-weight: 700; }
       #first-look .rent .mode { color: var(--info); }
       #first-look .condition { grid-area: 5 / 2 / 6 / 4; padding: 7px 0 2px 47px; }
     </style>

@@ -49,6 +49,11 @@ export function ListingFacts({ listing }: { listing: Listing }): ReactElement {
   return (
     <>
       <Text selectable>{listing.description}</Text>
+      {listing.available && listing.pickup && (
+        <Section title="Pick-up">
+          <PickupDetails pickup={listing.pickup} />
+        </Section>
+      )}
       <Section title="Details">
         <View>
           {CATEGORY_FIELDS[listing.category].map((field) => {
@@ -83,11 +88,6 @@ export function ListingFacts({ listing }: { listing: Listing }): ReactElement {
           />
         </View>
       </Section>
-      {listing.available && listing.pickup && (
-        <Section title="Pick-up">
-          <PickupDetails pickup={listing.pickup} />
-        </Section>
-      )}
       <Section title={listing.mode === 'rent' ? 'Lender' : 'Seller'}>
         <SellerCard listing={listing} />
       </Section>

@@ -1,9 +1,9 @@
 import type { ComponentType } from 'react';
-import * as screens from './later-screens';
+import { SCREENS } from './later-screens';
 
 /** A phone has every screen in its bundle. */
-export const later = (name: keyof typeof screens): ComponentType => screens[name];
+export const later = (name: keyof typeof SCREENS): ComponentType => SCREENS[name]();
 
-export const unhurried = (name: keyof typeof screens): ComponentType => later(name);
+export const unhurried = (name: keyof typeof SCREENS): ComponentType => later(name);
 
 export function fetchLaterScreens(): void {}

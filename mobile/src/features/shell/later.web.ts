@@ -2,7 +2,7 @@ import { type ComponentType, createElement, type ReactElement, Suspense, use } f
 import { createStore, useStore } from '@/platform/store';
 import { LoadingState } from '@/ui/states';
 
-type Screens = typeof import('./later-screens');
+type Screens = (typeof import('./later-screens'))['SCREENS'];
 
 /** The feed's photos come first. */
 const HEAD_START_MS = 1500;
@@ -11,15 +11,15 @@ const loaded = createStore<Screens | undefined>(undefined);
 let awaited: Promise<Screens> | undefined;
 
 async function load(): Promise<Screens> {
-  const screens = await import('./later-screens');
-  loaded.set(screens);
-  return screens;
+  const { SCREENS } = await import('./later-screens');
+  loaded.set(SCREENS);
+  return SCREENS;
 }
 
 /** A screen that browsing does not need, and so is left out of the first load. */
 export function later(name: keyof Screens): ComponentType {
   const wait = (): Promise<Screens> => (awaited ??= load());
-  const Screen = (): ReactElement => createElement((useStore(loaded) ?? use(wait()))[name]);
+  const Screen = (): ReactElement => createElement((useStore(loaded) ?? use(wait()))[name]());
   return function Later() {
     return createElement(Suspense, { fallback: createElement(LoadingState) }, createElement(Screen));
   };
@@ -29,7 +29,7 @@ export function later(name: keyof Screens): ComponentType {
 export function unhurried(name: keyof Screens): ComponentType {
   return function Unhurried() {
     const screens = useStore(loaded);
-    return screens ? createElement(screens[name]) : null;
+    return screens ? createElement(screens[name]()) : null;
   };
 }
 

@@ -41,7 +41,7 @@ test('one message sent to two processes at once is stored once', async () => {
   const chats = await Promise.all([world.url, other.url].map((url) => joinChat(url, buyer, order.id)));
   const [one, another] = await Promise.all(chats.map((chat) => chat.say('Here now', 'same-id')));
   expect(one).toEqual(another);
-  expect(await world.services.db.message.count({ where: { orderId: order.id } })).toBe(1);
+  expect(await world.services.db.message.count({ where: { chatId: order.chatId } })).toBe(1);
 });
 
 test('signing out on one process closes the socket on another', async () => {
