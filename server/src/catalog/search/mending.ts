@@ -27,7 +27,7 @@ function loadEnglish(): Set<string> {
   return new Set([...everyday, ...SYNONYM_WORDS]);
 }
 
-const isEnglish = (word: string): boolean => (english ??= loadEnglish()).has(word);
+export const isEnglish = (word: string): boolean => (english ??= loadEnglish()).has(word);
 
 /** The words that are neither English nor in any listing on offer. "Heater" is no slip for sweater. */
 async function slipsAmong(services: Services, shopper: Shopper, words: KnownWord[]): Promise<string[]> {
