@@ -9,6 +9,7 @@ import { freePort } from '../../../scripts/free-port';
 
 const LOOPBACK = '127.0.0.1';
 const BUCKET = 'photos';
+const PROBES = ['ready-1', 'ready-2'];
 const KEYS = { accessKey: 'test-access', secretKey: 'test-secret' };
 const LISTENERS = ['master', 'volume', 'filer', 's3'].flatMap((part) => [
   `${part}.port`,
@@ -60,11 +61,12 @@ export async function startSeaweed() {
     await vi.waitFor(
       async () => {
         if (!(await client.bucketExists(BUCKET))) await client.makeBucket(BUCKET);
-        await client.putObject(BUCKET, 'ready', 'yes');
+        // A new store takes some seconds to make its volumes, which only writes like a photo's wait for.
+        await Promise.all(PROBES.map((key) => client.putObject(BUCKET, key, Buffer.alloc(500_000))));
       },
       { timeout: 90_000, interval: 250 },
     );
-    await client.removeObject(BUCKET, 'ready');
+    for (const key of PROBES) await client.removeObject(BUCKET, key);
   } catch (error) {
     await stop();
     throw error;
