@@ -64,3 +64,13 @@ test('open screens follow a sale, a cancel and an edit, catch up after a gap, an
   for (let turn = 0; turn < 6; turn++) await idle.clock.runFor(10_000);
   expect(asked).toEqual([]);
 });
+
+test('a sign-in that ends while the socket is down still leads to Welcome', async ({ open }) => {
+  const student = await newStudent('state.edu', { paypal: false });
+  const page = await open(student, '/inbox');
+  await page.routeWebSocket(/\/events$/, (socket) => socket.close());
+  await page.reload();
+  await expect(page.getByRole('heading', { name: 'Inbox' })).toBeVisible();
+  await student.call('POST', '/auth/sign-out', {});
+  await expect(button(page, 'Sign up / Sign in')).toBeVisible();
+});

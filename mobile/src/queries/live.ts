@@ -1,6 +1,7 @@
 import type { LiveEvent, LiveEventType } from '@campus-market/core/api/events';
-import { focusManager, type QueryKey } from '@tanstack/react-query';
+import { focusManager, onlineManager, type QueryKey } from '@tanstack/react-query';
 import { useEffect } from 'react';
+import { api } from '@/platform/api';
 import { openLastingSocket } from '@/platform/lasting-socket';
 import { checkConnection, useOnline } from '@/platform/online';
 import { queryClient } from '@/platform/query-client';
@@ -82,11 +83,17 @@ function catchUp(): void {
   for (type in OUTDATED_BY) hear({ type });
 }
 
+/** A refused handshake gives no reason. If the sign-in has ended, the 401 that this meets signs the student out. */
+async function learnWhyDropped(): Promise<void> {
+  await checkConnection();
+  if (onlineManager.isOnline()) await api('GET /me').catch(() => undefined);
+}
+
 /** Keeps every screen true to the server, with no polling. */
 export function useLiveEvents(): void {
   const online = useOnline();
   useEffect(() => {
     if (!online) return undefined;
-    return openLastingSocket('/events', { onFrame: hear, onOpen: catchUp, onDrop: checkConnection }).close;
+    return openLastingSocket('/events', { onFrame: hear, onOpen: catchUp, onDrop: learnWhyDropped }).close;
   }, [online]);
 }
