@@ -121,6 +121,7 @@ test('reporting a listing only flags it, and "not received" disputes an order', 
 
 test('signing out ends the token and leaves nothing on the device', async ({ open }) => {
   const student = await newStudent('state.edu', { paypal: false });
+  await newListing(await newStudent());
   const page = await open(student);
   await expect.poll(() => page.evaluate('JSON.stringify(localStorage)')).toContain('priceCents');
   await page.getByRole('tab', { name: 'Profile' }).click();
