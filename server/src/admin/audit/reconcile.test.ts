@@ -30,6 +30,18 @@ describe('the daily comparison', () => {
     expect(await openFindings()).toEqual([]);
   });
 
+  test('leaves no finding about a payout that was entered after it had read the books', async () => {
+    const { services } = market.world;
+    const { order } = await handedOff({});
+    let stale = 0;
+    const rows = async (statement, tx) =>
+      (await services.rows(statement, tx)).map((row) =>
+        row.orderId === order.id && row.attempts && ++stale ? { ...row, attempts: [] } : row,
+      );
+    await reconcile({ ...services, rows });
+    expect([stale, await openFindings()]).toEqual([1, []]);
+  });
+
   test('finds what only PayPal has, once its statement shows it, and holds the orders', async () => {
     const { paypal } = market.world.services;
     const [refunded, overpaid] = [await market.sale(), await market.sale()];

@@ -70,7 +70,11 @@ async function compare(services: Services, statement: Statement): Promise<void> 
   }
   await recordFindings(services, all.flat());
   for (const { kind, orderId } of all.flat()) {
-    if (kind === 'paid_unrecorded' && orderId) await queue.send(null, payoutJob, { orderId, retryNow: true });
+    if (kind !== 'paid_unrecorded' || !orderId) continue;
+    // Another run may have had this payout entered since the books were read.
+    const entered = await db.payout.count({ where: { orderId, status: 'succeeded' } });
+    if (entered) await dropDiscrepancies(db, { kind, orderId });
+    else await queue.send(null, payoutJob, { orderId, retryNow: true });
   }
 }
 
