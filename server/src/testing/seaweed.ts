@@ -9,7 +9,6 @@ import { freePort } from '../../../scripts/free-port';
 
 const LOOPBACK = '127.0.0.1';
 const BUCKET = 'photos';
-const PROBES = ['ready-1', 'ready-2'];
 const KEYS = { accessKey: 'test-access', secretKey: 'test-secret' };
 const LISTENERS = ['master', 'volume', 'filer', 's3'].flatMap((part) => [
   `${part}.port`,
@@ -61,12 +60,11 @@ export async function startSeaweed() {
     await vi.waitFor(
       async () => {
         if (!(await client.bucketExists(BUCKET))) await client.makeBucket(BUCKET);
-        // A new store takes some seconds to make its volumes, which only writes like a photo's wait for.
-        await Promise.all(PROBES.map((key) => client.putObject(BUCKET, key, Buffer.alloc(500_000))));
+        await client.putObject(BUCKET, 'ready', 'yes');
       },
       { timeout: 90_000, interval: 250 },
     );
-    for (const key of PROBES) await client.removeObject(BUCKET, key);
+    await client.removeObject(BUCKET, 'ready');
   } catch (error) {
     await stop();
     throw error;
@@ -78,6 +76,8 @@ export async function startSeaweed() {
       S3_BUCKET: BUCKET,
       S3_ACCESS_KEY: KEYS.accessKey,
       S3_SECRET_KEY: KEYS.secretKey,
+      // In its first 20 seconds, SeaweedFS can pause all writes once, for about 13.
+      OUTSIDE_TIMEOUT_SECONDS: '30',
     },
     keys: async () => (await client.listObjectsV2(BUCKET, '', true).toArray()).map(({ name }) => name),
     stop,
