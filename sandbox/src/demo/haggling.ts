@@ -2,6 +2,7 @@ import type { Page } from '@campus-market/core/common';
 import type { ListingCard } from '@campus-market/core/listings';
 import type { Offer } from '@campus-market/core/offers';
 import { pick } from './pictures/svg';
+import type { Stage } from './stage';
 import type { SampleStudent } from './student';
 
 async function stockOf(seller: SampleStudent): Promise<ListingCard[]> {
@@ -17,7 +18,7 @@ function offer(buyer: SampleStudent, listing: ListingCard, share: number): Promi
 }
 
 /** Leaves the demo student an offer to answer, a counter to think over, and a bag from two sellers, one with firm prices. */
-export async function startHaggling(demo: SampleStudent, classmates: SampleStudent[]): Promise<void> {
+export async function startHaggling({ demo, classmates }: Stage): Promise<void> {
   const [bidder, haggler, firm] = [pick(classmates, 3), pick(classmates, 8), pick(classmates, 12)];
   const [own, negotiable, fixed] = await Promise.all([stockOf(demo), stockOf(haggler), stockOf(firm)]);
 

@@ -1,24 +1,19 @@
-import type { Listing } from '@campus-market/core/listings';
 import { pick } from './pictures/svg';
-import type { SampleStudent } from './student';
+import type { Stage } from './stage';
+import type { Stocked } from './stocking';
 
-export interface Stocked {
-  listing: Listing;
-  seller: SampleStudent;
-}
+const FAVOURITES = 3;
 
-/** Some sellers cut a price, and classmates save what the demo student sells. */
-export async function startClearance(
-  stock: Stocked[],
-  demo: SampleStudent,
-  classmates: SampleStudent[],
-): Promise<void> {
+/** Classmates save what the demo student sells, and some cut a price, also of what the demo student has saved. */
+export async function startClearance({ demo, classmates }: Stage, stock: Stocked[]): Promise<void> {
+  let cuts = 0;
   for (const [index, { listing, seller }] of stock.entries()) {
     const { id, priceCents } = listing;
     if (seller === demo) {
       for (const classmate of classmates.slice(0, 1 + (index % 3)))
         await classmate.call('PUT', `/favourites/${id}`);
     } else if (index % 6 === 0 && listing.category !== 'books' && priceCents % 500 === 0) {
+      if (cuts++ < FAVOURITES) await demo.call('PUT', `/favourites/${id}`);
       await seller.call('POST', '/me/listings/cut', {
         percent: pick([20, 40], index / 6),
         listings: [{ id, priceCents }],

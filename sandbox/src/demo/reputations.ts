@@ -3,6 +3,7 @@ import type { FreeTime } from '@campus-market/core/pickup';
 import { tagsFor } from '@campus-market/core/rating-tags';
 import { addDays, format } from 'date-fns';
 import { pick } from './pictures/svg';
+import type { Stage } from './stage';
 import type { SampleStudent } from './student';
 
 const on = (weekdays: number[], from: string, to: string): FreeTime[] =>
@@ -15,14 +16,12 @@ const WEEKS = [
 ];
 
 /** Most classmates say where and when they are free, and a few are moving out. */
-export async function givePickupDetails(classmates: SampleStudent[], now: Date): Promise<void> {
+export async function givePickupDetails({ demo, classmates, now }: Stage): Promise<void> {
+  const { campus } = await demo.call<Me>('GET', '/me');
   for (const [index, student] of classmates.entries()) {
-    const { campus } = await student.call<Me>('PATCH', '/me', { pickupAsked: true });
-    if (index % 9 === 8) continue;
     const lastDay = index % 5 === 0 ? format(addDays(now, 20 + index), 'yyyy-MM-dd') : null;
-    await student.call('PATCH', '/me', {
-      pickup: { area: pick(campus.areas, index), times: pick(WEEKS, index), lastDay },
-    });
+    const pickup = { area: pick(campus.areas, index), times: pick(WEEKS, index), lastDay };
+    await student.call('PATCH', '/me', { pickupAsked: true, ...(index % 9 !== 8 && { pickup }) });
   }
 }
 

@@ -31,6 +31,10 @@ export class SampleStudent {
     readonly email: string,
   ) {}
 
+  get paypalEmail(): string {
+    return this.email.replace(/@.*/, '@paypal.example');
+  }
+
   async call<Reply = void>(method: string, path: string, body?: object): Promise<Reply> {
     const isForm = body instanceof FormData;
     const reply = await send(this.addresses.apiUrl + path, {
@@ -45,19 +49,14 @@ export class SampleStudent {
   }
 
   /** Made-up students read no mail, so they turn it off. */
-  async signUp(): Promise<void> {
+  async signUp(paypalEmail = this.paypalEmail): Promise<void> {
     const { email } = this;
     await this.call('POST', '/auth/start', { email });
     const code = await this.latestCode(email);
     ({ token: this.token } = await this.call<SignedIn>('POST', '/auth/verify', { email, code }));
     await this.call('PATCH', '/me', { notifyByEmail: false });
-    await this.linkPaypal();
-  }
-
-  private async linkPaypal(): Promise<void> {
-    const email = this.email.replace(/@.*/, '@paypal.example');
-    await this.call('PUT', '/me/paypal', { email });
-    await this.call('POST', '/me/paypal/verify', { code: await this.latestCode(email) });
+    await this.call('PUT', '/me/paypal', { email: paypalEmail });
+    await this.call('POST', '/me/paypal/verify', { code: await this.latestCode(paypalEmail) });
   }
 
   async upload(picture: Buffer): Promise<string> {
@@ -70,7 +69,7 @@ export class SampleStudent {
     return this.call('POST', '/listings', { ...listing, photos });
   }
 
-  async buy(...listingIds: string[]): Promise<Order> {
+  async buy(listingIds: string[]): Promise<Order> {
     const { id, approveUrl } = await this.call<Checkout>('POST', '/checkouts', {
       listingIds,
       useCredit: false,

@@ -1,30 +1,62 @@
-import { renderPicture } from './pictures/render';
-import { type Sample } from './stock/samples';
-import type { SampleStudent } from './student';
+import { SAMPLE_DOMAIN } from './campuses';
+import { pick } from './pictures/svg';
+import type { Stage } from './stage';
+import type { Sample } from './stock/samples';
+import { SampleStudent, send } from './student';
+import { handOver, sell, snapshot } from './trading';
 
-/** Leaves the admin a dispute with both sides' statements, and a reported listing. */
-export async function leaveTroubles(
-  buyer: SampleStudent,
-  seller: SampleStudent,
-  item: Sample,
-): Promise<void> {
-  const picture = (view: number): Promise<Buffer> =>
-    renderPicture(item.subject, { variant: 3, view, pixels: 480 });
-  const listing = await seller.publish(item, [await seller.upload(await picture(0))]);
-  const { id: orderId } = await buyer.buy(listing.id);
+type Trouble = (stage: Stage, seller: SampleStudent, buyer: SampleStudent, item: Sample) => Promise<void>;
+
+async function tellSandbox({ sandboxUrl }: Stage, method: string, path: string, body: object): Promise<void> {
+  const headers = { 'content-type': 'application/json' };
+  await send(sandboxUrl + path, { method, headers, body: JSON.stringify(body) });
+}
+
+const dispute: Trouble = async (_stage, seller, buyer, item) => {
+  const { id: orderId, listingId } = await sell(seller, buyer, [item]);
+  await buyer.say(orderId, 'Is there any damage that the photo does not show?');
+  await seller.say(orderId, 'None that I know of. See you at the library.');
   await seller.call('POST', `/orders/${orderId}/confirm`);
   await buyer.call('POST', '/reports', {
     orderId,
     reason: 'not_as_described',
     text: 'Once I had it home I found damage on the back that the listing does not mention.',
-    photos: [await buyer.upload(await picture(1))],
+    photos: [await snapshot(buyer, item, 1)],
   });
   await seller.call('POST', `/orders/${orderId}/dispute/statements`, {
     text: 'It was fine when I handed it over, but I would take it back.',
   });
   await buyer.call('POST', '/reports', {
-    listingId: listing.id,
+    listingId,
     reason: 'misleading',
     text: 'The photo shows only its good side.',
   });
+};
+
+const chargeback: Trouble = async (stage, seller, buyer, item) => {
+  const { paymentRef } = await sell(seller, buyer, [item]);
+  await tellSandbox(stage, 'POST', '/chargebacks', { captureId: paymentRef });
+};
+
+/** The seller's second account is flagged for their PayPal address, and suspended, so that its payout waits. */
+const secondAccount: Trouble = async (stage, seller, buyer, item) => {
+  const double = new SampleStudent(stage, `second-account@${SAMPLE_DOMAIN}`);
+  await double.signUp(seller.paypalEmail);
+  const { id } = await sell(double, buyer, [item]);
+  await stage.suspend(double.email, 'You already have an account');
+  await handOver(double, buyer, id);
+};
+
+const failedPayout: Trouble = async (stage, seller, buyer, item) => {
+  await handOver(seller, buyer, (await sell(seller, buyer, [item])).id);
+  await tellSandbox(stage, 'PUT', '/faults', { payout: 'fail' });
+  await stage.settle();
+  await tellSandbox(stage, 'PUT', '/faults', {});
+};
+
+/** Leaves the admin one of each, among classmates. */
+export async function leaveTroubles(stage: Stage, items: Sample[]): Promise<void> {
+  const others = stage.classmates.toReversed();
+  for (const [index, trouble] of [dispute, chargeback, secondAccount, failedPayout].entries())
+    await trouble(stage, pick(others, 2 * index), pick(others, 2 * index + 1), pick(items, index));
 }

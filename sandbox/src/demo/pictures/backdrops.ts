@@ -77,13 +77,17 @@ const DESK_DETAILS = [
   ),
 ];
 
+/** Straight across, because a slanted gradient is worked out pixel by pixel. */
+const daylight = (height: number): string => rect(0, 0, 1000, height, 'url(#daylight)');
+
 export function wall(variant: number): string {
-  return slab(0, 0, 1000, 1000, pick(WALLS, variant), 0) + SUNLIGHT;
+  return rect(0, 0, 1000, 1000, pick(WALLS, variant)) + daylight(1000) + SUNLIGHT;
 }
 
 export function room(variant: number): string {
   return (
-    slab(0, 0, 1000, SKIRTING_LEVEL, pick(WALLS, variant), 0) +
+    rect(0, 0, 1000, SKIRTING_LEVEL, pick(WALLS, variant)) +
+    daylight(SKIRTING_LEVEL) +
     boards(SKIRTING_LEVEL, 56, pick(WOODS, variant)) +
     slab(0, SKIRTING_LEVEL - 30, 1000, 32, '#f8f6f1', 0) +
     pick(ROOM_DETAILS, variant)
@@ -94,7 +98,7 @@ export function room(variant: number): string {
 export function surface(variant: number): string {
   const colour = pick(SURFACES, variant);
   const base = variant % 4 === 0 ? boards(0, 170, colour) : rect(0, 0, 1000, 1000, colour);
-  return base + rect(0, 0, 1000, 1000, 'url(#light)');
+  return base + daylight(1000);
 }
 
 export function desk(variant: number): string {

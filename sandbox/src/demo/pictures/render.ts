@@ -66,5 +66,5 @@ function sceneOf(subject: Subject, { variant, view }: Shot): string {
 /** Draws a square JPEG of the subject. */
 export function renderPicture(subject: Subject, shot: Shot): Promise<Buffer> {
   const svg = svgDocument(sceneOf(subject, shot), subject, shot.pixels);
-  return sharp(Buffer.from(svg)).jpeg({ quality: 92, chromaSubsampling: '4:4:4' }).toBuffer();
+  return sharp(Buffer.from(svg)).jpeg({ quality: 95, optimiseCoding: false }).toBuffer();
 }

@@ -104,20 +104,23 @@ export function place(content: string, transform: string): string {
   return `<g transform="${transform}">${content}</g>`;
 }
 
+/** Fades each shape by itself, as a group's own opacity costs a second canvas. */
 export function faded(content: string, opacity: number): string {
-  return `<g opacity="${opacity}">${content}</g>`;
+  const inheriting = content.replace(/ (fill|stroke)-opacity="1"/g, '');
+  return `<g fill-opacity="${opacity}" stroke-opacity="${opacity}">${inheriting}</g>`;
 }
 
 export function clipped(content: string, outline: string, name: string): string {
   return `<clipPath id="${name}"><path d="${outline}"/></clipPath><g clip-path="url(#${name})">${content}</g>`;
 }
 
+/** Shading, weaves, faint lines and lettering, which all lie within an item's outline. */
+const SURFACE_DETAIL = /<[^>]*(url\(|opacity="0)[^>]*\/>|<text.*?<\/text>/g;
+
 /** Stacks faint silhouettes, because a blur filter would make drawing four times slower. */
 export function shadowOf(content: string): string {
-  const silhouette = content.replace(/<[^>]*url\([^>]*>/g, '').replace(/#[0-9a-f]+/g, '#000');
-  return repeat(5, (layer) =>
-    faded(place(silhouette, `translate(${layer * 3.5} ${layer * 4.5 + 3})`), 0.065),
-  );
+  const silhouette = content.replace(SURFACE_DETAIL, '').replace(/#[0-9a-f]+/g, '#000');
+  return repeat(5, (layer) => faded(place(silhouette, `translate(${layer * 3.5} ${layer * 4.5 + 3})`), 0.06));
 }
 
 interface Lettering {
@@ -144,6 +147,7 @@ export function svgDocument(scene: string, { accent }: Look, pixels: number): st
   const bands = `${fill('M0,0 h90 v36 h-90 Z', accent, 0.5)}${fill('M0,0 h36 v90 h-36 Z', accent, 0.5)}`;
   return `<svg xmlns="http://www.w3.org/2000/svg" width="${pixels}" height="${pixels}" viewBox="0 0 1000 1000"><defs>
 <linearGradient id="light" x2="1" y2="0.8"><stop stop-color="#fff" stop-opacity="0.16"/><stop offset="0.45" stop-color="#fff" stop-opacity="0"/><stop offset="0.46" stop-opacity="0"/><stop offset="1" stop-opacity="0.17"/></linearGradient>
+<linearGradient id="daylight" href="#light" x1="-0.2" x2="1.3" y2="0"/>
 <radialGradient id="pool"><stop offset="0.3" stop-opacity="0.3"/><stop offset="1" stop-opacity="0"/></radialGradient>
 <radialGradient id="glow"><stop stop-color="#fff3c9" stop-opacity="0.95"/><stop offset="1" stop-color="#fff3c9" stop-opacity="0"/></radialGradient>
 ${tile('plaid', 90, bands + line('M0,63 h90 M63,0 v90', '#fff', 3, 0.35))}

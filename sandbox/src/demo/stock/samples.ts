@@ -13,6 +13,8 @@ export interface Sample {
   subject: Subject;
 }
 
+export const isBook = ({ listing }: Sample): boolean => listing.category === 'books';
+
 const word = z.string();
 const maybe = word.optional();
 const hex = word.regex(/^#[0-9a-f]{6}$/);
