@@ -79,14 +79,14 @@ function approve(standIn: StandIn, order: Order, badCard: boolean): void {
 export function cardPageRoutes(standIn: StandIn): Router {
   return Router()
     .get(CARD_PAGE_PATH, (request, response) => {
-      const order = liveOrder(standIn.books, String(request.query.token));
+      const order = liveOrder(standIn, String(request.query.token));
       response.set('Cache-Control', 'no-store');
       if (order)
         response.send(cardPage({ order, amount: formatCents(order.cents), backUrl: returnUrlOf(order) }));
       else response.status(404).send(cardPage({}));
     })
     .post(CARD_PAGE_PATH, express.urlencoded(), (request, response) => {
-      const order = found(liveOrder(standIn.books, String(request.query.token)));
+      const order = found(liveOrder(standIn, String(request.query.token)));
       const { outcome } = choice.parse(request.body);
       if (outcome === 'cancel')
         return response.redirect(303, withQuery(order.cancelUrl, { token: order.id }));

@@ -25,9 +25,9 @@ const orderRequest = z.object({
 });
 
 /** PayPal forgets an order that was not captured in time. */
-export function liveOrder(books: Books, id: string): Order | undefined {
+export function liveOrder({ books, now }: StandIn, id: string): Order | undefined {
   const order = books.orders.get(id);
-  return order && (order.captureId || Date.now() - Date.parse(order.createdAt) < LIFETIME_MS)
+  return order && (order.captureId || now().getTime() - Date.parse(order.createdAt) < LIFETIME_MS)
     ? order
     : undefined;
 }
@@ -68,7 +68,7 @@ function refuseUsedInvoice(books: Books, invoiceId: string | undefined): void {
   if (invoiceId && books.captureOfInvoice.get(invoiceId)) throw unprocessable('DUPLICATE_INVOICE_ID');
 }
 
-function createOrder(books: Books, body: unknown, requestId: string): Order {
+function createOrder({ books, now }: StandIn, body: unknown, requestId: string): Order {
   const { purchase_units: units, payment_source: source } = orderRequest.parse(body);
   const [unit] = units;
   refuseUsedInvoice(books, unit.invoice_id);
@@ -82,7 +82,7 @@ function createOrder(books: Books, body: unknown, requestId: string): Order {
     returnUrl: source.paypal.experience_context.return_url,
     cancelUrl: source.paypal.experience_context.cancel_url,
     badCard: false,
-    createdAt: new Date().toISOString(),
+    createdAt: now().toISOString(),
   };
   books.orders.set(order.id, order);
   books.orderOfRequest.set(requestId, order.id);
@@ -97,18 +97,19 @@ export function orderRoutes(standIn: StandIn): Router {
       const requestId = request.get('PayPal-Request-Id');
       if (!requestId) throw invalid('PAYPAL_REQUEST_ID_REQUIRED');
       const order =
-        follow(books.orderOfRequest, requestId, books.orders) ?? createOrder(books, request.body, requestId);
+        follow(books.orderOfRequest, requestId, books.orders) ??
+        createOrder(standIn, request.body, requestId);
       response.json(orderView(standIn, order));
     })
     .get('/v2/checkout/orders/:id', (request, response) => {
-      response.json(orderView(standIn, found(liveOrder(books, request.params.id))));
+      response.json(orderView(standIn, found(liveOrder(standIn, request.params.id))));
     })
     .post('/v2/checkout/orders/:id/capture', async (request, response) => {
       const { captureDelayMs } = conditions.faults;
       if (captureDelayMs) await sleep(captureDelayMs, undefined, { ref: false });
 
       const requestId = request.get('PayPal-Request-Id');
-      const order = found(liveOrder(books, request.params.id));
+      const order = found(liveOrder(standIn, request.params.id));
       if (order.captureId) {
         const isReplay = requestId && books.captures.get(order.captureId)?.requestId === requestId;
         if (!isReplay) throw unprocessable('ORDER_ALREADY_CAPTURED');
