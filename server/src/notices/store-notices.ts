@@ -1,5 +1,5 @@
 import { v7 as uuid } from 'uuid';
-import type { Tx } from '../platform/database';
+import { rowsFrom, type Tx } from '../platform/database';
 import type { Services } from '../platform/services';
 import { type Sql, sql } from '../platform/sql';
 import type { MarketEvent, NewNotice, Topic } from './event';
@@ -7,7 +7,7 @@ import { signal } from './live/signals';
 import { queueLetter } from './mail/letter';
 import { DIGEST_THREAD, mailDelaySeconds, scheduleWaitingMail } from './mail/waiting-mail';
 
-type EmittedNotice = NewNotice & Pick<MarketEvent, 'orderId' | 'listingId'>;
+export type EmittedNotice = NewNotice & Pick<MarketEvent, 'orderId' | 'listingId'>;
 
 interface NoticeRow extends Pick<EmittedNotice, 'to' | 'kind' | 'title' | 'body' | 'orderId' | 'listingId'> {
   id: string;
@@ -51,9 +51,9 @@ function rowOf(notice: EmittedNotice): NoticeRow {
   };
 }
 
-/** Gives no row for a repeat, or for a deleted account. */
-const insertion = (rows: NoticeRow[], now: Date): Sql => sql`
-  WITH sent AS (
+/** Stores nothing for a repeat, for a deleted account, or if `change` changed nothing. */
+const insertion = (rows: NoticeRow[], now: Date, change: Sql): Sql => sql`
+  WITH ${change}, sent AS (
     SELECT n.*, u.email, u.notify_by_email OR n.topic = 'account' AS mailable, clock.now,
            clock.now + n."mailDelay" * interval '1 second' AS mail_at,
            CASE n.topic WHEN 'orders' THEN u.notify_orders WHEN 'messages' THEN u.notify_messages
@@ -63,6 +63,7 @@ const insertion = (rows: NoticeRow[], now: Date): Sql => sql`
            link text, thread text, "dedupeKey" text, subject text, "mailDelay" int),
          LATERAL (SELECT * FROM users WHERE id = n."to" AND NOT deleted LIMIT 1) u,
          (SELECT ${now.toISOString()}::timestamptz AS now) clock
+    WHERE EXISTS (SELECT FROM changed)
   ), stored AS (
     INSERT INTO notices AS old (id, user_id, kind, title, body, order_id, listing_id, link, thread, dedupe_key,
                                 created_at, read_at, mail_due_at, mail_subject)
@@ -80,16 +81,25 @@ const insertion = (rows: NoticeRow[], now: Date): Sql => sql`
     WHERE excluded.thread <> ${DIGEST_THREAD}
     RETURNING id, mail_due_at
   )
-  SELECT id, CASE WHEN mailable THEN email END AS email, (mail_due_at = mail_at) IS TRUE AS "startsWaiting"
+  SELECT (SELECT to_json(changed) FROM changed) AS changed, json_agg(json_build_object(
+    'id', id, 'email', CASE WHEN mailable THEN email END, 'startsWaiting', (mail_due_at = mail_at) IS TRUE)) AS notices
   FROM stored JOIN sent USING (id)`;
 
 /** A silenced topic still reaches the inbox, already read, so that it makes no badge and nothing is lost. */
-export async function storeNotices(services: Services, tx: Tx, notices: EmittedNotice[]): Promise<void> {
+export async function storeNotices<Changed>(
+  services: Services,
+  tx: Tx,
+  notices: EmittedNotice[],
+  change = sql`changed AS (SELECT)`,
+): Promise<Changed | null> {
   // One statement cannot write the same row twice.
   const distinct = new Map(notices.map(rowOf).map((row) => [`${row.to}:${row.dedupeKey ?? row.id}`, row]));
   const rows = [...distinct.values()];
-  const results = await services.rows<Stored>(insertion(rows, services.clock.now()), tx);
-  const stored = new Map(results.map((result) => [result.id, result]));
+  const [outcome] = await rowsFrom<{ changed: Changed | null; notices: Stored[] | null }>(
+    tx,
+    insertion(rows, services.clock.now(), change),
+  );
+  const stored = new Map(outcome?.notices?.map((result) => [result.id, result]));
 
   const told = new Set<string>();
   const delays = new Set<number>();
@@ -104,4 +114,5 @@ export async function storeNotices(services: Services, tx: Tx, notices: EmittedN
   }
   for (const delay of delays) await scheduleWaitingMail(services, tx, delay);
   await signal(services, tx, { frame: { type: 'notice' }, students: [...told] });
+  return outcome?.changed ?? null;
 }

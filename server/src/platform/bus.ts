@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { EventEmitter } from 'node:events';
-import { setImmediate as nextTurn } from 'node:timers/promises';
+import { setTimeout as pause } from 'node:timers/promises';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import type { Rows } from './database';
@@ -20,6 +20,7 @@ export const BUS_RECONNECTED = 'bus-reconnected';
 
 const POSTGRES_CHANNEL = 'campus_market';
 const RECONNECT_MS = 500;
+const MS_BETWEEN_STATEMENTS = 40;
 
 function drop(client: pg.Client | undefined): void {
   client?.connection.stream.destroy();
@@ -34,6 +35,7 @@ export async function openBus(settings: DatabaseSettings, rows: Rows, log: Logge
   let closed = false;
   const unsent: string[] = [];
   let sending = Promise.resolve();
+  let sentAt = 0;
 
   async function listen(): Promise<void> {
     // The embedded database has one process, and so nobody to hear from.
@@ -71,11 +73,12 @@ export async function openBus(settings: DatabaseSettings, rows: Rows, log: Logge
     );
   }
 
-  /** One statement at a time, which takes all that was published meanwhile. */
+  /** One statement takes all that was published meanwhile, so a busy process spaces them out. */
   function tellOthers(message: string): Promise<void> {
     if (unsent.push(message) > 1) return sending;
     sending = sending.then(async () => {
-      await nextTurn();
+      await pause(Math.max(0, sentAt + MS_BETWEEN_STATEMENTS - performance.now()));
+      sentAt = performance.now();
       await rows(
         sql`SELECT pg_notify(${POSTGRES_CHANNEL}, message) FROM unnest(${unsent.splice(0)}::text[]) message`,
       ).catch((err: unknown) => log.warn({ err }, 'could not tell the other processes'));

@@ -117,6 +117,10 @@ export async function openDatabase(
   return { db, rows, pool, close };
 }
 
+/** Of tagged SQL that ran outside a transaction. */
+export const isUniqueViolation = (error: unknown): boolean =>
+  error instanceof pg.DatabaseError && error.code === '23505';
+
 type LockedTable = 'orders' | 'listings' | 'users' | 'campuses' | 'refunds';
 
 /** Holds a row until the transaction ends. NO KEY lets others insert rows that refer to it meanwhile. */

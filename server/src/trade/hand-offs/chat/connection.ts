@@ -125,7 +125,7 @@ export class ChatConnection {
     if ('refused' in outcome) return this.refuse(outcome.refused, draft.clientId, draft.text);
     this.sendMessage(outcome.stored);
     // A repeat is announced too: the process that stored it may have died before it could.
-    await this.services.bus.publish(MESSAGE_POSTED, {
+    void this.services.bus.publish(MESSAGE_POSTED, {
       chatId,
       message: outcome.stored,
     } satisfies MessagePosted);

@@ -1,6 +1,6 @@
 import { isNear } from '@campus-market/core/meetups';
 import type { OrderRole } from '@campus-market/core/orders-table';
-import type { MarketEvent } from '../../../notices/event';
+import type { JoblessEvent } from '../../../notices/emit';
 import { type OrderRecord, otherSide } from '../../orders/order-record';
 
 const PREVIEW_LENGTH = 120;
@@ -10,7 +10,7 @@ function preview(text: string): string {
   return letters.slice(0, PREVIEW_LENGTH).join('') + (letters.length > PREVIEW_LENGTH ? '…' : '');
 }
 
-export function messageSent(order: OrderRecord, by: OrderRole, text: string, now: Date): MarketEvent {
+export function messageSent(order: OrderRecord, by: OrderRole, text: string, now: Date): JoblessEvent {
   const { chatId, meetup, title } = order;
   const recipientId = order[`${otherSide(by)}Id`];
   return {

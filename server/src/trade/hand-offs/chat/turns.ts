@@ -10,13 +10,6 @@ import { turnOf } from '../../orders/excuses';
 import { orderEvent } from '../../orders/order-event';
 import { type OrderRecord, otherSide } from '../../orders/order-record';
 
-interface Turn {
-  /** Whether the other side now owes an answer. By default they do, unless a meet-up stands agreed. */
-  asks?: boolean;
-  /** An insert that takes `last_position` from `chat`, and so runs under its lock, in the same statement. */
-  message?: Sql;
-}
-
 export async function endSilence(
   services: Services,
   tx: Tx,
@@ -30,41 +23,65 @@ function isSettled({ meetup }: OrderRecord, now: Date): boolean {
   return meetup !== null && meetupState(meetup.startsAt, meetup.agreed, now) === 'agreed';
 }
 
-/** Records that one side has spoken. Speaking again does not restart the other's clock. Gives the message's rows. */
-export async function noteTurn<Row>(
+interface Turn {
+  /** Whether the other side now owes an answer. By default they do, unless a meet-up stands agreed. */
+  asks?: boolean;
+  /** For a message, which takes the next position: whether it is still to be stored. */
+  isNewMessage?: Sql;
+}
+
+/** Records that one side has spoken, and returns `last_position`. Speaking again does not restart the other's clock. */
+export function turnTaken(order: OrderRecord, role: OrderRole, now: Date, turn: Turn): Sql {
+  const { asks = !isSettled(order, now), isNewMessage } = turn;
+  const { waitingOn, askedAt } = turnOf(order);
+  const next = asks ? otherSide(role) : null;
+  const since = waitingOn === next ? askedAt : now;
+  const replySeconds =
+    waitingOn === role && !order.handedOffAt && !order.cancelledAt
+      ? Math.max(1, differenceInSeconds(now, askedAt))
+      : null;
+  const reply = raw(`${role}_reply_seconds`);
+  return sql`
+    INSERT INTO chats AS was (id, last_position, waiting_on, asked_at, ${reply})
+    SELECT ${order.chatId}::uuid, ${isNewMessage ? 1 : 0}::int, ${next}::order_actor,
+           ${since.toISOString()}::timestamptz, ${replySeconds}::int
+    WHERE ${isNewMessage ?? sql`true`}
+    ON CONFLICT (id) DO UPDATE SET
+      last_position = was.last_position + excluded.last_position,
+      waiting_on = excluded.waiting_on,
+      asked_at = CASE WHEN was.waiting_on = excluded.waiting_on THEN was.asked_at ELSE excluded.asked_at END,
+      nudges = CASE WHEN was.waiting_on = excluded.waiting_on THEN was.nudges ELSE 0 END,
+      ${reply} = coalesce(was.${reply}, excluded.${reply})
+    RETURNING last_position`;
+}
+
+const endsPause = ({ chat }: OrderRecord, role: OrderRole): boolean => role === 'seller' && !!chat?.pausedAt;
+
+const answersNudge = ({ chat }: OrderRecord, role: OrderRole): boolean =>
+  chat?.waitingOn === role && chat.nudges > 0;
+
+export const wasSilent = (order: OrderRecord, role: OrderRole): boolean =>
+  endsPause(order, role) || answersNudge(order, role);
+
+/** Undoes what a side's silence had brought about. */
+export async function breakSilence(
   services: Services,
   tx: Tx,
   order: OrderRecord,
   role: OrderRole,
-  turn: Turn = {},
-): Promise<Row[]> {
-  const now = services.clock.now();
-  const { asks = !isSettled(order, now), message } = turn;
-  const { waitingOn, askedAt } = turnOf(order);
-  const next = asks ? otherSide(role) : null;
-  const since = waitingOn === next ? askedAt : now;
-  const answers = waitingOn === role;
-  const replySeconds =
-    answers && !order.handedOffAt && !order.cancelledAt
-      ? Math.max(1, differenceInSeconds(now, askedAt))
-      : null;
-  const reply = raw(`${role}_reply_seconds`);
-  const rows = await services.rows<Row>(
-    sql`WITH chat AS (
-          INSERT INTO chats AS was (id, last_position, waiting_on, asked_at, ${reply})
-          VALUES (${order.chatId}::uuid, ${message ? 1 : 0}::int, ${next}::order_actor,
-                  ${since.toISOString()}::timestamptz, ${replySeconds}::int)
-          ON CONFLICT (id) DO UPDATE SET
-            last_position = was.last_position + excluded.last_position,
-            waiting_on = excluded.waiting_on,
-            asked_at = CASE WHEN was.waiting_on = excluded.waiting_on THEN was.asked_at ELSE excluded.asked_at END,
-            nudges = CASE WHEN was.waiting_on = excluded.waiting_on THEN was.nudges ELSE 0 END,
-            ${reply} = coalesce(was.${reply}, excluded.${reply})
-          RETURNING last_position
-        ) ${message ?? sql`SELECT last_position FROM chat`}`,
-    tx,
-  );
-  if (role === 'seller' && order.chat?.pausedAt) await endSilence(services, tx, order);
-  if (answers && order.chat?.nudges) await emit(services, tx, orderEvent(order));
-  return rows;
+): Promise<void> {
+  if (endsPause(order, role)) await endSilence(services, tx, order);
+  if (answersNudge(order, role)) await emit(services, tx, orderEvent(order));
+}
+
+/** For a turn that is no message, such as a time proposed. */
+export async function noteTurn(
+  services: Services,
+  tx: Tx,
+  order: OrderRecord,
+  role: OrderRole,
+  turn: { asks: boolean },
+): Promise<void> {
+  await services.rows(turnTaken(order, role, services.clock.now(), turn), tx);
+  await breakSilence(services, tx, order, role);
 }
