@@ -1,5 +1,5 @@
 import { rowsFrom, type Tx } from './database';
-import { type Sql, sql } from './sql';
+import { columnOf, raw, type Sql, sql } from './sql';
 
 type TimeName = `${string}At` | `${string}Date`;
 
@@ -40,4 +40,24 @@ export async function jsonRows<Row>(db: Tx, statement: Sql): Promise<Row[]> {
 /** Reads rows with rows inside them. */
 export function nestedRows<Row>(db: Tx, select: Sql): Promise<Row[]> {
   return jsonRows(db, sql`SELECT to_json(r)::text AS json FROM (${select}) r`);
+}
+
+function fieldsOf(table: string, fields: object): [columns: Sql, select: Sql] {
+  const given = Object.entries(fields).filter(([, value]) => value !== undefined);
+  const data = Object.fromEntries(given.map(([field, value]) => [columnOf(field), value]));
+  const columns = raw(Object.keys(data).join());
+  const record = sql`json_populate_record(NULL::${raw(table)}, ${JSON.stringify(data)}::json)`;
+  return [columns, sql`SELECT ${columns} FROM ${record}`];
+}
+
+/** An INSERT of one row, by Prisma's names for its fields. */
+export function inserting<Row extends object>(table: string, row: Row): Sql {
+  const [columns, select] = fieldsOf(table, row);
+  return sql`INSERT INTO ${raw(table)} (${columns}) ${select}`;
+}
+
+/** An UPDATE of one row, aliased `r`. An undefined field stays as it is. */
+export function updating<Row>(table: string, id: string, changes: Partial<Row>): Sql {
+  const [columns, select] = fieldsOf(table, changes);
+  return sql`UPDATE ${raw(table)} r SET (${columns}) = (${select}) WHERE id = ${id}::uuid`;
 }

@@ -3,8 +3,9 @@ import { emit } from '../notices/emit';
 import type { Tx } from '../platform/database';
 import type { Order } from '../platform/generated/client';
 import type { Services } from '../platform/services';
+import { sql } from '../platform/sql';
 import { rewardReady } from './events';
-import { lockWallet, lockWallets, record } from './wallet';
+import { lockWallet, lockWallets, record, recordEach } from './wallet';
 
 type Trade = Pick<Order, 'id' | 'buyerId' | 'sellerId'>;
 
@@ -25,16 +26,17 @@ async function announceReward(
 /** Gives both sides of a completed order their points, once. */
 export async function awardTradePoints(services: Services, tx: Tx, order: Trade): Promise<void> {
   const wallets = await lockWallets(services, tx, [order.buyerId, order.sellerId]);
-  if (await tx.pointsEntry.count({ where: { orderId: order.id } })) return;
-  for (const wallet of wallets) {
-    const { userId } = wallet;
-    const reason = userId === order.buyerId ? 'buy' : 'sell';
-    const { pointsBalance } = await record(services, tx, wallet, {
-      points: { orderId: order.id, delta: POINTS_PER_TRADE, reason },
-    });
-    if (rewardsIn(pointsBalance) > rewardsIn(wallet.pointsBalance)) {
-      await announceReward(services, tx, userId, pointsBalance);
-    }
+  const awarded = await services.rows(
+    sql`SELECT id FROM points_entries WHERE order_id = ${order.id}::uuid`,
+    tx,
+  );
+  if (awarded.length > 0) return;
+  await recordEach(services, tx, wallets, ({ userId }) => ({
+    points: { orderId: order.id, delta: POINTS_PER_TRADE, reason: userId === order.buyerId ? 'buy' : 'sell' },
+  }));
+  for (const { userId, pointsBalance: before } of wallets) {
+    const after = before + POINTS_PER_TRADE;
+    if (rewardsIn(after) > rewardsIn(before)) await announceReward(services, tx, userId, after);
   }
 }
 

@@ -4,7 +4,7 @@ import { emit } from '../notices/emit';
 import type { Tx } from '../platform/database';
 import type { CreditEntry, PointsEntry } from '../platform/generated/client';
 import type { Services } from '../platform/services';
-import { fewIds, join, sql } from '../platform/sql';
+import { fewIds, join, raw, type Sql, sql } from '../platform/sql';
 import { walletChanged } from './events';
 
 /** A student's balances, held under the lock of the user row until the transaction ends. */
@@ -38,39 +38,54 @@ export async function lockWallet(services: Services, tx: Tx, userId: string): Pr
   return wallet;
 }
 
+function balancesAfter(wallet: Balances, { points, credit }: Movement): Balances {
+  return {
+    pointsBalance: wallet.pointsBalance + (points?.delta ?? 0),
+    creditCents: wallet.creditCents + (credit?.deltaCents ?? 0),
+  };
+}
+
+function statementsFor(wallet: LockedWallet, movement: Movement, now: Date): Sql[] {
+  const { points, credit } = movement;
+  const user = sql`${wallet.userId}::uuid`;
+  const after = balancesAfter(wallet, movement);
+  const line = sql`${user}, ${now}, 1 + greatest(0,
+    (SELECT max(position) FROM points_entries WHERE user_id = ${user}),
+    (SELECT max(position) FROM credit_entries WHERE user_id = ${user}))`;
+  return [
+    points &&
+      sql`INSERT INTO points_entries (id, user_id, created_at, position, order_id, delta, balance_after, reason, request_key)
+        VALUES (${uuid()}::uuid, ${line}, ${points.orderId ?? null}::uuid, ${points.delta}, ${after.pointsBalance},
+                ${points.reason}::points_reason, ${points.requestKey ?? null})`,
+    credit &&
+      sql`INSERT INTO credit_entries (id, user_id, created_at, position, order_id, checkout_id, line_id, delta_cents,
+                                    balance_after_cents, reason)
+        VALUES (${uuid()}::uuid, ${line}, ${credit.orderId ?? null}::uuid, ${credit.checkoutId ?? null}::uuid,
+                ${credit.lineId ?? null}::uuid, ${credit.deltaCents}, ${after.creditCents}, ${credit.reason}::credit_reason)`,
+    sql`UPDATE users SET points_balance = ${after.pointsBalance}, credit_cents = ${after.creditCents} WHERE id = ${user}`,
+  ].flatMap((entry) => entry ?? []);
+}
+
 /** The only writer of the two ledgers and of the balances, which therefore always move together. */
+export async function recordEach(
+  services: Services,
+  tx: Tx,
+  wallets: LockedWallet[],
+  movementOf: (wallet: LockedWallet) => Movement,
+): Promise<void> {
+  const writes = wallets
+    .flatMap((wallet) => statementsFor(wallet, movementOf(wallet), services.clock.now()))
+    .map((statement, at) => sql`${raw(`write_${at}`)} AS (${statement})`);
+  await services.rows(sql`WITH ${join(writes)} SELECT`, tx);
+  await emit(services, tx, ...wallets.map(({ userId }) => walletChanged(userId)));
+}
+
 export async function record(
   services: Services,
   tx: Tx,
   wallet: LockedWallet,
-  { points, credit }: Movement,
+  movement: Movement,
 ): Promise<Balances> {
-  const user = sql`${wallet.userId}::uuid`;
-  const after: Balances = {
-    pointsBalance: wallet.pointsBalance + (points?.delta ?? 0),
-    creditCents: wallet.creditCents + (credit?.deltaCents ?? 0),
-  };
-  const line = sql`${user}, ${services.clock.now()}, 1 + greatest(0,
-    (SELECT max(position) FROM points_entries WHERE user_id = ${user}),
-    (SELECT max(position) FROM credit_entries WHERE user_id = ${user}))`;
-  const entries = [
-    points &&
-      sql`points AS (
-        INSERT INTO points_entries (id, user_id, created_at, position, order_id, delta, balance_after, reason, request_key)
-        VALUES (${uuid()}::uuid, ${line}, ${points.orderId ?? null}::uuid, ${points.delta}, ${after.pointsBalance},
-                ${points.reason}::points_reason, ${points.requestKey ?? null}))`,
-    credit &&
-      sql`credit AS (
-        INSERT INTO credit_entries (id, user_id, created_at, position, order_id, checkout_id, line_id, delta_cents,
-                                    balance_after_cents, reason)
-        VALUES (${uuid()}::uuid, ${line}, ${credit.orderId ?? null}::uuid, ${credit.checkoutId ?? null}::uuid,
-                ${credit.lineId ?? null}::uuid, ${credit.deltaCents}, ${after.creditCents}, ${credit.reason}::credit_reason))`,
-  ].flatMap((entry) => entry ?? []);
-  await services.rows(
-    sql`WITH ${join(entries)}
-        UPDATE users SET points_balance = ${after.pointsBalance}, credit_cents = ${after.creditCents} WHERE id = ${user}`,
-    tx,
-  );
-  await emit(services, tx, walletChanged(wallet.userId));
-  return after;
+  await recordEach(services, tx, [wallet], () => movement);
+  return balancesAfter(wallet, movement);
 }

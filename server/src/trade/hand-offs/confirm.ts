@@ -55,11 +55,15 @@ function moveOf({ order, role: actor, code }: Confirmation, now: Date): Move {
   return { step: 'enter_code', actor, changes };
 }
 
-async function confirmOne(services: Services, tx: Tx, confirmation: Confirmation): Promise<OrderRecord> {
+function confirmOne(services: Services, tx: Tx, confirmation: Confirmation): Promise<OrderRecord> {
   const now = services.clock.now();
-  const order = await takeStep(services, tx, confirmation.order, moveOf(confirmation, now));
-  const bothConfirmed = statusAfter(factsOf(order, now), 'hand_off', 'system');
-  return bothConfirmed ? handOff(services, tx, order, { step: 'hand_off', actor: 'system' }) : order;
+  const { order } = confirmation;
+  const move = moveOf(confirmation, now);
+  const confirmed = { ...order, ...move.changes, status: assertAllowed(order, move, now) };
+  const bothConfirmed = statusAfter(factsOf(confirmed, now), 'hand_off', 'system');
+  return bothConfirmed
+    ? handOff(services, tx, order, { step: 'hand_off', actor: 'system' }, [move])
+    : takeStep(services, tx, order, move);
 }
 
 /** Confirms the named orders of a hand-off, all or none, and gives the whole hand-off. */

@@ -22,6 +22,7 @@ export async function handOff(
   tx: Tx,
   order: OrderRecord,
   move: Move,
+  movesBefore: Move[] = [],
 ): Promise<OrderRecord> {
   const now = services.clock.now();
   await setListingStatus(services, tx, order.listingId, order.type === 'rent' ? 'rented' : 'sold');
@@ -29,7 +30,7 @@ export async function handOff(
   const rentalDueDate = dueDateFrom(order, now);
   const remindAt = nextLoanReminder({ ...order, rentalDueDate }, now);
   const reviewAt = rentalDueDate ? daysAfter(rentalDueDate, LOAN_REVIEW_DAYS) : undefined;
-  return takeStep(services, tx, order, {
+  return takeStep(services, tx, order, ...movesBefore, {
     ...move,
     changes: { handedOffAt: now, payoutDueAt: now, rentalDueDate, remindAt, reviewAt },
   });

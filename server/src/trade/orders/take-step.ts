@@ -11,9 +11,9 @@ import { emit } from '../../notices/emit';
 import type { Tx } from '../../platform/database';
 import type { Order, OrderEvent } from '../../platform/generated/client';
 import { ApiError } from '../../platform/http/errors';
-import { type JsonRow, jsonRows } from '../../platform/json-rows';
+import { inserting, type JsonRow, jsonRows, updating } from '../../platform/json-rows';
 import type { Services } from '../../platform/services';
-import { columnOf, raw, type Sql, sql } from '../../platform/sql';
+import { join, raw, type Sql, sql } from '../../platform/sql';
 import { type Grounds, keepDisputeInStep } from './dispute-rows';
 import { orderEvent } from './order-event';
 import { factsOf, type OrderRecord, readOrder } from './order-record';
@@ -57,37 +57,46 @@ export function assertAllowed(order: OrderRecord, { step, actor }: Move, now: Da
   return status;
 }
 
-function recording(
-  { id, orderId, kind, actor, status, createdAt }: OrderEvent,
-  changes: Move['changes'],
-): Sql {
-  const given = Object.entries({ ...changes, status }).filter(([, value]) => value !== undefined);
-  const data = Object.fromEntries(given.map(([field, value]) => [columnOf(field), value]));
-  const columns = raw(Object.keys(data).join());
-  return sql`
-    WITH noted AS (
-      INSERT INTO order_events (id, order_id, kind, actor, status, created_at)
-      VALUES (${id}::uuid, ${orderId}::uuid, ${kind}, ${actor}::order_actor, ${status}::order_status, ${createdAt}))
-    UPDATE orders o
-    SET (${columns}) = (SELECT ${columns} FROM json_populate_record(NULL::orders, ${JSON.stringify(data)}::json))
-    WHERE id = ${orderId}::uuid RETURNING to_json(o)::text AS json`;
+function changesOf({ changes = {} }: Move): Partial<Order> {
+  return Object.fromEntries(Object.entries(changes).filter(([, value]) => value !== undefined));
 }
 
-/** The only writer of an order's status. The caller holds the order's lock. Payouts and the refund are not read again. */
+function recording(orderId: string, events: OrderEvent[], changes: Partial<Order>): Sql {
+  const noted = events.map(
+    (event, at) => sql`${raw(`noted_${at}`)} AS (${inserting('order_events', event)})`,
+  );
+  return sql`WITH ${join(noted)} ${updating('orders', orderId, changes)} RETURNING to_json(r)::text AS json`;
+}
+
+/**
+ * The only writer of an order's status. Several moves are written in one statement. The caller holds the order's lock.
+ * Payouts and the refund are not read again.
+ */
 export async function takeStep(
   services: Services,
   tx: Tx,
   order: OrderRecord,
-  move: Move,
+  ...moves: Move[]
 ): Promise<OrderRecord> {
-  const { step, actor, changes } = move;
   const now = services.clock.now();
-  const status = assertAllowed(order, move, now);
-
-  await keepDisputeInStep(tx, order, { ...move, status, now });
-  const event = { id: uuid(), orderId: order.id, kind: step, actor, status, createdAt: now };
+  const events: OrderEvent[] = [];
+  const changes: Partial<Order> = {};
+  for (const move of moves) {
+    const status = assertAllowed({ ...order, ...changes }, move, now);
+    await keepDisputeInStep(tx, order, { ...move, status, now });
+    events.push({
+      id: uuid(),
+      orderId: order.id,
+      kind: move.step,
+      actor: move.actor,
+      status,
+      createdAt: now,
+    });
+    Object.assign(changes, changesOf(move), { status });
+  }
   await emit(services, tx, orderEvent(order));
-  const [changed] = await jsonRows<JsonRow<Order>>(tx, recording(event, changes));
-  const { disputes } = [order.status, status].includes('disputed') ? await readOrder(tx, order.id) : order;
-  return { ...order, ...changed, disputes, events: [...order.events, event] };
+  const [changed] = await jsonRows<JsonRow<Order>>(tx, recording(order.id, events, changes));
+  const touchesDispute = [order, ...events].some(({ status }) => status === 'disputed');
+  const { disputes } = touchesDispute ? await readOrder(tx, order.id) : order;
+  return { ...order, ...changed, disputes, events: [...order.events, ...events] };
 }

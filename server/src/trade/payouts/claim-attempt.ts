@@ -1,8 +1,10 @@
 import { formatCents } from '@campus-market/core/money';
+import { v7 as uuid } from 'uuid';
 import type { Tx } from '../../platform/database';
 import { daysAfter } from '../../platform/dates';
 import { nextCheck, SLOW_AFTER_DAYS } from '../../platform/due-work';
 import type { Payout } from '../../platform/generated/client';
+import { inserting } from '../../platform/json-rows';
 import type { Services } from '../../platform/services';
 import { dropDiscrepancies } from '../chargebacks/discrepancies';
 import { holdForPayment } from '../chargebacks/hold-orders';
@@ -25,25 +27,34 @@ function nextBatchId({ id, payouts }: OrderRecord): string {
   return `${id}-${number}`;
 }
 
-function newAttempt(tx: Tx, order: OrderRecord, now: Date): Promise<Payout> {
+async function newAttempt({ clock, rows }: Services, tx: Tx, order: OrderRecord): Promise<Payout> {
   const { id: orderId, sellerId, payoutCents: cents, payouts } = order;
   const receiver = order.seller.paypalEmail;
   if (!receiver) throw new Error(`The seller of order ${orderId} has no PayPal address.`);
-  const sending = { receiver, status: 'sending', unansweredSends: 1, detail: null, createdAt: now } as const;
+  const sending = {
+    receiver,
+    status: 'sending',
+    unansweredSends: 1,
+    detail: null,
+    createdAt: clock.now(),
+  } as const;
   // An empty balance is tried every minute, which must not add a row each time.
   if (payouts[0]?.status === 'refused' && isPlatformFault(payouts[0].detail)) {
     return tx.payout.update({ where: { id: payouts[0].id }, data: sending });
   }
-  return tx.payout.create({
-    data: {
-      ...sending,
-      orderId,
-      sellerId,
-      cents,
-      attempt: payouts.length + 1,
-      senderBatchId: nextBatchId(order),
-    },
-  });
+  const payout: Payout = {
+    ...sending,
+    id: uuid(),
+    orderId,
+    sellerId,
+    cents,
+    attempt: payouts.length + 1,
+    senderBatchId: nextBatchId(order),
+    batchId: null,
+    feeCents: null,
+  };
+  await rows(inserting('payouts', payout), tx);
+  return payout;
 }
 
 async function reasonToWait(
@@ -90,7 +101,7 @@ async function maySend(
   clearance: Clearance,
 ): Promise<boolean> {
   if (clearance.alreadyPaid) {
-    const payout = unsettledPayout(order) ?? (await newAttempt(tx, order, services.clock.now()));
+    const payout = unsettledPayout(order) ?? (await newAttempt(services, tx, order));
     await recordResult(
       services,
       tx,
@@ -128,7 +139,7 @@ export async function claimAttempt(
     const owed = order.status === 'handed_off' || order.status === 'payout_failed';
     const due = retryNow || (order.payoutDueAt !== null && order.payoutDueAt <= now);
     const sends = owed && due && clearance && (await maySend(services, tx, order, clearance));
-    return sends ? { order, payout: await newAttempt(tx, order, now) } : null;
+    return sends ? { order, payout: await newAttempt(services, tx, order) } : null;
   }
   if (payout.status === 'review') return null;
   if (payout.status !== 'sending') return { order, payout };

@@ -7,7 +7,7 @@ import type { Payout } from '../../platform/generated/client';
 import { orderEvent, type OrderNews } from '../orders/order-event';
 import type { OrderRecord } from '../orders/order-record';
 
-type HandOffItem = Pick<OrderRecord, 'title' | 'payoutCents' | 'completedAt'>;
+export type HandOffItem = Pick<OrderRecord, 'title' | 'payoutCents' | 'completedAt'>;
 
 const POINTS = `You earned ${POINTS_PER_TRADE} points.`;
 

@@ -6,12 +6,14 @@ import type { Tx } from '../../platform/database';
 import { daysAfter } from '../../platform/dates';
 import { nextCheck, SLOW_AFTER_DAYS } from '../../platform/due-work';
 import type { Payout, PayoutStatus } from '../../platform/generated/client';
+import { nestedRows, updating } from '../../platform/json-rows';
 import type { Services } from '../../platform/services';
+import { sql } from '../../platform/sql';
 import { awardTradePoints } from '../../rewards/ledger';
 import { amendOrder } from '../orders/amend-order';
 import { type OrderRecord, UNSETTLED_PAYOUT } from '../orders/order-record';
 import { takeStep } from '../orders/take-step';
-import { paidOut, payoutFailed, payoutUnclaimed } from './events';
+import { type HandOffItem, paidOut, payoutFailed, payoutUnclaimed } from './events';
 import { payoutJob } from './payout-job';
 import { makeWait } from './payout-waits';
 
@@ -69,11 +71,11 @@ async function complete(
   });
   await awardTradePoints(services, tx, order);
   // Read under the lock that the points took on the seller, so that payouts side by side add up.
-  const handOff = await tx.order.findMany({
-    where: { chatId: order.chatId, cancelledAt: null },
-    select: { title: true, payoutCents: true, completedAt: true },
-    orderBy: { id: 'asc' },
-  });
+  const handOff = await nestedRows<HandOffItem>(
+    tx,
+    sql`SELECT title, payout_cents, completed_at FROM orders
+        WHERE chat_id = ${order.chatId}::uuid AND cancelled_at IS NULL ORDER BY id`,
+  );
   await emit(services, tx, paidOut(order, payout, handOff));
 }
 
@@ -148,7 +150,7 @@ export async function recordResult(
   result: PayoutResult,
 ): Promise<void> {
   const { order, payout } = attempt;
-  await tx.payout.updateMany({ where: { id: payout.id }, data: result });
+  await services.rows(updating<Payout>('payouts', payout.id, result), tx);
   switch (result.status) {
     case 'succeeded':
       return complete(services, tx, attempt, result);
