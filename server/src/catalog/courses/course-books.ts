@@ -3,8 +3,9 @@ import type { CourseBook as ListedBook } from '../../platform/generated/client';
 import type { Services } from '../../platform/services';
 import type { Viewer } from '../feed/cards';
 import type { Shopper } from '../feed/visibility';
-import { type BookText, groupBooks } from '../search/book-identity';
+import type { BookText } from '../search/book-identity';
 import { cheapestFirst, type Copy, isOfferedCopy, readCopies, withLikelyCopies } from '../search/copies';
+import { groupBooks } from '../search/group-books';
 import { wordAt } from '../search/lexemes';
 import { tag } from '../search/tags';
 
