@@ -1,27 +1,34 @@
+import { request } from 'undici';
 import { assertInContract } from './contract';
+
+async function encoded(body: unknown): Promise<[contentType?: string | null, content?: string | Buffer]> {
+  if (body === undefined) return [];
+  if (!(body instanceof FormData)) return ['application/json', JSON.stringify(body)];
+  const form = new Response(body);
+  return [form.headers.get('content-type'), Buffer.from(await form.arrayBuffer())];
+}
 
 /** Calls the API as the holder of `token`. Each call gives `{status, body, headers}`. */
 export function apiClient(url: string, token?: string) {
   const call =
-    (method: string) =>
+    (method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE') =>
     async (path: string, body?: unknown, headers = {}) => {
-      const isJson = body !== undefined && !(body instanceof FormData);
-      const response = await fetch(url + path, {
+      const [contentType, content] = await encoded(body);
+      // `fetch` would take longer than the server does.
+      const response = await request(url + path, {
         method,
-        redirect: 'manual',
         headers: {
           ...(token && { authorization: `Bearer ${token}` }),
-          ...(isJson && { 'content-type': 'application/json' }),
+          ...(contentType && { 'content-type': contentType }),
           ...headers,
         },
-        body: isJson ? JSON.stringify(body) : (body as FormData | undefined),
+        body: content,
       });
-      const repliesJson = response.headers.get('content-type')?.includes('json');
-      const text = await response.text();
+      const text = await response.body.text();
       const reply = {
-        status: response.status,
-        headers: response.headers,
-        body: repliesJson ? JSON.parse(text) : text,
+        status: response.statusCode,
+        headers: { get: (name: string) => response.headers[name.toLowerCase()]?.toString() ?? null },
+        body: response.headers['content-type']?.includes('json') ? JSON.parse(text) : text,
       };
       assertInContract(method, path, reply);
       return reply;

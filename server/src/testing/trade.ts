@@ -1,16 +1,17 @@
 import { CENTS_PER_REWARD, POINTS_PER_REWARD } from '@campus-market/core/points';
+import { request } from 'undici';
 import { givePoints } from '../rewards/testing';
 import { bodyOf } from './client';
 
 /** Answers the hosted card page, without following it back to the server. Gives the address it would go to. */
 export async function approve(checkout, outcome = 'approve') {
-  const response = await fetch(checkout.approveUrl, {
+  const response = await request(checkout.approveUrl, {
     method: 'POST',
-    body: new URLSearchParams({ outcome }),
-    redirect: 'manual',
+    headers: { 'content-type': 'application/x-www-form-urlencoded' },
+    body: `outcome=${outcome}`,
   });
-  await response.text();
-  return response.headers.get('location');
+  await response.body.dump();
+  return response.headers.location ?? null;
 }
 
 export async function buy(buyer, listing, { useCredit = false } = {}) {
