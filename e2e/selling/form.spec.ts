@@ -27,7 +27,7 @@ test('acceptance 4: publishing without PayPal prompts to link it, and nothing ty
   await field(page, 'Dimensions').fill('48 x 24 in');
   await field(page, 'Description').fill('Solid and steady, with one drawer.');
   await field(page, 'Price').fill('$50');
-  await expect(page.getByText('You get $45.75')).toBeVisible();
+  await expect(page.getByLabel('You get: $45.75')).toBeVisible();
   await expect(button(page, 'Publish')).toBeEnabled();
   await expectAccessible(page);
 

@@ -22,6 +22,7 @@ function Line({ label, figure, total }: { label: string; figure: string; total?:
       accessible
       role="group"
       aria-label={`${label}: ${figure}`}
+      aria-live={total ? 'polite' : undefined}
       style={[styles.line, total && styles.total]}
     >
       <Text variant={total ? 'heading' : 'body'} color={total ? 'ink' : 'secondary'} style={styles.label}>

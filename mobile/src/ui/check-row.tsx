@@ -12,6 +12,12 @@ interface CheckRowProps {
   onChange: (checked: boolean) => void;
 }
 
+export function CheckMark({ checked }: { checked: boolean }): ReactElement {
+  return (
+    <Icon name={checked ? 'checkbox' : 'square-outline'} size={24} color={checked ? 'accent' : 'secondary'} />
+  );
+}
+
 export function CheckRow({ label, checked, onChange }: CheckRowProps): ReactElement {
   function toggle(): void {
     haptics.tap();
@@ -19,11 +25,7 @@ export function CheckRow({ label, checked, onChange }: CheckRowProps): ReactElem
   }
   return (
     <Touchable role="checkbox" aria-checked={checked} onPress={toggle} style={styles.row}>
-      <Icon
-        name={checked ? 'checkbox' : 'square-outline'}
-        size={24}
-        color={checked ? 'accent' : 'secondary'}
-      />
+      <CheckMark checked={checked} />
       <Text style={styles.label}>{label}</Text>
     </Touchable>
   );

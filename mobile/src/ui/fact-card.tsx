@@ -10,13 +10,11 @@ interface FactCardProps {
   title: string;
   detail: string;
   badge?: ReactNode;
-  /** A plain button at the foot, for the rarer way out. */
-  link?: ReactNode;
   children?: ReactNode;
 }
 
 /** One fact about a trade, with what can be done about it below. */
-export function FactCard({ icon, title, detail, badge, link, children }: FactCardProps): ReactElement {
+export function FactCard({ icon, title, detail, badge, children }: FactCardProps): ReactElement {
   const styles = useStyles();
   return (
     <Card style={styles.card}>
@@ -35,7 +33,6 @@ export function FactCard({ icon, title, detail, badge, link, children }: FactCar
         </View>
       </View>
       {children}
-      {link && <View style={styles.link}>{link}</View>}
     </Card>
   );
 }
@@ -47,5 +44,4 @@ const useStyles = themedStyles((colors) => ({
   words: { flex: 1, gap: 2 },
   titles: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm, rowGap: 2 },
   title: { flexGrow: 1, flexShrink: 1 },
-  link: { marginVertical: -space.sm },
 }));

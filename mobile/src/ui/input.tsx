@@ -1,5 +1,5 @@
 import { type ReactElement, type Ref, use, useEffect, useImperativeHandle, useRef } from 'react';
-import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+import { StyleSheet, TextInput, type TextInputProps, type TextStyle, View } from 'react-native';
 import { Field, type FieldProps, useInputStyles } from './field';
 import { SheetShown } from './sheet-shown';
 import { useColors } from './theme';
@@ -54,6 +54,15 @@ export function Input({
     </Field>
   );
 }
+
+/** For a field that takes a six-digit code. */
+export const CODE_STYLE: TextStyle = {
+  minHeight: 68,
+  fontSize: 30,
+  fontWeight: '700',
+  letterSpacing: 12,
+  textAlign: 'center',
+};
 
 const styles = StyleSheet.create({
   frame: { justifyContent: 'center' },

@@ -1,5 +1,5 @@
 import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
-import { RefreshControl, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { KeyboardAvoidingView } from './keyboard-space';
 import { DISMISS_KEYBOARD } from './keyboards';
 import { Text } from './text';
@@ -12,8 +12,6 @@ export interface PageContent {
   /** False for content that scrolls by itself. It then gets no gutter either. */
   scroll?: boolean;
   scrollRef?: Ref<ScrollView>;
-  /** Pull to refresh, on phones. */
-  refresh?: { refreshing: boolean; onRefresh: () => void };
 }
 
 interface PageProps extends PageContent {
@@ -26,7 +24,7 @@ interface PageProps extends PageContent {
 /** The frame that screens and sheets share: header, body and sticky footer. */
 export function Page(props: PageProps): ReactElement {
   const styles = useStyles();
-  const { header, children, footer, scroll = true, scrollRef, refresh, insets, keyboardOffset = 0 } = props;
+  const { header, children, footer, scroll = true, scrollRef, insets, keyboardOffset = 0 } = props;
   return (
     <KeyboardAvoidingView
       behavior="padding"
@@ -40,7 +38,7 @@ export function Page(props: PageProps): ReactElement {
             ref={scrollRef}
             tabIndex={0}
             {...DISMISS_KEYBOARD}
-            refreshControl={refresh && <RefreshControl {...refresh} />}
+
             contentContainerStyle={styles.content}
           >
             {children}

@@ -4,5 +4,6 @@ export interface SelectProps<Value extends string> extends FieldProps {
   options: readonly { value: Value; label: string }[];
   value: Value | '' | undefined;
   onChange: (value: Value) => void;
-  placeholder?: string;
 }
+
+export const NONE_CHOSEN = 'Choose…';

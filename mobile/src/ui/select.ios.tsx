@@ -4,7 +4,7 @@ import { Keyboard, StyleSheet } from 'react-native';
 import { Button } from './button';
 import { Field, useInputStyles } from './field';
 import { Icon } from './icon';
-import type { SelectProps } from './select-props';
+import { NONE_CHOSEN, type SelectProps } from './select-props';
 import { Sheet } from './sheet';
 import { Text } from './text';
 import { useColors } from './theme';
@@ -15,7 +15,6 @@ export function Select<Value extends string>({
   options,
   value,
   onChange,
-  placeholder = 'Choose…',
   ...field
 }: SelectProps<Value>): ReactElement {
   const { ink } = useColors();
@@ -39,12 +38,12 @@ export function Select<Value extends string>({
     <Field {...field}>
       <Touchable
         aria-label={field.label}
-        aria-valuetext={chosen?.label ?? placeholder}
+        aria-valuetext={chosen?.label ?? NONE_CHOSEN}
         onPress={handleOpen}
         style={[box, styles.box, field.error ? invalid : null]}
       >
         <Text color={chosen ? 'ink' : 'secondary'} style={styles.value}>
-          {chosen?.label ?? placeholder}
+          {chosen?.label ?? NONE_CHOSEN}
         </Text>
         <Icon name="chevron-expand" size={18} color="secondary" />
       </Touchable>

@@ -52,6 +52,11 @@ export function LoadingState({ label = 'Loading' }: { label?: string }): ReactEl
   );
 }
 
+/** Stands in for data that has not come: a spinner, or why it failed. */
+export function NotLoaded({ error, onRetry }: { error: unknown; onRetry: () => void }): ReactElement {
+  return error ? <ErrorState error={error} onRetry={onRetry} /> : <LoadingState />;
+}
+
 const styles = StyleSheet.create({
   state: {
     flexGrow: 1,

@@ -11,7 +11,7 @@ import { useCheckout } from '@/queries/checkouts';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { Screen } from '@/ui/screen';
-import { EmptyState, ErrorState, LoadingState } from '@/ui/states';
+import { EmptyState, ErrorState, NotLoaded } from '@/ui/states';
 import { BagItems } from './bag-items';
 import { PartlyBought } from './partly-bought';
 
@@ -78,7 +78,7 @@ export function BagScreen(): ReactElement {
           message="Add things from any sellers, and pay for them all at once."
         />
       )}
-      {!bag && (error ? <ErrorState error={error} onRetry={refetch} /> : <LoadingState />)}
+      {!bag && <NotLoaded error={error} onRetry={refetch} />}
     </Screen>
   );
 }

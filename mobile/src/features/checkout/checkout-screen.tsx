@@ -7,7 +7,7 @@ import { showOrder } from '@/parts/show-order';
 import { isApiError } from '@/platform/api-error';
 import { useListing } from '@/queries/listings';
 import { Screen } from '@/ui/screen';
-import { EmptyState, ErrorState, LoadingState } from '@/ui/states';
+import { EmptyState, NotLoaded } from '@/ui/states';
 import { CheckoutForm } from './checkout-form';
 import { type GoneReason, ItemGone } from './item-gone';
 import { useLeaveWhenPaid, usePaymentOutcome, useStartPayment } from './payment';
@@ -58,12 +58,7 @@ export function CheckoutScreen(): ReactElement {
           message="Only other students can buy it."
         />
       )}
-      {!listing &&
-        (listingQuery.error ? (
-          <ErrorState error={listingQuery.error} onRetry={listingQuery.refetch} />
-        ) : (
-          <LoadingState />
-        ))}
+      {!listing && <NotLoaded error={listingQuery.error} onRetry={listingQuery.refetch} />}
     </Screen>
   );
 }

@@ -7,7 +7,7 @@ import { useMyCourses, useSetCourses } from '@/queries/courses';
 import { Button } from '@/ui/button';
 import { Choice } from '@/ui/choice';
 import { Screen } from '@/ui/screen';
-import { ErrorState, LoadingState } from '@/ui/states';
+import { NotLoaded } from '@/ui/states';
 import { toast } from '@/ui/toast';
 import { CourseSection } from './course-section';
 import { SetSummary } from './set-summary';
@@ -29,7 +29,7 @@ export function CoursesScreen(): ReactElement {
   if (!mine) {
     return (
       <Screen title="My courses" back>
-        {error ? <ErrorState error={error} onRetry={() => void refetch()} /> : <LoadingState />}
+        {<NotLoaded error={error} onRetry={refetch} />}
       </Screen>
     );
   }

@@ -5,11 +5,11 @@ import { type ReactElement, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { addStatement } from '@/queries/disputes';
 import { Button } from '@/ui/button';
-import { ErrorBanner } from '@/ui/error-banner';
 import { FormInput } from '@/ui/form-input';
 import { Sheet } from '@/ui/sheet';
 import { useAskBeforeLeaving } from '@/ui/use-ask-before-leaving';
 import { EvidenceField, useEvidence } from './evidence';
+import { SendFooter } from './send-footer';
 
 export const WHO_READS = 'The other side sees this too, unless it has contact details.';
 
@@ -48,18 +48,7 @@ export function AddStatement({ dispute, main }: { dispute: DisputeCase; main: bo
         visible={open}
         title="Your side"
         onClose={() => setOpen(false)}
-        footer={
-          <>
-            <ErrorBanner error={send.error} onRetry={handleSend} />
-            <Button
-              label="Send statement"
-              needsNetwork
-              disabled={evidence.uploading}
-              loading={send.isPending}
-              onPress={handleSend}
-            />
-          </>
-        }
+        footer={<SendFooter label="Send statement" evidence={evidence} sending={send} onSend={handleSend} />}
       >
         <FormInput
           control={form.control}

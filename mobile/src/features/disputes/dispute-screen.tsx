@@ -5,7 +5,7 @@ import { useDispute } from '@/queries/disputes';
 import { useReadNoticesOf } from '@/queries/notices';
 import { Banner } from '@/ui/banner';
 import { Screen } from '@/ui/screen';
-import { EmptyState, ErrorState, LoadingState } from '@/ui/states';
+import { EmptyState, NotLoaded } from '@/ui/states';
 import { AddStatement } from './add-statement';
 import { StatementCard } from './statement-card';
 import { mayTakeBack, TakeBackButton } from './take-back-button';
@@ -56,7 +56,7 @@ export function DisputeScreen(): ReactElement {
   if (data) return <Review dispute={data} />;
   return (
     <Screen title="Review" back>
-      {error ? <ErrorState error={error} onRetry={refetch} /> : <LoadingState />}
+      {<NotLoaded error={error} onRetry={refetch} />}
     </Screen>
   );
 }

@@ -3,10 +3,10 @@ import { confirmOrderSchema, type Order } from '@campus-market/core/orders';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactElement, useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
 import * as z from 'zod';
 import { Button } from '@/ui/button';
 import { FormInput } from '@/ui/form-input';
+import { CODE_STYLE } from '@/ui/input';
 
 /** A blank field is an item that stays behind. */
 const codesSchema = z
@@ -51,14 +51,10 @@ export function CodeForm({ items: offered, busy, onSubmit }: CodeFormProps): Rea
           inputMode="numeric"
           autoComplete="off"
           onSubmitEditing={submit}
-          style={items.length === 1 && styles.code}
+          style={items.length === 1 && CODE_STYLE}
         />
       ))}
       <Button label="Confirm hand-off" needsNetwork loading={busy} onPress={submit} />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  code: { minHeight: 68, fontSize: 30, fontWeight: '700', letterSpacing: 8, textAlign: 'center' },
-});

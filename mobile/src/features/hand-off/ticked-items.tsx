@@ -4,7 +4,8 @@ import type { Order } from '@campus-market/core/orders';
 import { Fragment, type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ItemSummary } from '@/parts/item-summary';
-import { Icon } from '@/ui/icon';
+import { toggled } from '@/platform/toggled';
+import { CheckMark } from '@/ui/check-row';
 import { space } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
 
@@ -28,8 +29,7 @@ export function useTicks(items: Order[], atFirst: boolean): Ticks {
   return {
     items,
     ticked: items.filter(({ id }) => flipped.includes(id) !== atFirst),
-    toggle: (id) =>
-      setFlipped(flipped.includes(id) ? flipped.filter((other) => other !== id) : [...flipped, id]),
+    toggle: (id) => setFlipped(toggled(flipped, id)),
   };
 }
 
@@ -58,11 +58,7 @@ export function TickedItems({ items, ticked, toggle }: Ticks): ReactElement {
             style={styles.row}
           >
             <View style={styles.item}>{summary}</View>
-            <Icon
-              name={checked ? 'checkbox' : 'square-outline'}
-              size={26}
-              color={checked ? 'accent' : 'secondary'}
-            />
+            <CheckMark checked={checked} />
           </Touchable>
         );
       })}

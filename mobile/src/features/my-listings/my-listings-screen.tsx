@@ -2,6 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CardListView } from '@/parts/card-list-view';
+import { toggled } from '@/platform/toggled';
 import { useCardList } from '@/queries/cards';
 import { Button } from '@/ui/button';
 import { Choice } from '@/ui/choice';
@@ -44,7 +45,7 @@ export function MyListingsScreen(): ReactElement {
   const selected = tab === 'active' ? active.cards.filter(({ id }) => selectedIds.includes(id)) : [];
 
   function toggle(id: string): void {
-    setSelectedIds((ids) => (ids.includes(id) ? ids.filter((other) => other !== id) : [...ids, id]));
+    setSelectedIds((ids) => toggled(ids, id));
   }
 
   return (

@@ -12,7 +12,7 @@ import { timeAgo } from '@/platform/time-ago';
 import { openListing } from '@/queries/listings';
 import { Badge } from '@/ui/badge';
 import { Button } from '@/ui/button';
-import { Icon } from '@/ui/icon';
+import { CheckMark } from '@/ui/check-row';
 import { IconButton } from '@/ui/icon-button';
 import { Text } from '@/ui/text';
 import { space, TOUCH_TARGET } from '@/ui/theme';
@@ -79,11 +79,7 @@ export function OwnListingRow({ listing, selection }: OwnListingRowProps): React
             onPress={() => selection.toggle(id)}
             style={styles.check}
           >
-            <Icon
-              name={selection.selected ? 'checkbox' : 'square-outline'}
-              size={24}
-              color={selection.selected ? 'accent' : 'secondary'}
-            />
+            <CheckMark checked={selection.selected} />
           </Touchable>
         )
       }

@@ -1,5 +1,6 @@
 import { formatCents } from '@campus-market/core/money';
 import type { ReactElement } from 'react';
+import { counted } from '@/platform/counted';
 import { useEarnings } from '@/queries/orders';
 import { HeroCard } from '@/ui/hero-card';
 import { Text } from '@/ui/text';
@@ -9,7 +10,7 @@ export function EarningsCard(): ReactElement | null {
   if (!data) return null;
   const { paidOutCents, pendingCents, paidOrders } = data;
   const facts = [
-    paidOrders > 0 && `${paidOrders} ${paidOrders === 1 ? 'payout' : 'payouts'} to your PayPal`,
+    paidOrders > 0 && `${counted(paidOrders, 'payout')} to your PayPal`,
     pendingCents > 0 && `${formatCents(pendingCents)} still to come`,
   ].filter(Boolean);
   if (facts.length === 0) return null;

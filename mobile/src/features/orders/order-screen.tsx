@@ -1,10 +1,10 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { isApiError } from '@/platform/api-error';
+import { isMissing } from '@/parts/listing-unavailable';
 import { useOrder } from '@/queries/orders';
 import { Button } from '@/ui/button';
 import { Screen } from '@/ui/screen';
-import { EmptyState, ErrorState, LoadingState } from '@/ui/states';
+import { EmptyState, NotLoaded } from '@/ui/states';
 import { Conversation } from './conversation';
 import { leadingOrder } from './leading-order';
 
@@ -14,7 +14,7 @@ function OrderPage({ id }: { id: string }): ReactElement {
 
   if (!handOff || !order) {
     const { error } = query;
-    const missing = isApiError(error) && (error.status === 404 || error.status === 422);
+    const missing = isMissing(error);
     return (
       <Screen title="Order" back>
         {missing && (
@@ -26,12 +26,7 @@ function OrderPage({ id }: { id: string }): ReactElement {
             <Button label="See my orders" onPress={() => router.dismissTo('/orders')} />
           </EmptyState>
         )}
-        {!missing &&
-          (error ? (
-            <ErrorState error={error} onRetry={query.refetch} />
-          ) : (
-            <LoadingState label="Loading order" />
-          ))}
+        {!missing && <NotLoaded error={error} onRetry={query.refetch} />}
       </Screen>
     );
   }

@@ -1,7 +1,7 @@
-import { PLATFORM_FEE_PERCENT } from '@campus-market/core/money';
 import type { Order } from '@campus-market/core/orders';
 import type { ReactElement } from 'react';
 import { Amounts } from '@/parts/amounts';
+import { PayoutAmounts } from '@/parts/payout-amounts';
 import { Section } from '@/ui/section';
 import { Text } from '@/ui/text';
 
@@ -15,12 +15,11 @@ function Reference({ value }: { value: string }): ReactElement {
 
 /** What the buyer paid, or what the seller gets. */
 export function Receipt({ order }: { order: Order }): ReactElement | null {
-  const priceLabel = order.type === 'rent' ? 'Rent for the term' : 'Item price';
   if (order.role === 'buyer') {
     return (
       <Section title="Receipt">
         <Amounts
-          price={[priceLabel, order.itemCents]}
+          price={[order.type === 'rent' ? 'Rent for the term' : 'Item price', order.itemCents]}
           less={[['Credit', order.creditAppliedCents]]}
           total={['Charged to your card', order.chargedCents]}
         >
@@ -32,16 +31,9 @@ export function Receipt({ order }: { order: Order }): ReactElement | null {
   if (!order.payout) return null;
   return (
     <Section title="Payout">
-      <Amounts
-        price={[priceLabel, order.itemCents]}
-        less={[
-          [`Campus Market fee (${PLATFORM_FEE_PERCENT}%)`, order.platformFeeCents],
-          ['PayPal fee', order.paypalFeeCents],
-        ]}
-        total={[order.payout.status === 'paid' ? 'You got' : 'You get', order.payoutCents]}
-      >
+      <PayoutAmounts sale={order} paid={order.payout.status === 'paid'}>
         {order.payoutRef && <Reference value={order.payoutRef} />}
-      </Amounts>
+      </PayoutAmounts>
     </Section>
   );
 }

@@ -2,10 +2,9 @@ import { type Pickup, pickupFormSchema } from '@campus-market/core/pickup';
 import { campusDate } from '@campus-market/core/rentals';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useMe } from '@/platform/me';
-import { goBack } from '@/platform/navigation';
 import { useNow } from '@/platform/use-now';
 import { updateMe } from '@/queries/me';
 import { Button } from '@/ui/button';
@@ -19,6 +18,7 @@ import { SwitchRow } from '@/ui/row';
 import { Screen } from '@/ui/screen';
 import { toast } from '@/ui/toast';
 import { useAskBeforeLeaving } from '@/ui/use-ask-before-leaving';
+import { useLeaveOnceSaved } from '@/ui/use-leave-once-saved';
 import { WeekGrid } from './week-grid';
 
 export function PickupScreen(): ReactElement {
@@ -40,9 +40,7 @@ export function PickupScreen(): ReactElement {
     title: 'Discard your changes?',
     message: 'Your pick-up details are not saved yet.',
   });
-  useEffect(() => {
-    if (save.isSuccess) goBack();
-  }, [save.isSuccess]);
+  useLeaveOnceSaved(save.isSuccess);
 
   return (
     <Screen

@@ -9,18 +9,17 @@ import {
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
 import { differenceInDays } from 'date-fns/differenceInDays';
-import { type ReactElement, useEffect } from 'react';
+import type { ReactElement } from 'react';
 import { useController, useForm, useWatch } from 'react-hook-form';
 import type * as z from 'zod';
-import { goBack } from '@/platform/navigation';
+import { SendFooter } from '@/features/disputes/send-footer';
 import { fileReport } from '@/queries/reports';
 import { Banner } from '@/ui/banner';
-import { Button } from '@/ui/button';
-import { ErrorBanner } from '@/ui/error-banner';
 import { FormInput } from '@/ui/form-input';
 import { Screen } from '@/ui/screen';
 import { toast } from '@/ui/toast';
 import { useAskBeforeLeaving } from '@/ui/use-ask-before-leaving';
+import { useLeaveOnceSaved } from '@/ui/use-leave-once-saved';
 import { WHO_READS } from '../disputes/add-statement';
 import { EvidenceField, useEvidence } from '../disputes/evidence';
 import { ReasonList } from './reason-list';
@@ -63,27 +62,13 @@ export function ReportForm({ title, about, reasons, order, suggested }: ReportFo
     title: 'Discard this report?',
     message: 'What you wrote has not been sent.',
   });
-  // Leaving waits for the render in which there is nothing left to ask about.
-  useEffect(() => {
-    if (send.isSuccess) goBack();
-  }, [send.isSuccess]);
+  useLeaveOnceSaved(send.isSuccess);
 
   return (
     <Screen
       title={title}
       back
-      footer={
-        <>
-          <ErrorBanner error={send.error} onRetry={handleSend} />
-          <Button
-            label="Send report"
-            needsNetwork
-            disabled={evidence.uploading}
-            loading={send.isPending}
-            onPress={handleSend}
-          />
-        </>
-      }
+      footer={<SendFooter label="Send report" evidence={evidence} sending={send} onSend={handleSend} />}
     >
       <ReasonList
         reasons={reasons}

@@ -3,7 +3,7 @@ import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useOrder } from '@/queries/orders';
 import { Screen } from '@/ui/screen';
-import { ErrorState, LoadingState } from '@/ui/states';
+import { NotLoaded } from '@/ui/states';
 import { ReportForm } from './report-form';
 
 function OrderReport({ orderId, reason }: { orderId: string; reason?: string }): ReactElement {
@@ -21,7 +21,7 @@ function OrderReport({ orderId, reason }: { orderId: string; reason?: string }):
   }
   return (
     <Screen title="Report order" back>
-      {query.error ? <ErrorState error={query.error} onRetry={query.refetch} /> : <LoadingState />}
+      {<NotLoaded error={query.error} onRetry={query.refetch} />}
     </Screen>
   );
 }

@@ -11,7 +11,7 @@ import { Card } from '@/ui/card';
 import { Icon } from '@/ui/icon';
 import { IconButton } from '@/ui/icon-button';
 import { DISMISS_KEYBOARD } from '@/ui/keyboards';
-import { EmptyState, ErrorState, LoadingState } from '@/ui/states';
+import { EmptyState, NotLoaded } from '@/ui/states';
 import { Text } from '@/ui/text';
 import { space, TOUCH_TARGET } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
@@ -60,7 +60,7 @@ function SavedSearchRow({ search }: { search: SavedSearch }): ReactElement {
 
 export function SavedSearchList(): ReactElement {
   const { data, error, refetch } = useSavedSearches();
-  if (!data) return error ? <ErrorState error={error} onRetry={() => void refetch()} /> : <LoadingState />;
+  if (!data) return <NotLoaded error={error} onRetry={refetch} />;
   if (data.length === 0) {
     return (
       <EmptyState

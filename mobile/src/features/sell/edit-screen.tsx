@@ -1,11 +1,10 @@
 import type { Listing, ListingChanges, ValidListing } from '@campus-market/core/listings';
 import { useMutation } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
-import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import { ListingUnavailable } from '@/parts/listing-unavailable';
 import { isApiError } from '@/platform/api-error';
 import { haptics } from '@/platform/haptics';
-import { goBack } from '@/platform/navigation';
 import { changeListing, useListing } from '@/queries/listings';
 import { Button } from '@/ui/button';
 import { ErrorBanner } from '@/ui/error-banner';
@@ -13,6 +12,7 @@ import { Screen } from '@/ui/screen';
 import { EmptyState } from '@/ui/states';
 import { toast } from '@/ui/toast';
 import { useAskBeforeLeaving } from '@/ui/use-ask-before-leaving';
+import { useLeaveOnceSaved } from '@/ui/use-leave-once-saved';
 import { useDrafts } from './drafts';
 import { type FormValues, valuesOf } from './form-values';
 import { ListingFields } from './listing-fields';
@@ -41,10 +41,7 @@ function EditForm({ listing }: { listing: Listing }): ReactElement {
   });
   const edited = differingFields<FormValues>(initial, values).some((field) => field !== 'suggested');
   useAskBeforeLeaving(edited && !save.isSuccess, QUESTION);
-  // Leaving waits for the render in which there is nothing left to ask about.
-  useEffect(() => {
-    if (save.isSuccess) goBack();
-  }, [save.isSuccess]);
+  useLeaveOnceSaved(save.isSuccess);
 
   /** Sends only what was changed here, so that a change made on another device stays. */
   function handleSave(input: ValidListing): void {

@@ -3,6 +3,7 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { counted } from '@/platform/counted';
 import type { PickedPhoto } from '@/platform/pick-photos';
+import { toggled } from '@/platform/toggled';
 import { Button } from '@/ui/button';
 import { Photo } from '@/ui/photo';
 import { Sheet } from '@/ui/sheet';
@@ -35,7 +36,7 @@ export function ManyItemsSheet({ photos, notice, onClose }: ManyItemsSheetProps)
   const items = itemsOf(photos, joined);
 
   function toggle(photo: PickedPhoto): void {
-    setJoined(joined.includes(photo) ? joined.filter((other) => other !== photo) : [...joined, photo]);
+    setJoined(toggled(joined, photo));
   }
 
   function handleStart(): void {

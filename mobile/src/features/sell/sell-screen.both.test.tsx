@@ -61,7 +61,7 @@ test("the payout uses the server's own PayPal fee", async () => {
   fakeApi({ 'GET /fees': { body: { platformFeePercent: 8, paypalFeeCents: 40 } } });
   await openForm();
   type('Price', '50');
-  expect(await screen.findByText('You get $45.60')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('You get: $45.60')).toBeOnTheScreen();
 });
 
 test('a denied camera leaves the library, whose large photo is resized, and retried if it fails', async () => {

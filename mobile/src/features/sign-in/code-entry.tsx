@@ -1,12 +1,11 @@
 import { typedCode } from '@campus-market/core/digits';
 import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
-import { StyleSheet } from 'react-native';
 import { isApiError } from '@/platform/api-error';
 import { haptics } from '@/platform/haptics';
 import { Button } from '@/ui/button';
 import { ErrorBanner } from '@/ui/error-banner';
-import { Input } from '@/ui/input';
+import { CODE_STYLE, Input } from '@/ui/input';
 import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
 import { toast } from '@/ui/toast';
@@ -80,7 +79,7 @@ export function CodeEntry({
         autoFocus
         inputMode="numeric"
         autoComplete="one-time-code"
-        style={styles.code}
+        style={CODE_STYLE}
       />
       {!refusal && <ErrorBanner error={verify.error} onRetry={() => verify.mutate(code)} />}
       <ErrorBanner error={resend.error} onRetry={resend.mutate} />
@@ -95,7 +94,3 @@ export function CodeEntry({
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  code: { minHeight: 68, fontSize: 30, fontWeight: '700', letterSpacing: 12, textAlign: 'center' },
-});

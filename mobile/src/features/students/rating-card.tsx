@@ -11,6 +11,7 @@ import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 import { haptics } from '@/platform/haptics';
 import { useOnline } from '@/platform/online';
+import { toggled } from '@/platform/toggled';
 import { rate, useRatings } from '@/queries/students';
 import { Button } from '@/ui/button';
 import { ButtonRow } from '@/ui/button-row';
@@ -19,8 +20,6 @@ import { ChipRow } from '@/ui/chip-row';
 import { confirm } from '@/ui/confirm';
 import { ErrorBanner } from '@/ui/error-banner';
 import { FactCard } from '@/ui/fact-card';
-
-type RatedOrder = Pick<Order, 'id' | 'role' | 'otherUsername' | 'handedOffAt'>;
 
 const HIDDEN = `Hidden until you both rate, or for ${RATING_DAYS} days.`;
 const SURE = {
@@ -33,7 +32,8 @@ function verdict(who: string, { thumb, tags }: Rating): string {
   return [`${who} a thumbs ${thumb}`, ...tags.map((tag) => RATING_TAGS[tag].label)].join(' · ');
 }
 
-function HandOffRating({ order }: { order: RatedOrder }): ReactElement | null {
+/** Rates the other side of a hand-off in one tap, then offers tags. */
+export function RatingCard({ order }: { order: Order }): ReactElement | null {
   const { data: ratings } = useRatings(order.id);
   const online = useOnline();
   const [tagging, setTagging] = useState(false);
@@ -84,8 +84,7 @@ function HandOffRating({ order }: { order: RatedOrder }): ReactElement | null {
   }
 
   const { thumb, tags } = send.isPending ? send.variables : ratings.mine;
-  const toggle = (tag: RatingTag): void =>
-    send.mutate({ thumb, tags: tags.includes(tag) ? tags.filter((other) => other !== tag) : [...tags, tag] });
+  const toggle = (tag: RatingTag): void => send.mutate({ thumb, tags: toggled(tags, tag) });
   return (
     <FactCard
       icon={`thumbs-${thumb}`}
@@ -108,9 +107,4 @@ function HandOffRating({ order }: { order: RatedOrder }): ReactElement | null {
       <ErrorBanner error={send.error} />
     </FactCard>
   );
-}
-
-/** Rates the other side in one tap, then offers tags. Draws nothing before the hand-off. */
-export function RatingCard({ order }: { order: RatedOrder }): ReactElement | null {
-  return order.handedOffAt ? <HandOffRating order={order} /> : null;
 }

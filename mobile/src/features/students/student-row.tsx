@@ -14,21 +14,14 @@ interface StudentRowProps {
   username: string;
   /** Shown until their record has loaded. */
   detail?: string;
-  /** Runs before their page opens: to close a sheet, say. */
-  onOpen?: () => void;
 }
 
-export function StudentRow({ username, detail = 'See their page', onOpen }: StudentRowProps): ReactElement {
+export function StudentRow({ username, detail = 'See their page' }: StudentRowProps): ReactElement {
   const { data: student } = useStudent(username);
   const isMe = useMe().username === username;
 
-  function handleOpen(): void {
-    onOpen?.();
-    router.push(`/student/${username}`);
-  }
-
   return (
-    <Touchable role="link" onPress={handleOpen} style={styles.row}>
+    <Touchable role="link" onPress={() => router.push(`/student/${username}`)} style={styles.row}>
       <Avatar username={username} />
       <View style={styles.words}>
         <Text variant="heading">{isMe ? `${username} (you)` : username}</Text>

@@ -14,7 +14,7 @@ import { IconButton } from '@/ui/icon-button';
 import { ListHeading } from '@/ui/list-heading';
 import { Screen } from '@/ui/screen';
 import { shareLink } from '@/ui/share-link';
-import { EmptyState, ErrorState, LoadingState } from '@/ui/states';
+import { EmptyState, NotLoaded } from '@/ui/states';
 import { UnblockButton, useBlocking } from './block-button';
 import { StudentRecord } from './student-record';
 
@@ -67,7 +67,7 @@ export function StudentScreen(): ReactElement {
           message="They have left, or are on another campus."
         />
       );
-    return error ? <ErrorState error={error} onRetry={() => void refetch()} /> : <LoadingState />;
+    return <NotLoaded error={error} onRetry={refetch} />;
   }
 
   return (

@@ -1,0 +1,4 @@
+/** The list without the item if it was there, and otherwise with it. */
+export function toggled<Item>(items: Item[], item: Item): Item[] {
+  return items.includes(item) ? items.filter((other) => other !== item) : [...items, item];
+}
