@@ -31,7 +31,7 @@ test('acceptance 9: a phone number in the chat is blocked with a warning', async
   await expect(page.getByText('Don’t share personal information')).toBeVisible();
 
   await send(page, 'text me 555-201-8890');
-  await expect(page.getByRole('alert')).toContainText('phone numbers and email addresses can’t be shared');
+  await expect(page.getByRole('alert')).toContainText('Not sent, for your safety. Take out the phone number');
   await expect(composer(page)).toHaveValue('text me 555-201-8890');
   await expectAccessible(page);
 

@@ -70,6 +70,9 @@ test('both sides of a dispute are heard, and the sofa goes back before its refun
 
   await later({ days: 2 });
   expect(await refunds()).toEqual([]);
+  await expect(selling.getByRole('button', { name: 'I have it back' })).toBeVisible();
+  await selling.getByRole('button', { name: 'Back', exact: true }).click();
+  await expect(selling.getByText('Confirm once you have it back')).toBeVisible();
   await selling.getByRole('button', { name: 'I have it back' }).click();
   await selling.getByRole('button', { name: 'Yes, refund them' }).click();
   await expect(buying.getByText('Review closed', { exact: true })).toBeVisible();

@@ -14,7 +14,7 @@ async function capture(page: Page, name: string): Promise<void> {
     .toFile(`docs/screenshots/${name}.png`);
 }
 
-test.use({ demo: true });
+test.use({ demo: true, timezoneId: 'America/New_York' });
 
 test("the README's pictures, from the demo", async ({ open }) => {
   const page = await open(await signedInStudent('demo@state.edu'), '/rewards', { deviceScaleFactor: 2 });

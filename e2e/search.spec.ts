@@ -29,7 +29,7 @@ test('search suggests as you type, mends a typo, shelves a course and remembers'
   await box.fill('bookshlef');
   await box.press('Enter');
   await expect(page.getByText('Showing results for “bookshelf”')).toBeVisible();
-  await page.getByRole('button', { name: "Tell me when it's listed" }).click();
+  await page.getByRole('button', { name: 'Set an alert' }).click();
   await expect
     .poll(() => buyer.call('GET', '/saved-searches'))
     .toMatchObject({ items: [{ q: 'bookshlef' }] });

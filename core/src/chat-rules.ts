@@ -31,7 +31,7 @@ export function messageProblem(text: string): ChatErrorCode | null {
 /** A refusal in words, which quote what the filter found. */
 export function chatRefusal(code: ChatErrorCode, text = ''): string {
   const found = code === 'blocked' && contactRefusal(text);
-  return found ? `${CHAT_ERRORS.blocked} ${found}` : CHAT_ERRORS[code];
+  return found ? `Not sent, for your safety. ${found}` : CHAT_ERRORS[code];
 }
 
 interface ChatOrder {

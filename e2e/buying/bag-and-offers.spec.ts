@@ -152,4 +152,9 @@ test('an offer is countered from its mail, accepted and paid, with fees on the a
   expect(await buyer.call('POST', '/offers', { listingId: lamp.id, cents: 4500 })).toMatchObject({
     status: 'agreed',
   });
+
+  await seller.call('PATCH', `/listings/${lamp.id}`, { priceCents: 4000 });
+  await selling.goto('/app/orders');
+  await expect(shown(selling, /^The price has dropped, so \$40 applies\. You’d get \$36\.55/)).toBeVisible();
+  await expect(selling.getByRole('heading', { level: 2 })).toHaveText(['Needs you', 'In progress']);
 });

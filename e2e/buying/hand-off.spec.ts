@@ -159,7 +159,7 @@ test('"I didn’t receive it" puts the payout on hold, on both screens', async (
 
   for (const phone of [buying, selling]) {
     await expect(shown(phone, 'In review: Not received')).toBeVisible();
-    await expect(shown(phone, /^On hold while the campus admin/)).toBeVisible();
+    await expect(shown(phone, /^The money is on hold/)).toBeVisible();
   }
   await expect(button(buying, 'Confirm pick-up')).toBeHidden();
   await expectAccessible(selling);

@@ -23,7 +23,10 @@ test('acceptance 5: renting a $30 book reserves it, opens the chat and is due at
   const due = `Due ${formatDueDate(campus.semesterEndDate)}`;
   const dueBadge = due.replace(/(Due \w{3})\w*( \d+).*/, '$1$2');
 
-  const renting = await open(renter, `/listing/${book.id}`, { timezoneId: 'Pacific/Honolulu' });
+  const renting = await open(renter, `/listing/${book.id}`, {
+    timezoneId: 'Pacific/Honolulu',
+    viewport: { width: 320, height: 640 },
+  });
   await button(renting, `Rent for ${campus.termName}`).click();
   await expect(shown(renting, due)).toBeVisible();
   await expectAccessible(renting);
@@ -33,6 +36,12 @@ test('acceptance 5: renting a $30 book reserves it, opens the chat and is due at
   await expect(shown(renting, dueBadge)).toBeVisible();
   await expect(shown(renting, 'Don’t share personal information')).toBeVisible();
   await expect(renting.getByRole('textbox', { name: 'Message' })).toBeEditable();
+  await expect(button(renting, 'Details')).toBeInViewport({ ratio: 1 });
+  await expect(shown(renting, 'In campus time')).toBeVisible();
+  await expect(renting.getByRole('group', { name: 'Times to suggest' }).getByRole('button')).toHaveText([
+    /[AP]M$/,
+    /[AP]M$/,
+  ]);
   await expectAccessible(renting);
   expect(await statusOf(book, lender)).toBe('reserved');
   const [order] = await ordersOf(renter);

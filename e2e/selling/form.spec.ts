@@ -131,4 +131,12 @@ test('a sale is paused, hidden while away, shared by one link, and kept after a 
   await button(page, 'Yes, keep listed').click();
   await expect(page.getByText('1 listing kept')).toBeVisible();
   expect(await listingsOf(seller)).toMatchObject([{ pausedFor: [], asked: false }]);
+
+  const lastDay = new Date(Date.now() + 31 * 86_400_000).toISOString().slice(0, 10);
+  await seller.call('PATCH', '/me', { pickup: { area: 'North Halls', lastDay } });
+  await later({ days: 3 });
+  await page.reload();
+  await expect(button(page, "I'm still here")).toBeVisible();
+  await expect(page.getByRole('link', { name: /Paused/ })).toBeVisible();
+  await expect(button(page, 'Share my sale')).toBeHidden();
 });

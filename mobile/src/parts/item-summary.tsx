@@ -3,8 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Photo } from '@/ui/photo';
 import { Text } from '@/ui/text';
 import { radius, space } from '@/ui/theme';
-
-const PHOTO_SIZE = 72;
+import { useCramped } from '@/ui/use-cramped';
 
 interface ItemSummaryProps {
   title: string;
@@ -24,12 +23,21 @@ export function ItemSummary({
   trailing,
   children,
 }: ItemSummaryProps): ReactElement {
+  const cramped = useCramped();
+  const side = cramped ? 48 : 72;
   return (
     <View style={styles.item}>
-      {photo && <Photo url={photo.thumbUrl} thumbhash={thumbhash} alt="" style={styles.photo} />}
+      {photo && (
+        <Photo
+          url={photo.thumbUrl}
+          thumbhash={thumbhash}
+          alt=""
+          style={[styles.photo, { width: side, height: side }]}
+        />
+      )}
       <View style={styles.words}>
-        <View style={styles.top}>
-          <Text variant="heading" numberOfLines={2} style={styles.title}>
+        <View style={!cramped && styles.top}>
+          <Text variant="heading" numberOfLines={2} style={!cramped && styles.title}>
             {title}
           </Text>
           {trailing}
@@ -43,8 +51,8 @@ export function ItemSummary({
 
 const styles = StyleSheet.create({
   item: { flexDirection: 'row', alignItems: 'center', gap: space.md },
-  photo: { width: PHOTO_SIZE, height: PHOTO_SIZE, borderRadius: radius.card },
+  photo: { borderRadius: radius.card },
   words: { flex: 1, gap: 3 },
   top: { flexDirection: 'row', gap: space.sm },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
 });

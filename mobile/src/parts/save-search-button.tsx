@@ -28,7 +28,7 @@ export function SaveSearchButton({ request, small }: SaveSearchButtonProps): Rea
 
   return (
     <Button
-      label={saved ? 'Alert is on' : "Tell me when it's listed"}
+      label={saved ? 'Alert is on' : small ? 'Set an alert' : "Tell me when it's listed"}
       spokenLabel={saved && 'Alert is on. Turn it off'}
       icon={saved ? 'checkmark-circle' : 'notifications-outline'}
       variant={small || saved ? 'secondary' : 'primary'}

@@ -3,13 +3,19 @@ import { campusDate, daysUntil } from '@campus-market/core/rentals';
 const NEAR_DAYS: Record<number, string> = { [-1]: 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
 const CLOCK = { hour: 'numeric', minute: '2-digit' } as const;
 
+/** "Tomorrow", or "Tue, May 18". */
+export function slotDay(startsAt: string, timeZone: string, now: Date): string {
+  return (
+    NEAR_DAYS[daysUntil(campusDate(timeZone, new Date(startsAt)), timeZone, now)] ??
+    campusDay(startsAt, timeZone)
+  );
+}
+
 /** "Tomorrow, 3:00 PM" on the campus's clock. The zone is named only when this phone's clock differs. */
 export function formatSlot(startsAt: string, timeZone: string, now: Date): string {
-  const start = new Date(startsAt);
-  const day =
-    NEAR_DAYS[daysUntil(campusDate(timeZone, start), timeZone, now)] ?? campusDay(startsAt, timeZone);
-  const timeZoneName = campusZoneNote(startsAt, timeZone) ? 'short' : undefined;
-  return `${day}, ${start.toLocaleTimeString('en-US', { timeZone, timeZoneName, ...CLOCK })}`;
+  const timeZoneName = isOffCampusClock(startsAt, timeZone) ? 'short' : undefined;
+  const time = new Date(startsAt).toLocaleTimeString('en-US', { timeZone, timeZoneName, ...CLOCK });
+  return `${slotDay(startsAt, timeZone, now)}, ${time.replace(/\s/g, '\u00a0')}`;
 }
 
 /** "3:00 PM". */
@@ -27,9 +33,7 @@ export function campusDay(at: string, timeZone: string): string {
   });
 }
 
-/** Goes with a heading over times, and is empty where this phone's clock is the campus's. */
-export function campusZoneNote(at: string, timeZone: string): string {
-  return campusClock(at, timeZone) === new Date(at).toLocaleTimeString('en-US', CLOCK)
-    ? ''
-    : ' · campus time';
+/** Whether this phone's clock differs from the campus's at that moment. */
+export function isOffCampusClock(at: string, timeZone: string): boolean {
+  return campusClock(at, timeZone) !== new Date(at).toLocaleTimeString('en-US', CLOCK);
 }

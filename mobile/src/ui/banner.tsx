@@ -30,18 +30,20 @@ export function Banner({ tone = 'info', icon, title, message, children, style }:
   return (
     <View role={tone === 'danger' ? 'alert' : 'status'} style={[styles.banner, ground, style]}>
       <Icon name={icon ?? ICONS[tone]} color={text} />
-      <View style={styles.words}>
-        {title ? (
-          <Text variant="strong" color={text}>
-            {title}
-          </Text>
-        ) : null}
-        {message ? (
-          <Text variant="subtitle" color={text}>
-            {message}
-          </Text>
-        ) : null}
-        {children ? <View style={styles.extra}>{children}</View> : null}
+      <View style={styles.body}>
+        <View style={styles.words}>
+          {title ? (
+            <Text variant="strong" color={text}>
+              {title}
+            </Text>
+          ) : null}
+          {message ? (
+            <Text variant="subtitle" color={text}>
+              {message}
+            </Text>
+          ) : null}
+        </View>
+        {children}
       </View>
     </View>
   );
@@ -49,6 +51,6 @@ export function Banner({ tone = 'info', icon, title, message, children, style }:
 
 const styles = StyleSheet.create({
   banner: { flexDirection: 'row', gap: 10, padding: 14, borderRadius: radius.card, borderWidth: 1 },
-  words: { flex: 1, gap: 2 },
-  extra: { marginTop: space.sm, gap: space.sm },
+  body: { flex: 1, gap: space.sm },
+  words: { gap: 2 },
 });

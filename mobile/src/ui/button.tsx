@@ -5,11 +5,12 @@ import { Icon, type IconName } from './icon';
 import { Text } from './text';
 import { radius, space, TOUCH_TARGET, useColors } from './theme';
 import { Touchable } from './touchable';
+import { useCramped } from './use-cramped';
 
-const VARIANTS = {
+export const VARIANTS = {
   primary: { text: 'onInk', fill: 'ink', border: 'ink' },
   secondary: { text: 'ink', fill: 'page', border: 'border' },
-  accent: { text: 'ink', fill: 'accentOnHero', border: 'accentOnHero' },
+  accent: { text: 'onAccent', fill: 'accentOnHero', border: 'accentOnHero' },
   danger: { text: 'danger', fill: 'dangerTint', border: 'dangerBorder' },
   plain: { text: 'accent', fill: undefined, border: undefined },
 } as const;
@@ -33,6 +34,7 @@ export function Button(props: ButtonProps): ReactElement {
   const colors = useColors();
   const { label, onPress, variant = 'primary', small, icon, loading = false, style } = props;
   const online = useOnline();
+  const tight = useCramped() && small;
   const { text, fill, border } = VARIANTS[variant];
   return (
     <Touchable
@@ -43,12 +45,13 @@ export function Button(props: ButtonProps): ReactElement {
       style={[
         styles.button,
         small && styles.small,
+        tight && styles.tight,
         fill && { backgroundColor: colors[fill], borderColor: colors[border] },
         style,
       ]}
     >
       {loading && <ActivityIndicator aria-hidden color={colors[text]} />}
-      {icon && !loading && <Icon name={icon} size={small ? 18 : 20} color={text} />}
+      {icon && !loading && !tight && <Icon name={icon} size={small ? 18 : 20} color={text} />}
       <Text variant={small ? 'control' : 'heading'} color={text} center style={styles.label}>
         {label}
       </Text>
@@ -70,5 +73,6 @@ const styles = StyleSheet.create({
     borderColor: 'transparent',
   },
   small: { minHeight: TOUCH_TARGET, paddingHorizontal: 14, borderRadius: radius.card },
+  tight: { paddingHorizontal: space.sm },
   label: { flexShrink: 1 },
 });

@@ -33,5 +33,5 @@ export function CheckRow({ label, checked, onChange }: CheckRowProps): ReactElem
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md, minHeight: TOUCH_TARGET },
-  label: { flex: 1 },
+  label: { flex: 1, paddingVertical: space.xs },
 });

@@ -39,7 +39,7 @@ export function Chip({ label, onPress, selected, icon, removable, disabled }: Ch
 }
 
 const useStyles = themedStyles((colors) => ({
-  target: { minHeight: TOUCH_TARGET, maxWidth: '100%', justifyContent: 'center' },
+  target: { minHeight: TOUCH_TARGET, maxWidth: '100%', justifyContent: 'center', paddingVertical: 3 },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',

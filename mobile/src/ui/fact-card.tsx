@@ -23,13 +23,13 @@ export function FactCard({ icon, title, detail, badge, children }: FactCardProps
           <Icon name={icon} color="accent" />
         </View>
         <View style={styles.words}>
-          <View style={styles.titles}>
-            <Text variant="heading" style={styles.title}>
-              {title}
+          <Text variant="heading">{title}</Text>
+          <View style={styles.line}>
+            <Text variant="subtitle" style={styles.detail}>
+              {detail}
             </Text>
             {badge}
           </View>
-          <Text variant="subtitle">{detail}</Text>
         </View>
       </View>
       {children}
@@ -42,6 +42,6 @@ const useStyles = themedStyles((colors) => ({
   top: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   disc: { padding: 10, borderRadius: radius.round, backgroundColor: colors.page },
   words: { flex: 1, gap: 2 },
-  titles: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm, rowGap: 2 },
-  title: { flexGrow: 1, flexShrink: 1 },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm, rowGap: 2 },
+  detail: { flexShrink: 1, minWidth: 0 },
 }));

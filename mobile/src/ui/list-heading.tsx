@@ -16,6 +16,13 @@ export function ListHeading({ title, children }: { title: string; children?: Rea
 }
 
 const styles = StyleSheet.create({
-  heading: { flexDirection: 'row', alignItems: 'center', gap: space.sm, minHeight: TOUCH_TARGET },
-  title: { flex: 1 },
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    columnGap: space.sm,
+    minHeight: TOUCH_TARGET,
+  },
+  title: { flexGrow: 1, flexShrink: 1 },
 });

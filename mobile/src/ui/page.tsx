@@ -68,7 +68,7 @@ export function TitleBar({ title, subtitle, leading, actions }: TitleBarProps): 
     <View style={styles.bar}>
       <View style={styles.side}>{leading}</View>
       <View style={styles.titles}>
-        <Text variant="section" level={1} center numberOfLines={1}>
+        <Text variant="section" level={1} center numberOfLines={2}>
           {title}
         </Text>
         {subtitle ? (

@@ -1,3 +1,4 @@
+import { VARIANTS } from './button';
 import { type ColorName, palettes, tones } from './palettes';
 
 const AA_TEXT = 4.5;
@@ -26,7 +27,7 @@ const PAIRS = [
   ),
   ...on(['hero', 'ownBubble', 'photoGround', 'trackOnHero'], ['onHero', 'mutedOnHero', 'accentOnHero']),
   ...on(['ink', 'danger', 'accent'], ['onInk']),
-  ...on(['accentOnHero'], ['onAccent']),
+  ...Object.values(VARIANTS).flatMap(({ fill = 'page', text }) => on([fill], [text])),
   ...on(['successTint', 'warningTint', 'infoTint', 'dangerTint'], ['ink', 'secondary']),
   ...Object.values(tones).flatMap(({ tint, text }) => on([tint], [text])),
   ...on(['page', 'surface'], ['inputBorder'], AA_CONTROL),

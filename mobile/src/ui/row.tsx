@@ -53,10 +53,11 @@ interface SwitchRowProps extends RowContent {
 /** A tap on the words flips the switch too. Keyboards and screen readers use the switch itself. */
 export function SwitchRow({ value, onChange, disabled, ...words }: SwitchRowProps): ReactElement {
   const colors = useColors();
+  const grouped = use(InRowGroup);
   // react-native-web colours the thumb of a switch that is on by a prop of its own.
   const thumb = { thumbColor: colors.onHero, activeThumbColor: colors.onHero };
   return (
-    <Card style={styles.row}>
+    <Card style={[styles.row, grouped && styles.grouped, styles.flush]}>
       <Pressable
         accessible={false}
         tabIndex={-1}
@@ -80,6 +81,7 @@ export function SwitchRow({ value, onChange, disabled, ...words }: SwitchRowProp
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md, minHeight: 56 },
   grouped: { minHeight: 52, paddingVertical: space.sm, borderWidth: 0, borderRadius: 0 },
-  target: { flex: 1, marginVertical: -14, paddingVertical: 14 },
+  flush: { paddingVertical: 0 },
+  target: { flex: 1, paddingVertical: space.md },
   words: { flex: 1, gap: 2 },
 });

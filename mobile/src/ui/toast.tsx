@@ -7,8 +7,8 @@ import { Text } from './text';
 import { radius, space, themedStyles } from './theme';
 
 const SHOWN_MS = 4_000;
-/** Clears a tab bar or a sticky footer. */
-const LIFT = 120;
+/** Clears a tab bar, or a footer of two rows. */
+const LIFT = 152;
 
 const current = createStore<{ message: string } | null>(null);
 const hosts = createStore<string[]>([]);
@@ -29,6 +29,8 @@ export function ToastHost(): ReactElement | null {
   const keyboardHeight = useKeyboardHeight();
 
   useEffect(() => {
+    // What was said before a sheet opened would lie over its fields.
+    if (hosts.get().length > 0) current.set(null);
     hosts.set([...hosts.get(), id]);
     return () => hosts.set(hosts.get().filter((host) => host !== id));
   }, [id]);

@@ -1,7 +1,7 @@
 import { campusDate } from '@campus-market/core/rentals';
 import { Fragment, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { campusClock, campusDay, campusZoneNote } from '@/platform/campus-time';
+import { campusClock, campusDay, isOffCampusClock } from '@/platform/campus-time';
 import { useMe } from '@/platform/me';
 import { useOnline } from '@/platform/online';
 import { type Thread, useEarlierMessages } from '@/queries/chat';
@@ -91,7 +91,7 @@ export function MessageList({
         <Fragment key={key}>
           {day !== entries[index - 1]?.day && (
             <Text variant="badge" color="secondary" center style={styles.aside}>
-              {campusDay(at, timeZone) + campusZoneNote(at, timeZone)}
+              {campusDay(at, timeZone) + (isOffCampusClock(at, timeZone) ? ' · campus time' : '')}
             </Text>
           )}
           {view}

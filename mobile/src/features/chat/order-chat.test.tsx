@@ -117,7 +117,7 @@ test('it warns, keeps the token out of the address, and orders messages', async 
 test('a phone number is never sent, and stays in the composer under the warning', async () => {
   await history();
   send('text me 555-201-8890');
-  expect(screen.getByText(/phone numbers and email addresses can’t be shared/)).toBeOnTheScreen();
+  expect(screen.getByText(/^Not sent, for your safety/)).toBeOnTheScreen();
   expect(composer()).toHaveDisplayValue('text me 555-201-8890');
   expect(socket().sent).toEqual([]);
 });

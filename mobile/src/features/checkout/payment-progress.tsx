@@ -10,8 +10,7 @@ const STAGES = {
   checking: { title: 'Checking your payment', message: 'This only takes a moment.' },
   pending: {
     title: 'PayPal is still processing',
-    message:
-      'There’s no need to pay again. You can leave: we’ll tell you how it ends, and you can follow it in Orders.',
+    message: 'There’s no need to pay again. You can leave, and we’ll tell you how it ends.',
   },
   unreachable: {
     title: 'We can’t check your payment yet',

@@ -25,10 +25,10 @@ export function SetSummary({
     >
       <Text color="mutedOnHero">{facts.filter(Boolean).join(' · ')}</Text>
       {isEditionOpen && <Text color="mutedOnHero">Check the editions against your syllabus.</Text>}
-      {bestSeller && bestSeller.books > 1 && (
+      {bestSeller && bestSeller.books > 1 && set.meetups > 1 && (
         <Text variant="strong" color="accentOnHero">
-          One seller has {bestSeller.books < booksNeeded ? `${bestSeller.books} of your` : 'all'}{' '}
-          {booksNeeded}
+          One seller has{' '}
+          {bestSeller.books < booksNeeded ? `${bestSeller.books} of your ${booksNeeded}` : 'them all'}
         </Text>
       )}
     </HeroCard>

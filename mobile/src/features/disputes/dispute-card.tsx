@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 import { useDispute } from '@/queries/disputes';
 import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
-import { mayTakeBack, TakeBackButton } from './take-back-button';
+import { TakeBackButton } from './take-back-button';
 
 function labelOf(dispute: DisputeCase | undefined): string | null {
   if (!dispute) return 'Open the review';
@@ -15,8 +15,14 @@ function labelOf(dispute: DisputeCase | undefined): string | null {
   return statements.length > 0 ? `Statements (${statements.length})` : null;
 }
 
+interface DisputeCardProps {
+  order: Order;
+  /** The order stands for its hand-off, so the bar has its next step. */
+  leads: boolean;
+}
+
 /** Where an order's dispute stands. Draws nothing for an order that has had none. */
-export function DisputeCard({ order }: { order: Order }): ReactElement | null {
+export function DisputeCard({ order, leads }: DisputeCardProps): ReactElement | null {
   const { data: dispute } = useDispute(order.id, order.dispute !== null);
   if (!order.dispute) return null;
   const open = order.status === 'disputed';
@@ -31,16 +37,11 @@ export function DisputeCard({ order }: { order: Order }): ReactElement | null {
       }
       message={dispute?.advice}
     >
+      {order.nextStep === 'take_back' && !leads && (
+        <TakeBackButton orderId={order.id} title={order.listing.title} small />
+      )}
       {label && (
-        <>
-          {dispute && mayTakeBack(dispute) && <TakeBackButton dispute={dispute} small />}
-          <Button
-            label={label}
-            variant="secondary"
-            small
-            onPress={() => router.push(`/dispute/${order.id}`)}
-          />
-        </>
+        <Button label={label} variant="secondary" small onPress={() => router.push(`/dispute/${order.id}`)} />
       )}
     </Banner>
   );

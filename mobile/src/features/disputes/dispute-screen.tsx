@@ -8,10 +8,11 @@ import { Screen } from '@/ui/screen';
 import { EmptyState, NotLoaded } from '@/ui/states';
 import { AddStatement } from './add-statement';
 import { StatementCard } from './statement-card';
-import { mayTakeBack, TakeBackButton } from './take-back-button';
+import { TakeBackButton } from './take-back-button';
 
 function Review({ dispute }: { dispute: DisputeCase }): ReactElement {
   const { stage, statements } = dispute;
+  const mayTakeBack = stage === 'returning' && dispute.role === 'seller';
   // A decision that arrives while the student is writing must not take their words off the screen.
   const [wasOpen, setWasOpen] = useState(false);
   if (stage !== 'closed' && !wasOpen) setWasOpen(true);
@@ -24,8 +25,8 @@ function Review({ dispute }: { dispute: DisputeCase }): ReactElement {
       footer={
         wasOpen && (
           <>
-            {mayTakeBack(dispute) && <TakeBackButton dispute={dispute} />}
-            <AddStatement dispute={dispute} main={!mayTakeBack(dispute)} />
+            {mayTakeBack && <TakeBackButton orderId={dispute.orderId} title={dispute.title} />}
+            <AddStatement dispute={dispute} main={!mayTakeBack} />
           </>
         )
       }

@@ -1,38 +1,37 @@
-import type { DisputeCase } from '@campus-market/core/disputes';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
+import { messageOf } from '@/platform/api-error';
 import { confirmTakenBack } from '@/queries/disputes';
 import { Button } from '@/ui/button';
 import { confirm } from '@/ui/confirm';
-import { ErrorBanner } from '@/ui/error-banner';
+import { toast } from '@/ui/toast';
 
-export function mayTakeBack({ stage, role }: DisputeCase): boolean {
-  return stage === 'returning' && role === 'seller';
+interface TakeBackButtonProps {
+  orderId: string;
+  title: string;
+  small?: boolean;
 }
 
-export function TakeBackButton({ dispute, small }: { dispute: DisputeCase; small?: boolean }): ReactElement {
-  const takeBack = useMutation({ mutationFn: () => confirmTakenBack(dispute.orderId) });
+export function TakeBackButton({ orderId, title, small }: TakeBackButtonProps): ReactElement {
+  const takeBack = useMutation({ mutationFn: confirmTakenBack, onError: (error) => toast(messageOf(error)) });
 
   async function handlePress(): Promise<void> {
     const agreed = await confirm({
       title: 'Do you have it back?',
-      message: `${dispute.otherUsername} is then refunded for ${dispute.title}, which cannot be undone.`,
+      message: `The buyer is then refunded for ${title}, which cannot be undone.`,
       confirmLabel: 'Yes, refund them',
       cancelLabel: 'Not yet',
     });
-    if (agreed) takeBack.mutate();
+    if (agreed) takeBack.mutate(orderId);
   }
 
   return (
-    <>
-      <ErrorBanner error={takeBack.error} />
-      <Button
-        label="I have it back"
-        small={small}
-        needsNetwork
-        loading={takeBack.isPending}
-        onPress={handlePress}
-      />
-    </>
+    <Button
+      label="I have it back"
+      small={small}
+      needsNetwork
+      loading={takeBack.isPending}
+      onPress={handlePress}
+    />
   );
 }

@@ -55,5 +55,5 @@ export function FilterChips({
 
 const styles = StyleSheet.create({
   strip: { flexGrow: 0, flexShrink: 0 },
-  chips: { gap: space.sm, paddingHorizontal: space.gutter, paddingBottom: space.xs },
+  chips: { gap: 6, paddingHorizontal: space.gutter, paddingBottom: space.xs },
 });

@@ -47,6 +47,7 @@ export function CodeForm({ items: offered, busy, onSubmit }: CodeFormProps): Rea
           control={control}
           name={`codes.${index}`}
           label={items.length > 1 ? listing.title : '6-digit code'}
+          placeholder={items.length > 1 ? 'Its 6 digits, if they take it' : undefined}
           autoFocus={index === 0}
           inputMode="numeric"
           autoComplete="off"

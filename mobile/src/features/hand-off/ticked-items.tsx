@@ -38,7 +38,13 @@ export function TickedItems({ items, ticked, toggle }: Ticks): ReactElement {
     <>
       {items.map((order) => {
         const { title, photos, coverThumbhash, condition, edition, size, dimensions } = order.listing;
-        const facts = [formatCents(order.itemCents), CONDITION_LABELS[condition], edition, size, dimensions];
+        const facts = [
+          formatCents(order.itemCents),
+          CONDITION_LABELS[condition],
+          edition,
+          size && `Size ${size}`,
+          dimensions,
+        ];
         const checked = ticked.includes(order);
         const summary = (
           <ItemSummary

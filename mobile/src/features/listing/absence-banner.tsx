@@ -1,3 +1,4 @@
+import type { Me } from '@campus-market/core/accounts';
 import { formatDueDate, isOverdue } from '@campus-market/core/rentals';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
@@ -8,11 +9,16 @@ import { Banner } from '@/ui/banner';
 import { Button } from '@/ui/button';
 import { toast } from '@/ui/toast';
 
+export function hasLeft({ pickup, campus }: Me): boolean {
+  return Boolean(pickup?.lastDay && isOverdue(pickup.lastDay, campus.timeZone, new Date()));
+}
+
 /** Tells a seller why all their listings are hidden, and brings them back in a tap. Draws nothing otherwise. */
 export function AbsenceBanner(): ReactElement | null {
-  const { awayUntil, pickup, campus } = useMe();
+  const me = useMe();
+  const { awayUntil, pickup } = me;
   const comeBack = useMutation({ mutationFn: updateMe, onError: (error) => toast(messageOf(error)) });
-  const left = pickup?.lastDay && isOverdue(pickup.lastDay, campus.timeZone, new Date());
+  const left = pickup && hasLeft(me);
   if (!awayUntil && !left) return null;
   return (
     <Banner

@@ -11,6 +11,7 @@ import { Section } from '@/ui/section';
 import { Text } from '@/ui/text';
 import { space, themedStyles, TOUCH_TARGET } from '@/ui/theme';
 import { toast } from '@/ui/toast';
+import { useCramped } from '@/ui/use-cramped';
 
 interface FactProps {
   label: string;
@@ -20,14 +21,17 @@ interface FactProps {
 
 function Fact({ label, value, children }: FactProps): ReactElement {
   const styles = useStyles();
+  const stacked = useCramped();
   return (
     <View style={styles.fact}>
-      <Text color="secondary" style={styles.name}>
-        {label}
-      </Text>
-      <Text variant="strong" selectable style={styles.value}>
-        {value}
-      </Text>
+      <View style={[styles.words, !stacked && styles.columns]}>
+        <Text color="secondary" style={!stacked && styles.name}>
+          {label}
+        </Text>
+        <Text variant="strong" selectable style={!stacked && styles.value}>
+          {value}
+        </Text>
+      </View>
       {children}
     </View>
   );
@@ -104,6 +108,8 @@ const useStyles = themedStyles((colors) => ({
     borderTopWidth: 1,
     borderTopColor: colors.border,
   },
-  name: { width: '30%' },
-  value: { flex: 1, minWidth: 0, paddingVertical: space.sm },
+  words: { flex: 1, paddingVertical: space.sm },
+  columns: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  name: { width: 105 },
+  value: { flex: 1, minWidth: 0 },
 }));

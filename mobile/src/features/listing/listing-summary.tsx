@@ -8,7 +8,6 @@ import { EarnsPoints } from '@/parts/earns-points';
 import { ModeBadge } from '@/parts/mode-badge';
 import { Price } from '@/parts/price';
 import { useMe } from '@/platform/me';
-import { timeAgo } from '@/platform/time-ago';
 import { Badge } from '@/ui/badge';
 import { Banner } from '@/ui/banner';
 import { Text } from '@/ui/text';
@@ -48,9 +47,6 @@ export function ListingSummary({
           {listing.mine && listing.status === 'active' && !available && (
             <Badge label="Paused" tone="warning" />
           )}
-          <Text variant="caption" style={styles.age}>
-            {timeAgo(listing.createdAt)}
-          </Text>
         </View>
         <Text variant="title" level={2} style={styles.title}>
           {listing.title}
@@ -79,6 +75,5 @@ const styles = StyleSheet.create({
   summary: { gap: space.sm },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
   credit: { alignSelf: 'center', marginLeft: 'auto' },
-  age: { marginLeft: 'auto' },
   title: { fontSize: 22, lineHeight: 28 },
 });

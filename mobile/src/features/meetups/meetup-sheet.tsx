@@ -7,6 +7,7 @@ import { addDays } from 'date-fns/addDays';
 import { startOfHour } from 'date-fns/startOfHour';
 import { type ReactElement, useState } from 'react';
 import { useController, useForm, useWatch } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
 import { isApiError } from '@/platform/api-error';
 import { useMe } from '@/platform/me';
 import { useOrderStep } from '@/queries/order-steps';
@@ -17,6 +18,7 @@ import { ErrorBanner } from '@/ui/error-banner';
 import { Field } from '@/ui/field';
 import { FormInput } from '@/ui/form-input';
 import { Sheet } from '@/ui/sheet';
+import { space } from '@/ui/theme';
 import { SlotPicker } from './slot-picker';
 import { SlotTiles } from './slot-tiles';
 import { TimeWarnings } from './time-warnings';
@@ -80,26 +82,6 @@ export function MeetupSheet({
       onClose={onClose}
       footer={<Button label="Send suggestion" needsNetwork loading={proposal.isPending} onPress={submit} />}
     >
-      {spots.length > 0 && (
-        <Field label="Spots">
-          <ChipRow>
-            {spots.map((spot) => (
-              <Chip
-                key={spot}
-                label={spot}
-                selected={spot === place}
-                onPress={() => setValue('place', spot, { shouldValidate: true })}
-              />
-            ))}
-          </ChipRow>
-        </Field>
-      )}
-      <FormInput
-        control={control}
-        name="place"
-        label="Place"
-        placeholder="Somewhere public, with people around"
-      />
       <Field
         label="Date and time"
         hint="In campus time. You both get a reminder before it."
@@ -116,7 +98,29 @@ export function MeetupSheet({
         />
       </Field>
       <TimeWarnings startsAt={slot.value} handOff={handOff} />
+      <View style={styles.place}>
+        <FormInput
+          control={control}
+          name="place"
+          label="Place"
+          placeholder="Somewhere public, with people around"
+        />
+        <ChipRow>
+          {spots.map((spot) => (
+            <Chip
+              key={spot}
+              label={spot}
+              selected={spot === place}
+              onPress={() => setValue('place', spot, { shouldValidate: true })}
+            />
+          ))}
+        </ChipRow>
+      </View>
       {fieldErrors(proposal.error).length === 0 && <ErrorBanner error={proposal.error} />}
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  place: { gap: space.xs },
+});

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { formatSlot } from '@/platform/campus-time';
+import { campusClock, formatSlot, slotDay } from '@/platform/campus-time';
 import { useMe } from '@/platform/me';
 import { Text } from '@/ui/text';
 import { radius, space, themedStyles } from '@/ui/theme';
 import { toggleState } from '@/ui/toggle-state';
 import { Touchable } from '@/ui/touchable';
+import { useCramped } from '@/ui/use-cramped';
 
 interface SlotTilesProps {
   slots: string[];
@@ -15,29 +16,29 @@ interface SlotTilesProps {
   onPress: (startsAt: string) => void;
 }
 
+/** On the campus's clock, which whatever holds the tiles says once. */
 export function SlotTiles({ slots, now, chosen, disabled, onPress }: SlotTilesProps): ReactElement {
   const styles = useStyles();
   const { timeZone } = useMe().campus;
+  const cramped = useCramped();
   return (
     <View role="group" aria-label="Times to suggest" style={styles.tiles}>
       {slots.map((startsAt) => {
-        const words = formatSlot(startsAt, timeZone, now);
-        const [day, time] = words.split(/, (?=\d)/);
         const isChosen = startsAt === chosen;
         return (
           <Touchable
             key={startsAt}
-            aria-label={words}
+            aria-label={formatSlot(startsAt, timeZone, now)}
             {...(chosen !== undefined && toggleState(isChosen))}
             disabled={disabled}
             onPress={() => onPress(startsAt)}
-            style={[styles.tile, isChosen && styles.chosen]}
+            style={[styles.tile, cramped && styles.wide, isChosen && styles.chosen]}
           >
             <Text variant="caption" color={isChosen ? 'onInk' : 'secondary'} center>
-              {day}
+              {slotDay(startsAt, timeZone, now)}
             </Text>
             <Text variant="heading" color={isChosen ? 'onInk' : 'ink'} center>
-              {time}
+              {campusClock(startsAt, timeZone)}
             </Text>
           </Touchable>
         );
@@ -58,5 +59,6 @@ const useStyles = themedStyles((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.page,
   },
+  wide: { flexBasis: '40%' },
   chosen: { borderColor: colors.ink, backgroundColor: colors.ink },
 }));

@@ -3,25 +3,27 @@ import { meetupPlaces } from '@campus-market/core/meetup-advice';
 import type { Order } from '@campus-market/core/orders';
 import type { ReactElement } from 'react';
 import { otherSide } from '@/parts/order-words';
+import { isOffCampusClock } from '@/platform/campus-time';
 import { useMe } from '@/platform/me';
 import { useOnline } from '@/platform/online';
 import { useNow } from '@/platform/use-now';
 import { useOrderStep } from '@/queries/order-steps';
 import { ErrorBanner } from '@/ui/error-banner';
 import { FactCard } from '@/ui/fact-card';
+import { Text } from '@/ui/text';
+import { useCramped } from '@/ui/use-cramped';
 import { SlotTiles } from './slot-tiles';
-
-const SLOTS_SHOWN = 3;
 
 /** The seller's next free times. A tap proposes one. */
 export function SlotsCard({ handOff, order }: { handOff: HandOff; order: Order }): ReactElement | null {
-  const { meetupSpots } = useMe().campus;
+  const { meetupSpots, timeZone } = useMe().campus;
   const online = useOnline();
   const now = useNow();
+  const inOneRow = useCramped() ? 2 : 3;
   const proposal = useOrderStep(order.id, 'propose');
   const place = order.meetup?.place ?? meetupPlaces(handOff, meetupSpots)[0];
   const slots = handOff.slots.filter((slot) => new Date(slot) > now);
-  if (!place || slots.length === 0) return null;
+  if (!place || !slots[0]) return null;
 
   const whoIsFree = order.role === 'buyer' ? `The ${otherSide(order)} is free` : 'Your free times';
   return (
@@ -31,11 +33,16 @@ export function SlotsCard({ handOff, order }: { handOff: HandOff; order: Order }
       detail={place}
     >
       <SlotTiles
-        slots={slots.slice(0, SLOTS_SHOWN)}
+        slots={slots.slice(0, inOneRow)}
         now={now}
         disabled={!online || proposal.isPending}
         onPress={(startsAt) => proposal.mutate({ place, startsAt })}
       />
+      {isOffCampusClock(slots[0], timeZone) && (
+        <Text variant="caption" center>
+          In campus time
+        </Text>
+      )}
       <ErrorBanner error={proposal.error} />
     </FactCard>
   );

@@ -2,7 +2,7 @@ import { MAX_SELECTED } from '@campus-market/core/listing-labels';
 import type { OwnListing } from '@campus-market/core/selling';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AbsenceBanner } from '@/features/listing/absence-banner';
+import { AbsenceBanner, hasLeft } from '@/features/listing/absence-banner';
 import { useBulkAction } from '@/features/listing/use-bulk-action';
 import { apiUrl } from '@/platform/api-url';
 import { useMe } from '@/platform/me';
@@ -61,19 +61,19 @@ function StillHaveIt({ listings, onSelect }: ActiveHeaderProps): ReactElement | 
 
 export function ActiveHeader(props: ActiveHeaderProps): ReactElement {
   const { listings, selectedCount, onSelect } = props;
-  const { username, awayUntil } = useMe();
+  const me = useMe();
   const [goingAway, setGoingAway] = useState(false);
   const all = idsOf(listings);
   return (
     <View style={styles.header}>
       <AbsenceBanner />
       <StillHaveIt {...props} />
-      {listings.length > 0 && !awayUntil && (
+      {listings.length > 0 && !me.awayUntil && !hasLeft(me) && (
         <ChipRow>
           <Chip
             icon="share-outline"
             label="Share my sale"
-            onPress={() => void shareLink('My sale on Campus Market', apiUrl(`/app/student/${username}`))}
+            onPress={() => void shareLink('My sale on Campus Market', apiUrl(`/app/student/${me.username}`))}
           />
           <Chip icon="airplane-outline" label="Away until…" onPress={() => setGoingAway(true)} />
         </ChipRow>

@@ -42,7 +42,7 @@ export function DeviceNotifications({ onlyToAsk = false }: { onlyToAsk?: boolean
       tone="neutral"
       icon="notifications-off-outline"
       title="Off for this device"
-      message="Allow notifications in your device's settings. Your inbox and badges work either way."
+      message="Allow notifications in your device's settings."
     >
       <OpenSettingsButton />
     </Banner>

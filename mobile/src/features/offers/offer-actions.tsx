@@ -19,8 +19,8 @@ import { stageOf } from './wording';
 interface OfferActionsProps {
   offer: Offer;
   small?: boolean;
-  /** The screen has its own way to pay. */
-  withoutPay?: boolean;
+  /** The screen has a main button of its own. */
+  onListing?: boolean;
 }
 
 function CounterSheet({ offer, onClose }: { offer: Offer; onClose: () => void }): ReactElement {
@@ -44,7 +44,7 @@ function CounterSheet({ offer, onClose }: { offer: Offer; onClose: () => void })
   );
 }
 
-export function OfferActions({ offer, small, withoutPay }: OfferActionsProps): ReactElement | null {
+export function OfferActions({ offer, small, onListing }: OfferActionsProps): ReactElement | null {
   const { id, listingId, cents, status, role, needsMe } = offer;
   const [countered, setCountered] = useState<Offer | null>(null);
   const pay = (): void => router.push(`/checkout/${listingId}`);
@@ -56,7 +56,7 @@ export function OfferActions({ offer, small, withoutPay }: OfferActionsProps): R
       if (role === 'buyer') pay();
     },
   });
-  if (!useMayTrade()) return withoutPay ? null : <StandingBanner />;
+  if (!useMayTrade()) return onListing ? null : <StandingBanner />;
   const minor = { variant: 'secondary', small, needsNetwork: true, disabled: answer.isPending } as const;
 
   return (
@@ -73,7 +73,7 @@ export function OfferActions({ offer, small, withoutPay }: OfferActionsProps): R
           {needsMe && (
             <Button
               {...minor}
-              variant="primary"
+              variant={onListing ? 'secondary' : 'primary'}
               label="Accept"
               spokenLabel={`Accept ${shortPrice(cents)}`}
               onPress={() => answer.mutate('accept')}
@@ -81,7 +81,7 @@ export function OfferActions({ offer, small, withoutPay }: OfferActionsProps): R
           )}
         </ButtonRow>
       )}
-      {status === 'agreed' && needsMe && !withoutPay && (
+      {status === 'agreed' && needsMe && !onListing && (
         <Button
           label={`Get it for ${shortPrice(priceToPay(offer.listedCents, cents))}`}
           small={small}

@@ -1,7 +1,6 @@
 import type { Offer } from '@campus-market/core/offers';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { useLiveOffers } from '@/queries/offers';
 import { Card } from '@/ui/card';
 import { space } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
@@ -17,20 +16,8 @@ export function OfferCard({ offer, onListing }: { offer: Offer; onListing?: bool
         {!onListing && <OfferItem offer={offer} />}
         <OfferStanding offer={offer} />
       </Touchable>
-      {offer.needsMe && <OfferActions offer={offer} small withoutPay={onListing} />}
+      {offer.needsMe && <OfferActions offer={offer} small onListing={onListing} />}
     </Card>
-  );
-}
-
-/** For the top of Orders. */
-export function LiveOffers({ side }: { side: 'buying' | 'selling' }): ReactElement {
-  const offers = useLiveOffers().filter(({ role }) => (role === 'buyer') === (side === 'buying'));
-  return (
-    <>
-      {offers.map((offer) => (
-        <OfferCard key={offer.id} offer={offer} />
-      ))}
-    </>
   );
 }
 

@@ -41,9 +41,13 @@ export function stageOf({ status, needsMe, history }: Offer): string {
 export const payoutWords = (cents: number): string => `You’d get ${formatCents(cents)} after fees.`;
 
 /** What a live offer means for this side. */
-export function meaningOf({ status, payoutCents }: Offer): string {
-  if (payoutCents === null) return NOT_HELD;
-  return payoutWords(payoutCents) + (status === 'agreed' ? ' It stays listed until somebody pays.' : '');
+export function meaningOf({ status, payoutCents, cents, listedCents }: Offer): string {
+  const undercut =
+    listedCents < cents ? `The price has dropped, so ${shortPrice(listedCents)} applies. ` : '';
+  if (payoutCents === null) return undercut + NOT_HELD;
+  return (
+    undercut + payoutWords(payoutCents) + (status === 'agreed' ? ' It stays listed until somebody pays.' : '')
+  );
 }
 
 function minutesLeft({ expiresAt }: Offer, now: Date): number {

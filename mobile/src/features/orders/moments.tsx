@@ -24,7 +24,8 @@ interface Happening {
 function happenings(orders: Order[]): Happening[] {
   const all: Happening[] = [];
   for (const order of orders) {
-    for (const entry of order.timeline) {
+    // The confirmation just before it has said the same.
+    for (const entry of order.timeline.filter(({ kind }) => kind !== 'hand_off')) {
       const same = all.find(
         (known) =>
           known.entry.kind === entry.kind &&
@@ -77,7 +78,10 @@ export function momentsOf(handOff: HandOff, order: Order, now: Date, onChangeMee
   const traded = standing.find(({ handedOffAt }) => handedOffAt);
   const completed = standing.filter(({ completedAt }) => completedAt);
   const lastCompletedAt = completed
-    .map(({ completedAt }) => completedAt)
+    .map(
+      ({ timeline, completedAt }) =>
+        timeline.find(({ kind }) => kind === 'payout_succeeded')?.at ?? completedAt,
+    )
     .sort()
     .at(-1);
   const returnChatFrom = orders.find((one) => one.returnChatFrom)?.returnChatFrom;
@@ -102,7 +106,7 @@ export function momentsOf(handOff: HandOff, order: Order, now: Date, onChangeMee
         one.dispute && (one.dispute.closedAt ?? one.timeline.at(-1)?.at),
         <>
           {orders.length > 1 && <Text variant="control">{one.listing.title}</Text>}
-          <DisputeCard order={one} />
+          <DisputeCard order={one} leads={one === order} />
         </>,
       ),
     ),

@@ -1,6 +1,7 @@
 import { formatCents } from '@campus-market/core/money';
-import type { Order, PayoutView } from '@campus-market/core/orders';
+import type { Order, PayoutView, RefundView } from '@campus-market/core/orders';
 import { PAYOUT_WAIT_TEXTS } from '@campus-market/core/payout-waits';
+import { sumOf } from '@campus-market/core/purchase';
 import { refundSentence } from '@campus-market/core/refund-words';
 import { otherSide } from '@/parts/order-words';
 
@@ -14,7 +15,7 @@ interface MoneyState {
 }
 
 const HELD = 'Held safely until you both confirm the hand-off.';
-const HELD_FOR_REVIEW = 'On hold while the campus admin reviews this order.';
+const HELD_FOR_REVIEW = 'The money is on hold until the review ends.';
 
 function payoutSentence({ status, receiver, wait }: PayoutView, disputed: boolean): string {
   if (wait) return PAYOUT_WAIT_TEXTS[wait];
@@ -37,29 +38,36 @@ function progressOf(order: Order): number {
   return arrived ? 1 : passed / 4;
 }
 
-function cancelledState({
-  role,
-  refund,
-  payout,
-  creditAppliedCents,
-  itemCents,
-  payoutCents,
-}: Order): MoneyState {
+/** One sentence for each stage that these orders' refunds have reached. */
+function refundWords(cancelled: Order[]): string {
+  const stages = new Map<string, RefundView>();
+  for (const { refund } of cancelled) {
+    if (!refund) continue;
+    const stage = `${refund.status} ${Boolean(refund.checking)}`;
+    stages.set(stage, { ...refund, cents: refund.cents + (stages.get(stage)?.cents ?? 0) });
+  }
+  const creditCents = sumOf(cancelled, 'creditAppliedCents');
+  const credit = creditCents > 0 ? [`${formatCents(creditCents)} is back in your credit.`] : [];
+  return [...[...stages.values()].map(refundSentence), ...credit].join(' ');
+}
+
+function cancelledState({ role, payout, itemCents, payoutCents }: Order, among: Order[]): MoneyState {
+  const cancelled = among.filter(({ status }) => status === 'cancelled');
   if (payout) {
     const where = 'Campus Market refunded the buyer. This payout stays yours.';
     return { label: 'Your payout', cents: payoutCents, where, progress: null };
   }
   if (role === 'seller') {
-    const where = `The buyer’s ${formatCents(itemCents)} goes back to them.`;
+    const where = `The buyer’s ${formatCents(sumOf(cancelled, 'itemCents'))} goes back to them.`;
     return { label: 'Your payout', cents: 0, where, progress: null };
   }
-  const credit = creditAppliedCents > 0 && `${formatCents(creditAppliedCents)} is back in your credit.`;
-  const where = [refund && refundSentence(refund), credit].filter(Boolean).join(' ');
+  const where = refundWords(cancelled);
   return { label: 'Your refund', cents: itemCents, where, progress: null };
 }
 
-export function moneyState(order: Order): MoneyState {
-  if (order.status === 'cancelled') return cancelledState(order);
+/** `among` is the hand-off that the order stands for, whose refunds are told as one. */
+export function moneyState(order: Order, among = [order]): MoneyState {
+  if (order.status === 'cancelled') return cancelledState(order, among);
   const disputed = order.status === 'disputed';
   const progress = progressOf(order);
   if (order.payout) {
@@ -75,7 +83,7 @@ export function moneyState(order: Order): MoneyState {
   return {
     label: 'Your payment',
     cents: order.itemCents,
-    where: released ? `Released to the ${otherSide(order)}.` : waiting,
+    where: released ? `The money was released to the ${otherSide(order)}.` : waiting,
     progress,
   };
 }

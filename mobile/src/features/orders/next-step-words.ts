@@ -1,6 +1,5 @@
 import type { Order } from '@campus-market/core/orders';
 import type { NextStep } from '@campus-market/core/orders-next-step';
-import { formatDueDate } from '@campus-market/core/rentals';
 import { otherSide } from '@/parts/order-words';
 import { formatSlot } from '@/platform/campus-time';
 
@@ -13,7 +12,7 @@ export function nextStepWords(order: Order, timeZone: string, now: Date): string
     formatSlot(order.meetup.startsAt, timeZone, now).replace(/^(Today|Tomorrow|Yesterday)/, (day) =>
       day.toLowerCase(),
     );
-  const due = order.rentalDueDate && formatDueDate(order.rentalDueDate);
+
   const words: Record<NextStep, string | null> = {
     propose_meetup: 'Agree on a time and place',
     answer_meetup: `Meet ${slot}?`,
@@ -24,15 +23,15 @@ export function nextStepWords(order: Order, timeZone: string, now: Date): string
     give_up: `No reply from the ${other}`,
     term_ended: 'The term ended before the hand-off',
     confirm: buying ? 'Confirm once you have it' : 'Confirm the drop-off',
-    await_confirmation: `Waiting for the ${other} to confirm ${buying ? 'drop-off' : 'pick-up'}`,
+    await_confirmation: `Waiting for the ${other} to confirm`,
     await_payout: order.payout?.wait ? 'Your payout is waiting' : 'Waiting for PayPal to pay you',
     check_paypal: 'Check your PayPal address',
     await_review: 'Waiting for the campus admin',
     give_back: 'Give it back for your refund',
     take_back: 'Confirm once you have it back',
     await_refund: 'Waiting for the refund',
-    on_loan: `Due back ${due}`,
-    return_book: order.overdue ? 'Return the book now' : `Return the book by ${due}`,
+    on_loan: 'The book is on loan',
+    return_book: order.overdue ? 'Return the book now' : 'Time to return the book',
     chase_return: 'Ask the renter for your book',
     none: null,
   };

@@ -2,7 +2,8 @@ import type { HandOff } from '@campus-market/core/hand-offs';
 import type { Order } from '@campus-market/core/orders';
 import type { NextStep } from '@campus-market/core/orders-next-step';
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { TakeBackButton } from '@/features/disputes/take-back-button';
 import { AcceptButton } from '@/features/meetups/accept-button';
 import { useMe } from '@/platform/me';
 import { useNow } from '@/platform/use-now';
@@ -26,11 +27,15 @@ interface OrderBarProps {
 
 const ABOUT_MONEY: NextStep[] = ['await_payout', 'check_paypal', 'await_refund', 'none'];
 
-function detailOf(order: Order): string | undefined {
-  const { nextStep, role, completedAt } = order;
-  if (nextStep === 'await_confirmation' && role === 'seller') return 'Keep the item until they do.';
+function explanationOf(order: Order, among: Order[]): string | undefined {
+  const { nextStep, completedAt } = order;
   const isHeld = nextStep === 'await_review' && !completedAt;
-  return isHeld || ABOUT_MONEY.includes(nextStep) ? moneyState(order).where : nextPlace(order);
+  return isHeld || ABOUT_MONEY.includes(nextStep) ? moneyState(order, among).where : undefined;
+}
+
+function captionOf(order: Order): string | undefined {
+  const holdsOn = order.nextStep === 'await_confirmation' && order.role === 'seller';
+  return holdsOn ? 'Keep the item until they do.' : nextPlace(order);
 }
 
 function JustHandedOff({ orders, now }: { orders: Order[]; now: Date }): ReactElement | null {
@@ -63,9 +68,9 @@ export function OrderBar({ handOff, order, onAct }: OrderBarProps): ReactElement
   const now = useNow();
   const keyboardUp = useKeyboardHeight() > 0;
   const words = nextStepWords(order, timeZone, now);
-  const detail = detailOf(order);
+  const caption = captionOf(order);
+  const explanation = explanationOf(order, handOff.orders);
   const main = mainAct(order);
-  const lesser = lesserActs(handOff.orders, order);
 
   function actButton(act: Act): ReactElement {
     const { label, spokenLabel, worksOffline } = ACTS[act];
@@ -83,32 +88,40 @@ export function OrderBar({ handOff, order, onAct }: OrderBarProps): ReactElement
     );
   }
 
+  function mainButton(): ReactElement | undefined {
+    if (order.nextStep === 'answer_meetup' && order.meetup)
+      return <AcceptButton handOff={handOff} order={order} meetup={order.meetup} />;
+    if (order.nextStep === 'take_back')
+      return <TakeBackButton orderId={order.id} title={order.listing.title} small />;
+    return main && actButton(main);
+  }
+
   // On a small phone, the bar and the keyboard would leave no room for the messages.
   if (keyboardUp) return null;
+
+  const button = mainButton();
+  const lesser = lesserActs(handOff.orders, order).map(actButton);
+  const isOneRow = !button && !explanation && lesser.length === 1;
+
   return (
     <View style={styles.bar}>
       <JustHandedOff orders={handOff.orders} now={now} />
-      <View style={styles.next}>
+      <View style={styles.row}>
         <View aria-live="polite" style={styles.words}>
           {words && <Text variant="strong">{words}</Text>}
-          {detail && <Text variant={words ? 'caption' : 'subtitle'}>{detail}</Text>}
+          {caption && <Text variant="caption">{caption}</Text>}
         </View>
-        {order.nextStep === 'answer_meetup' && order.meetup && (
-          <AcceptButton handOff={handOff} order={order} meetup={order.meetup} />
-        )}
-        {main && actButton(main)}
-        {!main && lesser.length === 1 && lesser.map(actButton)}
+        {button && <View style={styles.main}>{button}</View>}
+        {isOneRow && lesser}
       </View>
-      {(main || lesser.length > 1) && (
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          style={styles.strip}
-          contentContainerStyle={styles.lesserActs}
-        >
-          {lesser.map(actButton)}
-        </ScrollView>
-      )}
+      <View style={styles.row}>
+        {explanation && (
+          <Text aria-live="polite" variant="caption" style={[styles.words, styles.explanation]}>
+            {explanation}
+          </Text>
+        )}
+        {!isOneRow && lesser}
+      </View>
     </View>
   );
 }
@@ -116,16 +129,10 @@ export function OrderBar({ handOff, order, onAct }: OrderBarProps): ReactElement
 const styles = StyleSheet.create({
   bar: { paddingHorizontal: space.gutter, paddingBottom: 2 },
   banner: { marginBottom: space.sm },
-  next: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: space.md,
-    rowGap: space.xs,
-    paddingVertical: 2,
-  },
-  words: { flexGrow: 1, flexBasis: 130 },
-  strip: { marginHorizontal: -space.gutter },
-  lesserActs: { gap: space.lg, paddingHorizontal: space.gutter },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 14 },
+  // The words take all the spare room, unless the button has dropped to a line of its own.
+  words: { flexGrow: 1000, flexBasis: 130 },
+  main: { flexGrow: 1, paddingVertical: space.xs },
+  explanation: { minWidth: 0, paddingVertical: space.xs },
   lesserAct: { minWidth: TOUCH_TARGET, paddingHorizontal: 0, borderWidth: 0 },
 });

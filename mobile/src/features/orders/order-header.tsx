@@ -1,6 +1,6 @@
 import type { Order } from '@campus-market/core/orders';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { goBack } from '@/platform/navigation';
 import { Button } from '@/ui/button';
 import { IconButton } from '@/ui/icon-button';
@@ -8,10 +8,8 @@ import { Photo } from '@/ui/photo';
 import { Text } from '@/ui/text';
 import { radius, space } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
+import { useCramped } from '@/ui/use-cramped';
 import { StatusBadges } from './status-badges';
-
-/** On a narrower screen, or with larger text, the title needs the photo's place. */
-const ROOMY_WIDTH = 360;
 
 interface OrderHeaderProps {
   title: string;
@@ -25,13 +23,12 @@ export function OrderHeader({ title, order, onOpen, onReport }: OrderHeaderProps
     photos: [cover],
     coverThumbhash,
   } = order.listing;
-  const { width, fontScale } = useWindowDimensions();
-  const hasRoom = width / fontScale >= ROOMY_WIDTH;
+  const cramped = useCramped();
   return (
     <View style={styles.header}>
       <IconButton icon="chevron-back" label="Back" onPress={goBack} />
       <Touchable onPress={onOpen} style={styles.item}>
-        {cover && hasRoom && (
+        {cover && !cramped && (
           <Photo url={cover.thumbUrl} thumbhash={coverThumbhash} alt="" style={styles.photo} />
         )}
         <View style={styles.words}>

@@ -42,12 +42,8 @@ function NextStepLine({ order }: { order: Order }): ReactElement | null {
 }
 
 export function OrderRow({ id, order, orders, unread }: HandOffRow): ReactElement {
-  const styles = useStyles();
   return (
-    <Card
-      onPress={() => router.push(`/order/${orders.some((one) => one.id === id) ? id : order.id}`)}
-      style={styles.row}
-    >
+    <Card onPress={() => router.push(`/order/${orders.some((one) => one.id === id) ? id : order.id}`)}>
       <OrderItem order={order} among={orders} />
       {unread > 0 && <Badge tone="ink" icon="chatbubble" label={counted(unread, 'new message')} />}
       <NextStepLine order={order} />
@@ -56,7 +52,6 @@ export function OrderRow({ id, order, orders, unread }: HandOffRow): ReactElemen
 }
 
 const useStyles = themedStyles((colors) => ({
-  row: { marginBottom: space.md },
   line: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,10 +1,14 @@
+import type { Checkout } from '@campus-market/core/checkout';
+import type { Offer } from '@campus-market/core/offers';
 import type { Order } from '@campus-market/core/orders';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { UnfinishedCheckouts } from '@/features/checkout/unfinished-checkouts';
-import { LiveOffers } from '@/features/offers/offer-card';
+import { UnfinishedCheckout } from '@/features/checkout/unfinished-checkout';
+import { OfferCard } from '@/features/offers/offer-card';
 import { useUnreadMessages } from '@/queries/chat';
+import { useUnfinishedCheckouts } from '@/queries/checkouts';
+import { useLiveOffers } from '@/queries/offers';
 import { type OrderSide, refreshOrders, type useOrders } from '@/queries/orders';
 import { Button } from '@/ui/button';
 import { ErrorBanner } from '@/ui/error-banner';
@@ -23,35 +27,48 @@ interface OrdersListProps {
 
 const SECTIONS = ['Next meet-ups', 'Needs you', 'In progress', 'Finished'] as const;
 
-function sectionOf({ order, orders, unread }: HandOffRow): (typeof SECTIONS)[number] {
+type Row = HandOffRow | Offer | Checkout;
+
+function sectionOf(row: Row): (typeof SECTIONS)[number] {
+  if ('lines' in row) return 'Needs you';
+  if (!('order' in row)) return row.needsMe ? 'Needs you' : 'In progress';
+  const { order, orders, unread } = row;
   if (order.nextStep === 'meet') return 'Next meet-ups';
   if (unread > 0 || orders.some(({ needsMe }) => needsMe)) return 'Needs you';
   return order.nextStep === 'none' ? 'Finished' : 'In progress';
 }
 
-function inSections(listed: Order[], unread: Record<string, number>): { key: string; data: HandOffRow[] }[] {
+function handOffsOf(listed: Order[], unread: Record<string, number>): HandOffRow[] {
   // An order that stops needing me between two pages arrives twice.
   const distinct = [...new Map(listed.map((order) => [order.id, order])).values()];
-  const rows = [...new Set(distinct.map(({ chatId }) => chatId))].flatMap((id) => {
+  return [...new Set(distinct.map(({ chatId }) => chatId))].flatMap((id) => {
     const orders = distinct.filter(({ chatId }) => chatId === id);
     const order = leadingOrder(orders);
     return order ? { id, order, orders, unread: unread[id] ?? 0 } : [];
   });
+}
+
+function inSections(rows: Row[]): { key: string; data: Row[] }[] {
   return SECTIONS.map((key) => ({ key, data: rows.filter((row) => sectionOf(row) === key) })).filter(
     ({ data }) => data.length > 0,
   );
 }
 
-function ListEnd({ side, query }: OrdersListProps): ReactElement | null {
+function RowCard({ row }: { row: Row }): ReactElement {
+  if ('lines' in row) return <UnfinishedCheckout checkout={row} />;
+  return 'order' in row ? <OrderRow {...row} /> : <OfferCard offer={row} />;
+}
+
+function ListEnd({ side, query, hasRows }: OrdersListProps & { hasRows: boolean }): ReactElement | null {
   if (query.isPending || query.isFetchingNextPage) return <LoadingState label="Loading orders" />;
   if (!query.data) return <ErrorState error={query.error} onRetry={query.refetch} />;
   if (query.isFetchNextPageError) return <ErrorBanner error={query.error} onRetry={query.fetchNextPage} />;
-  if (query.data.pages[0]?.items.length) return null;
+  if (hasRows) return null;
   return side === 'buying' ? (
     <EmptyState
       icon="bag-handle-outline"
       title="Nothing bought yet"
-      message="What you buy or rent shows up here. Your money is held until you pick it up."
+      message="What you buy, rent or make an offer on shows up here."
     >
       <Button label="Browse listings" onPress={() => router.navigate('/')} />
     </EmptyState>
@@ -69,12 +86,23 @@ function ListEnd({ side, query }: OrdersListProps): ReactElement | null {
 export function OrdersList({ side, query }: OrdersListProps): ReactElement {
   const unread = useUnreadMessages().byOrder;
   const orders = query.data?.pages.flatMap((page) => page.items) ?? [];
+  const offers = useLiveOffers().filter(({ role }) => (role === 'buyer') === (side === 'buying'));
+  const checkouts = useUnfinishedCheckouts();
+  const sections = inSections([
+    ...(side === 'buying' ? checkouts : []),
+    ...offers,
+    ...handOffsOf(orders, unread),
+  ]);
 
   return (
     <PagedSections
       query={query}
-      sections={inSections(orders, unread)}
-      renderItem={({ item }) => <OrderRow {...item} />}
+      sections={sections}
+      renderItem={({ item }) => (
+        <View style={styles.row}>
+          <RowCard row={item} />
+        </View>
+      )}
       renderSectionHeader={({ section }) => (
         <Text variant="label" level={2} style={styles.section}>
           {section.key}
@@ -82,19 +110,16 @@ export function OrdersList({ side, query }: OrdersListProps): ReactElement {
       )}
       onRefresh={refreshOrders}
       contentContainerStyle={styles.content}
-      ListHeaderComponent={
-        <View style={styles.top}>
-          {side === 'buying' ? <UnfinishedCheckouts /> : <EarningsCard />}
-          <LiveOffers side={side} />
-        </View>
-      }
-      ListFooterComponent={<ListEnd side={side} query={query} />}
+      ListHeaderComponent={side === 'selling' ? <EarningsCard /> : null}
+      ListHeaderComponentStyle={styles.top}
+      ListFooterComponent={<ListEnd side={side} query={query} hasRows={sections.length > 0} />}
     />
   );
 }
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: space.gutter, paddingBottom: space.sm },
-  top: { gap: space.md, paddingBottom: space.xs },
+  top: { paddingBottom: space.xs },
+  row: { marginBottom: space.md },
   section: { paddingVertical: space.sm },
 });

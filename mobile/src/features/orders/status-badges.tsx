@@ -22,7 +22,8 @@ const STATUSES: Record<OrderStatus, Status> = {
   payout_failed: { label: 'Payout failed', tone: 'danger' },
 };
 
-function mainStatus({ role, status }: Order): Status {
+function mainStatus({ role, status, payout }: Order): Status {
+  if (status === 'payout_failed' && payout?.wait) return { label: 'Payout delayed', tone: 'warning' };
   // How the seller's payout is going is no worry of the buyer's.
   const pickedUp = role === 'buyer' && (status === 'handed_off' || status === 'payout_failed');
   return pickedUp ? { label: 'Picked up', tone: 'success' } : STATUSES[status];

@@ -29,6 +29,11 @@ export function DeleteAccountSheet({
   });
   const openOrders = isApiError(remove.error, 'open_orders') ? remove.error.details.openOrders : null;
 
+  const losses = [
+    pointsBalance > 0 && `${formatPoints(pointsBalance)} points`,
+    creditCents > 0 && `${formatCents(creditCents)} of credit`,
+  ].filter(Boolean);
+
   function handleClose(): void {
     remove.reset();
     onClose();
@@ -90,12 +95,7 @@ export function DeleteAccountSheet({
             address and, if you have traded or been reported or blocked, we keep a scrambled form of your
             addresses so that your record follows a new account. Both are then erased.
           </Text>
-          {(pointsBalance > 0 || creditCents > 0) && (
-            <Banner
-              tone="warning"
-              title={`You will lose ${formatPoints(Math.max(0, pointsBalance))} points and ${formatCents(creditCents)} of credit`}
-            />
-          )}
+          {losses.length > 0 && <Banner tone="warning" title={`You will lose ${losses.join(' and ')}`} />}
           <ErrorBanner error={remove.error} onRetry={remove.mutate} />
         </>
       )}

@@ -8,15 +8,21 @@ import { DeleteAccountSheet } from './delete-account-sheet';
 import { NotificationsScreen } from './notifications-screen';
 import { confirmSignOut } from './sign-out';
 
-test('deleting names what will be lost, and cannot be done offline', async () => {
-  await renderSignedIn(<DeleteAccountSheet visible onClose={jest.fn()} />, {
-    pointsBalance: 1020,
-    creditCents: 500,
-  });
-  expect(screen.getByText('You will lose 1,020 points and $5.00 of credit')).toBeOnTheScreen();
-  act(() => setOnline(false));
-  expect(screen.getByRole('button', { name: 'Delete my account' })).toBeDisabled();
-});
+test.each([
+  [500, 'You will lose 1,020 points and $5.00 of credit'],
+  [0, 'You will lose 1,020 points'],
+])(
+  'deleting with %i cents names what will be lost, and cannot be done offline',
+  async (creditCents, loss) => {
+    await renderSignedIn(<DeleteAccountSheet visible onClose={jest.fn()} />, {
+      pointsBalance: 1020,
+      creditCents,
+    });
+    expect(screen.getByText(loss)).toBeOnTheScreen();
+    act(() => setOnline(false));
+    expect(screen.getByRole('button', { name: 'Delete my account' })).toBeDisabled();
+  },
+);
 
 test('a setting that fails to save goes back, and says why', async () => {
   fakeApi({ 'PATCH /me': refusal(429, 'rate_limited', 'Too many changes.') });

@@ -72,10 +72,15 @@ export function Balances({ pendingPoints, onRedeem }: BalancesProps): ReactEleme
           />
         ) : (
           // Not a dimmed Button: these words must stay readable on black.
-          <Pressable role="button" disabled style={[styles.redeem, styles.locked]}>
+          <Pressable
+            role="button"
+            aria-label={`Redeem with ${counted(pointsToNext, 'more point')}`}
+            disabled
+            style={[styles.redeem, styles.locked]}
+          >
             <Icon name="lock-closed" size={16} color="mutedOnHero" />
-            <Text variant="control" color="mutedOnHero" style={styles.lockedWords}>
-              Redeem with {counted(pointsToNext, 'more point')}
+            <Text variant="control" color="mutedOnHero">
+              Redeem
             </Text>
           </Pressable>
         )}
@@ -117,7 +122,6 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: radius.card,
     backgroundColor: colors.trackOnHero,
   },
-  lockedWords: { flexShrink: 1 },
   tiles: { flexDirection: 'row', gap: space.md },
   tile: { flex: 1, gap: 2 },
   tileTop: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },

@@ -17,7 +17,7 @@ const REASONS: Record<WalletEntry['reason'], { why: string; ifRental?: string; i
     buy: { why: 'Bought', ifRental: 'Rented', icon: 'bag-handle-outline', tone: 'success' },
     sell: { why: 'Sold', ifRental: 'Rented out', icon: 'pricetag-outline', tone: 'success' },
     reversal: { why: 'Order refunded', icon: 'arrow-undo-outline', tone: 'warning' },
-    redeem: { why: 'Points to credit', icon: 'gift-outline', tone: 'ink' },
+    redeem: { why: 'Redeemed', icon: 'gift-outline', tone: 'ink' },
     spend: { why: 'Credit spent', icon: 'wallet-outline', tone: 'info' },
     refund: { why: 'Credit returned', icon: 'arrow-undo-outline', tone: 'info' },
   };
@@ -41,19 +41,20 @@ export function HistoryRow({ entry }: { entry: WalletEntry }): ReactElement {
   const { amount, balance, gained } = movementOf(entry);
   const why = (entry.rental && reason.ifRental) || reason.why;
   const title =
-    entry.reason === 'redeem' ? `Redeemed ${formatPoints(-entry.delta)} points` : (entry.title ?? why);
+    entry.reason === 'redeem' ? `${why} ${formatPoints(-entry.delta)} points` : (entry.title ?? why);
   const day = format(entry.createdAt, 'MMM d');
+  const facts = entry.title ? [why, day] : [day];
   const { orderId } = entry;
   return (
     <Card
-      label={`${title}. ${why}, ${day}. ${amount}, leaving ${balance}`}
+      label={`${title}. ${facts.join(', ')}. ${amount}, leaving ${balance}`}
       onPress={orderId ? () => router.push(`/order/${orderId}`) : undefined}
       style={styles.row}
     >
       <IconDisc icon={icon} tone={tone} />
       <View style={styles.lines}>
         <View style={styles.line}>
-          <Text variant="strong" numberOfLines={1} style={styles.words}>
+          <Text variant="strong" numberOfLines={2} style={styles.words}>
             {title}
           </Text>
           <Text variant="heading" color={gained ? 'success' : 'ink'} style={styles.number}>
@@ -62,7 +63,7 @@ export function HistoryRow({ entry }: { entry: WalletEntry }): ReactElement {
         </View>
         <View style={styles.line}>
           <Text variant="caption" style={styles.words}>
-            {why} · {day}
+            {facts.join(' · ')}
           </Text>
           <Text variant="caption" style={styles.number}>
             {balance}
@@ -83,6 +84,6 @@ const styles = StyleSheet.create({
   },
   lines: { flex: 1, gap: 2 },
   line: { flexDirection: 'row', gap: space.sm },
-  words: { flex: 1 },
+  words: { flex: 1, minWidth: 0 },
   number: { fontVariant: ['tabular-nums'] },
 });

@@ -66,7 +66,7 @@ export function SavedSearchList(): ReactElement {
       <EmptyState
         icon="notifications-outline"
         title="No saved searches"
-        message="Search for a course or a couch, then tap “Tell me when it's listed”."
+        message="Search for a course or a couch, and ask to be told when it's listed."
       >
         <Button label="Search" icon="search" onPress={() => router.push('/search')} />
       </EmptyState>

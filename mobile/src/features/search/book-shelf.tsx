@@ -129,6 +129,7 @@ const useStyles = themedStyles((colors) => ({
     justifyContent: 'center',
     columnGap: 6,
     minHeight: 46,
+    padding: 6,
     borderRadius: radius.card,
     backgroundColor: colors.page,
   },

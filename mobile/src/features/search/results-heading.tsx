@@ -6,8 +6,7 @@ import { counted } from '@/platform/counted';
 import { Card } from '@/ui/card';
 import { ListHeading } from '@/ui/list-heading';
 import { Text } from '@/ui/text';
-import { space, TOUCH_TARGET } from '@/ui/theme';
-import { Touchable } from '@/ui/touchable';
+import { space } from '@/ui/theme';
 
 interface ResultsHeadingProps {
   browse: Browse;
@@ -31,19 +30,9 @@ export function ResultsHeading({
     ) : null;
   }
   if (!criteria.q) return <ListHeading title="On campus now" />;
-  const corrected = query.isPlaceholderData ? undefined : query.data?.pages[0]?.correctedQuery;
+
   return (
     <View aria-live="polite" style={styles.results}>
-      {corrected ? (
-        <Touchable onPress={() => change({ exact: 'true' })} style={styles.correction}>
-          <Text color="secondary">
-            Showing results for <Text variant="strong">“{corrected}”</Text>
-          </Text>
-          <Text variant="control" color="accent">
-            Search for “{criteria.q}” instead
-          </Text>
-        </Touchable>
-      ) : null}
       <ListHeading title={query.hasNextPage ? `${cards.length}+ results` : counted(cards.length, 'result')}>
         <SaveSearchButton request={request} small />
       </ListHeading>
@@ -53,6 +42,5 @@ export function ResultsHeading({
 
 const styles = StyleSheet.create({
   none: { marginTop: space.xs },
-  results: { gap: space.xs, paddingVertical: space.xs },
-  correction: { minHeight: TOUCH_TARGET, justifyContent: 'center', gap: 2 },
+  results: { paddingVertical: space.xs },
 });

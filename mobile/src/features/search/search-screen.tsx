@@ -16,6 +16,7 @@ import { rememberSearch } from './recent-searches';
 import { ResultsHeading } from './results-heading';
 import { SearchBox } from './search-box';
 import { RecentSearches, SearchSuggestions } from './search-ideas';
+import { SpellingNote } from './spelling-note';
 
 const TYPING_PAUSE_MS = 250;
 
@@ -76,6 +77,7 @@ export function SearchScreen(): ReactElement {
           <>
             {!q && <RecentSearches onPick={settleOn} />}
             {q && typed !== null ? <SearchSuggestions q={q} onPick={settleOn} /> : null}
+            <SpellingNote browse={browse} />
             {shelf?.label ? <BookShelf key={shelf.label} shelf={shelf} onOpen={remember} /> : null}
             <ResultsHeading browse={browse} hasOthers={hasOthers} />
           </>

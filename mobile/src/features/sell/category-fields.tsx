@@ -144,5 +144,5 @@ export const gridStyles = StyleSheet.create({
 
 const styles = StyleSheet.create({
   dimensions: { flexGrow: 3, flexBasis: '50%' },
-  floor: { flexGrow: 1, flexBasis: 96 },
+  floor: { flexGrow: 1, flexBasis: 110 },
 });

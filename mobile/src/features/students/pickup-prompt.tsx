@@ -23,13 +23,18 @@ export function PickupPrompt(): ReactElement | null {
       <ButtonRow>
         <Button
           label="Skip"
-          variant="secondary"
+          variant="plain"
           small
           needsNetwork
           loading={skip.isPending}
           onPress={skip.mutate}
         />
-        <Button label="Add pick-up details" small onPress={() => router.push('/pickup')} />
+        <Button
+          label="Add pick-up details"
+          variant="secondary"
+          small
+          onPress={() => router.push('/pickup')}
+        />
       </ButtonRow>
     </FactCard>
   );

@@ -5,7 +5,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { ItemSummary } from '@/parts/item-summary';
-import { discardCheckout, useKnownUnpaid, useUnfinishedCheckouts } from '@/queries/checkouts';
+import { discardCheckout, useKnownUnpaid } from '@/queries/checkouts';
 import { Badge } from '@/ui/badge';
 import { Button } from '@/ui/button';
 import { ButtonRow } from '@/ui/button-row';
@@ -13,7 +13,8 @@ import { Card } from '@/ui/card';
 import { ErrorBanner } from '@/ui/error-banner';
 import { space } from '@/ui/theme';
 
-function UnfinishedCheckout({ checkout }: { checkout: Checkout }): ReactElement {
+/** A payment that is not yet an order, whichever device began it. */
+export function UnfinishedCheckout({ checkout }: { checkout: Checkout }): ReactElement {
   const discard = useMutation({ mutationFn: () => discardCheckout(checkout.id) });
   const unpaid = useKnownUnpaid(checkout);
   return (
@@ -45,18 +46,6 @@ function UnfinishedCheckout({ checkout }: { checkout: Checkout }): ReactElement 
       </ButtonRow>
       <ErrorBanner error={discard.error} />
     </Card>
-  );
-}
-
-/** Payments that are not yet orders, whichever device began them. */
-export function UnfinishedCheckouts(): ReactElement {
-  const checkouts = useUnfinishedCheckouts();
-  return (
-    <>
-      {checkouts.map((checkout) => (
-        <UnfinishedCheckout key={checkout.id} checkout={checkout} />
-      ))}
-    </>
   );
 }
 
