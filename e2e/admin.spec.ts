@@ -46,7 +46,12 @@ test('an operator takes a new campus from nothing to a resolved dispute', async 
     text: 'One leg is missing.',
   });
 
-  await test.step('read the evidence and refund the buyer', async () => {
+  await test.step('in the dark and with large text, read the evidence and refund the buyer', async () => {
+    await page.emulateMedia({ colorScheme: 'dark' });
+    const browser = await page.context().newCDPSession(page);
+    await browser.send('Page.setFontSizes', { fontSizes: { standard: 24 } });
+    await expect(page.locator('body')).toHaveCSS('background-color', 'rgb(11, 15, 16)');
+    await expect(page.locator('body')).toHaveCSS('font-size', '22.5px');
     await openSection('Overview');
     await expectUsable(page);
     await openSection('Reports');
@@ -78,12 +83,13 @@ test('an operator takes a new campus from nothing to a resolved dispute', async 
     await page.keyboard.press('Enter');
     await page.getByRole('link', { name: seller.username }).click();
     await expectUsable(page);
-    await page.getByLabel('Reason').fill('Hid a missing leg');
+    await page.getByLabel('Reason').fill('Hid a missing leg.');
     await page.getByRole('button', { name: 'Suspend' }).dblclick();
     await expect(page.getByRole('status')).toHaveText(`Suspended ${seller.username}.`);
 
     const phone = await open(seller, '/sell');
     await expect(phone.getByText('Hid a missing leg')).toBeVisible();
+    await expect(phone.getByText('leg.”')).toHaveCount(0);
     await expect(phone.getByRole('textbox')).toHaveCount(0);
   });
 
@@ -92,6 +98,8 @@ test('an operator takes a new campus from nothing to a resolved dispute', async 
     OPERATOR,
   );
   await expectUsable(page);
+  await page.setViewportSize({ width: 320, height: 640 });
+  await page.getByText('Menu').click();
   await page.getByRole('button', { name: 'Sign out' }).click();
   await expect(page.getByLabel('Admin email')).toBeVisible();
 });

@@ -13,6 +13,8 @@ import { lockDataFolder } from './data-folder';
 
 const EXIT = { balanced: 0, unbalanced: 1, unchecked: 2 };
 
+const counted = (count: number, noun: string): string => `${count} ${noun}${count === 1 ? '' : 's'}`;
+
 type LocalSettings = ReturnType<typeof readLocalSettings>;
 
 interface Audited {
@@ -32,7 +34,7 @@ async function auditWithPayPal(environment: Environment, closers: Closers): Prom
   const { transactions, disputes, through } = result;
   return {
     findings,
-    scope: `Compared with PayPal's ${transactions} transactions and ${disputes} disputes, up to ${through.toISOString()}.`,
+    scope: `Compared with PayPal's ${counted(transactions, 'transaction')} and ${counted(disputes, 'dispute')}, up to ${through.toISOString()}.`,
   };
 }
 

@@ -18,8 +18,8 @@ test('the sample campus is full, its books balance, its admin has work, and its 
     () => {},
   );
   const admin = await signedInAdmin(world);
-  expect((await admin.get('/')).text).toMatch(
-    /2 Disputes 2 Reports .*1 Stuck payouts .*1 Waiting payouts 1 Cases at PayPal .*1 Flags/,
+  expect((await admin.get('/')).text).toContain(
+    'Disputes 2 Cases at PayPal 1 Reports 2 Stuck payouts 1 Waiting payouts 1 Flags 1',
   );
   await world.runDueWork();
 

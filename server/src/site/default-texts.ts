@@ -84,12 +84,12 @@ payouts is erased after the same time.
 const help = `
 ## Something is wrong with an order
 
-Open the order and tap Report. The seller's payment is held, if it has not gone yet, while we look into it. Until one of
-you confirms the hand-off, you can also cancel for a full refund.
+Until one of you confirms the hand-off, you can cancel for a full refund. Or open the order and tap Report. If the item
+did not come or is not as described, any payout not yet sent is held while we look into it.
 
 ## When am I paid?
 
-As soon as you have both confirmed the hand-off. The order shows where the money is.
+Once you have both confirmed the hand-off. If the payout has to wait, the order says why.
 
 ## My code has not come
 
@@ -97,17 +97,20 @@ Look in your junk folder, and check that you typed your college address. A code 
 
 ## Someone is bothering me
 
-Report the order or listing, and block the student from their page. They are not told. If you feel unsafe, call campus
-security or 911.
+Report the order or listing, and block the student from their page. They are not told of a block. If you feel unsafe,
+call campus security or 911.
 
 ## How do points work?
 
 Each trade earns both of you ${POINTS_PER_TRADE} points, and ${POINTS_PER_REWARD} become ${dollars(CENTS_PER_REWARD)} of credit.
 `;
 
+/** One line a paragraph, so that it wraps in the admin's text box. */
+const unwrapped = (text: string): string => text.trim().replace(/(?<=.)\n *(?=\w)/g, ' ');
+
 /** Markdown, shown until the operator replaces it on the admin pages. Keep the privacy text true of the code. */
 export const DEFAULT_TEXTS: Record<SitePage, string> = {
-  terms: `${terms}\n${NOT_ADVICE}`.trim(),
-  privacy: `${privacy}\n${NOT_ADVICE}`.trim(),
-  help: help.trim(),
+  terms: unwrapped(`${terms}\n${NOT_ADVICE}`),
+  privacy: unwrapped(`${privacy}\n${NOT_ADVICE}`),
+  help: unwrapped(help),
 };

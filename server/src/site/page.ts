@@ -13,9 +13,9 @@ const STYLE = `
   p, ul { margin: 8px 0 } ul { padding-left: 20px } li { margin: 4px 0 } a { color: var(--accent) }
   header > a { display: inline-block; padding: 10px 0; color: inherit; text-decoration: none; letter-spacing: 2px }
   nav { display: flex; flex-wrap: wrap; gap: 8px; margin-top: 8px }
-  nav a { padding: 10px 16px; border-radius: 22px; background: var(--surface); color: inherit; font-weight: 600; text-decoration: none }
+  nav a { padding: 10px 16px; border-radius: 2em; background: var(--surface); color: inherit; font-weight: 600; text-decoration: none }
   nav a[aria-current=page] { background: var(--ink); color: var(--page) }
-  .contact { margin: 12px 0 16px; padding: 14px; border-radius: 12px; background: var(--surface) }`;
+  .contact { margin: 28px 0; padding: 14px; border-radius: 12px; background: var(--surface) }`;
 
 export function renderPage(page: SitePage, text: string, supportEmail: string): string {
   const contact = markdown.utils.escapeHtml(supportEmail);
@@ -31,8 +31,8 @@ export function renderPage(page: SitePage, text: string, supportEmail: string): 
 <header><a href="/app/">CAMPUS <strong>MARKET</strong></a><nav>${SITE_PAGE_NAMES.map(tab).join('')}</nav></header>
 <main>
 <h1>${SITE_PAGES[page]}</h1>
-<p class="contact">Write to us at <a href="mailto:${contact}">${contact}</a></p>
 ${markdown.render(text)}
+<p class="contact">Write to us at <a href="mailto:${contact}">${contact.replace('@', '<wbr>@')}</a></p>
 </main>
 </html>`;
 }

@@ -2,8 +2,8 @@ import { PAGE_SIZE } from '@campus-market/core/common';
 import type { AdminCall } from '../../access/admin-call';
 import type { Tx } from '../../platform/database';
 import type { AdminAction } from '../../platform/generated/client';
-import { newestFirst, olderThan, toPage } from '../../platform/paging';
-import { listQueryOf } from './forms';
+import { newestFirst, toPage } from '../../platform/paging';
+import { askedPage } from './lists';
 import type { AdminRoute, Outcome, Visit } from './page';
 import { assertFresh, submissionOf } from './submissions';
 
@@ -60,12 +60,7 @@ export const logRoutes: AdminRoute[] = [
     method: 'get',
     path: '/log',
     async handle({ services, request }) {
-      const where = olderThan(listQueryOf(request).cursor);
-      const rows = await services.db.adminAction.findMany({
-        where,
-        orderBy: newestFirst,
-        take: PAGE_SIZE + 1,
-      });
+      const rows = await services.db.adminAction.findMany(askedPage(request, {}));
       return { view: 'log', title: 'Action log', data: toPage(rows, (row) => row) };
     },
   },

@@ -7,7 +7,8 @@ import type { Campus } from '../../platform/generated/client';
 import { invalidField, notFound } from '../../platform/http/errors';
 import { decodeCursor, encodeCursor } from '../../platform/paging';
 import { logAction } from './action-log';
-import { formOf, idOf, listQueryOf, refused } from './forms';
+import { formOf, idOf, refused } from './forms';
+import { listQueryOf } from './lists';
 import type { AdminRoute, Outcome, Screen, Visit } from './page';
 import { termWarning } from './terms';
 

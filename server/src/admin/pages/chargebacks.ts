@@ -1,17 +1,12 @@
-import { PAGE_SIZE } from '@campus-market/core/common';
-import { newestFirst, olderThan, toPage } from '../../platform/paging';
+import { toPage } from '../../platform/paging';
 import { verdictOf } from '../../trade/records/verdict';
-import { listQueryOf } from './forms';
+import { askedPage, listQueryOf, WITH_STATUS } from './lists';
 import { ordersNamed } from './orders-named';
 import type { AdminRoute, Screen, Visit } from './page';
 
 async function list({ services: { db }, request }: Visit): Promise<Screen> {
-  const { cursor, status } = listQueryOf(request);
-  const rows = await db.chargeback.findMany({
-    where: { closedAt: status === 'open' ? null : { not: null }, ...olderThan(cursor) },
-    orderBy: newestFirst,
-    take: PAGE_SIZE + 1,
-  });
+  const { status } = listQueryOf(request);
+  const rows = await db.chargeback.findMany(askedPage(request, WITH_STATUS[status]));
   const orders = await ordersNamed(
     db,
     rows.flatMap(({ captureIds }) => captureIds),

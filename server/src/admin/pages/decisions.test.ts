@@ -64,7 +64,7 @@ test("the overview adds up what is held and owed, and sets fees against PayPal's
   expect(text).toContain('Credit outstanding $5.00');
   expect(text).toContain('Points outstanding 20 worth $0.20');
   expect(text).toContain('Platform fees $4.00 Payout fees taken from sellers $0.25');
-  expect(text).toContain(`included -$${(cardFees / 100).toFixed(2)} PayPal's payout fees -$0.25`);
+  expect(text).toContain(`card fees -$${(cardFees / 100).toFixed(2)} PayPal's payout fees -$0.25`);
   expect(text).toContain(`Net $${((400 - cardFees) / 100).toFixed(2)}`);
 });
 

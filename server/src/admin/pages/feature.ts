@@ -10,6 +10,7 @@ import { ApiError, notFound } from '../../platform/http/errors';
 import type { Services } from '../../platform/services';
 import { logRoutes } from './action-log';
 import { campusRoutes } from './campuses';
+import { chargebackRoutes } from './chargebacks';
 import { COURSE_LIST_PATH, courseListRoutes, receiveCourseFile } from './course-list';
 import { exportRoutes } from './exports';
 import { findRoutes } from './find';
@@ -19,7 +20,7 @@ import { orderRoutes } from './orders';
 import { overviewRoutes } from './overview';
 import { ADMIN_ROOT, type AdminRoute, sendSpreadsheet, show } from './page';
 import { paymentRoutes } from './payments';
-import { paypalRoutes } from './paypal';
+import { reconciliationRoutes } from './reconciliation';
 import { reportRoutes } from './reports';
 import { rulingRoutes } from './rulings';
 import { askToSignIn, cookieOptions, referringPage, sessionKeyOf, signedInAdmin } from './sessions';
@@ -29,6 +30,7 @@ import { studentRoutes } from './students';
 import { handleOnce, stampFor } from './submissions';
 import { nextTermSweep, termWarningSweep } from './terms';
 import { textRoutes } from './texts';
+import { waitingPayoutRoutes } from './waiting-payouts';
 
 const ROUTES = [
   overviewRoutes,
@@ -39,7 +41,9 @@ const ROUTES = [
   rulingRoutes,
   stuckPaymentRoutes,
   paymentRoutes,
-  paypalRoutes,
+  waitingPayoutRoutes,
+  chargebackRoutes,
+  reconciliationRoutes,
   flagRoutes,
   studentRoutes,
   listingRoutes,
@@ -110,7 +114,7 @@ const errorPage: ErrorRequestHandler = (error: unknown, request, response, next)
   const { text, reason, note } = (request.body ?? {}) as Record<string, unknown>;
   show(response, {
     view: 'error',
-    title: status === 404 ? 'Not found' : 'That did not work',
+    title: 'That did not work',
     status,
     data: {
       problem: message,

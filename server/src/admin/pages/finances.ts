@@ -36,7 +36,7 @@ export async function finances(db: Db): Promise<Finances> {
   const lines = [
     income('Platform fees', earned._sum.platformFeeCents),
     income('Payout fees taken from sellers', earned._sum.paypalFeeCents),
-    cost("PayPal's card fees, refunded payments included", cards._sum.captureFeeCents),
+    cost("PayPal's card fees", cards._sum.captureFeeCents),
     cost("PayPal's payout fees", payouts._sum.feeCents),
     cost('Credit spent by buyers', earned._sum.creditAppliedCents),
     cost('Payouts on orders refunded afterwards', refundedLate._sum.payoutCents),

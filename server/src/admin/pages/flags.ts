@@ -6,8 +6,9 @@ import type { Services } from '../../platform/services';
 import { type Flag, farmingFlags } from '../../rewards/farming';
 import { logAction } from './action-log';
 import { cancelFlags } from './cancel-flags';
-import { formOf, listQueryOf } from './forms';
+import { formOf } from './forms';
 import { refuseOwnCase } from './impartiality';
+import { listQueryOf } from './lists';
 import type { AdminRoute, Outcome, Screen, Visit } from './page';
 
 const ORDERS_SHOWN = 8;

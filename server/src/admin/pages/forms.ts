@@ -1,4 +1,4 @@
-import { cursorQuery, idParams, typedText } from '@campus-market/core/common';
+import { idParams, typedText } from '@campus-market/core/common';
 import type { Request } from 'express';
 import * as z from 'zod';
 import { ApiError, notFound } from '../../platform/http/errors';
@@ -7,14 +7,13 @@ import type { Screen } from './page';
 
 export const noteForm = z.object({ note: typedText('Note', 0, 500).default('') });
 
-const listQuery = cursorQuery.extend({ status: z.enum(['open', 'closed']).default('open') });
+/** What a student is told. It is quoted inside a sentence, which has a full stop of its own. */
+export function reasonText(shortest: number): z.ZodType<string> {
+  return typedText('The reason', shortest, 300).transform((text) => text.replace(/(?<=[^.])\.$/, ''));
+}
 
 export function formOf<Schema extends z.ZodType>(schema: Schema, request: Request): z.output<Schema> {
   return parseInput(schema, (request.body ?? {}) as object);
-}
-
-export function listQueryOf(request: Request): z.output<typeof listQuery> {
-  return parseInput(listQuery, request.query);
 }
 
 export function idOf(request: Request): string {

@@ -1,15 +1,15 @@
-import { PAGE_SIZE, typedText } from '@campus-market/core/common';
+import { PAGE_SIZE } from '@campus-market/core/common';
 import * as z from 'zod';
 import { isParty } from '../../access/admin-call';
 import { notFound } from '../../platform/http/errors';
 import { newestFirst } from '../../platform/paging';
 import { removeListing } from '../reports/outcomes';
 import { historyOf, logAction } from './action-log';
-import { formOf, idOf } from './forms';
+import { formOf, idOf, reasonText } from './forms';
 import { refuseOwnCase } from './impartiality';
 import type { AdminRoute, Outcome, Screen, Visit } from './page';
 
-const removalForm = z.object({ reason: typedText('The reason', 1, 300) });
+const removalForm = z.object({ reason: reasonText(1) });
 
 async function detail({ services: { db }, request, adminEmail }: Visit): Promise<Screen> {
   const latest = { orderBy: newestFirst, take: PAGE_SIZE };

@@ -1,6 +1,6 @@
 import { PAGE_SIZE } from '@campus-market/core/common';
 import { isParty } from '../../access/admin-call';
-import { newestFirst, olderThan, toPage } from '../../platform/paging';
+import { newestFirst, toPage } from '../../platform/paging';
 import { describeCase } from '../../trade/chargebacks/cases';
 import { statementsOn } from '../../trade/disputes/dispute-case';
 import { readOrder } from '../../trade/orders/order-record';
@@ -8,7 +8,8 @@ import { needsLookUp } from '../../trade/payouts/admin-retry';
 import { claimsAgainstPayout } from '../../trade/payouts/pay-anyway';
 import { historyOf } from './action-log';
 import { chatEvidence } from './chat-evidence';
-import { idOf, listQueryOf } from './forms';
+import { idOf } from './forms';
+import { askedPage, listQueryOf, WITH_STATUS } from './lists';
 import type { AdminRoute, Screen, Visit } from './page';
 import { movesOn, rulingChoices } from './rulings';
 
@@ -17,12 +18,10 @@ const ORDER_SUMMARY = {
 };
 
 async function listDisputes({ services, request }: Visit): Promise<Screen> {
-  const { cursor, status } = listQueryOf(request);
+  const { status } = listQueryOf(request);
   const rows = await services.db.dispute.findMany({
-    where: { closedAt: status === 'open' ? null : { not: null }, ...olderThan(cursor) },
+    ...askedPage(request, WITH_STATUS[status]),
     include: { order: ORDER_SUMMARY },
-    orderBy: newestFirst,
-    take: PAGE_SIZE + 1,
   });
   return { view: 'disputes', title: 'Disputes', data: { ...toPage(rows, (row) => row), status } };
 }
@@ -42,7 +41,7 @@ async function detail(visit: Visit): Promise<Screen> {
     rulings: rulingChoices(order, services.clock.now()),
     claims: await claimsAgainstPayout(db, order),
     cases: (await db.chargeback.findMany({ where: { captureIds: { has: order.paymentRef } } })).map(
-      describeCase,
+      (found) => ({ id: found.caseId, text: describeCase(found) }),
     ),
     statements: await statementsOn(services, orderId),
     history: await historyOf(db, `/orders/${orderId}`),

@@ -1,13 +1,14 @@
-import { PAGE_SIZE } from '@campus-market/core/common';
 import { formatCents } from '@campus-market/core/money';
 import * as z from 'zod';
 import type { Prisma } from '../../platform/generated/client';
 import { notFound } from '../../platform/http/errors';
-import { newestFirst, olderThan, toPage } from '../../platform/paging';
+import { toPage } from '../../platform/paging';
+import { describeCase } from '../../trade/chargebacks/cases';
 import { retryPayout, settlePayout } from '../../trade/payouts/admin-retry';
 import { retryRefund, settleRefund } from '../../trade/refunds/admin-refunds';
 import { logged } from './action-log';
-import { formOf, idOf, listQueryOf, noteForm } from './forms';
+import { formOf, idOf, noteForm } from './forms';
+import { askedPage } from './lists';
 import type { AdminRoute, Outcome, Screen, Visit } from './page';
 
 export const STUCK_PAYOUTS = {
@@ -23,10 +24,8 @@ const refundForm = noteForm.extend({ decision: z.enum(['retry', 'settle'], 'Choo
 
 async function listPayouts({ services, request }: Visit): Promise<Screen> {
   const rows = await services.db.order.findMany({
-    where: { ...STUCK_PAYOUTS, ...olderThan(listQueryOf(request).cursor) },
+    ...askedPage(request, STUCK_PAYOUTS),
     include: { seller: { select: { username: true } }, payouts: { orderBy: { attempt: 'desc' }, take: 1 } },
-    orderBy: newestFirst,
-    take: PAGE_SIZE + 1,
   });
   return { view: 'payouts', title: 'Stuck payouts', data: toPage(rows, (row) => row) };
 }
@@ -47,12 +46,17 @@ async function decidePayout(visit: Visit): Promise<Outcome> {
 
 async function listRefunds({ services, request }: Visit): Promise<Screen> {
   const rows = await services.db.refund.findMany({
-    where: { ...REFUNDS_OWED, ...olderThan(listQueryOf(request).cursor) },
+    ...askedPage(request, REFUNDS_OWED),
     include: { line: true, checkout: { select: { title: true, buyer: { select: { username: true } } } } },
-    orderBy: newestFirst,
-    take: PAGE_SIZE + 1,
   });
-  return { view: 'refunds', title: 'Refunds owed', data: toPage(rows, (row) => row) };
+  const cases = await services.db.chargeback.findMany({
+    where: { captureIds: { hasSome: rows.map(({ captureId }) => captureId) } },
+  });
+  const data = toPage(rows, (row) => ({
+    ...row,
+    cases: cases.filter(({ captureIds }) => captureIds.includes(row.captureId)).map(describeCase),
+  }));
+  return { view: 'refunds', title: 'Refunds owed', data };
 }
 
 async function decideRefund(visit: Visit): Promise<Outcome> {

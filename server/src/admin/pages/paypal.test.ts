@@ -32,6 +32,7 @@ test('a payout over the limit is listed, and approved once however often the but
     [200, 200],
     [183_975, 183_975],
   ]);
+  expect(pages[0].text).not.toContain('The payout is waiting');
   expect(await textOf('/waiting-payouts')).toContain('No payouts are waiting');
 });
 
@@ -44,6 +45,7 @@ test('a case shows its deadline and outcome, and Release then needs the tick', a
   await compareNow();
   for (const page of ['/chargebacks?status=closed', path])
     expect(await textOf(page)).toContain('$50.00 went back to the buyer');
+  expect(await textOf(path)).not.toContain('is open');
 
   expect((await submit(path, /disputes/, { resolution: 'release' })).status).toBe(422);
   await market.world.runDueWork();
@@ -51,6 +53,16 @@ test('a case shows its deadline and outcome, and Release then needs the tick', a
   await submit(path, /disputes/, { resolution: 'release', acceptedClaims: caseId });
   await market.world.drainJobs();
   expect((await moved()).payouts).toEqual([4575]);
+});
+
+test('a refund that PayPal refuses after a lost case is listed with that case', async () => {
+  const { order, path } = await market.sale();
+  const { dispute_id: caseId } = await market.control('/chargebacks', { captureId: order.paymentRef });
+  await market.control(`/chargebacks/${caseId}/decision`, { winner: 'buyer' });
+  await compareNow();
+  await submit(path, /disputes/, { resolution: 'refund' });
+  await market.world.drainJobs();
+  expect(await textOf('/refunds')).toMatch(/\$50.00 went back to the buyer.*Mark as settled/);
 });
 
 test('a difference can be explained for good, and a gap that PayPal cannot close can be closed by hand', async () => {

@@ -1,16 +1,16 @@
-import { PAGE_SIZE } from '@campus-market/core/common';
 import { formatCents } from '@campus-market/core/money';
 import * as z from 'zod';
 import type { Tx } from '../../platform/database';
 import type { Discrepancy, Order } from '../../platform/generated/client';
 import { ApiError, notFound } from '../../platform/http/errors';
-import { newestFirst, olderThan, toPage } from '../../platform/paging';
+import { toPage } from '../../platform/paging';
 import { explainDiscrepancies } from '../../trade/chargebacks/discrepancies';
 import { reconciliationState } from '../../trade/records/gap';
 import { reconcile, resumeAfterGap } from '../audit/reconcile';
 import { logAction } from './action-log';
-import { formOf, idOf, listQueryOf, noteForm } from './forms';
+import { formOf, idOf, noteForm } from './forms';
 import { refuseOwnCase } from './impartiality';
+import { askedPage, listQueryOf, WITH_STATUS } from './lists';
 import { ordersNamed } from './orders-named';
 import type { AdminRoute, Outcome, Screen, Visit } from './page';
 
@@ -28,12 +28,8 @@ function ordersOf(db: Tx, discrepancies: Discrepancy[]): Promise<Order[]> {
 }
 
 async function list({ services: { db }, request }: Visit): Promise<Screen> {
-  const { cursor, status } = listQueryOf(request);
-  const rows = await db.discrepancy.findMany({
-    where: { closedAt: status === 'open' ? null : { not: null }, ...olderThan(cursor) },
-    orderBy: newestFirst,
-    take: PAGE_SIZE + 1,
-  });
+  const { status } = listQueryOf(request);
+  const rows = await db.discrepancy.findMany(askedPage(request, WITH_STATUS[status]));
   const orders = await ordersOf(db, rows);
   const page = toPage(rows, (row) => ({
     ...row,

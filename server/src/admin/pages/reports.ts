@@ -1,4 +1,3 @@
-import { PAGE_SIZE, typedText } from '@campus-market/core/common';
 import { REPORT_REASON_LABELS, type ReportReason } from '@campus-market/core/reports';
 import * as z from 'zod';
 import { isParty } from '../../access/admin-call';
@@ -7,13 +6,14 @@ import { suspend } from '../../accounts/suspension';
 import type { Tx } from '../../platform/database';
 import type { Report } from '../../platform/generated/client';
 import { ApiError, notFound } from '../../platform/http/errors';
-import { newestFirst, olderThan, toPage } from '../../platform/paging';
+import { toPage } from '../../platform/paging';
 import type { Services } from '../../platform/services';
 import { closeReports, removeListing } from '../reports/outcomes';
 import { logAction } from './action-log';
 import { chatEvidence } from './chat-evidence';
-import { formOf, idOf, listQueryOf, noteForm } from './forms';
+import { formOf, idOf, noteForm, reasonText } from './forms';
 import { refuseOwnCase } from './impartiality';
+import { askedPage, listQueryOf } from './lists';
 import type { AdminRoute, Outcome, Screen, Visit } from './page';
 
 const campus = { select: { name: true, timeZone: true } };
@@ -23,7 +23,7 @@ const partiesTo = ({ reportedId, reporterId }: Report): string[] => [reportedId,
 
 const decisionForm = noteForm.extend({
   decision: z.enum(['close', 'remove_listing', 'suspend'], 'Choose what to do.'),
-  reason: typedText('The reason', 0, 300).default(''),
+  reason: reasonText(0).default(''),
 });
 
 /** Gives the line for the log. */
@@ -49,12 +49,10 @@ async function carryOut(
 }
 
 async function list({ services, request }: Visit): Promise<Screen> {
-  const { cursor, status } = listQueryOf(request);
+  const { status } = listQueryOf(request);
   const rows = await services.db.report.findMany({
-    where: { status, ...olderThan(cursor) },
+    ...askedPage(request, { status }),
     include: ORIGIN,
-    orderBy: newestFirst,
-    take: PAGE_SIZE + 1,
   });
   return { view: 'reports', title: 'Reports', data: { ...toPage(rows, (row) => row), status } };
 }

@@ -1,15 +1,15 @@
-import { PAGE_SIZE } from '@campus-market/core/common';
 import { formatCents } from '@campus-market/core/money';
 import { daysAfter } from '../../platform/dates';
 import { SLOW_AFTER_DAYS } from '../../platform/due-work';
 import type { Prisma } from '../../platform/generated/client';
 import { ApiError } from '../../platform/http/errors';
-import { newestFirst, olderThan, toPage } from '../../platform/paging';
+import { toPage } from '../../platform/paging';
 import type { Services } from '../../platform/services';
 import { settleIn } from '../../trade/checkout/settle-checkout';
 import { logAction } from './action-log';
-import { formOf, idOf, listQueryOf, noteForm } from './forms';
+import { formOf, idOf, noteForm } from './forms';
 import { refuseOwnCase } from './impartiality';
+import { askedPage } from './lists';
 import type { AdminRoute, Outcome, Screen, Visit } from './page';
 
 export function stuckPayments({ clock }: Services): Prisma.CheckoutWhereInput {
@@ -19,10 +19,8 @@ export function stuckPayments({ clock }: Services): Prisma.CheckoutWhereInput {
 
 async function list({ services, request }: Visit): Promise<Screen> {
   const rows = await services.db.checkout.findMany({
-    where: { ...stuckPayments(services), ...olderThan(listQueryOf(request).cursor) },
+    ...askedPage(request, stuckPayments(services)),
     include: { buyer: { select: { username: true } } },
-    orderBy: newestFirst,
-    take: PAGE_SIZE + 1,
   });
   return { view: 'payments', title: 'Stuck payments', data: toPage(rows, (row) => row) };
 }

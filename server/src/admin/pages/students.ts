@@ -1,4 +1,4 @@
-import { PAGE_SIZE, typedText } from '@campus-market/core/common';
+import { PAGE_SIZE } from '@campus-market/core/common';
 import * as z from 'zod';
 import { isParty } from '../../access/admin-call';
 import { liftedLimits, LIMIT_LABELS, setLimitLifted } from '../../access/limit-lifts';
@@ -8,16 +8,17 @@ import { reinstate, suspend } from '../../accounts/suspension';
 import type { Tx } from '../../platform/database';
 import { LimitKind } from '../../platform/generated/client';
 import { notFound } from '../../platform/http/errors';
-import { newestFirst, olderThan, toPage } from '../../platform/paging';
+import { newestFirst, toPage } from '../../platform/paging';
 import { historyOf, logAction } from './action-log';
-import { formOf, idOf, listQueryOf } from './forms';
+import { formOf, idOf, reasonText } from './forms';
 import { refuseOwnCase } from './impartiality';
+import { askedPage } from './lists';
 import type { AdminRoute, Screen, Visit } from './page';
 import { assertFresh } from './submissions';
 
 const RECORDS_SHOWN = 5;
 
-const suspensionForm = z.object({ reason: typedText('The reason', 1, 300).default('Breaking the rules') });
+const suspensionForm = z.object({ reason: reasonText(1).default('Breaking the rules') });
 const limitForm = z.object({
   kind: z.enum(LimitKind, 'Choose a limit.'),
   change: z.enum(['lift', 'restore']),
@@ -54,10 +55,8 @@ async function detail({ services: { db }, request, adminEmail }: Visit): Promise
 
 async function listSuspended({ services, request }: Visit): Promise<Screen> {
   const rows = await services.db.user.findMany({
-    where: { suspended: true, deleted: false, ...olderThan(listQueryOf(request).cursor) },
+    ...askedPage(request, { suspended: true, deleted: false }),
     include: { campus: { select: { name: true } } },
-    orderBy: newestFirst,
-    take: PAGE_SIZE + 1,
   });
   return { view: 'suspensions', title: 'Suspended accounts', data: toPage(rows, (row) => row) };
 }

@@ -15,8 +15,8 @@ export function termWarning(campus: Campus, now: Date): string | undefined {
   if (campus.status !== 'active' || campus.nextTermName || daysLeft > WARNING_DAYS) return undefined;
   const term = `${campus.termName} at ${campus.name}`;
   return daysLeft < 0
-    ? `${term} ended on ${formatDueDate(endDate)}. Nobody can rent a book until you set the next term.`
-    : `${term} ends on ${formatDueDate(endDate)}. Renting stops after that day until you set the next term.`;
+    ? `${term} ended on ${formatDueDate(endDate)}, and no term follows it. Nobody can rent a book.`
+    : `${term} ends on ${formatDueDate(endDate)}, and no term follows it. Renting stops after that day.`;
 }
 
 export async function endingTerms({ db, clock }: Services): Promise<{ campus: Campus; warning: string }[]> {

@@ -1,12 +1,12 @@
-import { PAGE_SIZE } from '@campus-market/core/common';
 import { formatCents } from '@campus-market/core/money';
 import * as z from 'zod';
 import { notFound } from '../../platform/http/errors';
-import { newestFirst, olderThan, toPage } from '../../platform/paging';
+import { toPage } from '../../platform/paging';
 import { payAnyway } from '../../trade/payouts/pay-anyway';
 import { WAITING_PAYOUTS } from '../../trade/payouts/payout-waits';
 import { logged } from './action-log';
-import { formOf, idOf, listQueryOf, noteForm } from './forms';
+import { formOf, idOf, noteForm } from './forms';
+import { askedPage } from './lists';
 import type { AdminRoute, Outcome, Screen, Visit } from './page';
 
 const sendForm = noteForm.extend({
@@ -15,10 +15,8 @@ const sendForm = noteForm.extend({
 
 async function list({ services, request }: Visit): Promise<Screen> {
   const rows = await services.db.order.findMany({
-    where: { ...WAITING_PAYOUTS, ...olderThan(listQueryOf(request).cursor) },
+    ...askedPage(request, WAITING_PAYOUTS),
     include: { seller: { select: { username: true } } },
-    orderBy: newestFirst,
-    take: PAGE_SIZE + 1,
   });
   return { view: 'waiting-payouts', title: 'Waiting payouts', data: toPage(rows, (row) => row) };
 }
