@@ -19,6 +19,7 @@ import { useNow } from '@/platform/use-now';
 import { Screen } from '@/ui/screen';
 import { Sheet } from '@/ui/sheet';
 import { DetailsSheet, ItemChoice } from './details-sheet';
+import { handOffTitle } from './leading-order';
 import { momentsOf } from './moments';
 import { type Act, ACTS, mainAct } from './order-acts';
 import { OrderBar } from './order-bar';
@@ -83,7 +84,7 @@ export function Conversation({ handOff, order, updatedAt }: ConversationProps): 
     else setSheet(act);
   }
 
-  const title = orders.length > 1 ? `${orders.length} items: ${order.listing.title}…` : order.listing.title;
+  const title = handOffTitle(orders, order);
   const isMeeting = meetup && meetup.state !== 'proposed' && isNear(new Date(meetup.startsAt), now);
   return (
     <Screen

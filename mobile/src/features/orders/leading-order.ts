@@ -1,5 +1,4 @@
 import type { Order } from '@campus-market/core/orders';
-import { titleOfAll } from '@campus-market/core/purchase';
 
 const URGENCY: ((order: Order) => unknown)[] = [
   (order) => order.nextStep === 'confirm',
@@ -17,6 +16,8 @@ export function leadingOrder(orders: Order[]): Order | undefined {
   return URGENCY.map((matters) => sorted.find(matters)).find(Boolean) ?? sorted[0];
 }
 
+/** The count comes first, where no long title can cut it off. */
 export function handOffTitle(orders: Order[], leading: Order): string {
-  return titleOfAll([leading, ...orders.filter((order) => order !== leading)].map(({ listing }) => listing));
+  const titles = [...new Set([leading, ...orders])].map(({ listing }) => listing.title).join(', ');
+  return orders.length > 1 ? `${orders.length} items: ${titles}` : titles;
 }

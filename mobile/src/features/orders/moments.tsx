@@ -70,6 +70,11 @@ function placeInTime({ state, proposedAt, startsAt, noShowFrom }: Meetup, now: D
   return state === 'missed' ? startsAt : proposedAt;
 }
 
+/** An order's own timestamps can be a moment earlier, which would put a card above the line that it follows. */
+function timeOf({ timeline }: Order, kind: string): string | undefined {
+  return timeline.find((entry) => entry.kind === kind)?.at;
+}
+
 /** All that stands among a hand-off's messages: its timeline, and the cards of its meet-up, disputes and ending. */
 export function momentsOf(handOff: HandOff, order: Order, now: Date, onChangeMeetup: () => void): Moment[] {
   const { orders } = handOff;
@@ -78,10 +83,7 @@ export function momentsOf(handOff: HandOff, order: Order, now: Date, onChangeMee
   const traded = standing.find(({ handedOffAt }) => handedOffAt);
   const completed = standing.filter(({ completedAt }) => completedAt);
   const lastCompletedAt = completed
-    .map(
-      ({ timeline, completedAt }) =>
-        timeline.find(({ kind }) => kind === 'payout_succeeded')?.at ?? completedAt,
-    )
+    .map((one) => timeOf(one, 'payout_succeeded') ?? one.completedAt)
     .sort()
     .at(-1);
   const returnChatFrom = orders.find((one) => one.returnChatFrom)?.returnChatFrom;
@@ -99,7 +101,11 @@ export function momentsOf(handOff: HandOff, order: Order, now: Date, onChangeMee
     ),
     moment('no-show', noShow?.at, noShow && <NoShowNote order={order} noShow={noShow} />),
     moment('points', lastCompletedAt, <PointsEarned orderId={order.chatId} trades={completed.length} />),
-    moment('rating', lastCompletedAt ?? traded?.handedOffAt, traded && <RatingCard order={traded} />),
+    moment(
+      'rating',
+      lastCompletedAt ?? (traded && (timeOf(traded, 'hand_off') ?? traded.handedOffAt)),
+      traded && <RatingCard order={traded} />,
+    ),
     ...orders.map((one) =>
       moment(
         `dispute ${one.id}`,
