@@ -43,7 +43,7 @@ export function HistoryRow({ entry }: { entry: WalletEntry }): ReactElement {
   const title =
     entry.reason === 'redeem' ? `${why} ${formatPoints(-entry.delta)} points` : (entry.title ?? why);
   const day = format(entry.createdAt, 'MMM d');
-  const facts = entry.title ? [why, day] : [day];
+  const facts = entry.reason === 'redeem' ? [day] : [why, day];
   const { orderId } = entry;
   return (
     <Card
