@@ -91,10 +91,8 @@ export async function openDatabase(
   // Before the time limit, as a migration may take long.
   if (upgrade) await migrate(pool);
   if (settings.databaseUrl) closeSilentConnections(pool, waitMs, log);
-  // Prepared statements do not survive an SQL error on the embedded database.
-  const nameOf = settings.databaseUrl ? statementName : () => '';
   const db = new BatchingClient({
-    adapter: new PrismaPg(pool, { statementNameGenerator: (statement) => nameOf(statement.sql) }),
+    adapter: new PrismaPg(pool, { statementNameGenerator: (statement) => statementName(statement.sql) }),
     // The longer formats take a stack trace on every call.
     errorFormat: 'minimal',
     transactionOptions: { maxWait: waitMs, timeout: waitMs },
@@ -103,7 +101,7 @@ export async function openDatabase(
   const rows: Rows = async <Row>(statement: Sql, tx?: Tx) => {
     if (tx) return tx.$queryRaw<Row[]>(statement);
     const { text, values } = statement;
-    return (await pool.query({ text, values, name: nameOf(text) })).rows as Row[];
+    return (await pool.query({ text, values, name: statementName(text) })).rows as Row[];
   };
   poolReaders.set(db, rows);
 

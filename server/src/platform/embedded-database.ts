@@ -47,6 +47,8 @@ export async function startEmbeddedDatabase(
       database: 'postgres',
       max: 1,
       idleTimeoutMillis: 0,
+      // The pool replaces its connection after an SQL error, but the session and its statements live on.
+      onConnect: (client) => client.query('DEALLOCATE ALL'),
     },
     async close() {
       await server.stop();
