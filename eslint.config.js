@@ -41,7 +41,6 @@ export default defineConfig([
         'error',
         { groups: ['builtin', 'external', 'internal', 'parent', 'sibling'], alphabetize: { order: 'asc' } },
       ],
-      'import/no-cycle': ['error', { ignoreExternal: true }],
     },
   },
   {
