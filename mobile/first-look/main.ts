@@ -7,6 +7,8 @@ import { apiUrl } from '../src/platform/api-url';
 import { FIRST_LOOK_ID, type FirstLook } from '../src/platform/first-look';
 import { TOKEN_KEY } from '../src/platform/token-key';
 
+const IDLE_AFTER_MS = 500;
+
 const cover = document.getElementById(FIRST_LOOK_ID);
 const look: FirstLook = {};
 globalThis.firstLook = look;
@@ -47,6 +49,8 @@ async function showFeed(token: string): Promise<void> {
     if (card) fill(slot, card);
     else slot.remove();
   });
+  // A page's first date format is slow to make, and the processor is idle until the app has come.
+  setTimeout(() => new Date().toLocaleDateString('en-US', { timeZone: 'UTC' }), IDLE_AFTER_MS);
 }
 
 const token = localStorage.getItem(TOKEN_KEY);

@@ -127,6 +127,8 @@ export function CardListView<Item extends Card>({
       onScroll={onScroll && ((event) => onScroll(event.nativeEvent.contentOffset.y))}
       onEndReached={() => !query.isFetchNextPageError && list.loadMore()}
       onEndReachedThreshold={1.5}
+      // As on phones. In a browser it would be twice this, and the first tap would wait for cards that nobody sees.
+      drawDistance={250}
       refreshing={list.refreshing}
       onRefresh={() => void list.refresh()}
       // A new first card is asked for, so it must come into view.

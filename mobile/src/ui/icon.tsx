@@ -8,6 +8,8 @@ import { type ColorName, useColors } from './theme';
 export type IconName = keyof typeof glyphs;
 
 const Ionicons = createIconSet(glyphs, 'icons', require('../../assets/icons.ttf'));
+// An icon that is drawn before this is drawn twice. After a failure, each tries again.
+Ionicons.loadFont().catch(() => {});
 
 interface IconProps {
   name: IconName;

@@ -10,9 +10,8 @@ export const EMAIL_INPUT = {
 } as const satisfies TextInputProps;
 
 /** Where the phone's region writes 1,5 its number pad has no point, which dollars and cents need. */
-export const AMOUNT_INPUT = {
-  inputMode: (1.5).toLocaleString().includes('.') ? 'decimal' : 'text',
-} as const satisfies TextInputProps;
+export const amountInputMode = (): TextInputProps['inputMode'] =>
+  (1.5).toLocaleString().includes('.') ? 'decimal' : 'text';
 
 /** For every vertical list: a drag puts the keyboard away, and a tap on a control works at once. */
 export const DISMISS_KEYBOARD = {

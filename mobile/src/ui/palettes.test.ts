@@ -1,4 +1,5 @@
 import { VARIANTS } from './button';
+import { readFileSync } from 'node:fs';
 import { type ColorName, palettes, tones } from './palettes';
 
 const AA_TEXT = 4.5;
@@ -42,4 +43,13 @@ test.each(Object.entries(palettes))('every text and ground pair of the %s theme 
   expect(
     PAIRS.filter(({ ground, mark, least }) => !(contrast(colors[ground], colors[mark]) >= least)),
   ).toEqual([]);
+});
+
+test('the page that shows before the app starts has the colours of both themes', () => {
+  const page = readFileSync(require.resolve('../../public/index.html'), 'utf8');
+  const [light, dark] = page
+    .match(/:root \{[^}]+\}/g)!
+    .map((rule) => [...rule.matchAll(/--(\w+): (#\w+)/g)].map(([, name, hex]) => [name, hex!.toUpperCase()]));
+  expect([light!.length > 0, dark!.length]).toEqual([true, light!.length]);
+  expect(palettes).toMatchObject({ light: Object.fromEntries(light!), dark: Object.fromEntries(dark!) });
 });

@@ -29,7 +29,7 @@ import { ChipRow } from '@/ui/chip-row';
 import { Field } from '@/ui/field';
 import { IconButton } from '@/ui/icon-button';
 import { Input } from '@/ui/input';
-import { AMOUNT_INPUT } from '@/ui/keyboards';
+import { amountInputMode } from '@/ui/keyboards';
 import { SwitchRow } from '@/ui/row';
 import { Sheet } from '@/ui/sheet';
 import { space } from '@/ui/theme';
@@ -92,7 +92,7 @@ function FilterSheet({ criteria, onApply, onClose }: FilterSheetProps): ReactEle
           <Input
             label="Min price"
             placeholder="$0"
-            {...AMOUNT_INPUT}
+            inputMode={amountInputMode()}
             value={minText}
             onChangeText={setMinText}
             error={tried ? min.error : undefined}
@@ -102,7 +102,7 @@ function FilterSheet({ criteria, onApply, onClose }: FilterSheetProps): ReactEle
           <Input
             label="Max price"
             placeholder="Any"
-            {...AMOUNT_INPUT}
+            inputMode={amountInputMode()}
             value={maxText}
             onChangeText={setMaxText}
             onSubmitEditing={handleApply}

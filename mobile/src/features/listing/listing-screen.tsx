@@ -1,6 +1,6 @@
 import { CATEGORY_LABELS } from '@campus-market/core/listing-labels';
 import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
-import { type ReactElement, useCallback } from 'react';
+import { type ReactElement, useCallback, useDeferredValue } from 'react';
 import { StyleSheet } from 'react-native';
 import { ListingOffers } from '@/features/offers/listing-offers';
 import { PickupPrompt } from '@/features/students/pickup-prompt';
@@ -28,6 +28,8 @@ export function ListingScreen(): ReactElement {
   const reload = useCallback(() => void refreshListing(id), [id]);
   // Coming back from checkout, say, the item may be gone.
   useFocusEffect(reload);
+  // What lies below the first screenful must not hold up the answer to a tap.
+  const isOpen = useDeferredValue(true, false);
 
   if (!listing || isMissing(error)) {
     return (
@@ -61,20 +63,25 @@ export function ListingScreen(): ReactElement {
       {selling && !available && <AbsenceBanner />}
       {listing.photos.length > 0 && <Gallery listing={listing} />}
       <ListingSummary listing={listing} available={available} />
-      {available && <ListingOffers listing={listing} />}
-      {!available && !listing.mine && <SimilarListings listingId={id} />}
-      {full && <ListingFacts listing={full} />}
-      {!full && (error ? <ErrorBanner error={error} onRetry={reload} /> : <Skeleton style={styles.facts} />)}
-      {available && <SimilarListings listingId={id} />}
-      {!listing.mine && (
-        <Button
-          label="Report this listing"
-          icon="flag-outline"
-          variant="plain"
-          small
-          needsNetwork
-          onPress={() => router.push({ pathname: '/report', params: { listingId: id } })}
-        />
+      {isOpen && (
+        <>
+          {available && <ListingOffers listing={listing} />}
+          {!available && !listing.mine && <SimilarListings listingId={id} />}
+          {full && <ListingFacts listing={full} />}
+          {!full &&
+            (error ? <ErrorBanner error={error} onRetry={reload} /> : <Skeleton style={styles.facts} />)}
+          {available && <SimilarListings listingId={id} />}
+          {!listing.mine && (
+            <Button
+              label="Report this listing"
+              icon="flag-outline"
+              variant="plain"
+              small
+              needsNetwork
+              onPress={() => router.push({ pathname: '/report', params: { listingId: id } })}
+            />
+          )}
+        </>
       )}
     </Screen>
   );

@@ -9,7 +9,7 @@ import { Chip } from '@/ui/chip';
 import { ChipRow } from '@/ui/chip-row';
 import { ErrorBanner } from '@/ui/error-banner';
 import { Input } from '@/ui/input';
-import { AMOUNT_INPUT } from '@/ui/keyboards';
+import { amountInputMode } from '@/ui/keyboards';
 import { Sheet } from '@/ui/sheet';
 import { readAmount } from './typed-amount';
 import { usePayoutWords } from './use-payout-words';
@@ -84,7 +84,7 @@ export function AmountSheet({
       </ChipRow>
       <Input
         label="Amount"
-        {...AMOUNT_INPUT}
+        inputMode={amountInputMode()}
         selectTextOnFocus
         value={text}
         onChangeText={setText}

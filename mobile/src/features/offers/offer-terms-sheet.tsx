@@ -8,7 +8,7 @@ import { setOfferTerms } from '@/queries/offers';
 import { Button } from '@/ui/button';
 import { ErrorBanner } from '@/ui/error-banner';
 import { Input } from '@/ui/input';
-import { AMOUNT_INPUT } from '@/ui/keyboards';
+import { amountInputMode } from '@/ui/keyboards';
 import { SwitchRow } from '@/ui/row';
 import { Sheet } from '@/ui/sheet';
 import { readAmount } from './typed-amount';
@@ -54,7 +54,7 @@ export function OfferTermsSheet({ listing, terms, onClose }: OfferTermsSheetProp
         <Input
           label="Accept at once from"
           placeholder="Optional"
-          {...AMOUNT_INPUT}
+          inputMode={amountInputMode()}
           value={text}
           onChangeText={setText}
           onSubmitEditing={submit}

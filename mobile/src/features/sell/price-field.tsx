@@ -12,7 +12,7 @@ import { Chip } from '@/ui/chip';
 import { Choice } from '@/ui/choice';
 import { Field } from '@/ui/field';
 import { FormInput } from '@/ui/form-input';
-import { AMOUNT_INPUT } from '@/ui/keyboards';
+import { amountInputMode } from '@/ui/keyboards';
 import { Text } from '@/ui/text';
 import { space } from '@/ui/theme';
 import { DemandNote } from './demand-note';
@@ -104,7 +104,7 @@ export function PriceField({ listingForm, guide }: PriceFieldProps): ReactElemen
         name="price"
         label={shownValues(values).mode === 'rent' ? 'Price per semester' : 'Price'}
         placeholder="How many dollars?"
-        {...AMOUNT_INPUT}
+        inputMode={amountInputMode()}
       />
       {guide && <Guide guide={guide} listingForm={listingForm} />}
       <DemandNote values={values} />

@@ -58,7 +58,15 @@ export function TabsLayout(): ReactElement {
 
 const useStyles = themedStyles((colors) => ({
   bar: { paddingTop: 3, borderTopColor: colors.border },
-  label: { fontFamily: 'System', fontSize: 11, lineHeight: 15, fontWeight: '700' },
+  // Large text may use the tab's padding.
+  label: {
+    maxWidth: '120%',
+    marginHorizontal: -5,
+    fontFamily: 'System',
+    fontSize: 11,
+    lineHeight: 15,
+    fontWeight: '700',
+  },
   badge: {
     end: -9,
     fontFamily: 'System',
