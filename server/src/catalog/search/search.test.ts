@@ -259,6 +259,8 @@ describe('around a search', () => {
       'Mechanics',
       'Linear Algebra',
     ]);
+    const toTheirSeller = await seller.get(`/listings/${calculus.id}/similar`);
+    expect(toTheirSeller.body).toEqual({ copies: [], similar: [] });
     const [lamp] = (await feedPage(buyer, { q: 'desk lamp' })).items;
     expect((await ask(`/listings/${lamp?.id}/similar`, {})).similar[0].title).toBe('Desk');
   });

@@ -1,4 +1,4 @@
-import type { SimilarListings } from '@campus-market/core/listings';
+import type { ListingCard, SimilarListings } from '@campus-market/core/listings';
 import { notFound } from '../../platform/http/errors';
 import type { Services } from '../../platform/services';
 import { sql } from '../../platform/sql';
@@ -13,7 +13,7 @@ import { mainTitle, wordsOf } from './words';
 
 const SHOWN = 8;
 
-/** Other copies of a book, cheapest first; then the category's listings, those with the nearest titles first. */
+/** Other students' copies of a book, cheapest first; then their listings in its category, those with the nearest titles first. */
 export async function similarListings(
   services: Services,
   viewer: Viewer & Shopper,
@@ -32,11 +32,13 @@ export async function similarListings(
       ? await services.rows<CardRow>(sql`
           SELECT ${cardFor(viewer)} FROM (
             SELECT * FROM listings l WHERE ${visibleTo(viewer)} AND (isbn13 = ${isbn13} OR course_code = ${courseCode}) OFFSET 0
-          ) l WHERE l.id <> ${id} ORDER BY (l.isbn13 = ${isbn13}) IS TRUE DESC, l.price_cents, l.id LIMIT ${SHOWN}`)
+          ) l WHERE l.id <> ${id} AND l.seller_id <> ${viewer.id}::uuid
+          ORDER BY (l.isbn13 = ${isbn13}) IS TRUE DESC, l.price_cents, l.id LIMIT ${SHOWN}`)
       : [];
   const copies = copyRows.map(cardOf);
   const seen = new Set([id, ...copies.map((copy) => copy.id)]);
-  const isFresh = (card: { id: string }): boolean => !seen.has(card.id) && Boolean(seen.add(card.id));
+  const isFresh = (card: ListingCard): boolean =>
+    !card.mine && !seen.has(card.id) && Boolean(seen.add(card.id));
 
   const question = await lookUp(services, campusId, questionOf(wordsOf(mainTitle(title))));
   const search = { services, shopper: viewer, filters: { category }, sort: 'relevance' } as const;
