@@ -1,5 +1,6 @@
 import type { ChatErrorCode } from './chat';
 import { contactRefusal, findContactDetails } from './contact-filter';
+import { DAY_MS } from './day';
 import type { OrderStatus } from './orders-table';
 
 export const MAX_MESSAGE_LENGTH = 1000;
@@ -9,7 +10,6 @@ const RETURN_CHAT_DAYS = 14;
 /** The close code of a socket whose sign-in has ended. Connecting again cannot help. */
 export const SIGNED_OUT_CLOSE_CODE = 4401;
 
-const DAY_MS = 86_400_000;
 /** PostgreSQL cannot store a NUL, and half a surrogate pair would come back changed. */
 const UNSTORABLE = /[\0\ud800-\udfff]/u;
 

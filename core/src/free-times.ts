@@ -1,7 +1,6 @@
+import { DAY_MS } from './day';
 import type { FreeTime, Pickup } from './pickup';
 import { campusDate } from './rentals';
-
-const DAY_MS = 86_400_000;
 
 export const WEEKDAYS = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday', 'Sunday'];
 

@@ -1,3 +1,5 @@
+import { DAY_MS } from './day';
+
 /** With fewer days than this left in the term, a renter is asked whether they still want the book. */
 export const SHORT_RENTAL_DAYS = 14;
 
@@ -6,8 +8,6 @@ export const RETURN_NOTICE_DAYS = 7;
 
 /** This long after its due date, a loan that nobody has closed or reported goes to the admin. */
 export const LOAN_REVIEW_DAYS = 30;
-
-const DAY_MS = 86_400_000;
 
 // Making a formatter takes far longer than using one.
 const calendars = new Map<string, Intl.DateTimeFormat>();

@@ -1,5 +1,5 @@
-import { VARIANTS } from './button';
 import { readFileSync } from 'node:fs';
+import { VARIANTS } from './button';
 import { type ColorName, palettes, tones } from './palettes';
 
 const AA_TEXT = 4.5;

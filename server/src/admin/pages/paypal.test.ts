@@ -55,14 +55,19 @@ test('a case shows its deadline and outcome, and Release then needs the tick', a
   expect((await moved()).payouts).toEqual([4575]);
 });
 
-test('a refund that PayPal refuses after a lost case is listed with that case', async () => {
-  const { order, path } = await market.sale();
+test('a refund that PayPal refuses after a lost case is listed with that case, and never promised', async () => {
+  const { buyer, order, path } = await market.sale();
   const { dispute_id: caseId } = await market.control('/chargebacks', { captureId: order.paymentRef });
   await market.control(`/chargebacks/${caseId}/decision`, { winner: 'buyer' });
   await compareNow();
   await submit(path, /disputes/, { resolution: 'refund' });
   await market.world.drainJobs();
   expect(await textOf('/refunds')).toMatch(/\$50.00 went back to the buyer.*Mark as settled/);
+  const { text } = (await market.world.mail(buyer.email)).find(({ subject }) =>
+    /^Review closed/.test(subject),
+  );
+  expect(text).toContain('We are first checking this order');
+  expect((await buyer.get(path)).body.refund).toEqual({ status: 'review', cents: 5000, checking: true });
 });
 
 test('a difference can be explained for good, and a gap that PayPal cannot close can be closed by hand', async () => {

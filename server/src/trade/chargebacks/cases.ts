@@ -13,16 +13,18 @@ import { holdForPayment } from './hold-orders';
 const DAYS_LISTED = 179;
 const REMIND_DAYS_BEFORE = 2;
 
+const inWords = (code: string | null): string => (code ?? 'unknown').toLowerCase().replaceAll('_', ' ');
+
 export function describeCase(chargeback: Chargeback): string {
   const { caseId, cents, reason, outcome, refundedCents, replyDueAt } = chargeback;
   const states: Record<Verdict, string> = {
     open: replyDueAt
       ? `is open. Answer it at PayPal by ${replyDueAt.toUTCString()}, or it closes for the buyer`
       : 'is open, and needs no answer now',
-    won: `has closed as ${outcome}, and the platform keeps the payment`,
-    lost: `has closed as ${outcome}, and ${formatCents(refundedCents ?? cents)} went back to the buyer`,
+    won: `has closed (${inWords(outcome)}), and the platform keeps the payment`,
+    lost: `has closed (${inWords(outcome)}), and ${formatCents(refundedCents ?? cents)} went back to the buyer`,
   };
-  return `PayPal's case ${caseId} over ${formatCents(cents)} (${reason}) ${states[verdictOf(chargeback)]}.`;
+  return `PayPal's case ${caseId} over ${formatCents(cents)} (${inWords(reason)}) ${states[verdictOf(chargeback)]}.`;
 }
 
 const SUBJECTS: Record<Verdict, string> = {

@@ -45,7 +45,7 @@ function keepWaiting(
     if (count === 0) return readCheckout(services, id, tx);
     if (lastCheckAt && lastCheckAt < slowAt && nextCheckAt >= slowAt) {
       const text = `PayPal order ${checkout.paypalOrderId} (${checkout.title}) has had no result for about a day.`;
-      await alertAdmins(services, tx, 'A payment is stuck', text);
+      await alertAdmins(services, tx, 'A payment is stuck', text, '/payments');
     }
     return checkout;
   });

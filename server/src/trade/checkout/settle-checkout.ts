@@ -59,7 +59,7 @@ async function undoLostLines(services: Services, tx: Tx, closed: CheckoutRecord)
   await emit(services, tx, linesLost(checkout));
   if (checkout.ending === 'wrong_amount') {
     const text = `Capture ${checkout.captureId} does not match checkout ${checkout.id}, so it is being refunded.`;
-    await alertAdmins(services, tx, 'A payment did not match its checkout', text);
+    await alertAdmins(services, tx, 'A payment did not match its checkout', text, '/refunds');
   }
   return checkout;
 }

@@ -11,7 +11,7 @@ import type { Refused, Unknown } from '../../platform/paypal/outcome';
 import type { Services } from '../../platform/services';
 import { returnCredit, reverseTradePoints } from '../../rewards/ledger';
 import { reasonOf, refundHold } from '../records/order-doubts';
-import { isPartlyReturned, PARTLY_RETURNED } from '../records/partly-returned';
+import { earlierReturn, PARTLY_RETURNED } from '../records/partly-returned';
 import { startRefund } from '../refunds/start-refund';
 import { alertIfKeepsCancelling } from './cancel-limit';
 import { orderCancelled } from './events';
@@ -34,8 +34,8 @@ async function checkOf(
   { paymentRef, chargedCents }: OrderRecord,
   hold: Refused | Unknown | null,
 ): Promise<string | undefined> {
-  if (await isPartlyReturned(tx, paymentRef, chargedCents)) return PARTLY_RETURNED;
-  return reasonOf(hold);
+  const returned = await earlierReturn(tx, paymentRef, chargedCents);
+  return returned === PARTLY_RETURNED ? returned : (reasonOf(hold) ?? returned);
 }
 
 /** Ends an order and gives the buyer everything back: credit as credit, the charge to the card. */

@@ -33,7 +33,7 @@ function wording(
     hand_off: selling ? 'Handed off' : 'Picked up',
     cancel: `${who} cancelled the order${why ? `: ${why.toLowerCase()}` : ''}`,
     payout_succeeded: selling ? `${formatCents(order.payoutCents)} paid to your PayPal` : 'Order completed',
-    payout_failed: selling ? 'PayPal could not deliver the payout' : null,
+    payout_failed: selling ? 'The payout was delayed' : null,
     confirm_return: `${who} confirmed the return`,
     not_received: reported('not_received'),
     not_as_described: reported('not_as_described'),

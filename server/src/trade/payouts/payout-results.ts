@@ -49,7 +49,7 @@ export async function flagStuck(services: Services, tx: Tx, order: OrderRecord, 
   if (order.payoutStuckAt) return;
   await amendOrder(tx, order.id, { payoutStuckAt: services.clock.now() });
   const text = `The payout of ${formatCents(order.payoutCents)} for order ${order.id} (${order.title}) ${why}.`;
-  await alertAdmins(services, tx, 'A payout is stuck', text);
+  await alertAdmins(services, tx, 'A payout is stuck', text, `/orders/${order.id}`);
 }
 
 async function complete(

@@ -3,23 +3,28 @@ import type { Tx } from '../../platform/database';
 import { verdictOf } from './verdict';
 
 export const PARTLY_RETURNED = 'PayPal has already returned a part of this payment, perhaps for this item';
+export const ALREADY_RETURNED = 'PayPal has already returned this payment, and should refuse to again';
 
 /**
  * Whether the buyer may have this money already. PayPal does not say which item of a bag it gave a part back for,
  * and would pay a second refund out of the other items' share.
  */
-export async function isPartlyReturned(tx: Tx, captureId: string, cents: number): Promise<boolean> {
+export async function earlierReturn(
+  tx: Tx,
+  captureId: string,
+  cents: number,
+): Promise<typeof PARTLY_RETURNED | typeof ALREADY_RETURNED | undefined> {
   const outside = await tx.discrepancy.findMany({ where: { captureId, kind: 'taken_back' } });
   const lost = (await tx.chargeback.findMany({ where: { captureIds: { has: captureId } } }))
     .filter((each) => verdictOf(each) === 'lost')
     .map((each) => ({ cents: each.refundedCents ?? each.cents }));
   // A lost case can show as a refund too.
   const returned = Math.max(sumOf(outside, 'cents'), sumOf(lost, 'cents'));
-  if (returned === 0) return false;
+  if (returned === 0) return undefined;
 
   const { capturedCents, refunds } = await tx.checkout.findUniqueOrThrow({
     where: { captureId },
     select: { capturedCents: true, refunds: { where: { status: { in: ['pending', 'refunded'] } } } },
   });
-  return returned + sumOf(refunds, 'cents') + cents <= capturedCents!;
+  return returned + sumOf(refunds, 'cents') + cents <= capturedCents! ? PARTLY_RETURNED : ALREADY_RETURNED;
 }

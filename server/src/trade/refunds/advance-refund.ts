@@ -76,7 +76,7 @@ async function recordSetback(
   });
   if (count > 0 && alerts) {
     const text = `Refund ${id} of ${formatCents(refund.cents)} on capture ${refund.captureId} has not gone through: ${changes.detail}.`;
-    await alertAdmins(services, tx, 'A refund is stuck', text);
+    await alertAdmins(services, tx, 'A refund is stuck', text, '/refunds');
   }
 }
 

@@ -30,7 +30,7 @@ export async function recheckRefund(services: Services, id: string): Promise<voi
     });
     if (count === 0) return;
     const text = `Refund ${id} of ${formatCents(refund.cents)} on capture ${refund.captureId} had completed, and PayPal now shows it as ${detail}.`;
-    await alertAdmins(services, tx, 'A refund failed after all', text);
+    await alertAdmins(services, tx, 'A refund failed after all', text, '/refunds');
     await emit(services, tx, refundBounced(refund, await purchaseOf(tx, refund)));
   });
 }
