@@ -1,9 +1,8 @@
-import { courseKeyOf, coursesNamed } from '@campus-market/core/courses';
 import type { CourseBook as ListedBook } from '../../platform/generated/client';
 import type { Services } from '../../platform/services';
 import type { Viewer } from '../feed/cards';
 import type { Shopper } from '../feed/visibility';
-import type { BookText } from '../search/book-identity';
+import { type BookText, courseKeysOf } from '../search/book-identity';
 import { cheapestFirst, type Copy, isOfferedCopy, readCopies, withLikelyCopies } from '../search/copies';
 import { groupBooks } from '../search/group-books';
 import { wordAt } from '../search/lexemes';
@@ -20,8 +19,6 @@ export interface NeededBook {
   copies: Copy[];
   owned: BookText | undefined;
 }
-
-const keysOf = ({ courseCode }: BookText): string[] => coursesNamed(courseCode ?? '').map(courseKeyOf);
 
 /** What the bookstore and the sellers file under these courses. */
 export async function filedUnder(
@@ -90,7 +87,7 @@ export async function booksNeeded(
     .flatMap((editions) => {
       const filedFor = editions
         .flat()
-        .flatMap(keysOf)
+        .flatMap(courseKeysOf)
         .filter((key) => unlisted.includes(key));
       const required = editions.flatMap((books) => {
         const entries = listed.filter((entry) => books.includes(entry));

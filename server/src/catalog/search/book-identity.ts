@@ -40,9 +40,24 @@ function parseTitle(title: string): Title {
   return { name, edition: editionNumber(words[valueAt] ?? '') };
 }
 
-// A shelf meets the same few titles hundreds of times.
-const titles = new LRUCache<string, Title>({ max: 2000, memoMethod: parseTitle });
-const readTitle = (title: string): Title => titles.memo(title);
+/** Every shelf meets the same titles, authors and courses again, and reading them is most of its work. */
+function remembered<Reading extends object>(read: (text: string) => Reading): (text: string) => Reading {
+  const readings = new LRUCache<string, Reading>({ max: 5000, memoMethod: read });
+  return (text) => readings.memo(text);
+}
+
+const readTitle = remembered(parseTitle);
+
+const readAuthors = remembered((text) => {
+  const authors = text
+    .split(/[,;&/]| and /)
+    .map((author) => wordsOf(author).filter((word) => word.length > 1 && !NOT_A_NAME.has(word)));
+  return { authorWords: authors.flat(), surnames: authors.flatMap((words) => words.slice(-1)) };
+});
+
+const readCourses = remembered((text) => coursesNamed(text).map(courseKeyOf));
+
+export const courseKeysOf = ({ courseCode }: BookText): string[] => readCourses(courseCode ?? '');
 
 export function editionOf({
   title,
@@ -61,16 +76,12 @@ export function bookTerm(title: string): string {
 }
 
 export function identityOf(book: BookText): Identity {
-  const authors = (book.author ?? '')
-    .split(/[,;&/]| and /)
-    .map((author) => wordsOf(author).filter((word) => word.length > 1 && !NOT_A_NAME.has(word)));
   return {
     name: readTitle(mainTitle(book.title)).name,
     fullName: readTitle(book.title.replace(/\(.*/s, '')).name,
     edition: editionOf(book),
-    authorWords: authors.flat(),
-    surnames: authors.flatMap((words) => words.slice(-1)),
-    courses: coursesNamed(book.courseCode ?? '').map(courseKeyOf),
+    ...readAuthors(book.author ?? ''),
+    courses: courseKeysOf(book),
   };
 }
 
@@ -89,8 +100,10 @@ export function isSameWork(a: Identity, b: Identity): boolean {
 const UNSIGNED = '';
 const ANY_AUTHOR = '*';
 
-const headings = ({ name, fullName }: Identity, authors: string[]): string[] =>
-  [...new Set([name, fullName])].flatMap((title) => authors.map((author) => `${title} ${author}`));
+function headings({ name, fullName }: Identity, authors: string[]): string[] {
+  const under = (title: string): string[] => authors.map((author) => `${title} ${author}`);
+  return name === fullName ? under(name) : [...under(name), ...under(fullName)];
+}
 
 /** Where to file a book, so that `headingsToSearch` finds it for any book that may be the same work. */
 export function headingsOf(book: Identity): string[] {

@@ -26,19 +26,24 @@ export const isOfferedCopy = (book: BookText): book is Copy => 'isOffered' in bo
 export const cheapestFirst = (a: Copy, b: Copy): number =>
   a.priceCents - b.priceCents || a.id.localeCompare(b.id);
 
-export function readCopies(
+export async function readCopies(
   services: Services,
   shopper: Shopper,
   tsquery: string,
   filters: Filters = {},
 ): Promise<Copy[]> {
   const isOffered = allOf(scopeOf(shopper, filters), refinementsOf(shopper, filters));
-  return services.rows<Copy>(sql`
+  const copies = sql`
     SELECT id, seller_id AS "sellerId", title, author, edition, isbn13, course_code AS "courseCode", mode, condition,
       price_cents AS "priceCents", photos[1] AS cover, (${isOffered}) IS TRUE AS "isOffered"
     FROM (SELECT * FROM listings WHERE status = 'active' AND search @@ ${unseen(tsquery, 'tsquery')} OFFSET 0) l
     WHERE campus_id = ${unseen(shopper.campusId, 'uuid')} AND category = 'books'
-    ORDER BY "isOffered" DESC, price_cents, id LIMIT ${unseen(COPIES_READ, 'int')}`);
+    ORDER BY "isOffered" DESC, price_cents, id LIMIT ${unseen(COPIES_READ, 'int')}`;
+  // One row of JSON costs the driver less than hundreds of rows.
+  const [found] = await services.rows<{ copies: Copy[] }>(
+    sql`SELECT to_json(ARRAY(SELECT copy FROM (${copies}) copy)) AS copies`,
+  );
+  return found?.copies ?? [];
 }
 
 /** The books, and every listing that may be another copy of one: it has the same ISBN or the same title. */

@@ -5,7 +5,7 @@ import type { Services } from '../../platform/services';
 import { editionLabel } from '../feed/editions';
 import type { Shopper } from '../feed/visibility';
 import { photoOf } from '../photos/photo-urls';
-import type { BookText } from './book-identity';
+import { type BookText, courseKeysOf } from './book-identity';
 import { cheapestFirst, isOfferedCopy, readCopies, withLikelyCopies } from './copies';
 import { groupBooks } from './group-books';
 import { wordAt } from './lexemes';
@@ -73,8 +73,7 @@ export async function bookShelf(services: Services, shopper: Shopper, query: She
     .slice(0, EDITIONS_SHOWN);
   if (editions.length === 0) return { label: null, editions };
 
-  const course = [...named]
-    .flatMap(({ courseCode }) => coursesNamed(courseCode ?? ''))
-    .find((code) => courseKeyOf(code) === courseKey);
+  const filed = [...named].find((book) => courseKeysOf(book).includes(courseKey));
+  const course = coursesNamed(filed?.courseCode ?? '').find((code) => courseKeyOf(code) === courseKey);
   return { label: question.isbn ? `ISBN ${question.isbn}` : (course ?? `“${query.q.trim()}”`), editions };
 }
