@@ -24,6 +24,7 @@ export default defineConfig<object, { demo: boolean }>({
     serviceWorkers: 'block',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
-    launchOptions: chromiumWith(),
+    // No page lives long enough to repay its optimising.
+    launchOptions: chromiumWith('--js-flags=--no-turbofan --no-maglev'),
   },
 });

@@ -41,6 +41,7 @@ module.exports = {
     journeys('ios'),
     journeys('android'),
   ],
-  maxWorkers: 2,
+  // Each worker loads all of React Native for itself.
+  maxWorkers: require('node:os').availableParallelism() >= 4 ? 2 : 1,
   testTimeout: 120_000,
 };

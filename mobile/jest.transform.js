@@ -5,7 +5,10 @@ const babelJest = require('babel-jest');
 const { version } = require('babel-preset-expo/package.json');
 const { transformSync } = require('esbuild');
 
-const RECIPE = hash('md5', version + readFileSync(module.filename));
+const RECIPE = hash(
+  'md5',
+  version + readFileSync(module.filename) + readFileSync(require.resolve('./babel.config')),
+);
 
 /** Null for what needs Babel: Flow, `jest.mock`, the carousel's worklets, and the picker, which reads a `let` early. */
 function compileQuickly(source, file, platform) {
@@ -24,27 +27,27 @@ function compileQuickly(source, file, platform) {
   }
 }
 
-// Our own code goes through Expo's Babel preset. For the libraries that takes minutes, and Jest would do it
-// again for each project, though the output depends on the platform only where a file names EXPO_OS.
+// Our own code goes through Expo's Babel preset, which for the libraries would take minutes. Jest would also compile
+// each file again for each project, though the output depends on the platform only where a file names EXPO_OS.
 exports.createTransformer = ({ platform }) => {
   const babel = babelJest.createTransformer({ caller: { name: 'metro', bundler: 'metro', platform } });
-  const libraryKey = (source, file) => {
-    const name = /node_modules.*/.exec(file)?.[0];
-    return name && hash('md5', [RECIPE, name, source.includes('EXPO_OS') && platform, source].join());
-  };
+  const getCacheKey = (source, file, { instrument }) =>
+    hash('md5', [RECIPE, file, instrument, source.includes('EXPO_OS') && platform, source].join());
+
+  function compile(source, file, options) {
+    if (!file.includes('node_modules')) return babel.process(source, file, options).code;
+    const { code } = compileQuickly(source, file, platform) ?? babel.process(source, file, options);
+    return code.replace(/^\/\/# sourceMappingURL=.*/gm, '');
+  }
 
   return {
-    getCacheKey: (source, file, options) =>
-      libraryKey(source, file) ?? babel.getCacheKey(source, file, options),
+    getCacheKey,
     process(source, file, options) {
-      const key = libraryKey(source, file);
-      if (!key) return babel.process(source, file, options);
-      const folder = join(options.config.cacheDirectory, 'compiled-libraries');
-      const kept = join(folder, key);
+      const folder = join(options.config.cacheDirectory, 'compiled');
+      const kept = join(folder, getCacheKey(source, file, options));
       if (!existsSync(kept)) {
-        const { code } = compileQuickly(source, file, platform) ?? babel.process(source, file, options);
         mkdirSync(folder, { recursive: true });
-        writeFileSync(`${kept}.${process.pid}`, code.replace(/^\/\/# sourceMappingURL=.*/gm, ''));
+        writeFileSync(`${kept}.${process.pid}`, compile(source, file, options));
         renameSync(`${kept}.${process.pid}`, kept);
       }
       return { code: readFileSync(kept, 'utf8') };

@@ -49,7 +49,5 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: box(300),
   };
 });
-// The real icon sets state once its font has loaded, outside any test's `act`.
-jest.mock('@expo/vector-icons/Ionicons', () => 'Ionicons');
 
 configure({ asyncUtilTimeout: 15_000 });
