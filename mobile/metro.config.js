@@ -5,6 +5,8 @@ const config = getDefaultConfig(__dirname);
 // These settings are compiled into the code, and Metro would not notice that they changed.
 config.cacheVersion = [process.env.EXPO_PUBLIC_API_URL, process.env.EXPO_PUBLIC_SENTRY_DSN].join();
 
+config.transformerPath = require.resolve('./metro.transformer');
+
 // The web build serves the barcode reader's WebAssembly itself.
 config.resolver.assetExts.push('wasm');
 
