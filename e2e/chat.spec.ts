@@ -103,7 +103,7 @@ test('a long chat is counted on Selling, opens at its first unread message, and 
   const page = await open(seller, '/orders?role=buying');
   await page.getByRole('radio', { name: 'Selling' }).filter({ hasText: '26' }).click();
   await page.getByRole('button', { name: '25 new messages' }).click();
-  await expect(thread(page).getByText('Line 16')).toBeInViewport();
+  await expect(thread(page).getByText('Line 16', { exact: true })).toBeInViewport();
   await expect(thread(page).getByText('Line 40')).not.toBeInViewport();
   await expect.poll(unread).toBeLessThan(25);
   await page.getByRole('button', { name: 'Back' }).click();

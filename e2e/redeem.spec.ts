@@ -3,16 +3,22 @@ import { expectAccessible } from './support/accessibility';
 import { test } from './support/fixtures';
 import { ledger } from './support/sandbox';
 import { backstage } from './support/server';
-import { newStudent } from './support/students';
+import { newStudent, signedInStudent } from './support/students';
 import { newListing } from './support/trades';
 
 const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
 
-test('acceptance 8: redeeming 520 points leaves 20 and $5 of credit, and a $12 item then charges $7', async ({
-  open,
-}) => {
+async function studentWith520Points() {
   const student = await newStudent();
   for (let trade = 0; trade < 52; trade++) await backstage('givePoints', student.id, 10);
+  return student;
+}
+
+test('acceptance 8: redeeming 520 points leaves 20 and $5 of credit, and a $12 item then charges $7', async ({
+  open,
+  demo,
+}) => {
+  const student = await (demo ? signedInStudent('demo@state.edu') : studentWith520Points());
   const lamp = await newListing(await newStudent(), { title: 'Brass desk lamp', priceCents: 1200 });
   const page = await open(student, '/rewards');
   await expect(page.getByText('520', { exact: true }).first()).toBeVisible();
@@ -28,9 +34,10 @@ test('acceptance 8: redeeming 520 points leaves 20 and $5 of credit, and a $12 i
   await expect(page.getByText('Redeemed 500 points')).toBeVisible();
   expect(await student.call('GET', '/me')).toMatchObject({ pointsBalance: 20, creditCents: 500 });
 
-  // The oldest of the 52 trades is three pages down.
+  // The oldest of the 52 trades is three pages down. Only the demo's have orders to open.
+  const trades = demo ? button(page, /leaving \d+ pts$/) : page.getByText('Bought', { exact: true });
   await expect(async () => {
-    await page.getByText('Bought', { exact: true }).last().scrollIntoViewIfNeeded();
+    await trades.last().scrollIntoViewIfNeeded();
     await expect(page.getByText('10 pts', { exact: true })).toBeVisible({ timeout: 500 });
   }).toPass();
 
@@ -46,5 +53,5 @@ test('acceptance 8: redeeming 520 points leaves 20 and $5 of credit, and a $12 i
   await expect(
     button(page, /^Brass desk lamp\. Credit spent.*−\$5\.00, leaving \$0\.00 credit$/),
   ).toBeVisible();
-  await expect(page.getByText('Bought', { exact: true })).toHaveCount(0);
+  await expect(trades).toHaveCount(0);
 });

@@ -14,7 +14,7 @@ try {
   writeFileSync(join(folder, 'package.json'), '{}');
   console.log(npm(folder, 'install', '--no-audit', '--no-fund', '--prefer-offline', source));
   const env = { ...process.env, E2E_COMMAND: join(folder, 'node_modules/.bin/campus-market') };
-  process.exitCode = (await succeeds('playwright test --workers 1 first-sale admin', { env })) ? 0 : 1;
+  process.exitCode = (await succeeds('playwright test --workers 1 first-sale admin redeem', { env })) ? 0 : 1;
 } finally {
   rmSync(folder, { recursive: true });
 }

@@ -59,7 +59,7 @@ test('five books from two sellers are bought, and both meet-ups proposed, in 20 
   await taps.tap(button(page, 'Pay $100.00'));
   await taps.tap(button(page, 'Pay'));
 
-  for (const row of ['3 items:', '2 items:']) {
+  for (const row of [/3 items:.*Calculus/, /2 items:.*Economics/]) {
     if (/\/order\//.test(page.url())) await taps.tap(button(page, 'Back'));
     await taps.tap(page.getByRole('button', { name: row }));
     await taps.tap(page.getByRole('group', { name: 'Times to suggest' }).getByRole('button').first());
@@ -95,7 +95,7 @@ test('a bag filled from My courses marks what has sold, and a book lost at the c
   await expectAccessible(page);
   expect(await cards()).toEqual({ captured: [6000], refunded: [2000] });
   await button(page, 'Arrange pick-up').click();
-  await expect(page.getByRole('button', { name: '2 items:' })).toBeVisible();
+  await expect(page.getByRole('button', { name: /2 items:.*Calculus/ })).toBeVisible();
 });
 
 test('an offer is countered from its mail, accepted and paid, with fees on the agreed price', async ({

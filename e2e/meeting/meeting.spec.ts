@@ -84,7 +84,7 @@ test('four of five books change hands in eight taps, and the fifth is cancelled 
   const taps = tapCounter();
   for (const phone of [buying, selling]) {
     await taps.tap(phone.getByRole('tab', { name: 'Orders, 1 waiting' }));
-    await taps.tap(phone.getByRole('button', { name: '5 items:' }));
+    await taps.tap(phone.getByRole('button', { name: /5 items:.*Algebra/ }));
   }
   await expect(shown(buying, 'You paid $50.00')).toBeVisible();
   await taps.tap(button(buying, 'Show code'));

@@ -1,11 +1,12 @@
 import { once } from 'node:events';
-import { mkdtemp, rm, utimes } from 'node:fs/promises';
+import { cp, mkdtemp, rm, utimes } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 import { text } from 'node:stream/consumers';
 import { expect, it, onTestFinished } from 'vitest';
 import { apiClient, bodyOf } from '../testing/client';
+import { embeddedTemplate } from '../testing/databases';
 import { spawnCommand } from '../testing/server-process';
 import { buy } from '../testing/trade';
 import { startWorld } from '../testing/world';
@@ -19,6 +20,7 @@ const ORDERS_BEFORE_KILL = 6;
 async function preparedFolder() {
   const DATA_DIR = await mkdtemp(join(tmpdir(), 'campus-market-crash-'));
   onTestFinished(() => rm(DATA_DIR, { recursive: true }));
+  await cp(await embeddedTemplate(), DATA_DIR, { recursive: true });
   const world = await startWorld({ environment: { DATA_DIR, DATABASE_URL: undefined } });
   const campus = await world.campus();
   const [seller, buyer] = [await world.student(campus), await world.student(campus)];
