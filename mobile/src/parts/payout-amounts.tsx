@@ -2,9 +2,10 @@ import { PLATFORM_FEE_PERCENT } from '@campus-market/core/money';
 import type { Order } from '@campus-market/core/orders';
 import type { ReactElement, ReactNode } from 'react';
 import { Amounts } from './amounts';
+import { PRICE_LABELS } from './order-words';
 
 interface PayoutAmountsProps {
-  sale: Pick<Order, 'itemCents' | 'platformFeeCents' | 'paypalFeeCents' | 'payoutCents'>;
+  sale: Pick<Order, 'type' | 'itemCents' | 'platformFeeCents' | 'paypalFeeCents' | 'payoutCents'>;
   paid?: boolean;
   children: ReactNode;
 }
@@ -13,7 +14,7 @@ interface PayoutAmountsProps {
 export function PayoutAmounts({ sale, paid, children }: PayoutAmountsProps): ReactElement {
   return (
     <Amounts
-      price={['Item price', sale.itemCents]}
+      price={[PRICE_LABELS[sale.type], sale.itemCents]}
       less={[
         [`Transaction fee (${PLATFORM_FEE_PERCENT}%)`, sale.platformFeeCents],
         ['PayPal fee', sale.paypalFeeCents],

@@ -38,7 +38,6 @@ export function Page(props: PageProps): ReactElement {
             ref={scrollRef}
             tabIndex={0}
             {...DISMISS_KEYBOARD}
-
             contentContainerStyle={styles.content}
           >
             {children}

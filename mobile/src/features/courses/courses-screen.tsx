@@ -29,7 +29,7 @@ export function CoursesScreen(): ReactElement {
   if (!mine) {
     return (
       <Screen title="My courses" back>
-        {<NotLoaded error={error} onRetry={refetch} />}
+        <NotLoaded error={error} onRetry={refetch} />
       </Screen>
     );
   }

@@ -57,7 +57,7 @@ export function DisputeScreen(): ReactElement {
   if (data) return <Review dispute={data} />;
   return (
     <Screen title="Review" back>
-      {<NotLoaded error={error} onRetry={refetch} />}
+      <NotLoaded error={error} onRetry={refetch} />
     </Screen>
   );
 }

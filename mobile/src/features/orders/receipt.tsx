@@ -1,6 +1,7 @@
 import type { Order } from '@campus-market/core/orders';
 import type { ReactElement } from 'react';
 import { Amounts } from '@/parts/amounts';
+import { PRICE_LABELS } from '@/parts/order-words';
 import { PayoutAmounts } from '@/parts/payout-amounts';
 import { Section } from '@/ui/section';
 import { Text } from '@/ui/text';
@@ -19,7 +20,7 @@ export function Receipt({ order }: { order: Order }): ReactElement | null {
     return (
       <Section title="Receipt">
         <Amounts
-          price={[order.type === 'rent' ? 'Rent for the term' : 'Item price', order.itemCents]}
+          price={[PRICE_LABELS[order.type], order.itemCents]}
           less={[['Credit', order.creditAppliedCents]]}
           total={['Charged to your card', order.chargedCents]}
         >

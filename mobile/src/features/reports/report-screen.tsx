@@ -21,7 +21,7 @@ function OrderReport({ orderId, reason }: { orderId: string; reason?: string }):
   }
   return (
     <Screen title="Report order" back>
-      {<NotLoaded error={query.error} onRetry={query.refetch} />}
+      <NotLoaded error={query.error} onRetry={query.refetch} />
     </Screen>
   );
 }

@@ -130,6 +130,10 @@ export function canRent(category: Category | ''): boolean {
   return category !== '' && modesOf(category).includes('rent');
 }
 
+export function modeOf({ category, mode }: FormValues): TradeMode {
+  return canRent(category) ? mode : 'sale';
+}
+
 /** What was typed under another category stays in the form, in case of a change of mind, but does not count. */
 export function shownValues(values: FormValues): FormValues {
   const shown = Object.fromEntries(fieldsOf(values.category).map((field) => [field, values[field]]));
@@ -138,6 +142,6 @@ export function shownValues(values: FormValues): FormValues {
     ...categoryFields(),
     ...shown,
     ...(values.category !== 'furniture' && NOTHING_TO_CARRY),
-    mode: canRent(values.category) ? values.mode : 'sale',
+    mode: modeOf(values),
   };
 }

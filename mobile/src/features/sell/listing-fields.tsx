@@ -12,7 +12,7 @@ import { FormInput } from '@/ui/form-input';
 import { Select } from '@/ui/select';
 import { CategoryFields, gridStyles } from './category-fields';
 import { DescriptionField } from './description-field';
-import { canRent } from './form-values';
+import { canRent, modeOf } from './form-values';
 import { PayoutPreview } from './payout-preview';
 import { PhotoField } from './photo-field';
 import { ModeField, PriceField } from './price-field';
@@ -78,7 +78,7 @@ export function ListingFields({ listingForm, listingId }: ListingFieldsProps): R
       <DescriptionField {...listingForm} />
       {canRent(values.category) && <ModeField {...listingForm} />}
       <PriceField listingForm={listingForm} guide={hints?.prices} />
-      <PayoutPreview price={values.price} />
+      <PayoutPreview price={values.price} mode={modeOf(values)} />
     </>
   );
 }

@@ -1,3 +1,4 @@
+import { DAY_MS } from '@campus-market/core/day';
 import { onlineManager } from '@tanstack/react-query';
 import { accountStorage } from '@/platform/account-storage';
 import { isApiError, messageOf } from '@/platform/api-error';
@@ -12,7 +13,7 @@ import type { FormPhoto } from './form-values';
 
 const NAME = 'sell-uploads';
 /** The server keeps a photo that no listing shows for a week. */
-const RESEND_AFTER_MS = 6 * 86_400_000;
+const RESEND_AFTER_MS = 6 * DAY_MS;
 const GONE = { message: 'It is no longer available. Remove it, and add it again.', canRetry: false };
 
 export interface Upload {
