@@ -2,7 +2,7 @@ import { reconcile } from '../server/src/admin/audit/reconcile';
 import { explainDiscrepancies } from '../server/src/trade/chargebacks/discrepancies';
 import { resolveDispute } from '../server/src/trade/decisions/resolve-dispute';
 import { SELLER_PAID } from '../server/src/trade/records/order-doubts';
-import { PARTLY_RETURNED } from '../server/src/trade/records/partly-returned';
+import { ALREADY_RETURNED, PARTLY_RETURNED } from '../server/src/trade/records/partly-returned';
 import { settleRefund } from '../server/src/trade/refunds/admin-refunds';
 import { ADMIN_EMAIL, type Deployment } from './deployment';
 import type { Ended } from './endings';
@@ -24,7 +24,9 @@ export async function closeUnowedRefunds({ services }: Deployment): Promise<void
   const refunds = await db.refund.findMany({
     where: {
       status: 'review',
-      detail: { in: ['REFUND_NOT_PERMITTED_DUE_TO_CHARGEBACK', SELLER_PAID, PARTLY_RETURNED] },
+      detail: {
+        in: ['REFUND_NOT_PERMITTED_DUE_TO_CHARGEBACK', SELLER_PAID, PARTLY_RETURNED, ALREADY_RETURNED],
+      },
     },
   });
   for (const { id: refundId, orderId } of refunds) {

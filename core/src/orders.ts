@@ -42,6 +42,7 @@ export const refundSchema = z.object({
     .boolean()
     .optional()
     .describe("It is not sent until the order is checked against PayPal's records"),
+  alreadyReturned: z.boolean().optional().describe('PayPal has given the whole payment back in another way'),
 });
 export type RefundView = z.infer<typeof refundSchema>;
 

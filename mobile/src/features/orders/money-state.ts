@@ -43,7 +43,7 @@ function refundWords(cancelled: Order[]): string {
   const stages = new Map<string, RefundView>();
   for (const { refund } of cancelled) {
     if (!refund) continue;
-    const stage = `${refund.status} ${Boolean(refund.checking)}`;
+    const stage = refundSentence({ ...refund, cents: 0 });
     stages.set(stage, { ...refund, cents: refund.cents + (stages.get(stage)?.cents ?? 0) });
   }
   const creditCents = sumOf(cancelled, 'creditAppliedCents');

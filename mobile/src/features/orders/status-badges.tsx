@@ -40,7 +40,7 @@ function extraStatus({
 }: Order): Status | null {
   if (status === 'cancelled') {
     if (role === 'seller' || !refund) return null;
-    return REFUND_BADGES[refund.status];
+    return REFUND_BADGES[refund.alreadyReturned ? 'refunded' : refund.status];
   }
   if (!rentalDueDate) return null;
   if (dispute?.resolution === 'close_lost') return { label: 'Lost', tone: 'neutral' };

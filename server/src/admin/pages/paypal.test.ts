@@ -66,8 +66,12 @@ test('a refund that PayPal refuses after a lost case is listed with that case, a
   const { text } = (await market.world.mail(buyer.email)).find(({ subject }) =>
     /^Review closed/.test(subject),
   );
-  expect(text).toContain('We are first checking this order');
-  expect((await buyer.get(path)).body.refund).toEqual({ status: 'review', cents: 5000, checking: true });
+  expect(text).toContain('PayPal has already returned your $50.00, so nothing more is sent.');
+  expect((await buyer.get(path)).body.refund).toEqual({
+    status: 'review',
+    cents: 5000,
+    alreadyReturned: true,
+  });
 });
 
 test('a difference can be explained for good, and a gap that PayPal cannot close can be closed by hand', async () => {

@@ -74,8 +74,10 @@ export function groupBooks<Book extends BookText>(books: Book[]): Book[][][] {
       home.hasIsbn ||= group.hasIsbn;
       continue;
     }
-    const work = (related.length === 1 && related[0]) || [];
-    if (work.push(group) === 1) works.push(work);
+    const onlyRelated = related.length === 1 ? related[0] : undefined;
+    const work = onlyRelated ?? [];
+    if (!onlyRelated) works.push(work);
+    work.push(group);
     for (const heading of new Set(group.identities.flatMap(headingsOf))) fileUnder(index, heading, work);
   }
   return works.map((editions) => editions.map((edition) => edition.books));

@@ -69,8 +69,8 @@ function recording(orderId: string, events: OrderEvent[], changes: Partial<Order
 }
 
 /**
- * The only writer of an order's status. Several moves are written in one statement. The caller holds the order's lock.
- * Payouts and the refund are not read again.
+ * The only writer of an order's status. The caller holds the order's lock. Payouts and the refund are not read again.
+ * Several moves are written in one statement, and only the last of them may open a dispute.
  */
 export async function takeStep(
   services: Services,

@@ -3,7 +3,7 @@ import type { Tx } from '../../platform/database';
 import { verdictOf } from './verdict';
 
 export const PARTLY_RETURNED = 'PayPal has already returned a part of this payment, perhaps for this item';
-export const ALREADY_RETURNED = 'PayPal has already returned this payment, and should refuse to again';
+export const ALREADY_RETURNED = 'PayPal has already returned all of this payment';
 
 /**
  * Whether the buyer may have this money already. PayPal does not say which item of a bag it gave a part back for,
@@ -26,5 +26,7 @@ export async function earlierReturn(
     where: { captureId },
     select: { capturedCents: true, refunds: { where: { status: { in: ['pending', 'refunded'] } } } },
   });
-  return returned + sumOf(refunds, 'cents') + cents <= capturedCents! ? PARTLY_RETURNED : ALREADY_RETURNED;
+  const gone = returned + sumOf(refunds, 'cents');
+  if (gone >= capturedCents!) return ALREADY_RETURNED;
+  return gone + cents <= capturedCents! ? PARTLY_RETURNED : undefined;
 }

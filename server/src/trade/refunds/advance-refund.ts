@@ -9,6 +9,7 @@ import type { Refund } from '../../platform/generated/client';
 import type { Outcome } from '../../platform/paypal/outcome';
 import type { PayPalRefund } from '../../platform/paypal/payments';
 import type { Services } from '../../platform/services';
+import { ALREADY_RETURNED } from '../records/partly-returned';
 import { askPayPal } from './ask-paypal';
 import { refundFinished } from './events';
 import { purchaseOf } from './purchase-of';
@@ -44,7 +45,7 @@ export async function finishRefund(
 }
 
 /** What to store about an answer that is not yet "refunded". */
-function setback({ createdAt }: Refund, outcome: Outcome<PayPalRefund>, now: Date): Setback {
+function setback({ createdAt, detail }: Refund, outcome: Outcome<PayPalRefund>, now: Date): Setback {
   const askAgain = { status: 'pending', nextCheckAt: nextCheck(createdAt, now) } as const;
   const toAdmin = { status: 'review', nextCheckAt: null } as const;
   if (outcome.kind === 'unknown') return { ...askAgain, detail: outcome.reason };
@@ -52,7 +53,8 @@ function setback({ createdAt }: Refund, outcome: Outcome<PayPalRefund>, now: Dat
     const { id, status } = outcome.value;
     return { ...(status === 'PENDING' ? askAgain : toAdmin), paypalRefundId: id, detail: status };
   }
-  if (!TRY_LATER.includes(outcome.issue)) return { ...toAdmin, detail: outcome.issue };
+  if (!TRY_LATER.includes(outcome.issue))
+    return { ...toAdmin, detail: detail === ALREADY_RETURNED ? detail : outcome.issue };
 
   const { least, most } = BACK_OFF_MINUTES;
   const minutes = Math.min(most, Math.max(least, differenceInMinutes(now, createdAt)));
