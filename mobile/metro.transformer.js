@@ -1,7 +1,7 @@
 const { hash } = require('node:crypto');
 const { getDefaultConfig } = require('expo/metro-config');
 
-const expo = require(getDefaultConfig(__dirname).transformerPath);
+const expo = require(getDefaultConfig(module.path).transformerPath);
 
 const NAMES_ITS_PLATFORM = /Platform|EXPO_OS|use dom/;
 const transformed = new Map();
