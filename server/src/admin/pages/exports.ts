@@ -108,8 +108,10 @@ export const exportRoutes: AdminRoute[] = [
   spreadsheet(
     'sellers',
     SELLER_COLUMNS,
+    // The planner takes a year's orders for a handful. OFFSET makes it look up each seller's in the index.
     (year, afterId) => sql`
-      FROM users u JOIN campuses c ON c.id = u.campus_id JOIN orders o ON o.seller_id = u.id
+      FROM users u JOIN campuses c ON c.id = u.campus_id,
+        LATERAL (SELECT * FROM orders WHERE seller_id = u.id OFFSET 0) o
       WHERE u.id > ${afterId}::uuid AND ${inYear('o.completed_at', year)} GROUP BY u.id, c.id ORDER BY u.id`,
   ),
 ];
