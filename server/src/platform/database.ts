@@ -95,6 +95,8 @@ export async function openDatabase(
     adapter: new PrismaPg(pool, { statementNameGenerator: (statement) => statementName(statement.sql) }),
     // The longer formats take a stack trace on every call.
     errorFormat: 'minimal',
+    // A list that is written becomes part of its plan, so plans that are never used again would fill a larger cache.
+    queryPlanCacheMaxSize: 300,
     transactionOptions: { maxWait: waitMs, timeout: waitMs },
   });
 

@@ -1,11 +1,14 @@
 import { hash } from 'node:crypto';
 import type { ValidListing } from '@campus-market/core/listings';
 import { formatCents } from '@campus-market/core/money';
+import { v7 as uuid } from 'uuid';
 import { emit } from '../../notices/emit';
 import { lockRow, type Tx } from '../../platform/database';
-import type { Listing } from '../../platform/generated/client';
+import type { Listing, Prisma } from '../../platform/generated/client';
 import { ApiError } from '../../platform/http/errors';
+import { inserting, type JsonRow, jsonRows } from '../../platform/json-rows';
 import type { Services } from '../../platform/services';
+import { sql } from '../../platform/sql';
 import type { Viewer } from '../feed/cards';
 import { derivedColumns } from '../feed/derived-columns';
 import { claimPhotos } from '../photos/photo-use';
@@ -41,18 +44,22 @@ async function createOnce(
 
   await assertRoomToList(services, tx, seller);
   const now = services.clock.now();
-  const listing = await tx.listing.create({
-    data: {
-      ...input,
-      ...derivedColumns(input),
-      coverThumbhash: await claimPhotos(tx, sellerId, input.photos),
-      pausedFor: absencesOf(seller, now),
-      sellerId,
-      campusId,
-      createdAt: now,
-      updatedAt: now,
-    },
-  });
+  const row = {
+    id: uuid(),
+    ...input,
+    ...derivedColumns(input),
+    coverThumbhash: await claimPhotos(tx, sellerId, input.photos),
+    pausedFor: absencesOf(seller, now),
+    sellerId,
+    campusId,
+    createdAt: now,
+    updatedAt: now,
+  } satisfies Prisma.ListingUncheckedCreateInput;
+  // Prisma would compile and keep a new plan for each list of photos.
+  const [listing] = (await jsonRows(
+    tx,
+    sql`${inserting('listings', row)} RETURNING to_json(listings)::text AS json`,
+  )) as [JsonRow<Listing>];
   await services.queue.send(tx, listingSavedJob, { listingId: listing.id });
   await emit(services, tx, listing.pausedFor.length > 0 ? listingChanged(listing) : listingOffered(listing));
   await flagOffensiveText(services, tx, listing);
