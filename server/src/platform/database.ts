@@ -117,9 +117,13 @@ export async function openDatabase(
   return { db, rows, pool, close };
 }
 
-/** Of tagged SQL that ran outside a transaction. */
-export const isUniqueViolation = (error: unknown): boolean =>
-  error instanceof pg.DatabaseError && error.code === '23505';
+const UNIQUE_VIOLATION = '23505';
+
+/** Of tagged SQL. Prisma has PostgreSQL's code only in its message. */
+export function isUniqueViolation(error: unknown): boolean {
+  if (error instanceof pg.DatabaseError) return error.code === UNIQUE_VIOLATION;
+  return error instanceof Error && error.message.includes(`Code: \`${UNIQUE_VIOLATION}\``);
+}
 
 type LockedTable = 'orders' | 'listings' | 'users' | 'campuses' | 'refunds';
 

@@ -36,10 +36,12 @@ test('two students on different processes each get every message once', async ()
   }
 });
 
-test('one message sent to two processes at once is stored once', async () => {
+test('one message sent to two processes at once is stored once', { repeats: 9 }, async () => {
   const { buyer, order } = await trade();
   const chats = await Promise.all([world.url, other.url].map((url) => joinChat(url, buyer, order.id)));
-  const [one, another] = await Promise.all(chats.map((chat) => chat.say('Here now', 'same-id')));
+  const [one, another] = await Promise.all(
+    chats.map((chat) => Promise.race([chat.say('Here now', 'same-id'), chat.closed])),
+  );
   expect(one).toEqual(another);
   expect(await world.services.db.message.count({ where: { chatId: order.chatId } })).toBe(1);
 });
